@@ -1,0 +1,2 @@
+// One line per namespace. The exported name is the namespace's name.
+export {common} from './locales/common';

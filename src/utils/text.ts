@@ -1,0 +1,67 @@
+import type {Language} from './language';
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const ALPHABET = 'abcçdefgğhıijklmnoöpqrsştuüvwxyz';
+const FIRST_LETTER_RANK = 0x100;
+
+/** In Turkish, `i` becomes `İ` and `ı` becomes `I`. */
+export function convertToUpperCase(text: string, language: Language): string {
+  return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
+}
+
+function convertToTurkishLowerCase(text: string): string {
+  return text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
+}
+
+/** Removes case and diacritics for matching: `Işık` becomes `isik`. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(/ı/g, 'i');
+}
+
+function splitFoldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** True when each word of `query`, in any order, starts a word of `text`. */
+export function matchesQuery(text: string, query: string): boolean {
+  const words = splitFoldedWords(text);
+  return splitFoldedWords(query).every(prefix =>
+    words.some(word => word.startsWith(prefix)),
+  );
+}
+
+function getSortKey(text: string): string {
+  return Array.from(convertToTurkishLowerCase(text.normalize()), character => {
+    const letter = ALPHABET.includes(character)
+      ? character
+      : foldText(character);
+    const index = ALPHABET.indexOf(letter);
+    return index < 0 ? letter : String.fromCharCode(FIRST_LETTER_RANK + index);
+  }).join('');
+}
+
+/** A comparator for the order of the Turkish alphabet, ignoring case. */
+export function compareTurkish(first: string, second: string): number {
+  const firstKey = getSortKey(first);
+  const secondKey = getSortKey(second);
+  if (firstKey === secondKey) {
+    return 0;
+  }
+  return firstKey < secondKey ? -1 : 1;
+}
+
+/** Returns the first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map(word => Array.from(word)[0] ?? '');
+  const initials = letters.filter(
+    (_, index) => index === 0 || index === letters.length - 1,
+  );
+  return convertToUpperCase(initials.join(''), 'tr');
+}
