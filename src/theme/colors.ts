@@ -33,8 +33,8 @@ const darkColors = {
   success: '#5CC27A',
   warning: '#F08A68',
   reward: '#E3BC4A',
+  star: '#E3BC4A',
   inverseSurface: '#F0F2F5',
-  onInverse: '#111827',
 };
 
 export type Colors = typeof darkColors;
@@ -55,8 +55,8 @@ const lightColors: Colors = {
   success: '#256B2A',
   warning: '#A84020',
   reward: '#7D5C00',
+  star: '#B58500',
   inverseSurface: '#171B24',
-  onInverse: '#F0F2F5',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = {

@@ -1,0 +1,178 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePlatform} from '../platform/PlatformContext';
+import {applyOpacity} from '../theme/colors';
+import {createStyles} from '../theme/createStyles';
+import {useTheme} from '../theme/ThemeProvider';
+import type {Visual} from '../theme/visuals';
+import {ActionBar} from './ActionBar';
+import {BackButton} from './BackButton';
+import {Photo, type PhotoSource} from './Photo';
+import {Text} from './Text';
+import {useRefreshControl} from './useRefreshControl';
+
+const BANNER_HEIGHT = 260;
+const FADE_HEIGHT = 120;
+/** The scroll offsets between which the top bar becomes opaque. */
+const TOP_BAR_FADE_RANGE = [130, 190];
+
+interface DetailLayoutProps {
+  title: string;
+  overline?: string;
+  /** Beside the title, such as a Follow button. */
+  titleAction?: ReactNode;
+  /** Directly below the title, such as the rating and opening status. */
+  summary?: ReactNode;
+  image?: PhotoSource | null;
+  visual?: Visual;
+  /** Fills the banner in place of `image`, such as a gallery. */
+  banner?: ReactNode;
+  /** Icon buttons with the `floating` variant. */
+  actions?: ReactNode;
+  /** Fixed in an action bar. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children?: ReactNode;
+}
+
+/** A detail screen: a banner that fades into the background, floating buttons and an action bar. */
+export function DetailLayout({
+  title,
+  overline,
+  titleAction,
+  summary,
+  image,
+  visual,
+  banner,
+  actions,
+  footer,
+  onRefresh,
+  children,
+}: DetailLayoutProps) {
+  const styles = useStyles();
+  const {colors, spacing} = useTheme();
+  const {Gradient} = usePlatform();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.y);
+  });
+  const topBarStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      TOP_BAR_FADE_RANGE,
+      [0, 1],
+      'clamp',
+    ),
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.topBar, {paddingTop: insets.top + spacing.sm}]}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, styles.topBarGround, topBarStyle]}
+        />
+        <BackButton variant="floating" />
+        <Animated.View aria-hidden style={[styles.topBarTitle, topBarStyle]}>
+          <Text
+            variant="cardTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        </Animated.View>
+        {actions}
+      </View>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl,
+        }}>
+        <View style={{height: BANNER_HEIGHT + insets.top}}>
+          {banner ?? (
+            <Photo
+              image={image}
+              visual={visual}
+              resolution="large"
+              style={styles.photo}
+            />
+          )}
+          <Gradient
+            colors={[0, 0.25, 0.85, 1].map(opacity =>
+              applyOpacity(colors.background, opacity),
+            )}
+            locations={[0, 0.3, 0.72, 0.92]}
+            style={styles.fade}
+          />
+        </View>
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            {Boolean(overline) && <Text variant="overline">{overline}</Text>}
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="detailTitle" style={styles.title}>
+                {title}
+              </Text>
+              {titleAction}
+            </View>
+            {summary}
+          </View>
+          {children}
+        </View>
+      </Animated.ScrollView>
+      {footer ? <ActionBar>{footer}</ActionBar> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  topBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  topBarGround: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  topBarTitle: {flex: 1, paddingLeft: spacing.xs},
+  photo: {flex: 1},
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -1,
+    height: FADE_HEIGHT,
+  },
+  content: {
+    gap: spacing.lg,
+    marginTop: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+  },
+  heading: {gap: 2},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
+}));

@@ -1,0 +1,113 @@
+import {type ComponentRef, type ReactNode, type Ref, useState} from 'react';
+import {
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {createStyles} from '../theme/createStyles';
+import {useTheme} from '../theme/ThemeProvider';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  icon?: IconName;
+  /** Text before the value, such as a currency symbol. */
+  prefix?: string;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  /** Applies to the frame. */
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps['style'];
+}
+
+/** A framed text input without a label. Forms use the fields in `form/`. */
+export function Input({
+  icon,
+  prefix,
+  trailing,
+  isInvalid = false,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps) {
+  const styles = useStyles();
+  const {colors, scheme} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        styles.frame,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+        style,
+      ]}>
+      {icon && <Icon name={icon} color="textSecondary" />}
+      {Boolean(prefix) && (
+        <Text weight="semibold" color="textSecondary">
+          {prefix}
+        </Text>
+      )}
+      <TextInput
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyles(
+  ({colors, radii, sizes, spacing, typography}) => ({
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: 14,
+      borderRadius: radii.button,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    focused: {borderColor: colors.accent},
+    invalid: {borderColor: colors.warning},
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.button - 2,
+      paddingHorizontal: 0,
+      paddingVertical: spacing.sm,
+      fontFamily: typography.body.fontFamily,
+      fontSize: 16,
+      color: colors.text,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    multiline: {
+      minHeight: 112,
+      paddingVertical: spacing.md,
+      textAlignVertical: 'top',
+    },
+  }),
+);

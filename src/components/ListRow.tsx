@@ -1,0 +1,127 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../theme/colors';
+import {createStyles} from '../theme/createStyles';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Pressable} from './Pressable';
+import {Text} from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Secondary text at the end of the row, such as the current setting. */
+  value?: string;
+  icon?: IconName;
+  /** The colour of `icon`. */
+  tone?: Tone;
+  /** A photo or an avatar, in place of `icon`. */
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row, such as a badge. */
+  trailing?: ReactNode;
+  /** A control of its own at the end of the row, in place of the chevron. */
+  action?: ReactNode;
+  /** Makes the row a radio button. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+/** A row of a list or of settings, usually inside a `ListGroup`. */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  action,
+  isSelected,
+  isDestructive = false,
+  onPress,
+  disabled,
+}: ListRowProps) {
+  const styles = useStyles();
+  const isRadio = isSelected !== undefined;
+  const hasChevron = onPress && !action && !isRadio && !isDestructive;
+  const bodyStyle = [styles.body, Boolean(action) && styles.bodyBeforeAction];
+
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'warning' : tone} />}
+      <View style={styles.texts}>
+        <Text weight="semibold" color={isDestructive ? 'warning' : 'text'}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {isRadio && (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size={22}
+          color={isSelected ? 'accent' : 'borderStrong'}
+        />
+      )}
+      {hasChevron && (
+        <Icon
+          name="chevron-right"
+          color="textSecondary"
+          style={styles.chevron}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role={isRadio ? 'radio' : 'button'}
+          aria-checked={isSelected}
+          disabled={disabled}
+          onPress={onPress}
+          style={bodyStyle}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={bodyStyle}>{content}</View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  body: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  bodyBeforeAction: {paddingRight: spacing.sm},
+  texts: {flex: 1},
+  value: {maxWidth: '40%'},
+  chevron: {marginHorizontal: -spacing.xs},
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.sm,
+  },
+}));

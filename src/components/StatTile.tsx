@@ -1,0 +1,67 @@
+import {type StyleProp, View, type ViewStyle} from 'react-native';
+import type {Tone} from '../theme/colors';
+import {createStyles} from '../theme/createStyles';
+import {Badge} from './Badge';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  icon?: IconName;
+  /** A change against the previous period, such as "+9%". */
+  badge?: {label: string; tone: Tone};
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Two tiles share a line in a wrapping row. */
+export function StatTile({
+  label,
+  value,
+  icon,
+  badge,
+  onPress,
+  style,
+}: StatTileProps) {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress} style={[styles.tile, style]}>
+      <View style={styles.labelRow}>
+        {icon && <Icon name={icon} size={16} color="textSecondary" />}
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="textSecondary"
+          style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      <View style={styles.valueRow}>
+        <Text variant="figure">{value}</Text>
+        {badge && <Badge {...badge} />}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  labelRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  label: {flex: 1},
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+}));

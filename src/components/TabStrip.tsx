@@ -1,0 +1,72 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {createStyles} from '../theme/createStyles';
+import {Pressable} from './Pressable';
+import {Text} from './Text';
+
+interface TabStripProps<Value> {
+  options: readonly {value: Value; label: string; count?: number | string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Underlined tabs that span the screen's width and scroll sideways. */
+export function TabStrip<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TabStripProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}>
+            <Text
+              variant="label"
+              color={isSelected ? 'accent' : 'textSecondary'}>
+              {option.count === undefined
+                ? option.label
+                : `${option.label} ${option.count}`}
+            </Text>
+            {isSelected && <View style={styles.indicator} />}
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({colors, sizes, spacing}) => ({
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  content: {paddingHorizontal: spacing.gutter / 2},
+  tab: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter / 2,
+  },
+  indicator: {
+    position: 'absolute',
+    left: spacing.gutter / 2,
+    right: spacing.gutter / 2,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.accent,
+  },
+}));
