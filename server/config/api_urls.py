@@ -1,0 +1,10 @@
+"""The routes under /api/v1/."""
+
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("apps.common.urls")),
+    path("", include("apps.accounts.urls")),
+    path("", include("apps.uploads.urls")),
+    path("", include("apps.notifications.urls")),
+]

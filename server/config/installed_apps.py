@@ -1,0 +1,7 @@
+DOMAIN_APPS = [
+    "apps.common",
+    "apps.mail",
+    "apps.accounts",
+    "apps.uploads",
+    "apps.notifications",
+]

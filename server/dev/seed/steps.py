@@ -1,0 +1,5 @@
+"""The functions that build the demo city, in order."""
+
+SEED_STEPS = [
+    "dev.seed.accounts.seed_accounts",
+]
