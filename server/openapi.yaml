@@ -3,6 +3,342 @@ info:
   title: Damga API
   version: '1'
 paths:
+  /api/v1/addresses:
+    get:
+      operationId: get_addresses
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - addresses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AddressMatches'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses:
+    get:
+      operationId: get_admin_businesses
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - suspended
+          type: string
+          x-spec-enum-id: 5099359dfd742577
+          default: pending
+          minLength: 1
+        description: |-
+          * `pending` - pending
+          * `approved` - approved
+          * `rejected` - rejected
+          * `suspended` - suspended
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/AdminBusinessSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_admin_businesses
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBusinessRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses/{business_id}:
+    get:
+      operationId: get_admin_businesses_business_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_admin_businesses_business_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BusinessEditRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses/{business_id}/approve:
+    post:
+      operationId: post_admin_businesses_business_id_approve
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses/{business_id}/owners:
+    post:
+      operationId: post_admin_businesses_business_id_owners
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses/{business_id}/reject:
+    post:
+      operationId: post_admin_businesses_business_id_reject
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionReasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/businesses/{business_id}/suspend:
+    post:
+      operationId: post_admin_businesses_business_id_suspend
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionReasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminBusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/decisions:
+    get:
+      operationId: get_admin_decisions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/DecisionEntry'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/auth/refresh:
     post:
       operationId: post_auth_refresh
@@ -98,6 +434,263 @@ paths:
               schema:
                 $ref: '#/components/schemas/SignIn'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/invitations:
+    post:
+      operationId: post_businesses_business_id_invitations
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/invitations/{invitation_id}:
+    delete:
+      operationId: delete_businesses_business_id_invitations_invitation_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/leave:
+    post:
+      operationId: post_businesses_business_id_leave
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/profile:
+    get:
+      operationId: get_businesses_business_id_profile
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_businesses_business_id_profile
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BusinessEditRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/resubmit:
+    post:
+      operationId: post_businesses_business_id_resubmit
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/team:
+    get:
+      operationId: get_businesses_business_id_team
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/team/{membership_id}:
+    put:
+      operationId: put_businesses_business_id_team_membership_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: membership_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamRoleRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_businesses_business_id_team_membership_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: membership_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -203,6 +796,101 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/businesses:
+    get:
+      operationId: get_me_businesses
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyBusinesses'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_me_businesses
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBusinessRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusinessDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/invitations/{invitation_id}:
+    delete:
+      operationId: delete_me_invitations_invitation_id
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/invitations/{invitation_id}/accept:
+    post:
+      operationId: post_me_invitations_invitation_id_accept
+      parameters:
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyBusiness'
           description: ''
         4XX:
           content:
@@ -378,6 +1066,341 @@ components:
       - contest_notify
       - created_at
       additionalProperties: false
+    AddressMatch:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        address:
+          type: string
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - id
+      - name
+      - address
+      - district
+      - lat
+      - lng
+      additionalProperties: false
+    AddressMatches:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AddressMatch'
+      required:
+      - results
+      additionalProperties: false
+    AdminBusinessDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+        description:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        meal_helper_on:
+          type: boolean
+        version:
+          type: integer
+        status:
+          $ref: '#/components/schemas/BusinessStatus'
+        status_reason:
+          type: string
+        plan:
+          $ref: '#/components/schemas/Plan'
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/BusinessOwner'
+        invited_owner_emails:
+          type: array
+          items:
+            type: string
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      - description
+      - address
+      - phone
+      - messaging_number
+      - photos
+      - meal_helper_on
+      - version
+      - status
+      - status_reason
+      - plan
+      - owners
+      - invited_owner_emails
+      additionalProperties: false
+    AdminBusinessSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        status:
+          $ref: '#/components/schemas/BusinessStatus'
+        plan:
+          $ref: '#/components/schemas/Plan'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - district
+      - status
+      - plan
+      - created_at
+      additionalProperties: false
+    BusinessCategory:
+      type: string
+      enum:
+      - cafe
+      - restaurant
+      - bakery
+      - fast_food
+      - bar
+      - shop
+      - beauty
+      - culture
+      - sport
+      - services
+    BusinessDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+        description:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        meal_helper_on:
+          type: boolean
+        version:
+          type: integer
+        status:
+          $ref: '#/components/schemas/BusinessStatus'
+        status_reason:
+          type: string
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      - description
+      - address
+      - phone
+      - messaging_number
+      - photos
+      - meal_helper_on
+      - version
+      - status
+      - status_reason
+      additionalProperties: false
+    BusinessEditRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          enum:
+          - cafe
+          - restaurant
+          - bakery
+          - fast_food
+          - bar
+          - shop
+          - beauty
+          - culture
+          - sport
+          - services
+          type: string
+          description: |-
+            * `cafe` - cafe
+            * `restaurant` - restaurant
+            * `bakery` - bakery
+            * `fast_food` - fast_food
+            * `bar` - bar
+            * `shop` - shop
+            * `beauty` - beauty
+            * `culture` - culture
+            * `sport` - sport
+            * `services` - services
+          x-spec-enum-id: adb5d6c033983d69
+        description:
+          type: string
+          maxLength: 1000
+        district:
+          type: string
+          maxLength: 60
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        photo_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 10
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - address
+      - base_version
+      - category
+      - description
+      - district
+      - lat
+      - lng
+      - messaging_number
+      - name
+      - opening_hours
+      - phone
+      - photo_ids
+    BusinessOwner:
+      type: object
+      properties:
+        display_name:
+          type: string
+        email:
+          type: string
+      required:
+      - display_name
+      - email
+      additionalProperties: false
+    BusinessStatus:
+      type: string
+      enum:
+      - pending
+      - approved
+      - rejected
+      - suspended
     City:
       type: object
       properties:
@@ -419,6 +1442,68 @@ components:
       - contact_email
       - server_time
       additionalProperties: false
+    DateOverride:
+      type: object
+      properties:
+        date:
+          type: string
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeInterval'
+      required:
+      - date
+      - intervals
+      additionalProperties: false
+    DateOverrideRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeIntervalRequest'
+          maxItems: 12
+      required:
+      - date
+      - intervals
+    DecisionEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        action:
+          type: string
+        subject_label:
+          type: string
+        note:
+          type: string
+        editor_name:
+          anyOf:
+          - type: string
+          - type: 'null'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - action
+      - subject_label
+      - note
+      - editor_name
+      - created_at
+      additionalProperties: false
+    DecisionReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
     EmailRequest:
       type: object
       properties:
@@ -540,11 +1625,164 @@ components:
       - self_care
       - workshops
       - family
+    InvitationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - cashier
+          - staff
+          - owner
+          type: string
+          description: |-
+            * `cashier` - cashier
+            * `staff` - staff
+            * `owner` - owner
+          x-spec-enum-id: ea5c56e2586c2ba3
+      required:
+      - email
+      - role
     Language:
       type: string
       enum:
       - tr
       - en
+    MyBusiness:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        role:
+          type: string
+          enum:
+          - cashier
+          - staff
+          - owner
+        status:
+          $ref: '#/components/schemas/BusinessStatus'
+        status_reason:
+          type: string
+        plan:
+          $ref: '#/components/schemas/Plan'
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - role
+      - status
+      - status_reason
+      - plan
+      additionalProperties: false
+    MyBusinesses:
+      type: object
+      properties:
+        businesses:
+          type: array
+          items:
+            $ref: '#/components/schemas/MyBusiness'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvitation'
+      required:
+      - businesses
+      - invitations
+      additionalProperties: false
+    NewBusinessRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          enum:
+          - cafe
+          - restaurant
+          - bakery
+          - fast_food
+          - bar
+          - shop
+          - beauty
+          - culture
+          - sport
+          - services
+          type: string
+          description: |-
+            * `cafe` - cafe
+            * `restaurant` - restaurant
+            * `bakery` - bakery
+            * `fast_food` - fast_food
+            * `bar` - bar
+            * `shop` - shop
+            * `beauty` - beauty
+            * `culture` - culture
+            * `sport` - sport
+            * `services` - services
+          x-spec-enum-id: adb5d6c033983d69
+        description:
+          type: string
+          maxLength: 1000
+        district:
+          type: string
+          maxLength: 60
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        photo_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 10
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - address
+      - category
+      - description
+      - district
+      - lat
+      - lng
+      - messaging_number
+      - name
+      - opening_hours
+      - phone
+      - photo_ids
     NewestNotificationRequest:
       type: object
       properties:
@@ -566,6 +1804,38 @@ components:
           maxItems: 100
       required:
       - notification_ids
+    OpeningHours:
+      type: object
+      properties:
+        weekly:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyInterval'
+        overrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/DateOverride'
+      required:
+      - weekly
+      - overrides
+      additionalProperties: false
+    OpeningHoursRequest:
+      type: object
+      description: Validates to an `OpeningHours` value, sorted and ready for a JSONField.
+      properties:
+        weekly:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyIntervalRequest'
+          maxItems: 84
+        overrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/DateOverrideRequest'
+          maxItems: 60
+      required:
+      - overrides
+      - weekly
     PatchedAccountChangesRequest:
       type: object
       properties:
@@ -626,6 +1896,30 @@ components:
           type: boolean
         contest_notify:
           type: boolean
+    Plan:
+      type: string
+      enum:
+      - free
+      - trial
+      - paid
+    ReceivedInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+        business:
+          $ref: '#/components/schemas/VenueReference'
+        role:
+          type: string
+          enum:
+          - cashier
+          - staff
+          - owner
+      required:
+      - id
+      - business
+      - role
+      additionalProperties: false
     RefreshTokenRequest:
       type: object
       properties:
@@ -640,6 +1934,28 @@ components:
       enum:
       - member
       - admin
+    SentInvitation:
+      type: object
+      properties:
+        id:
+          type: string
+        email:
+          type: string
+        role:
+          type: string
+          enum:
+          - cashier
+          - staff
+          - owner
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - email
+      - role
+      - expires_at
+      additionalProperties: false
     SignIn:
       type: object
       properties:
@@ -651,6 +1967,83 @@ components:
       - tokens
       - account
       additionalProperties: false
+    Team:
+      type: object
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/SentInvitation'
+      required:
+      - members
+      - invitations
+      additionalProperties: false
+    TeamMember:
+      type: object
+      properties:
+        id:
+          type: string
+        display_name:
+          type: string
+        role:
+          type: string
+          enum:
+          - cashier
+          - staff
+          - owner
+        is_current_user:
+          type: boolean
+      required:
+      - id
+      - display_name
+      - role
+      - is_current_user
+      additionalProperties: false
+    TeamRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - cashier
+          - staff
+          - owner
+          type: string
+          description: |-
+            * `cashier` - cashier
+            * `staff` - staff
+            * `owner` - owner
+          x-spec-enum-id: ea5c56e2586c2ba3
+      required:
+      - role
+    TimeInterval:
+      type: object
+      properties:
+        open:
+          type: string
+        close:
+          type: string
+      required:
+      - open
+      - close
+      additionalProperties: false
+    TimeIntervalRequest:
+      type: object
+      properties:
+        open:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - close
+      - open
     Tokens:
       type: object
       properties:
@@ -685,6 +2078,25 @@ components:
           format: binary
       required:
       - file
+    VenueReference:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+      required:
+      - id
+      - name
+      - category
+      - cover
+      additionalProperties: false
     VerifyCodeRequest:
       type: object
       properties:
@@ -700,6 +2112,39 @@ components:
       required:
       - code
       - email
+    WeeklyInterval:
+      type: object
+      properties:
+        open:
+          type: string
+        close:
+          type: string
+        day:
+          type: integer
+      required:
+      - open
+      - close
+      - day
+      additionalProperties: false
+    WeeklyIntervalRequest:
+      type: object
+      properties:
+        open:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        day:
+          type: integer
+          maximum: 6
+          minimum: 0
+      required:
+      - close
+      - day
+      - open
   securitySchemes:
     bearer:
       type: http

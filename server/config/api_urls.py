@@ -7,4 +7,6 @@ urlpatterns = [
     path("", include("apps.accounts.urls")),
     path("", include("apps.uploads.urls")),
     path("", include("apps.notifications.urls")),
+    path("", include("apps.audit.urls")),
+    path("", include("apps.businesses.urls")),
 ]

@@ -4,4 +4,6 @@ DOMAIN_APPS = [
     "apps.accounts",
     "apps.uploads",
     "apps.notifications",
+    "apps.audit",
+    "apps.businesses",
 ]

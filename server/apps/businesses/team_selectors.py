@@ -1,0 +1,66 @@
+"""Reads of a team, and of the businesses that a member works at."""
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.businesses.models import Business, BusinessStatus, Invitation, Membership, Role
+from apps.businesses.plans import get_effective_plan
+from apps.businesses.schemas import MyBusiness, MyBusinesses, Team
+from apps.businesses.selectors import build_venue_reference
+
+
+def get_open_invitations() -> QuerySet[Invitation]:
+    return Invitation.objects.filter(expires_at__gt=timezone.now()).order_by("created_at")
+
+
+def list_my_businesses(user: User) -> MyBusinesses:
+    memberships = user.memberships.select_related("business").order_by("business__sort_key", "id")
+    invitations = get_open_invitations().filter(email=user.email).select_related("business")
+    return {
+        "businesses": [build_my_business(membership) for membership in memberships],
+        "invitations": [
+            {
+                "id": invitation.id,
+                "business": build_venue_reference(invitation.business),
+                "role": Role(invitation.role),
+            }
+            for invitation in invitations
+        ],
+    }
+
+
+def build_my_business(membership: Membership) -> MyBusiness:
+    business = membership.business
+    return {
+        **build_venue_reference(business),
+        "role": Role(membership.role),
+        "status": BusinessStatus(business.status),
+        "status_reason": business.status_reason,
+        "plan": get_effective_plan(business),
+    }
+
+
+def get_team(business: Business, viewer: User) -> Team:
+    """Members appear by name only. An invitation shows the address that it was sent to."""
+    memberships = business.memberships.select_related("user").order_by("created_at")
+    return {
+        "members": [
+            {
+                "id": membership.id,
+                "display_name": membership.user.display_name,
+                "role": Role(membership.role),
+                "is_current_user": membership.user_id == viewer.id,
+            }
+            for membership in memberships
+        ],
+        "invitations": [
+            {
+                "id": invitation.id,
+                "email": invitation.email,
+                "role": Role(invitation.role),
+                "expires_at": invitation.expires_at,
+            }
+            for invitation in get_open_invitations().filter(business=business)
+        ],
+    }
