@@ -31,3 +31,11 @@ export function formatPercent(
   const sign = rounded < 0 ? '−' : positiveSign;
   return sign + (language === 'tr' ? `%${digits}` : `${digits}%`);
 }
+
+/** Parses `1250`, `1.250` or `-5`, or returns null if `text` is not an integer. */
+export function parseInteger(text: string): number | null {
+  const trimmedText = text.trim();
+  return /^[-+]?(\d{1,9}|[1-9]\d{0,2}([.,]\d{3}){1,2})$/.test(trimmedText)
+    ? Number(trimmedText.replace(/[.,]/g, ''))
+    : null;
+}

@@ -63,6 +63,8 @@ const en = {
   form: {
     chooseDate: 'Choose a date',
     chooseTime: 'Choose a time',
+    dateOf: '{{label}}, date',
+    timeOf: '{{label}}, time',
     clearField: 'Clear {{label}}',
   },
   discard: {
@@ -195,6 +197,8 @@ const tr: typeof en = {
   form: {
     chooseDate: 'Tarih seç',
     chooseTime: 'Saat seç',
+    dateOf: '{{label}}, tarih',
+    timeOf: '{{label}}, saat',
     clearField: '{{label}} alanını temizle',
   },
   discard: {

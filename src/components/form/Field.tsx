@@ -1,0 +1,94 @@
+import type {ReactNode} from 'react';
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+export interface FieldLabelProps {
+  label: string;
+  /** Shown below the control while there is no error. */
+  hint?: string;
+  isOptional?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The props of every field that is bound to a form. */
+export interface ControlledFieldProps<
+  Values extends FieldValues,
+> extends FieldLabelProps {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+}
+
+interface FieldProps extends FieldLabelProps {
+  error?: string;
+  /** At the end of the label's line, such as a character count. */
+  detail?: string;
+  children: ReactNode;
+}
+
+/** Frames any control with a label above it and a hint or error below it. */
+export function Field({
+  label,
+  hint,
+  isOptional = false,
+  error,
+  detail,
+  children,
+  style,
+}: FieldProps) {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.row}>
+        <Text variant="label" style={styles.fill}>
+          {label}
+          {isOptional && (
+            <Text
+              variant="caption"
+              color="textSecondary">{` · ${t('optional')}`}</Text>
+          )}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+      <FieldError message={error} />
+      {!error && Boolean(hint) && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function FieldError({message}: {message?: string}) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <View role="alert" aria-live="polite" style={styles.row}>
+      <Icon
+        name="alert-circle"
+        size={16}
+        color="warning"
+        style={styles.errorIcon}
+      />
+      <Text variant="caption" color="warning" style={styles.fill}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  fill: {flex: 1},
+  errorIcon: {marginTop: 1},
+});

@@ -1,0 +1,10 @@
+/** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
+export function moveItem<Item>(
+  items: readonly Item[],
+  fromIndex: number,
+  toIndex: number,
+): Item[] {
+  const reordered = [...items];
+  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+  return reordered;
+}
