@@ -1,0 +1,120 @@
+const en = {
+  tabs: {
+    Discover: 'Discover',
+    Nearby: 'Nearby',
+    Scan: 'Scan',
+    Events: 'Events',
+    Passport: 'Passport',
+  },
+  notFound: {
+    title: 'We couldn’t find that page',
+    message: 'The link may be incomplete or out of date.',
+    action: 'Go to Discover',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved changes are safe. Try again to carry on.',
+  },
+  query: {
+    offlineTitle: 'You’re offline',
+    offlineMessage: 'This page needs a connection the first time you open it.',
+    slowTitle: 'This is taking longer than usual',
+    slowMessage: 'Keep waiting, or try again.',
+    missingTitle: 'No longer available',
+    missingMessage: 'It may have ended or been removed.',
+    deniedTitle: 'You don’t have access',
+    signInTitle: 'Sign in to continue',
+    signInMessage: 'All it takes is your email address.',
+  },
+  offline: {
+    message: 'You’re offline. Showing saved content.',
+    pendingWrites_one: 'You’re offline. {{count}} change is waiting to be sent.',
+    pendingWrites_other:
+      'You’re offline. {{count}} changes are waiting to be sent.',
+  },
+  photos: {
+    add: 'Add photo',
+    replace: 'Change photo',
+    remove: 'Remove photo {{position}}',
+    makeFirst: 'Move photo {{position}} to the front',
+    count: '{{count}} of {{maxCount}}',
+    uploading: 'Uploading {{percent}}%',
+    tooLarge: 'A photo can be at most {{limit}} MB. Choose a smaller one.',
+    pickerFailed: 'Your photos couldn’t be opened. Try again.',
+  },
+  errors: {
+    unknown: 'That didn’t work. Please try again.',
+    network_error: 'Damga can’t be reached. Check your connection and try again.',
+    timeout: 'The answer is taking too long. Try again.',
+    server_error: 'There’s a problem on our side. Try again in a moment.',
+    not_authenticated: 'Sign in to continue.',
+    permission_denied: 'You don’t have permission to do this.',
+    not_found: 'This is no longer available.',
+    validation_error: 'Some of the details need correcting.',
+    rate_limited: 'That was too many tries. Wait a little and try again.',
+    version_conflict: 'Someone else changed this after you started editing.',
+    upload_failed: 'The photo couldn’t be uploaded.',
+  },
+};
+
+const tr: typeof en = {
+  tabs: {
+    Discover: 'Keşfet',
+    Nearby: 'Yakınımda',
+    Scan: 'Tara',
+    Events: 'Etkinlikler',
+    Passport: 'Pasaport',
+  },
+  notFound: {
+    title: 'Bu sayfayı bulamadık',
+    message: 'Bağlantı eksik ya da eskimiş olabilir.',
+    action: 'Keşfet’e git',
+  },
+  crash: {
+    title: 'Bir şeyler ters gitti',
+    message: 'Kaydettiklerin güvende. Devam etmek için tekrar dene.',
+  },
+  query: {
+    offlineTitle: 'Çevrimdışısın',
+    offlineMessage: 'Bu sayfayı ilk kez açmak için internet gerekiyor.',
+    slowTitle: 'Her zamankinden uzun sürüyor',
+    slowMessage: 'Biraz daha bekleyebilir ya da tekrar deneyebilirsin.',
+    missingTitle: 'Artık yayında değil',
+    missingMessage: 'Süresi dolmuş ya da kaldırılmış olabilir.',
+    deniedTitle: 'Buraya erişimin yok',
+    signInTitle: 'Devam etmek için giriş yap',
+    signInMessage: 'E-posta adresin yeterli.',
+  },
+  offline: {
+    message: 'Çevrimdışısın. Kayıtlı içerik gösteriliyor.',
+    pendingWrites_one:
+      'Çevrimdışısın. {{count}} değişiklik gönderilmeyi bekliyor.',
+    pendingWrites_other:
+      'Çevrimdışısın. {{count}} değişiklik gönderilmeyi bekliyor.',
+  },
+  photos: {
+    add: 'Fotoğraf ekle',
+    replace: 'Fotoğrafı değiştir',
+    remove: '{{position}}. fotoğrafı kaldır',
+    makeFirst: '{{position}}. fotoğrafı başa al',
+    count: '{{count}}/{{maxCount}}',
+    uploading: 'Yükleniyor %{{percent}}',
+    tooLarge: 'Bir fotoğraf en fazla {{limit}} MB olabilir. Daha küçüğünü seç.',
+    pickerFailed: 'Fotoğrafların açılamadı. Tekrar dene.',
+  },
+  errors: {
+    unknown: 'İşlem tamamlanamadı. Tekrar dene.',
+    network_error: 'Damga’ya ulaşılamıyor. Bağlantını kontrol edip tekrar dene.',
+    timeout: 'Yanıt çok gecikti. Tekrar dene.',
+    server_error: 'Bizden kaynaklı bir sorun var. Birazdan tekrar dene.',
+    not_authenticated: 'Devam etmek için giriş yap.',
+    permission_denied: 'Bunu yapmaya yetkin yok.',
+    not_found: 'Bu içerik artık yok.',
+    validation_error: 'Bazı bilgileri düzeltmen gerekiyor.',
+    rate_limited: 'Çok sık denedin. Biraz bekleyip tekrar dene.',
+    version_conflict: 'Sen düzenlerken başka biri bunu değiştirdi.',
+    upload_failed: 'Fotoğraf yüklenemedi.',
+  },
+};
+
+export const app = {en, tr};

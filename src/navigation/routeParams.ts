@@ -1,0 +1,121 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+
+type BusinessParams = {businessId: string};
+type ReviewTargetParams = {targetType: 'venue' | 'place'; targetId: string};
+
+export type TabParamList = {
+  Discover: undefined;
+  Nearby: undefined;
+  Scan: undefined;
+  Events: undefined;
+  Passport: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Onboarding: undefined;
+  NotFound: undefined;
+
+  Venue: {venueId: string};
+  Reviews: ReviewTargetParams;
+  ReviewComposer: ReviewTargetParams;
+
+  Menu: {
+    venueId: string;
+    kind?: 'product' | 'service' | 'catalog';
+    itemId?: string;
+  };
+  TableMenu: {tableCode: string};
+  MealHelper: {venueId: string};
+
+  Place: {placeId: string};
+  PlaceList: undefined;
+  Event: {eventId: string};
+  Campaign: {campaignId: string};
+  CampaignList: undefined;
+  Guide: {guideId: string};
+  GuideList: undefined;
+  StoryViewer: {venueIds: string[]; startVenueId: string};
+
+  Search: undefined;
+  Inbox: undefined;
+  WeeklyPicks: undefined;
+
+  Voucher: {voucherId: string};
+  Contest: undefined;
+
+  SignIn: undefined;
+  Profile: undefined;
+  Favourites: undefined;
+  Settings: undefined;
+  NotificationSettings: undefined;
+  AccountPrivacy: undefined;
+  BlockedMembers: undefined;
+  PendingWrites: undefined;
+
+  BusinessRegistration: undefined;
+  BusinessConsole: BusinessParams;
+  BusinessProfileEditor: BusinessParams;
+  Team: BusinessParams;
+  Plan: BusinessParams;
+
+  Cashier: BusinessParams;
+  StampPrograms: BusinessParams;
+
+  MenuEditor: BusinessParams;
+  TableCodes: BusinessParams;
+
+  CampaignManager: BusinessParams;
+  EventManager: BusinessParams;
+  StoryManager: BusinessParams;
+
+  BusinessReviews: BusinessParams;
+  ReportCard: BusinessParams;
+  ContestPledges: BusinessParams;
+
+  AdminConsole: undefined;
+  AdminBusinesses: undefined;
+  AdminUpgrades: undefined;
+  AdminPlaces: undefined;
+  AdminEvents: undefined;
+  AdminGuides: undefined;
+  AdminContests: undefined;
+  AdminModeration: undefined;
+  AdminWeeklyPicks: undefined;
+  AdminAuditLog: undefined;
+};
+
+type RouteName = keyof StackParamList | keyof TabParamList;
+
+// Global, so that features are typed without importing the navigation layer.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+
+  type ScreenProps<Name extends RouteName> = Name extends keyof TabParamList
+    ? CompositeScreenProps<
+        BottomTabScreenProps<TabParamList, Name>,
+        NativeStackScreenProps<StackParamList>
+      >
+    : NativeStackScreenProps<StackParamList, Name & keyof StackParamList>;
+
+  interface FeatureRoute {
+    /** The link path without a leading slash, such as `venues/:venueId`. */
+    path?: string;
+    /** Requires the screen's module on first use, which keeps start-up short. */
+    getComponent: () => ComponentType<object>;
+    options?: NativeStackNavigationOptions;
+  }
+
+  type FeatureRoutes = Partial<Record<RouteName, FeatureRoute>>;
+}

@@ -1,0 +1,40 @@
+import type {QueuedWrite} from '../../store/writeQueueSlice';
+
+/** Returns the pending writes that wait for a failed or rate-limited related write. */
+export function getBlockedWrites(
+  writes: QueuedWrite[],
+  now: number,
+): QueuedWrite[] {
+  const blockedKeys = new Set<string>();
+  const blockedWrites: QueuedWrite[] = [];
+  for (const write of writes) {
+    const isBlocked =
+      write.status === 'pending' &&
+      [write.resourceKey, ...write.dependsOn].some(key => blockedKeys.has(key));
+    if (isBlocked) {
+      blockedWrites.push(write);
+    }
+    if (isBlocked || write.status === 'failed' || isRateLimited(write, now)) {
+      blockedKeys.add(write.resourceKey);
+    }
+  }
+  return blockedWrites;
+}
+
+/** Returns the oldest write that can be sent at `now`. */
+export function getNextWrite(
+  writes: QueuedWrite[],
+  now: number,
+): QueuedWrite | undefined {
+  const blockedWrites = new Set(getBlockedWrites(writes, now));
+  return writes.find(
+    write =>
+      write.status === 'pending' &&
+      !blockedWrites.has(write) &&
+      !isRateLimited(write, now),
+  );
+}
+
+export function isRateLimited(write: QueuedWrite, now: number): boolean {
+  return write.status === 'pending' && (write.retryAt ?? 0) > now;
+}

@@ -1,0 +1,121 @@
+import type {NewWrite, QueuedWrite} from '../../store/writeQueueSlice';
+import {createId} from '../../utils/ids';
+import {ApiError} from '../ApiError';
+import {queryClient} from '../queryClient';
+import {getAccountId} from '../session';
+import {updateStoredWrites} from './writeStorage';
+import {
+  getConflictingVersion,
+  rebaseOnSentWrite,
+  rebaseWrites,
+} from './writeVersions';
+
+/** Covers a form that was opened before an earlier edit of its record was sent. */
+const MINIMUM_SENT_RETENTION_MS = 10 * 60 * 1000;
+const MAXIMUM_SENT_WRITE_COUNT = 100;
+
+/** Whether data fetched at `dataUpdatedAt` can lack the effect of `write`. */
+export function isWriteNewerThan(
+  write: QueuedWrite,
+  dataUpdatedAt: number,
+): boolean {
+  return write.status === 'pending' || (write.sentAt ?? 0) > dataUpdatedAt;
+}
+
+function isSentWriteNeeded(write: QueuedWrite): boolean {
+  return (
+    isWriteNewerThan(write, Date.now() - MINIMUM_SENT_RETENTION_MS) ||
+    write.invalidates.some(queryKey =>
+      queryClient
+        .getQueryCache()
+        .findAll({queryKey})
+        .some(
+          ({state}) =>
+            state.data !== undefined &&
+            isWriteNewerThan(write, state.dataUpdatedAt),
+        ),
+    )
+  );
+}
+
+function pruneSentWrites(writes: QueuedWrite[]): QueuedWrite[] {
+  const retainedWrites = new Set(
+    writes
+      .filter(write => write.status === 'sent' && isSentWriteNeeded(write))
+      .slice(-MAXIMUM_SENT_WRITE_COUNT),
+  );
+  return writes.filter(
+    write => write.status !== 'sent' || retainedWrites.has(write),
+  );
+}
+
+async function updateOwnWrites(
+  transform: (writes: QueuedWrite[]) => QueuedWrite[],
+): Promise<void> {
+  const accountId = getAccountId();
+  if (!accountId) {
+    throw new ApiError({
+      status: 401,
+      code: 'not_authenticated',
+      message: 'The write queue needs a signed-in account.',
+    });
+  }
+  await updateStoredWrites(accountId, transform);
+}
+
+/** Loads the signed-in account's stored queue into the store. */
+export async function loadWriteQueue(): Promise<void> {
+  if (getAccountId()) {
+    await updateOwnWrites(pruneSentWrites);
+  }
+}
+
+/** Resolves once the write is in storage. It is sent in the background. */
+export function enqueueWrite(newWrite: NewWrite): Promise<void> {
+  const queuedWrite: QueuedWrite = {
+    ...newWrite,
+    id: createId(),
+    idempotencyKey: createId(),
+    createdAt: Date.now(),
+    status: 'pending',
+    serverErrorCount: 0,
+  };
+  return updateOwnWrites(writes => [
+    ...pruneSentWrites(writes),
+    ...writes
+      .filter(write => write.status === 'sent')
+      .reduce(rebaseOnSentWrite, [queuedWrite]),
+  ]);
+}
+
+/** Queues a failed write again. After a version conflict it overwrites the newer edit. */
+export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
+  const version = getConflictingVersion(failedWrite);
+  // After a 5xx the write may have been applied, so its key must be replayed.
+  const mayBeApplied = (failedWrite.error?.status ?? 0) >= 500;
+  return updateOwnWrites(writes =>
+    (version === undefined
+      ? writes
+      : rebaseWrites(writes, failedWrite, version)
+    ).map(write =>
+      write.id === failedWrite.id && write.status === 'failed'
+        ? {
+            ...write,
+            status: 'pending',
+            error: undefined,
+            serverErrorCount: 0,
+            idempotencyKey: mayBeApplied ? write.idempotencyKey : createId(),
+          }
+        : write,
+    ),
+  );
+}
+
+export async function discardWrite(discardedWrite: QueuedWrite): Promise<void> {
+  await updateOwnWrites(writes =>
+    writes.filter(write => write.id !== discardedWrite.id),
+  );
+  discardedWrite.invalidates.forEach(queryKey =>
+    queryClient.invalidateQueries({queryKey}),
+  );
+}

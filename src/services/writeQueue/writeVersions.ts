@@ -1,0 +1,51 @@
+import type {QueuedWrite} from '../../store/writeQueueSlice';
+
+function getBaseVersion(write: QueuedWrite): number | undefined {
+  const body: {base_version?: number} | undefined = write.request.body;
+  return body?.base_version;
+}
+
+/**
+ * Sets `base_version` to `version` in the unsent writes that were based on the
+ * same version of the same record as `referenceWrite`.
+ */
+export function rebaseWrites(
+  writes: QueuedWrite[],
+  referenceWrite: QueuedWrite,
+  version: number,
+): QueuedWrite[] {
+  return writes.map(write =>
+    write.status !== 'sent' &&
+    write.resourceKey === referenceWrite.resourceKey &&
+    getBaseVersion(write) === getBaseVersion(referenceWrite)
+      ? {
+          ...write,
+          request: {
+            ...write.request,
+            body: {...write.request.body, base_version: version},
+          },
+        }
+      : write,
+  );
+}
+
+/**
+ * An accepted edit adds 1 to the record's version. Later edits from this phone
+ * are moved on top of it, so that they do not conflict with it.
+ */
+export function rebaseOnSentWrite(
+  writes: QueuedWrite[],
+  sentWrite: QueuedWrite,
+): QueuedWrite[] {
+  const baseVersion = getBaseVersion(sentWrite);
+  return baseVersion === undefined
+    ? writes
+    : rebaseWrites(writes, sentWrite, baseVersion + 1);
+}
+
+/** Returns the server's version if `write` failed with a version conflict. */
+export function getConflictingVersion(write: QueuedWrite): number | undefined {
+  return write.error?.code === 'version_conflict'
+    ? Number(write.error.params.current_version)
+    : undefined;
+}
