@@ -7,7 +7,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly params: SerializedApiError['params'];
-  /** Error codes by request field. */
+  /** Invalid request fields, by dotted path such as `sizes.0.label`. */
   readonly fields: SerializedApiError['fields'];
 
   constructor(
@@ -19,7 +19,7 @@ export class ApiError extends Error {
     this.status = details.status;
     this.code = details.code;
     this.params = details.params ?? {};
-    this.fields = details.fields ?? {};
+    this.fields = details.fields ?? [];
   }
 
   /** No response arrived, so the server may or may not have applied the request. */

@@ -123,7 +123,7 @@ async function saveCredentials(accountId: string, tokens: Tokens) {
     accountId,
     accessToken: tokens.access_token,
     refreshToken: tokens.refresh_token,
-    accessTokenExpiresAt: Date.now() + tokens.expires_in * 1000,
+    accessTokenExpiresAt: Date.now() + tokens.expires_in_seconds * 1000,
   };
   // Using the new tokens revokes the previous ones, so they are stored first.
   await getPlatformServices().keychain.setItem(

@@ -21,7 +21,7 @@ export interface SerializedApiError {
   code: string;
   message: string;
   params: Record<string, unknown>;
-  fields: Record<string, string[]>;
+  fields: {field: string; code: string; message: string}[];
 }
 
 /** What a feature supplies for one write. Every field must be JSON. */
@@ -44,8 +44,8 @@ export interface NewWrite {
 }
 
 export interface QueuedWrite extends NewWrite {
+  /** Also the request's idempotency key. */
   id: string;
-  idempotencyKey: string;
   createdAt: number;
   /** A `sent` write is kept until every query that it invalidated is refetched. */
   status: 'pending' | 'failed' | 'sent';
@@ -102,3 +102,12 @@ export const {
   setUploadProgress,
   clearUploadProgress,
 } = writeQueueSlice.actions;
+
+export function countWrites(
+  state: {writeQueue: WriteQueueState},
+  ...statuses: QueuedWrite['status'][]
+): number {
+  return state.writeQueue.writes.filter(write =>
+    statuses.includes(write.status),
+  ).length;
+}

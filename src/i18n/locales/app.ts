@@ -32,6 +32,7 @@ const en = {
     pendingWrites_other:
       'You’re offline. {{count}} changes are waiting to be sent.',
   },
+  writes: {updateAccount: 'Update your account details'},
   photos: {
     add: 'Add photo',
     replace: 'Change photo',
@@ -50,10 +51,15 @@ const en = {
     not_authenticated: 'Sign in to continue.',
     permission_denied: 'You don’t have permission to do this.',
     not_found: 'This is no longer available.',
-    validation_error: 'Some of the details need correcting.',
+    validation_failed: 'Some of the details need correcting.',
     rate_limited: 'That was too many tries. Wait a little and try again.',
     version_conflict: 'Someone else changed this after you started editing.',
     upload_failed: 'The photo couldn’t be uploaded.',
+    upload_not_found: 'The photo is missing. Add it again.',
+    image_unreadable: 'That file can’t be read. Use a JPEG, PNG, WebP or HEIC photo.',
+    image_too_many_pixels: 'That photo is larger than 64 megapixels.',
+    body_too_large: 'That file is too large.',
+    session_expired: 'Your session has ended. Sign in again.',
   },
 };
 
@@ -92,6 +98,7 @@ const tr: typeof en = {
     pendingWrites_other:
       'Çevrimdışısın. {{count}} değişiklik gönderilmeyi bekliyor.',
   },
+  writes: {updateAccount: 'Hesap bilgilerini güncelle'},
   photos: {
     add: 'Fotoğraf ekle',
     replace: 'Fotoğrafı değiştir',
@@ -110,10 +117,15 @@ const tr: typeof en = {
     not_authenticated: 'Devam etmek için giriş yap.',
     permission_denied: 'Bunu yapmaya yetkin yok.',
     not_found: 'Bu içerik artık yok.',
-    validation_error: 'Bazı bilgileri düzeltmen gerekiyor.',
+    validation_failed: 'Bazı bilgileri düzeltmen gerekiyor.',
     rate_limited: 'Çok sık denedin. Biraz bekleyip tekrar dene.',
     version_conflict: 'Sen düzenlerken başka biri bunu değiştirdi.',
     upload_failed: 'Fotoğraf yüklenemedi.',
+    upload_not_found: 'Fotoğraf bulunamadı. Yeniden ekle.',
+    image_unreadable: 'Bu dosya okunamıyor. JPEG, PNG, WebP ya da HEIC bir fotoğraf seç.',
+    image_too_many_pixels: 'Bu fotoğraf 64 megapikselden büyük.',
+    body_too_large: 'Bu dosya çok büyük.',
+    session_expired: 'Oturumun sona erdi. Yeniden giriş yap.',
   },
 };
 

@@ -40,7 +40,7 @@ export async function deliverWrite(
 }
 
 async function sendWriteRequest(accountId: string, write: QueuedWrite) {
-  const {request, idempotencyKey} = write;
+  const {request, id: idempotencyKey} = write;
   try {
     await sendApiRequest({...request, idempotencyKey}, accountId);
   } catch (error) {

@@ -75,7 +75,6 @@ export function enqueueWrite(newWrite: NewWrite): Promise<void> {
   const queuedWrite: QueuedWrite = {
     ...newWrite,
     id: createId(),
-    idempotencyKey: createId(),
     createdAt: Date.now(),
     status: 'pending',
     serverErrorCount: 0,
@@ -91,8 +90,6 @@ export function enqueueWrite(newWrite: NewWrite): Promise<void> {
 /** Queues a failed write again. After a version conflict it overwrites the newer edit. */
 export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
   const version = getConflictingVersion(failedWrite);
-  // After a 5xx the write may have been applied, so its key must be replayed.
-  const mayBeApplied = (failedWrite.error?.status ?? 0) >= 500;
   return updateOwnWrites(writes =>
     (version === undefined
       ? writes
@@ -104,7 +101,6 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
             status: 'pending',
             error: undefined,
             serverErrorCount: 0,
-            idempotencyKey: mayBeApplied ? write.idempotencyKey : createId(),
           }
         : write,
     ),

@@ -1,0 +1,50 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+
+import {i18n} from '../i18n/i18n';
+import {useIsMember} from '../store/sessionSlice';
+import {api, buildRequest, type RequestBody, type Schemas} from './client';
+import {
+  defineWrite,
+  onWrite,
+  useOptimisticQuery,
+  useQueuedWrite,
+} from './queuedWrites';
+
+export type Account = Schemas['Account'];
+type AccountChanges = RequestBody<'patch', '/api/v1/me'>;
+
+export const accountKeys = {me: ['account'] as const};
+
+const updateAccountWrite = defineWrite(
+  'account.update',
+  (changes: AccountChanges) => ({
+    request: buildRequest('patch', '/api/v1/me', {body: changes}),
+    description: i18n.t('app:writes.updateAccount'),
+    resourceKey: 'account',
+    invalidates: [accountKeys.me],
+  }),
+);
+
+const accountUpdates = [
+  onWrite(updateAccountWrite, (account: Account, changes) => ({
+    ...account,
+    ...changes,
+  })),
+];
+
+/** The signed-in member. Disabled for a guest. */
+export function useAccount(): UseQueryResult<Account> {
+  return useOptimisticQuery(
+    {
+      queryKey: accountKeys.me,
+      queryFn: ({signal}) => api.get('/api/v1/me', {signal}),
+      enabled: useIsMember(),
+      meta: {persistence: 'priority'},
+    },
+    accountUpdates,
+  );
+}
+
+export function useUpdateAccount(): (changes: AccountChanges) => Promise<void> {
+  return useQueuedWrite(updateAccountWrite);
+}
