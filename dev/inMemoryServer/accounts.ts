@@ -1,6 +1,11 @@
 import type {Schemas} from '../../src/api/client';
 import {createId} from '../../src/utils/ids';
-import {ErrorResponse, handle, requireAccountId, type Handler} from './handlers';
+import {
+  ErrorResponse,
+  handle,
+  requireAccountId,
+  type Handler,
+} from './handlers';
 
 type Account = Schemas['Account'];
 
@@ -10,7 +15,10 @@ const MAXIMUM_ATTEMPT_COUNT = 5;
 /** Accounts, sign-in codes and tokens, with the routes that use them. */
 export class AccountStore {
   readonly accountsById = new Map<string, Account>();
-  readonly codesByEmail = new Map<string, {code: string; attemptCount: number}>();
+  readonly codesByEmail = new Map<
+    string,
+    {code: string; attemptCount: number}
+  >();
   /** Account IDs by token. Clear a map to expire its tokens. */
   readonly accessTokens = new Map<string, string>();
   readonly refreshTokens = new Map<string, string>();
@@ -84,10 +92,8 @@ export class AccountStore {
     handle('post', '/api/v1/auth/sign-out', ({body}) => {
       this.refreshTokens.delete(body.refresh_token);
     }),
-    handle(
-      'get',
-      '/api/v1/me',
-      request => this.accountsById.get(requireAccountId(request))!,
+    handle('get', '/api/v1/me', request =>
+      this.accountsById.get(requireAccountId(request))!,
     ),
     handle('patch', '/api/v1/me', request =>
       Object.assign(

@@ -62,7 +62,9 @@ export function QueryBoundary<Data>({
   if (error && !query.isFetching) {
     return <FailedState error={error} onRetry={() => query.refetch()} />;
   }
-  return <LoadingState onRetry={() => query.refetch()}>{skeleton}</LoadingState>;
+  return (
+    <LoadingState onRetry={() => query.refetch()}>{skeleton}</LoadingState>
+  );
 }
 
 function DeniedState({error}: {error: Error | null}) {

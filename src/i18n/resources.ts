@@ -1,2 +1,4 @@
 // One line per namespace. The exported name is the namespace's name.
 export {common} from './locales/common';
+export {allergens} from './locales/allergens';
+export {app} from './locales/app';

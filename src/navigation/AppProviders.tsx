@@ -48,7 +48,9 @@ function PreferredThemeProvider({children}: {children: ReactNode}) {
   const scheme = preference === 'system' ? systemScheme : preference;
   return (
     <ThemeProvider scheme={scheme}>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
       {children}
     </ThemeProvider>
   );

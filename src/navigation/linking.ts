@@ -6,7 +6,9 @@ import {stackRoutes, tabRoutes} from './routeTable';
 
 function getPathsByName(routes: {name: string; path?: string}[]) {
   return Object.fromEntries(
-    routes.flatMap(({name, path}) => (path === undefined ? [] : [[name, path]])),
+    routes.flatMap(({name, path}) =>
+      path === undefined ? [] : [[name, path]],
+    ),
   );
 }
 

@@ -1,6 +1,5 @@
 import axios, {AxiosError, isAxiosError, isCancel} from 'axios';
 
-
 import {getLanguage} from '../i18n/i18n';
 import {store} from '../store/store';
 import type {SerializedRequest} from '../store/writeQueueSlice';

@@ -111,7 +111,9 @@ function switchCacheAccount(previousAccountId: string | null) {
     // A guest's data is public. Keeping it keeps the open screens mounted.
     queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
   } else {
-    queryClient.removeQueries({predicate: query => query.getObserversCount() === 0});
+    queryClient.removeQueries({
+      predicate: query => query.getObserversCount() === 0,
+    });
     queryClient.resetQueries();
   }
   saveQueryCache();

@@ -74,7 +74,11 @@ export function startSocketClient(): () => void {
 
   function reconnect() {
     disconnect();
-    if (getAccountId() && onlineManager.isOnline() && focusManager.isFocused()) {
+    if (
+      getAccountId() &&
+      onlineManager.isOnline() &&
+      focusManager.isFocused()
+    ) {
       openSocket();
     }
   }

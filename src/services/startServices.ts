@@ -1,5 +1,3 @@
-
-
 import {i18n} from '../i18n/i18n';
 import type {PlatformServices} from '../platform/types';
 import {
@@ -22,9 +20,7 @@ async function applyLanguagePreference(): Promise<void> {
   const {language} = store.getState().preferences;
   const deviceLanguage =
     getPlatformServices().getDeviceLanguage() === 'tr' ? 'tr' : 'en';
-  await i18n.changeLanguage(
-    language === 'system' ? deviceLanguage : language,
-  );
+  await i18n.changeLanguage(language === 'system' ? deviceLanguage : language);
 }
 
 /**

@@ -1,4 +1,9 @@
-import {get, type FieldValues, type Path, type UseFormReturn} from 'react-hook-form';
+import {
+  get,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 
 import {i18n, translateErrorCode} from '../i18n/i18n';
 import {useLanguage} from '../i18n/useLanguage';

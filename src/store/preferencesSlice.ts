@@ -4,7 +4,6 @@ import type {Interest} from '../theme/visuals';
 import type {Allergen} from '../utils/allergens';
 import {createId} from '../utils/ids';
 
-
 export interface Preferences {
   language: 'system' | 'tr' | 'en';
   theme: 'system' | 'light' | 'dark';

@@ -28,7 +28,8 @@ const en = {
   },
   offline: {
     message: 'You’re offline. Showing saved content.',
-    pendingWrites_one: 'You’re offline. {{count}} change is waiting to be sent.',
+    pendingWrites_one:
+      'You’re offline. {{count}} change is waiting to be sent.',
     pendingWrites_other:
       'You’re offline. {{count}} changes are waiting to be sent.',
   },
@@ -45,7 +46,8 @@ const en = {
   },
   errors: {
     unknown: 'That didn’t work. Please try again.',
-    network_error: 'Damga can’t be reached. Check your connection and try again.',
+    network_error:
+      'Damga can’t be reached. Check your connection and try again.',
     timeout: 'The answer is taking too long. Try again.',
     server_error: 'There’s a problem on our side. Try again in a moment.',
     not_authenticated: 'Sign in to continue.',
@@ -56,7 +58,8 @@ const en = {
     version_conflict: 'Someone else changed this after you started editing.',
     upload_failed: 'The photo couldn’t be uploaded.',
     upload_not_found: 'The photo is missing. Add it again.',
-    image_unreadable: 'That file can’t be read. Use a JPEG, PNG, WebP or HEIC photo.',
+    image_unreadable:
+      'That file can’t be read. Use a JPEG, PNG, WebP or HEIC photo.',
     image_too_many_pixels: 'That photo is larger than 64 megapixels.',
     body_too_large: 'That file is too large.',
     session_expired: 'Your session has ended. Sign in again.',
@@ -111,7 +114,8 @@ const tr: typeof en = {
   },
   errors: {
     unknown: 'İşlem tamamlanamadı. Tekrar dene.',
-    network_error: 'Damga’ya ulaşılamıyor. Bağlantını kontrol edip tekrar dene.',
+    network_error:
+      'Damga’ya ulaşılamıyor. Bağlantını kontrol edip tekrar dene.',
     timeout: 'Yanıt çok gecikti. Tekrar dene.',
     server_error: 'Bizden kaynaklı bir sorun var. Birazdan tekrar dene.',
     not_authenticated: 'Devam etmek için giriş yap.',
@@ -122,7 +126,8 @@ const tr: typeof en = {
     version_conflict: 'Sen düzenlerken başka biri bunu değiştirdi.',
     upload_failed: 'Fotoğraf yüklenemedi.',
     upload_not_found: 'Fotoğraf bulunamadı. Yeniden ekle.',
-    image_unreadable: 'Bu dosya okunamıyor. JPEG, PNG, WebP ya da HEIC bir fotoğraf seç.',
+    image_unreadable:
+      'Bu dosya okunamıyor. JPEG, PNG, WebP ya da HEIC bir fotoğraf seç.',
     image_too_many_pixels: 'Bu fotoğraf 64 megapikselden büyük.',
     body_too_large: 'Bu dosya çok büyük.',
     session_expired: 'Oturumun sona erdi. Yeniden giriş yap.',
