@@ -1,0 +1,177 @@
+"""Reads CSV files, XLSX workbooks and pasted cells into sheets of trimmed cells."""
+
+import csv
+import io
+import re
+import unicodedata
+import zipfile
+from collections.abc import Iterable, Iterator
+from decimal import Decimal
+from itertools import islice
+from pathlib import Path
+
+import charset_normalizer
+import openpyxl
+
+from apps.spreadsheets.formulas import unescape_formula
+from apps.spreadsheets.tables import (
+    MAX_COLUMN_COUNT,
+    MAX_FILE_BYTES,
+    MAX_FILE_MEGABYTES,
+    MAX_LEADING_ROW_COUNT,
+    MAX_UNZIPPED_MEGABYTES,
+    Cell,
+    Row,
+    Sheet,
+    TableError,
+    check_data_row_count,
+)
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1254"]
+# In order of preference: a comma is the most likely of them to occur inside a cell.
+DELIMITERS = "\t;|,"
+DELIMITER_SAMPLE_LINE_COUNT = 200
+MAX_WORKSHEET_ROW_NUMBER = 1_048_576
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]")
+
+
+def read_limited_bytes(path: Path) -> bytes:
+    """Return the content of `path`, cut one byte past the limit that `read_sheets` enforces."""
+    try:
+        with path.open("rb") as file:
+            return file.read(MAX_FILE_BYTES + 1)
+    except OSError as error:
+        raise TableError("unreadable_file", f"Cannot read {path}: {error.strerror}.") from error
+
+
+def read_sheets(content: bytes) -> list[Sheet]:
+    """Return the non-empty sheets of a CSV or XLSX file, identified by content.
+
+    Raises TableError if the file is unreadable, empty or exceeds a limit.
+    """
+    _check_file_size(len(content))
+    if content.startswith(ZIP_SIGNATURE):
+        return _drop_empty_sheets(_read_workbook(content))
+    match = charset_normalizer.from_bytes(content, cp_isolation=TEXT_ENCODINGS).best()
+    if match is None:
+        raise _build_format_error()
+    return _drop_empty_sheets([_read_delimited_text(str(match))])
+
+
+def _check_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
+        raise TableError(
+            "table_too_large",
+            f"The file is larger than {MAX_FILE_MEGABYTES} MB.",
+            max_megabytes=MAX_FILE_MEGABYTES,
+        )
+
+
+def _build_format_error() -> TableError:
+    return TableError(
+        "unsupported_table_format",
+        "The file is not a readable CSV or XLSX file. Save it as XLSX, without a password.",
+    )
+
+
+def _drop_empty_sheets(sheets: list[Sheet]) -> list[Sheet]:
+    non_empty_sheets = [sheet for sheet in sheets if sheet.rows]
+    if not non_empty_sheets:
+        raise TableError("empty_table", "The table has no rows.")
+    return non_empty_sheets
+
+
+def _collect_rows(records: Iterable[tuple[Cell, ...]]) -> list[Row]:
+    """Number `records` and drop the empty ones, stopping as soon as the row limit is exceeded."""
+    rows = []
+    for line_number, cells in enumerate(records, start=1):
+        if any(cell != "" for cell in cells):
+            rows.append(Row(line_number, cells))
+            check_data_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
+    return rows
+
+
+def _clean_text(text: str) -> str:
+    visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", text.replace("\r\n", "\n"))
+    return unicodedata.normalize("NFC", visible_text).strip()
+
+
+def _read_delimited_text(text: str) -> Sheet:
+    lines = io.StringIO(text, newline=None).readlines()
+    sample_lines = list(islice(filter(str.strip, lines), DELIMITER_SAMPLE_LINE_COUNT))
+    delimiter = max(DELIMITERS, key=lambda value: sum(value in line for line in sample_lines))
+    try:
+        return Sheet("", _collect_rows(_split_records(lines, delimiter, is_quoted=True)))
+    except TableError as error:
+        if error.code != "unbalanced_quote" or delimiter != "\t":
+            raise
+    # The clipboard does not quote a cell that merely starts with a quotation mark.
+    return Sheet("", _collect_rows(_split_records(lines, delimiter, is_quoted=False)))
+
+
+def _split_records(
+    lines: list[str], delimiter: str, *, is_quoted: bool
+) -> Iterator[tuple[Cell, ...]]:
+    reader = csv.reader(
+        lines,
+        delimiter=delimiter,
+        quoting=csv.QUOTE_MINIMAL if is_quoted else csv.QUOTE_NONE,
+        skipinitialspace=True,
+        strict=True,
+    )
+    line_number = 1
+    try:
+        for record in reader:
+            yield tuple(unescape_formula(_clean_text(text)) for text in record[:MAX_COLUMN_COUNT])
+            line_number += 1
+    except csv.Error as error:
+        raise TableError(
+            "unbalanced_quote",
+            f"Line {line_number} has an unbalanced quotation mark or an overlong cell ({error}).",
+            line_number=line_number,
+        ) from error
+
+
+def _read_workbook(content: bytes) -> list[Sheet]:
+    try:
+        _check_unzipped_size(content)
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        sheets = []
+        for worksheet in workbook.worksheets:
+            if worksheet.sheet_state == "visible":
+                # Explicit bounds override the stored dimensions, which exporters often get wrong.
+                records = worksheet.iter_rows(
+                    max_row=MAX_WORKSHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
+                )
+                sheets.append(Sheet(worksheet.title, _collect_rows(map(_convert_record, records))))
+    except TableError:
+        raise
+    except Exception as error:
+        # openpyxl has no base exception: a damaged part raises whatever its parser raises.
+        raise _build_format_error() from error
+    return sheets
+
+
+def _check_unzipped_size(content: bytes) -> None:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        byte_count = sum(entry.file_size for entry in archive.infolist())
+    if byte_count > MAX_UNZIPPED_MEGABYTES * 1024 * 1024:
+        raise TableError(
+            "workbook_too_large",
+            f"The workbook is larger than {MAX_UNZIPPED_MEGABYTES} MB when unzipped.",
+            max_megabytes=MAX_UNZIPPED_MEGABYTES,
+        )
+
+
+def _convert_record(values: tuple[object, ...]) -> tuple[Cell, ...]:
+    if values.count(None) == len(values):
+        return ()
+    return tuple("" if value is None else _convert_value(value) for value in values)
+
+
+def _convert_value(value: object) -> Cell:
+    if isinstance(value, int | float) and not isinstance(value, bool):
+        # 15 significant digits are what a spreadsheet program shows of a float.
+        return Decimal(f"{value:.15g}")
+    return _clean_text(str(value))

@@ -1,0 +1,1 @@
+<p class="brand"><svg viewBox="0 0 32 32" aria-hidden="true"><circle cx="16" cy="16" r="16" fill="#E3BC4A"/><path fill="#1A1400" d="M16 7a3.6 3.6 0 0 0-2.6 6.1c.8.9 1.1 1.8 1.1 2.9H11a2 2 0 0 0-2 2v2.5h14V18a2 2 0 0 0-2-2h-3.5c0-1.1.3-2 1.1-2.9A3.6 3.6 0 0 0 16 7zm-6 15h12v2H10z"/></svg>Damga</p>
