@@ -1,0 +1,2 @@
+// React Native defines `global`, and its libraries read it.
+Object.assign(globalThis, {global: globalThis});

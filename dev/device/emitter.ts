@@ -1,0 +1,21 @@
+import type {Unsubscribe} from '../../src/platform/types';
+
+interface Emitter<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+  hasListeners(): boolean;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => [...listeners].forEach(listener => listener(value)),
+    hasListeners: () => listeners.size > 0,
+  };
+}

@@ -1,0 +1,4 @@
+import {renderRoot} from '../browser/renderRoot';
+import {Panel} from './Panel';
+
+renderRoot(<Panel />);

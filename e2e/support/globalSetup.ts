@@ -1,0 +1,7 @@
+import {checkServerPackages} from '../../scripts/prerequisites';
+import {buildBundle} from './bundle';
+
+export default function prepareTestRun(): void {
+  checkServerPackages();
+  buildBundle();
+}

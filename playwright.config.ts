@@ -1,0 +1,24 @@
+import {defineConfig} from '@playwright/test';
+
+import {findChromium} from './scripts/prerequisites';
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: process.env.CI ? 2 : 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
+  },
+  projects: [
+    {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts'},
+  ],
+});
