@@ -521,6 +521,562 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/menu:
+    get:
+      operationId: get_businesses_business_id_menu
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EditorMenu'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/combos:
+    post:
+      operationId: post_businesses_business_id_menu_combos
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateComboRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/combos/{combo_id}:
+    put:
+      operationId: put_businesses_business_id_menu_combos_combo_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: combo_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateComboRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_businesses_business_id_menu_combos_combo_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: combo_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/items:
+    post:
+      operationId: post_businesses_business_id_menu_items
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMenuItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/items/{item_id}:
+    put:
+      operationId: put_businesses_business_id_menu_items_item_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMenuItemRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_businesses_business_id_menu_items_item_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/meal-helper:
+    put:
+      operationId: put_businesses_business_id_menu_meal_helper
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealHelperSwitchRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/repricing-preview:
+    post:
+      operationId: post_businesses_business_id_menu_repricing_preview
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepricingRuleRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepricingPreview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/repricings:
+    post:
+      operationId: post_businesses_business_id_menu_repricings
+      description: Applies a previewed rule. Answers 409 if the menu changed after
+        the preview.
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApplyRepricingRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepricingSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/repricings/{repricing_id}/undo:
+    post:
+      operationId: post_businesses_business_id_menu_repricings_repricing_id_undo
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: repricing_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepricingUndoResult'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/section-order:
+    put:
+      operationId: put_businesses_business_id_menu_section_order
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuOrderRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/sections:
+    post:
+      operationId: post_businesses_business_id_menu_sections
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMenuSectionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/sections/{section_id}:
+    put:
+      operationId: put_businesses_business_id_menu_sections_section_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: section_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMenuSectionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMenuEntry'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_businesses_business_id_menu_sections_section_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: section_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/sections/{section_id}/item-order:
+    put:
+      operationId: put_businesses_business_id_menu_sections_section_id_item_order
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: section_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MenuOrderRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu/sizes/{size_id}/sold-out:
+    put:
+      operationId: put_businesses_business_id_menu_sizes_size_id_sold_out
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: size_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SoldOutRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/profile:
     get:
       operationId: get_businesses_business_id_profile
@@ -1000,6 +1556,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/table-codes/{code}/menu:
+    get:
+      operationId: get_table_codes_code_menu
+      description: '`code` is accepted in any letter case.'
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - table-codes
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicMenu'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/uploads:
     post:
       operationId: post_uploads
@@ -1019,6 +1603,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Image'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/venues/{venue_id}/meal-suggestions:
+    post:
+      operationId: post_venues_venue_id_meal_suggestions
+      description: A read that uses POST, so that allergen exclusions stay out of
+        URLs and access logs.
+      parameters:
+      - in: path
+        name: venue_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - venues
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealRequestRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealSuggestions'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/venues/{venue_id}/menu:
+    get:
+      operationId: get_venues_venue_id_menu
+      parameters:
+      - in: path
+        name: venue_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - venues
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicMenu'
           description: ''
         4XX:
           content:
@@ -1217,6 +1864,53 @@ components:
       - plan
       - created_at
       additionalProperties: false
+    Allergen:
+      type: string
+      enum:
+      - gluten
+      - crustaceans
+      - eggs
+      - fish
+      - peanuts
+      - soy
+      - milk
+      - tree_nuts
+      - celery
+      - mustard
+      - sesame
+      - sulphites
+      - lupin
+      - molluscs
+    ApplyRepricingRequest:
+      type: object
+      properties:
+        percent:
+          type: number
+          format: double
+          maximum: 500
+          minimum: -90
+        step_kurus:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        section_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 5000
+        include_combos:
+          type: boolean
+        menu_revision:
+          type: string
+          maxLength: 32
+      required:
+      - include_combos
+      - menu_revision
+      - percent
+      - section_ids
+      - step_kurus
     BusinessCategory:
       type: string
       enum:
@@ -1442,6 +2136,249 @@ components:
       - contact_email
       - server_time
       additionalProperties: false
+    ComboDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        version:
+          type: integer
+        name:
+          type: string
+        price_kurus:
+          type: integer
+        serving_count:
+          type: integer
+        savings_kurus:
+          type: integer
+        is_available:
+          type: boolean
+        allergens:
+          anyOf:
+          - type: array
+            items:
+              $ref: '#/components/schemas/Allergen'
+          - type: 'null'
+        declared_allergens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allergen'
+        contains_alcohol:
+          type: boolean
+        contains_pork:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComboLineDetail'
+      required:
+      - id
+      - version
+      - name
+      - price_kurus
+      - serving_count
+      - savings_kurus
+      - is_available
+      - allergens
+      - declared_allergens
+      - contains_alcohol
+      - contains_pork
+      - lines
+      additionalProperties: false
+    ComboLineDetail:
+      type: object
+      properties:
+        size_id:
+          anyOf:
+          - type: string
+          - type: 'null'
+        item_name:
+          type: string
+        size_label:
+          type: string
+        quantity:
+          type: integer
+      required:
+      - size_id
+      - item_name
+      - size_label
+      - quantity
+      additionalProperties: false
+    ComboLineRequest:
+      type: object
+      properties:
+        size_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        quantity:
+          type: integer
+          maximum: 99
+          minimum: 1
+      required:
+      - quantity
+      - size_id
+    Course:
+      type: string
+      enum:
+      - main
+      - snack
+      - drink
+      - dessert
+      - other
+    CreateComboRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        price_kurus:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        serving_count:
+          type: integer
+          maximum: 50
+          minimum: 1
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComboLineRequest'
+          maxItems: 20
+          minItems: 1
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - lines
+      - name
+      - price_kurus
+      - serving_count
+    CreateMenuItemRequest:
+      type: object
+      properties:
+        section_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 500
+        ingredients:
+          type: string
+          maxLength: 500
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        calories:
+          type:
+          - integer
+          - 'null'
+          maximum: 20000
+          minimum: 0
+        duration_minutes:
+          type:
+          - integer
+          - 'null'
+          maximum: 1440
+          minimum: 1
+        tags:
+          type: array
+          items:
+            enum:
+            - vegetarian
+            - vegan
+            - spicy
+            - sugar_free
+            - local
+            type: string
+            description: |-
+              * `vegetarian` - Vegetarian
+              * `vegan` - Vegan
+              * `spicy` - Spicy
+              * `sugar_free` - Sugar Free
+              * `local` - Local
+            x-spec-enum-id: f59416445dae701b
+          maxItems: 5
+        contains_alcohol:
+          type: boolean
+        contains_pork:
+          type: boolean
+        is_active:
+          type: boolean
+        sizes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuSizeRequest'
+          maxItems: 50
+          minItems: 1
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - calories
+      - contains_alcohol
+      - contains_pork
+      - description
+      - duration_minutes
+      - ingredients
+      - is_active
+      - name
+      - photo_id
+      - section_id
+      - sizes
+      - tags
+    CreateMenuSectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          enum:
+          - product
+          - service
+          - catalog
+          type: string
+          description: |-
+            * `product` - Product
+            * `service` - Service
+            * `catalog` - Catalog
+          x-spec-enum-id: 96cc32667755ce27
+        course:
+          enum:
+          - main
+          - snack
+          - drink
+          - dessert
+          - other
+          type: string
+          description: |-
+            * `main` - Main
+            * `snack` - Snack
+            * `drink` - Drink
+            * `dessert` - Dessert
+            * `other` - Other
+          x-spec-enum-id: cae7ada0a6e5de00
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - course
+      - kind
+      - name
     DateOverride:
       type: object
       properties:
@@ -1504,6 +2441,49 @@ components:
           maxLength: 500
       required:
       - reason
+    Diet:
+      type: string
+      enum:
+      - vegetarian
+      - vegan
+      - pork_free
+    DietTag:
+      type: string
+      enum:
+      - vegetarian
+      - vegan
+      - spicy
+      - sugar_free
+      - local
+    EditorMenu:
+      type: object
+      properties:
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuSectionDetail'
+        combos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComboDetail'
+        meal_helper_on:
+          type: boolean
+        prices_updated_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        undoable_repricing:
+          anyOf:
+          - $ref: '#/components/schemas/RepricingSummary'
+          - type: 'null'
+      required:
+      - sections
+      - combos
+      - meal_helper_on
+      - prices_updated_at
+      - undoable_repricing
+      additionalProperties: false
     EmailRequest:
       type: object
       properties:
@@ -1652,6 +2632,415 @@ components:
       enum:
       - tr
       - en
+    MealHelperSwitchRequest:
+      type: object
+      properties:
+        is_on:
+          type: boolean
+      required:
+      - is_on
+    MealOutcome:
+      type: string
+      enum:
+      - suggested
+      - drinks_only
+      - budget_too_low
+      - everything_excluded
+      - menu_empty
+    MealReason:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/MealReasonCode'
+        amount_kurus:
+          type: integer
+        allergens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Allergen'
+        diet:
+          $ref: '#/components/schemas/Diet'
+        interest:
+          $ref: '#/components/schemas/Interest'
+      required:
+      - code
+      additionalProperties: false
+    MealReasonCode:
+      type: string
+      enum:
+      - under_budget
+      - on_budget
+      - avoids_allergens
+      - matches_diet
+      - matches_interest
+      - combo_savings
+      - shareable
+    MealRequestRequest:
+      type: object
+      properties:
+        budget_kurus:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+        party_size:
+          type: integer
+          maximum: 20
+          minimum: 1
+        excluded_allergens:
+          type: array
+          items:
+            enum:
+            - gluten
+            - crustaceans
+            - eggs
+            - fish
+            - peanuts
+            - soy
+            - milk
+            - tree_nuts
+            - celery
+            - mustard
+            - sesame
+            - sulphites
+            - lupin
+            - molluscs
+            type: string
+            description: |-
+              * `gluten` - Gluten
+              * `crustaceans` - Crustaceans
+              * `eggs` - Eggs
+              * `fish` - Fish
+              * `peanuts` - Peanuts
+              * `soy` - Soy
+              * `milk` - Milk
+              * `tree_nuts` - Tree Nuts
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `sesame` - Sesame
+              * `sulphites` - Sulphites
+              * `lupin` - Lupin
+              * `molluscs` - Molluscs
+            x-spec-enum-id: c4abf6f6af9be777
+          maxItems: 14
+        diets:
+          type: array
+          items:
+            enum:
+            - vegetarian
+            - vegan
+            - pork_free
+            type: string
+            description: |-
+              * `vegetarian` - Vegetarian
+              * `vegan` - Vegan
+              * `pork_free` - Pork Free
+            x-spec-enum-id: cf28b01d0b1a461b
+          maxItems: 3
+        craving:
+          enum:
+          - anything
+          - filling
+          - light
+          - sweet
+          type: string
+          description: |-
+            * `anything` - Anything
+            * `filling` - Filling
+            * `light` - Light
+            * `sweet` - Sweet
+          x-spec-enum-id: b2af6bab09d174ee
+          default: anything
+      required:
+      - budget_kurus
+      - party_size
+    MealSuggestion:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/SuggestionKind'
+        total_kurus:
+          type: integer
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealSuggestionLine'
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealReason'
+      required:
+      - kind
+      - total_kurus
+      - lines
+      - reasons
+      additionalProperties: false
+    MealSuggestionLine:
+      type: object
+      properties:
+        id:
+          type: string
+        is_combo:
+          type: boolean
+        name:
+          type: string
+        size_label:
+          type: string
+        photo_url:
+          anyOf:
+          - type: string
+          - type: 'null'
+        price_kurus:
+          type: integer
+        quantity:
+          type: integer
+        allergens:
+          anyOf:
+          - type: array
+            items:
+              $ref: '#/components/schemas/Allergen'
+          - type: 'null'
+      required:
+      - id
+      - is_combo
+      - name
+      - size_label
+      - photo_url
+      - price_kurus
+      - quantity
+      - allergens
+      additionalProperties: false
+    MealSuggestions:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/MealOutcome'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealSuggestion'
+        lowest_budget_kurus:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        lowest_food_budget_kurus:
+          anyOf:
+          - type: integer
+          - type: 'null'
+      required:
+      - outcome
+      - suggestions
+      - lowest_budget_kurus
+      - lowest_food_budget_kurus
+      additionalProperties: false
+    MenuItemDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        version:
+          type: integer
+        name:
+          type: string
+        description:
+          type: string
+        ingredients:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        calories:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        duration_minutes:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/DietTag'
+        contains_alcohol:
+          type: boolean
+        contains_pork:
+          type: boolean
+        is_active:
+          type: boolean
+        sizes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuSizeDetail'
+      required:
+      - id
+      - version
+      - name
+      - description
+      - ingredients
+      - photo
+      - calories
+      - duration_minutes
+      - tags
+      - contains_alcohol
+      - contains_pork
+      - is_active
+      - sizes
+      additionalProperties: false
+    MenuKind:
+      type: string
+      enum:
+      - product
+      - service
+      - catalog
+    MenuOrderRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 5000
+      required:
+      - ids
+    MenuSectionDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        version:
+          type: integer
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/MenuKind'
+        course:
+          $ref: '#/components/schemas/Course'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuItemDetail'
+      required:
+      - id
+      - version
+      - name
+      - kind
+      - course
+      - items
+      additionalProperties: false
+    MenuSizeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+        price_kurus:
+          type: integer
+        allergens:
+          anyOf:
+          - type: array
+            items:
+              $ref: '#/components/schemas/Allergen'
+          - type: 'null'
+        serving_count:
+          type: integer
+        sold_out:
+          type: boolean
+      required:
+      - id
+      - label
+      - price_kurus
+      - allergens
+      - serving_count
+      - sold_out
+      additionalProperties: false
+    MenuSizeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        label:
+          type: string
+          maxLength: 40
+        price_kurus:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        allergens:
+          type:
+          - array
+          - 'null'
+          items:
+            enum:
+            - gluten
+            - crustaceans
+            - eggs
+            - fish
+            - peanuts
+            - soy
+            - milk
+            - tree_nuts
+            - celery
+            - mustard
+            - sesame
+            - sulphites
+            - lupin
+            - molluscs
+            type: string
+            description: |-
+              * `gluten` - Gluten
+              * `crustaceans` - Crustaceans
+              * `eggs` - Eggs
+              * `fish` - Fish
+              * `peanuts` - Peanuts
+              * `soy` - Soy
+              * `milk` - Milk
+              * `tree_nuts` - Tree Nuts
+              * `celery` - Celery
+              * `mustard` - Mustard
+              * `sesame` - Sesame
+              * `sulphites` - Sulphites
+              * `lupin` - Lupin
+              * `molluscs` - Molluscs
+            x-spec-enum-id: c4abf6f6af9be777
+          maxItems: 14
+        serving_count:
+          type: integer
+          maximum: 50
+          minimum: 1
+      required:
+      - allergens
+      - id
+      - label
+      - price_kurus
+      - serving_count
+    MenuVenue:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        meal_helper_on:
+          type: boolean
+      required:
+      - id
+      - name
+      - category
+      - phone
+      - messaging_number
+      - meal_helper_on
+      additionalProperties: false
     MyBusiness:
       type: object
       properties:
@@ -1902,6 +3291,58 @@ components:
       - free
       - trial
       - paid
+    PriceChange:
+      type: object
+      properties:
+        id:
+          type: string
+        is_combo:
+          type: boolean
+        name:
+          type: string
+        size_label:
+          type: string
+        old_price_kurus:
+          type: integer
+        new_price_kurus:
+          type: integer
+      required:
+      - id
+      - is_combo
+      - name
+      - size_label
+      - old_price_kurus
+      - new_price_kurus
+      additionalProperties: false
+    PublicMenu:
+      type: object
+      properties:
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuSectionDetail'
+        combos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComboDetail'
+        venue:
+          $ref: '#/components/schemas/MenuVenue'
+        table_label:
+          anyOf:
+          - type: string
+          - type: 'null'
+        prices_updated_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+      required:
+      - sections
+      - combos
+      - venue
+      - table_label
+      - prices_updated_at
+      additionalProperties: false
     ReceivedInvitation:
       type: object
       properties:
@@ -1929,11 +3370,91 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    RepricingPreview:
+      type: object
+      properties:
+        menu_revision:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceChange'
+      required:
+      - menu_revision
+      - changes
+      additionalProperties: false
+    RepricingRuleRequest:
+      type: object
+      properties:
+        percent:
+          type: number
+          format: double
+          maximum: 500
+          minimum: -90
+        step_kurus:
+          type: integer
+          maximum: 10000
+          minimum: 1
+        section_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 5000
+        include_combos:
+          type: boolean
+      required:
+      - include_combos
+      - percent
+      - section_ids
+      - step_kurus
+    RepricingSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        percent:
+          type: number
+          format: double
+        change_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - percent
+      - change_count
+      - created_at
+      additionalProperties: false
+    RepricingUndoResult:
+      type: object
+      properties:
+        restored_count:
+          type: integer
+        skipped_count:
+          type: integer
+      required:
+      - restored_count
+      - skipped_count
+      additionalProperties: false
     Role:
       type: string
       enum:
       - member
       - admin
+    SavedMenuEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        version:
+          type: integer
+      required:
+      - id
+      - version
+      additionalProperties: false
     SentInvitation:
       type: object
       properties:
@@ -1967,6 +3488,20 @@ components:
       - tokens
       - account
       additionalProperties: false
+    SoldOutRequest:
+      type: object
+      properties:
+        sold_out:
+          type: boolean
+      required:
+      - sold_out
+    SuggestionKind:
+      type: string
+      enum:
+      - best_match
+      - low_price
+      - house_combo
+      - alternative
     Team:
       type: object
       properties:
@@ -2066,6 +3601,162 @@ components:
       required:
       - unread_count
       additionalProperties: false
+    UpdateComboRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        price_kurus:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        serving_count:
+          type: integer
+          maximum: 50
+          minimum: 1
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComboLineRequest'
+          maxItems: 20
+          minItems: 1
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - lines
+      - name
+      - price_kurus
+      - serving_count
+    UpdateMenuItemRequest:
+      type: object
+      properties:
+        section_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 500
+        ingredients:
+          type: string
+          maxLength: 500
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        calories:
+          type:
+          - integer
+          - 'null'
+          maximum: 20000
+          minimum: 0
+        duration_minutes:
+          type:
+          - integer
+          - 'null'
+          maximum: 1440
+          minimum: 1
+        tags:
+          type: array
+          items:
+            enum:
+            - vegetarian
+            - vegan
+            - spicy
+            - sugar_free
+            - local
+            type: string
+            description: |-
+              * `vegetarian` - Vegetarian
+              * `vegan` - Vegan
+              * `spicy` - Spicy
+              * `sugar_free` - Sugar Free
+              * `local` - Local
+            x-spec-enum-id: f59416445dae701b
+          maxItems: 5
+        contains_alcohol:
+          type: boolean
+        contains_pork:
+          type: boolean
+        is_active:
+          type: boolean
+        sizes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuSizeRequest'
+          maxItems: 50
+          minItems: 1
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - calories
+      - contains_alcohol
+      - contains_pork
+      - description
+      - duration_minutes
+      - ingredients
+      - is_active
+      - name
+      - photo_id
+      - section_id
+      - sizes
+      - tags
+    UpdateMenuSectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          enum:
+          - product
+          - service
+          - catalog
+          type: string
+          description: |-
+            * `product` - Product
+            * `service` - Service
+            * `catalog` - Catalog
+          x-spec-enum-id: 96cc32667755ce27
+        course:
+          enum:
+          - main
+          - snack
+          - drink
+          - dessert
+          - other
+          type: string
+          description: |-
+            * `main` - Main
+            * `snack` - Snack
+            * `drink` - Drink
+            * `dessert` - Dessert
+            * `other` - Other
+          x-spec-enum-id: cae7ada0a6e5de00
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - course
+      - kind
+      - name
     UploadRequest:
       type: object
       properties:

@@ -9,4 +9,6 @@ urlpatterns = [
     path("", include("apps.notifications.urls")),
     path("", include("apps.audit.urls")),
     path("", include("apps.businesses.urls")),
+    path("", include("apps.menus.urls")),
+    path("", include("apps.meal_helper.urls")),
 ]

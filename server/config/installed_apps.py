@@ -6,4 +6,6 @@ DOMAIN_APPS = [
     "apps.notifications",
     "apps.audit",
     "apps.businesses",
+    "apps.menus",
+    "apps.meal_helper",
 ]
