@@ -8,4 +8,5 @@ DOMAIN_APPS = [
     "apps.businesses",
     "apps.menus",
     "apps.meal_helper",
+    "apps.search_index",
 ]

@@ -1,0 +1,80 @@
+"""The compact in-memory form of an indexed document."""
+
+import math
+from datetime import datetime
+from functools import lru_cache
+from sys import intern
+from typing import NamedTuple
+
+
+class DocumentRow(NamedTuple):
+    """The columns of `IndexedDocument` that a process loads."""
+
+    document_type: str
+    target_id: str
+    is_removed: bool
+    business_id: str
+    title_words: str
+    keyword_words: str
+    sort_key: str
+    visible_from: datetime | None
+    visible_until: datetime | None
+    lat: float | None
+    lng: float | None
+    variants: list[tuple[int, list[str] | None]]
+
+
+class DocumentWords(NamedTuple):
+    title: frozenset[str]
+    keywords: frozenset[str]
+    combined: frozenset[str]
+
+
+class Entry(NamedTuple):
+    """A document, or one variant of a product. Tuple order is result order."""
+
+    price_kurus: int
+    sort_key: str
+    target_id: str
+    document_type: str
+    variant_index: int
+    business_id: str
+    words: DocumentWords
+    allergens: frozenset[str] | None
+    visible_from: float
+    visible_until: float
+
+
+MIN_TIMESTAMP = -math.inf
+MAX_TIMESTAMP = math.inf
+
+
+def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
+    """Build one entry per variant. Values that repeat across documents share one object."""
+    return tuple(
+        Entry(
+            price_kurus,
+            intern(row.sort_key),
+            row.target_id,
+            intern(row.document_type),
+            variant_index,
+            intern(row.business_id),
+            _parse_words(row.title_words, row.keyword_words),
+            None if allergens is None else _build_allergen_set(*allergens),
+            row.visible_from.timestamp() if row.visible_from else MIN_TIMESTAMP,
+            row.visible_until.timestamp() if row.visible_until else MAX_TIMESTAMP,
+        )
+        for variant_index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
+    )
+
+
+@lru_cache(maxsize=20_000)
+def _parse_words(title_words: str, keyword_words: str) -> DocumentWords:
+    title = frozenset(map(intern, title_words.split()))
+    keywords = frozenset(map(intern, keyword_words.split()))
+    return DocumentWords(title, keywords, title | keywords if keywords else title)
+
+
+@lru_cache(maxsize=2_000)
+def _build_allergen_set(*allergens: str) -> frozenset[str]:
+    return frozenset(allergens)

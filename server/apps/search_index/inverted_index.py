@@ -1,0 +1,125 @@
+"""A per-process inverted index over `IndexedDocument`, updated incrementally.
+
+Posting lists are kept in result order, so a query reads only as many entries as it returns,
+whatever the size of the city.
+"""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+from apps.search_index.documents import DocumentType
+from apps.search_index.entries import DocumentRow, Entry, build_entries
+from apps.search_index.models import IndexedDocument, IndexState
+
+LOAD_CHUNK_SIZE = 5000
+
+
+class PostingLists:
+    """Sorted entries by word, for one field of one document type."""
+
+    def __init__(self) -> None:
+        self.entries_by_word: dict[str, list[Entry]] = {}
+        self._business_ids_by_word: dict[str, frozenset[str]] = {}
+        self._unsorted_words: set[str] = set()
+
+    def add_entry(self, entry: Entry, words: Iterable[str]) -> None:
+        """Append `entry`. Call `sort_entries` before the next read or removal."""
+        for word in words:
+            self.entries_by_word.setdefault(word, []).append(entry)
+            self._unsorted_words.add(word)
+
+    def remove_entry(self, entry: Entry, words: Iterable[str]) -> None:
+        for word in words:
+            entries = self.entries_by_word[word]
+            del entries[bisect_left(entries, entry)]
+            self._business_ids_by_word.pop(word, None)
+            if not entries:
+                del self.entries_by_word[word]
+
+    def sort_entries(self) -> None:
+        for word in self._unsorted_words:
+            self.entries_by_word[word].sort()
+            self._business_ids_by_word.pop(word, None)
+        self._unsorted_words.clear()
+
+    def get_business_ids(self, word: str) -> frozenset[str]:
+        if word not in self._business_ids_by_word:
+            self._business_ids_by_word[word] = frozenset(
+                entry.business_id for entry in self.entries_by_word[word]
+            )
+        return self._business_ids_by_word[word]
+
+
+class InvertedIndex:
+    def __init__(self, generation: UUID | None = None) -> None:
+        self.generation = generation
+        self.revision = 0
+        self.vocabulary: list[str] = []
+        self.title_postings: defaultdict[str, PostingLists] = defaultdict(PostingLists)
+        self.keyword_postings: defaultdict[str, PostingLists] = defaultdict(PostingLists)
+        self.entries_by_business: defaultdict[str, list[Entry]] = defaultdict(list)
+        # A business is listed exactly while it has a position here.
+        self.venue_positions: dict[str, tuple[float, float]] = {}
+        self._entries: defaultdict[str, dict[str, tuple[Entry, ...]]] = defaultdict(dict)
+
+    def load_changes(self, revision: int) -> None:
+        """Apply every row written since `self.revision`."""
+        changed_rows = IndexedDocument.objects.filter(revision__gt=self.revision)
+        if self.revision == 0:
+            changed_rows = changed_rows.filter(is_removed=False)
+        added_entries: list[Entry] = []
+        for values in changed_rows.values_list(*DocumentRow._fields).iterator(LOAD_CHUNK_SIZE):
+            row = DocumentRow(*values)
+            self._remove_document(row)
+            if not row.is_removed:
+                added_entries += self._register_document(row)
+        self._add_postings(added_entries)
+        self.revision = revision
+
+    def _remove_document(self, row: DocumentRow) -> None:
+        for entry in self._entries[row.document_type].pop(row.target_id, ()):
+            self.title_postings[entry.document_type].remove_entry(entry, entry.words.title)
+            self.keyword_postings[entry.document_type].remove_entry(entry, entry.words.keywords)
+            self.entries_by_business[entry.business_id].remove(entry)
+        if row.document_type == DocumentType.VENUE:
+            self.venue_positions.pop(row.target_id, None)
+
+    def _register_document(self, row: DocumentRow) -> tuple[Entry, ...]:
+        entries = self._entries[row.document_type][row.target_id] = build_entries(row)
+        if row.document_type == DocumentType.VENUE:
+            self.venue_positions[row.target_id] = (row.lat or 0.0, row.lng or 0.0)
+        return entries
+
+    def _add_postings(self, entries: list[Entry]) -> None:
+        for entry in entries:
+            self.title_postings[entry.document_type].add_entry(entry, entry.words.title)
+            self.keyword_postings[entry.document_type].add_entry(entry, entry.words.keywords)
+            self.entries_by_business[entry.business_id].append(entry)
+        words: set[str] = set()
+        for postings in (*self.title_postings.values(), *self.keyword_postings.values()):
+            postings.sort_entries()
+            words.update(postings.entries_by_word)
+        self.vocabulary = sorted(words)
+
+
+class IndexCache:
+    """Holds the process's index between requests. Callers serialise access."""
+
+    def __init__(self) -> None:
+        self._index = InvertedIndex()
+
+    def get_current_index(self) -> InvertedIndex:
+        """Return the index at the committed revision: one query while nothing has changed."""
+        states = IndexState.objects.values_list("generation", "revision")
+        generation, revision = next(iter(states), (None, 0))
+        index = self._index
+        if generation != index.generation or revision < index.revision:
+            index = InvertedIndex(generation)
+        if revision > index.revision:
+            # If loading raises, the next call starts again instead of using a partial index.
+            self._index = InvertedIndex()
+            index.load_changes(revision)
+        self._index = index
+        return index

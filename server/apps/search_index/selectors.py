@@ -1,0 +1,196 @@
+"""Queries over the search index."""
+
+import heapq
+import math
+import threading
+import time
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import chain, islice
+from typing import Literal
+
+from apps.search_index.documents import DocumentType
+from apps.search_index.entries import Entry
+from apps.search_index.inverted_index import IndexCache, InvertedIndex, PostingLists
+from apps.search_index.words import find_words_with_prefix, find_words_with_typo, split_words
+
+MAX_COUNT = 100
+MAX_QUERY_WORD_COUNT = 8
+MIN_TYPO_WORD_LENGTH = 4
+
+# The vocabulary words that one query word matches.
+Term = frozenset[str]
+
+_index_cache = IndexCache()
+_index_lock = threading.Lock()
+
+
+@dataclass(frozen=True, kw_only=True)
+class SearchRequest:
+    """One page of one result list.
+
+    `order="distance"` needs `origin` as (lat, lng) and returns only documents that have a
+    business. `excluded_allergens` also excludes variants whose allergens are undeclared.
+    """
+
+    types: Sequence[DocumentType]
+    offset: int = 0
+    limit: int = 20
+    order: Literal["relevance", "price", "distance"] = "relevance"
+    origin: tuple[float, float] | None = None
+    excluded_allergens: frozenset[str] = frozenset()
+    business_filter: Callable[[str], bool] | None = None
+
+
+@dataclass(frozen=True)
+class SearchPage:
+    """`entries` has the cheapest matching variant of each product. `count` stops at MAX_COUNT."""
+
+    entries: list[Entry]
+    count: int
+    has_more: bool
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    pages: list[SearchPage]
+    is_typo_corrected: bool
+
+
+def search_documents(query: str, requests: Sequence[SearchRequest]) -> SearchResult:
+    """Return one page per request of the documents that match every word prefix of `query`.
+
+    One typo is allowed only if no document of any type matches exactly, so all result lists of
+    a query agree on its meaning.
+    """
+    words = split_words(query)[:MAX_QUERY_WORD_COUNT]
+    with _index_lock:
+        index = _index_cache.get_current_index()
+        terms = [frozenset(find_words_with_prefix(index.vocabulary, word)) for word in words]
+        corrected_terms = None if _has_match(index, terms) else _correct_typo(index, words, terms)
+        pages = [_build_page(index, corrected_terms or terms, request) for request in requests]
+    return SearchResult(pages, is_typo_corrected=corrected_terms is not None)
+
+
+def _has_match(index: InvertedIndex, terms: list[Term]) -> bool:
+    requests = (SearchRequest(types=[document_type]) for document_type in DocumentType)
+    return any(next(_iterate_by_rank(index, terms, request), None) for request in requests)
+
+
+def _correct_typo(index: InvertedIndex, words: list[str], terms: list[Term]) -> list[Term] | None:
+    for word_index, word in enumerate(words):
+        if len(word) >= MIN_TYPO_WORD_LENGTH:
+            corrected_terms = terms.copy()
+            corrected_terms[word_index] = frozenset(find_words_with_typo(index.vocabulary, word))
+            if _has_match(index, corrected_terms):
+                return corrected_terms
+    return None
+
+
+def _build_page(index: InvertedIndex, terms: list[Term], request: SearchRequest) -> SearchPage:
+    end_index = request.offset + request.limit
+    matches = list(islice(_iterate_by_rank(index, terms, request), max(end_index + 1, MAX_COUNT)))
+    ordered_matches: Iterable[Entry] = matches
+    if matches and request.order == "distance" and request.origin:
+        ordered_matches = _iterate_by_distance(index, terms, request, request.origin)
+    return SearchPage(
+        entries=list(islice(ordered_matches, request.offset, end_index)),
+        count=min(len(matches), MAX_COUNT),
+        has_more=len(matches) > end_index,
+    )
+
+
+def _iterate_by_rank(
+    index: InvertedIndex, terms: list[Term], request: SearchRequest
+) -> Iterator[Entry]:
+    if not terms:
+        return iter(())
+    title_fields = [index.title_postings[name] for name in request.types]
+    keyword_fields = [index.keyword_postings[name] for name in request.types]
+    title_lists, keyword_lists = min(
+        (
+            (_get_posting_lists(title_fields, term), _get_posting_lists(keyword_fields, term))
+            for term in terms
+        ),
+        key=lambda lists: sum(map(len, chain(*lists))),
+    )
+    if request.order == "price":
+        candidates: Iterable[Entry] = heapq.merge(*title_lists, *keyword_lists)
+    else:
+        candidates = chain(heapq.merge(*title_lists), heapq.merge(*keyword_lists))
+    return _filter_entries(index, _match_terms(candidates, terms), request)
+
+
+def _get_posting_lists(fields: list[PostingLists], term: Term) -> list[list[Entry]]:
+    return [
+        field.entries_by_word[word]
+        for field in fields
+        for word in term
+        if word in field.entries_by_word
+    ]
+
+
+def _iterate_by_distance(
+    index: InvertedIndex, terms: list[Term], request: SearchRequest, origin: tuple[float, float]
+) -> Iterator[Entry]:
+    fields = [
+        postings[name]
+        for name in request.types
+        for postings in (index.title_postings, index.keyword_postings)
+    ]
+    business_ids = set(index.venue_positions).intersection(
+        *(_get_business_ids(fields, term) for term in terms)
+    )
+    origin_lat, origin_lng = origin
+    lng_scale = math.cos(math.radians(origin_lat))
+    distances = [
+        (math.hypot(lat - origin_lat, (lng - origin_lng) * lng_scale), business_id)
+        for business_id in business_ids
+        for lat, lng in (index.venue_positions[business_id],)
+    ]
+    heapq.heapify(distances)
+    while distances:
+        _, business_id = heapq.heappop(distances)
+        matches = _match_terms(index.entries_by_business[business_id], terms)
+        entries = sorted(entry for entry in matches if entry.document_type in request.types)
+        yield from _filter_entries(index, entries, request)
+
+
+def _get_business_ids(fields: list[PostingLists], term: Term) -> set[str]:
+    return set().union(
+        *(
+            field.get_business_ids(word)
+            for field in fields
+            for word in term
+            if word in field.entries_by_word
+        )
+    )
+
+
+def _match_terms(entries: Iterable[Entry], terms: list[Term]) -> Iterator[Entry]:
+    for entry in entries:
+        for term in terms:
+            if term.isdisjoint(entry.words.combined):
+                break
+        else:
+            yield entry
+
+
+def _filter_entries(
+    index: InvertedIndex, entries: Iterable[Entry], request: SearchRequest
+) -> Iterator[Entry]:
+    """Yield the first entry of each document that is visible now and passes the filters."""
+    now = time.time()
+    excluded_allergens = request.excluded_allergens
+    seen_ids: set[str] = set()
+    for entry in entries:
+        if entry.target_id in seen_ids or not entry.visible_from <= now < entry.visible_until:
+            continue
+        if entry.business_id and entry.business_id not in index.venue_positions:
+            continue
+        if excluded_allergens and (entry.allergens is None or entry.allergens & excluded_allergens):
+            continue
+        if request.business_filter and not request.business_filter(entry.business_id):
+            continue
+        seen_ids.add(entry.target_id)
+        yield entry

@@ -1,0 +1,36 @@
+from datetime import datetime
+from typing import TypedDict
+
+from apps.businesses.schemas import VenueReference
+from apps.stories.models import StoryReportReason, StoryStatus
+from apps.uploads.schemas import Image
+
+
+class StorySummary(TypedDict):
+    id: str
+    photo: Image | None
+    caption: str
+    created_at: datetime
+    expires_at: datetime
+
+
+class StoryGroup(TypedDict):
+    """One venue's current stories, oldest first."""
+
+    venue: VenueReference
+    is_followed: bool
+    stories: list[StorySummary]
+
+
+class StoryGroups(TypedDict):
+    results: list[StoryGroup]
+
+
+class ManagedStory(StorySummary):
+    status: StoryStatus
+
+
+class ReportedStory(ManagedStory):
+    venue: VenueReference
+    # One element per report.
+    report_reasons: list[StoryReportReason]
