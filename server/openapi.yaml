@@ -339,6 +339,460 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/events:
+    get:
+      operationId: get_admin_events
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: period
+        schema:
+          enum:
+          - current
+          - past
+          type: string
+          x-spec-enum-id: 4eb4e218060206d4
+          default: current
+          minLength: 1
+        description: |-
+          * `current` - current
+          * `past` - past
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ManagedEvent'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_admin_events
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/events/{event_id}:
+    get:
+      operationId: get_admin_events_event_id
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_admin_events_event_id
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/events/{event_id}/cancel:
+    post:
+      operationId: post_admin_events_event_id_cancel
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/guides:
+    get:
+      operationId: get_admin_guides
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ManagedGuideSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_admin_guides
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuideCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedGuide'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/guides/{guide_id}:
+    get:
+      operationId: get_admin_guides_guide_id
+      parameters:
+      - in: path
+        name: guide_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedGuide'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_admin_guides_guide_id
+      parameters:
+      - in: path
+        name: guide_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GuideUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedGuide'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_admin_guides_guide_id
+      parameters:
+      - in: path
+        name: guide_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/places:
+    post:
+      operationId: post_admin_places
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/places/{place_id}:
+    put:
+      operationId: put_admin_places_place_id
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlaceUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_admin_places_place_id
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/reported-stories:
+    get:
+      operationId: get_admin_reported_stories
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReportedStory'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/stories/{story_id}/decision:
+    post:
+      operationId: post_admin_stories_story_id_decision
+      parameters:
+      - in: path
+        name: story_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryDecisionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/auth/refresh:
     post:
       operationId: post_auth_refresh
@@ -433,6 +887,392 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/campaigns:
+    get:
+      operationId: get_businesses_business_id_campaigns
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: period
+        schema:
+          enum:
+          - current
+          - past
+          type: string
+          x-spec-enum-id: 4eb4e218060206d4
+          default: current
+          minLength: 1
+        description: |-
+          * `current` - current
+          * `past` - past
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ManagedCampaign'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_campaigns
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedCampaign'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/campaigns/{campaign_id}:
+    get:
+      operationId: get_businesses_business_id_campaigns_campaign_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedCampaign'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_businesses_business_id_campaigns_campaign_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedCampaign'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/campaigns/{campaign_id}/end:
+    post:
+      operationId: post_businesses_business_id_campaigns_campaign_id_end
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedCampaign'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/events:
+    get:
+      operationId: get_businesses_business_id_events
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: period
+        schema:
+          enum:
+          - current
+          - past
+          type: string
+          x-spec-enum-id: 4eb4e218060206d4
+          default: current
+          minLength: 1
+        description: |-
+          * `current` - current
+          * `past` - past
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ManagedEvent'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_events
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/events/{event_id}:
+    get:
+      operationId: get_businesses_business_id_events_event_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_businesses_business_id_events_event_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/events/{event_id}/cancel:
+    post:
+      operationId: post_businesses_business_id_events_event_id_cancel
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedEvent'
           description: ''
         4XX:
           content:
@@ -1163,6 +2003,167 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/stories:
+    get:
+      operationId: get_businesses_business_id_stories
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: period
+        schema:
+          enum:
+          - current
+          - past
+          type: string
+          x-spec-enum-id: 4eb4e218060206d4
+          default: current
+          minLength: 1
+        description: |-
+          * `current` - current
+          * `past` - past
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ManagedStory'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_stories
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryCreateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stories/{story_id}:
+    put:
+      operationId: put_businesses_business_id_stories_story_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: story_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryCaptionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stories/{story_id}/end:
+    post:
+      operationId: post_businesses_business_id_stories_story_id_end
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: story_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/team:
     get:
       operationId: get_businesses_business_id_team
@@ -1253,6 +2254,91 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/calendar.ics:
+    get:
+      operationId: get_calendar_ics
+      description: The subscription feed. Cancelled events stay in it, so that subscribers
+        are updated.
+      tags:
+      - calendar.ics
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+          description: ''
+  /api/v1/campaigns:
+    get:
+      operationId: get_campaigns
+      description: Active campaigns, those that end soonest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/CampaignSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/campaigns/{campaign_id}:
+    get:
+      operationId: get_campaigns_campaign_id
+      parameters:
+      - in: path
+        name: campaign_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/city:
     get:
       operationId: get_city
@@ -1296,6 +2382,254 @@ paths:
               schema:
                 type: object
                 additionalProperties: {}
+          description: ''
+  /api/v1/event-days:
+    get:
+      operationId: get_event_days
+      description: The dates to mark on the calendar.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - concert
+          - festival
+          - exhibition
+          - workshop
+          type: string
+          x-spec-enum-id: 806ffe66fd70ee18
+          minLength: 1
+        description: |-
+          * `concert` - Concert
+          * `festival` - Festival
+          * `exhibition` - Exhibition
+          * `workshop` - Workshop
+      tags:
+      - event-days
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDays'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/events:
+    get:
+      operationId: get_events
+      description: Events that overlap the date range and have not ended, by start.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - concert
+          - festival
+          - exhibition
+          - workshop
+          type: string
+          x-spec-enum-id: 806ffe66fd70ee18
+          minLength: 1
+        description: |-
+          * `concert` - Concert
+          * `festival` - Festival
+          * `exhibition` - Exhibition
+          * `workshop` - Workshop
+      tags:
+      - events
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/EventSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/events/{event_id}:
+    get:
+      operationId: get_events_event_id
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - events
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/events/{event_id}/calendar.ics:
+    get:
+      operationId: get_events_event_id_calendar_ics
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - events
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+          description: ''
+  /api/v1/guides:
+    get:
+      operationId: get_guides
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - guide
+          - collection
+          type: string
+          x-spec-enum-id: c95dffed383a901f
+          minLength: 1
+        description: |-
+          * `guide` - Guide
+          * `collection` - Collection
+      tags:
+      - guides
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/GuideSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/guides/{guide_id}:
+    get:
+      operationId: get_guides_guide_id
+      parameters:
+      - in: path
+        name: guide_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - guides
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuideDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
           description: ''
   /api/v1/health:
     get:
@@ -1398,6 +2732,252 @@ paths:
               schema:
                 $ref: '#/components/schemas/BusinessDetail'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/favourite-keys:
+    get:
+      operationId: get_me_favourite_keys
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouriteKeys'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/favourites:
+    get:
+      operationId: get_me_favourites
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: target_type
+        schema:
+          enum:
+          - venue
+          - place
+          - event
+          - campaign
+          - guide
+          type: string
+          x-spec-enum-id: 5618bc2b025458f5
+          minLength: 1
+        description: |-
+          * `venue` - Venue
+          * `place` - Place
+          * `event` - Event
+          * `campaign` - Campaign
+          * `guide` - Guide
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/FavouriteEntry'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/favourites/{target_type}/{target_id}:
+    put:
+      operationId: put_me_favourites_target_type_target_id
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+          enum:
+          - campaign
+          - event
+          - guide
+          - place
+          - venue
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_me_favourites_target_type_target_id
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+          enum:
+          - campaign
+          - event
+          - guide
+          - place
+          - venue
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/followed-venue-ids:
+    get:
+      operationId: get_me_followed_venue_ids
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowedVenueIds'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/follows:
+    get:
+      operationId: get_me_follows
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/FollowedVenue'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/follows/{venue_id}:
+    put:
+      operationId: put_me_follows_venue_id
+      parameters:
+      - in: path
+        name: venue_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_me_follows_venue_id
+      parameters:
+      - in: path
+        name: venue_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -1550,6 +3130,147 @@ paths:
               schema:
                 $ref: '#/components/schemas/UnreadCount'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/places:
+    get:
+      operationId: get_places
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - museum
+          - park
+          - historic
+          type: string
+          x-spec-enum-id: ae754575615b2129
+          minLength: 1
+        description: |-
+          * `museum` - Museum
+          * `park` - Park
+          * `historic` - Historic
+      tags:
+      - places
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PlaceSummary'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/places/{place_id}:
+    get:
+      operationId: get_places_place_id
+      parameters:
+      - in: path
+        name: place_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - places
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/stories:
+    get:
+      operationId: get_stories
+      parameters:
+      - in: query
+        name: venue_id
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 30
+      tags:
+      - stories
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoryGroups'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/stories/{story_id}/reports:
+    post:
+      operationId: post_stories_story_id_reports
+      parameters:
+      - in: path
+        name: story_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - stories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoryReportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2095,6 +3816,167 @@ components:
       - approved
       - rejected
       - suspended
+    CampaignCreateRequest:
+      type: object
+      description: A `starts_at` that is null or in the past starts the campaign now.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 1000
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        starts_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        last_day:
+          type: string
+          format: date
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - body
+      - last_day
+      - photo_id
+      - starts_at
+      - title
+    CampaignDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        starts_at:
+          type: string
+          format: date-time
+        last_day:
+          type: string
+          format: date
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - id
+      - title
+      - body
+      - photo
+      - starts_at
+      - last_day
+      - venue
+      - address
+      - lat
+      - lng
+      additionalProperties: false
+    CampaignStatus:
+      type: string
+      enum:
+      - scheduled
+      - active
+      - ended
+    CampaignSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        starts_at:
+          type: string
+          format: date-time
+        last_day:
+          type: string
+          format: date
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+      required:
+      - id
+      - title
+      - body
+      - photo
+      - starts_at
+      - last_day
+      - venue
+      additionalProperties: false
+    CampaignTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - campaign
+        summary:
+          $ref: '#/components/schemas/CampaignSummary'
+      required:
+      - type
+      - summary
+      additionalProperties: false
+    CampaignUpdateRequest:
+      type: object
+      description: A `starts_at` that is null or in the past starts the campaign now.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 1000
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        starts_at:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        last_day:
+          type: string
+          format: date
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - body
+      - last_day
+      - photo_id
+      - starts_at
+      - title
     City:
       type: object
       properties:
@@ -2514,6 +4396,369 @@ components:
       - params
       - fields
       additionalProperties: false
+    EventCreateRequest:
+      type: object
+      description: Dates and times are on the city's clock. Both times are null for
+        an all-day event.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 2000
+        type:
+          enum:
+          - concert
+          - festival
+          - exhibition
+          - workshop
+          type: string
+          description: |-
+            * `concert` - Concert
+            * `festival` - Festival
+            * `exhibition` - Exhibition
+            * `workshop` - Workshop
+          x-spec-enum-id: 806ffe66fd70ee18
+        start_date:
+          type: string
+          format: date
+        start_time:
+          type:
+          - string
+          - 'null'
+          format: time
+        end_date:
+          type: string
+          format: date
+        end_time:
+          type:
+          - string
+          - 'null'
+          format: time
+        venue_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        address:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - address
+      - description
+      - end_date
+      - end_time
+      - lat
+      - lng
+      - photo_id
+      - start_date
+      - start_time
+      - title
+      - type
+      - venue_name
+    EventDays:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - days
+      additionalProperties: false
+    EventDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        business_id:
+          anyOf:
+          - type: string
+          - type: 'null'
+        title:
+          type: string
+        type:
+          $ref: '#/components/schemas/EventType'
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        first_day:
+          type: string
+          format: date
+        last_day:
+          type: string
+          format: date
+        is_all_day:
+          type: boolean
+        is_cancelled:
+          type: boolean
+        venue_name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        description:
+          type: string
+        address:
+          type: string
+        organizer:
+          anyOf:
+          - $ref: '#/components/schemas/VenueReference'
+          - type: 'null'
+      required:
+      - id
+      - business_id
+      - title
+      - type
+      - starts_at
+      - ends_at
+      - first_day
+      - last_day
+      - is_all_day
+      - is_cancelled
+      - venue_name
+      - lat
+      - lng
+      - photo
+      - description
+      - address
+      - organizer
+      additionalProperties: false
+    EventSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        business_id:
+          anyOf:
+          - type: string
+          - type: 'null'
+        title:
+          type: string
+        type:
+          $ref: '#/components/schemas/EventType'
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        first_day:
+          type: string
+          format: date
+        last_day:
+          type: string
+          format: date
+        is_all_day:
+          type: boolean
+        is_cancelled:
+          type: boolean
+        venue_name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+      required:
+      - id
+      - business_id
+      - title
+      - type
+      - starts_at
+      - ends_at
+      - first_day
+      - last_day
+      - is_all_day
+      - is_cancelled
+      - venue_name
+      - lat
+      - lng
+      - photo
+      additionalProperties: false
+    EventTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - event
+        summary:
+          $ref: '#/components/schemas/EventSummary'
+      required:
+      - type
+      - summary
+      additionalProperties: false
+    EventType:
+      type: string
+      enum:
+      - concert
+      - festival
+      - exhibition
+      - workshop
+    EventUpdateRequest:
+      type: object
+      description: Dates and times are on the city's clock. Both times are null for
+        an all-day event.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description:
+          type: string
+          maxLength: 2000
+        type:
+          enum:
+          - concert
+          - festival
+          - exhibition
+          - workshop
+          type: string
+          description: |-
+            * `concert` - Concert
+            * `festival` - Festival
+            * `exhibition` - Exhibition
+            * `workshop` - Workshop
+          x-spec-enum-id: 806ffe66fd70ee18
+        start_date:
+          type: string
+          format: date
+        start_time:
+          type:
+          - string
+          - 'null'
+          format: time
+        end_date:
+          type: string
+          format: date
+        end_time:
+          type:
+          - string
+          - 'null'
+          format: time
+        venue_name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        address:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        photo_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - address
+      - base_version
+      - description
+      - end_date
+      - end_time
+      - lat
+      - lng
+      - photo_id
+      - start_date
+      - start_time
+      - title
+      - type
+      - venue_name
+    FavouriteEntry:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetType'
+        target_id:
+          type: string
+        title:
+          type: string
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+          - $ref: '#/components/schemas/CampaignTarget'
+          - $ref: '#/components/schemas/GuideTarget'
+          - type: 'null'
+      required:
+      - target_type
+      - target_id
+      - title
+      - target
+      additionalProperties: false
+    FavouriteKey:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetType'
+        target_id:
+          type: string
+      required:
+      - target_type
+      - target_id
+      additionalProperties: false
+    FavouriteKeys:
+      type: object
+      properties:
+        keys:
+          type: array
+          items:
+            $ref: '#/components/schemas/FavouriteKey'
+      required:
+      - keys
+      additionalProperties: false
     FieldError:
       type: object
       properties:
@@ -2528,6 +4773,242 @@ components:
       - code
       - message
       additionalProperties: false
+    FollowedVenue:
+      type: object
+      properties:
+        venue_id:
+          type: string
+        name:
+          type: string
+        venue:
+          anyOf:
+          - $ref: '#/components/schemas/VenueSummary'
+          - type: 'null'
+      required:
+      - venue_id
+      - name
+      - venue
+      additionalProperties: false
+    FollowedVenueIds:
+      type: object
+      properties:
+        venue_ids:
+          type: array
+          items:
+            type: string
+      required:
+      - venue_ids
+      additionalProperties: false
+    GuideCreateRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - guide
+          - collection
+          type: string
+          description: |-
+            * `guide` - Guide
+            * `collection` - Collection
+          x-spec-enum-id: c95dffed383a901f
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        subtitle:
+          type: string
+          maxLength: 140
+        body:
+          type: string
+          maxLength: 5000
+        cover_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        is_published:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideItemRequest'
+          maxItems: 50
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - body
+      - cover_id
+      - is_published
+      - items
+      - kind
+      - subtitle
+      - title
+    GuideDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        subtitle:
+          type: string
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        body:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideEntry'
+      required:
+      - id
+      - kind
+      - title
+      - subtitle
+      - cover
+      - body
+      - items
+      additionalProperties: false
+    GuideEntry:
+      type: object
+      properties:
+        note:
+          type: string
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+          - $ref: '#/components/schemas/CampaignTarget'
+          - $ref: '#/components/schemas/GuideTarget'
+      required:
+      - note
+      - target
+      additionalProperties: false
+    GuideItemRequest:
+      type: object
+      properties:
+        target_type:
+          enum:
+          - venue
+          - place
+          - event
+          - campaign
+          - guide
+          type: string
+          description: |-
+            * `venue` - Venue
+            * `place` - Place
+            * `event` - Event
+            * `campaign` - Campaign
+            * `guide` - Guide
+          x-spec-enum-id: 5618bc2b025458f5
+        target_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        note:
+          type: string
+          maxLength: 300
+      required:
+      - note
+      - target_id
+      - target_type
+    GuideKind:
+      type: string
+      enum:
+      - guide
+      - collection
+    GuideSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        subtitle:
+          type: string
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+      required:
+      - id
+      - kind
+      - title
+      - subtitle
+      - cover
+      additionalProperties: false
+    GuideTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - guide
+        summary:
+          $ref: '#/components/schemas/GuideSummary'
+      required:
+      - type
+      - summary
+      additionalProperties: false
+    GuideUpdateRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - guide
+          - collection
+          type: string
+          description: |-
+            * `guide` - Guide
+            * `collection` - Collection
+          x-spec-enum-id: c95dffed383a901f
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        subtitle:
+          type: string
+          maxLength: 140
+        body:
+          type: string
+          maxLength: 5000
+        cover_id:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        is_published:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideItemRequest'
+          maxItems: 50
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - body
+      - cover_id
+      - is_published
+      - items
+      - kind
+      - subtitle
+      - title
     Health:
       type: object
       properties:
@@ -2632,6 +5113,237 @@ components:
       enum:
       - tr
       - en
+    ManagedCampaign:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        starts_at:
+          type: string
+          format: date-time
+        last_day:
+          type: string
+          format: date
+        version:
+          type: integer
+        status:
+          $ref: '#/components/schemas/CampaignStatus'
+      required:
+      - id
+      - title
+      - body
+      - photo
+      - starts_at
+      - last_day
+      - version
+      - status
+      additionalProperties: false
+    ManagedEvent:
+      type: object
+      properties:
+        id:
+          type: string
+        business_id:
+          anyOf:
+          - type: string
+          - type: 'null'
+        title:
+          type: string
+        type:
+          $ref: '#/components/schemas/EventType'
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        first_day:
+          type: string
+          format: date
+        last_day:
+          type: string
+          format: date
+        is_all_day:
+          type: boolean
+        is_cancelled:
+          type: boolean
+        venue_name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        version:
+          type: integer
+        description:
+          type: string
+        address:
+          type: string
+        start_date:
+          type: string
+          format: date
+        start_time:
+          anyOf:
+          - type: string
+          - type: 'null'
+        end_date:
+          type: string
+          format: date
+        end_time:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - business_id
+      - title
+      - type
+      - starts_at
+      - ends_at
+      - first_day
+      - last_day
+      - is_all_day
+      - is_cancelled
+      - venue_name
+      - lat
+      - lng
+      - photo
+      - version
+      - description
+      - address
+      - start_date
+      - start_time
+      - end_date
+      - end_time
+      additionalProperties: false
+    ManagedGuide:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        subtitle:
+          type: string
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        version:
+          type: integer
+        is_published:
+          type: boolean
+        body:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedGuideEntry'
+      required:
+      - id
+      - kind
+      - title
+      - subtitle
+      - cover
+      - version
+      - is_published
+      - body
+      - items
+      additionalProperties: false
+    ManagedGuideEntry:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetType'
+        target_id:
+          type: string
+        note:
+          type: string
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+          - $ref: '#/components/schemas/CampaignTarget'
+          - $ref: '#/components/schemas/GuideTarget'
+          - type: 'null'
+      required:
+      - target_type
+      - target_id
+      - note
+      - target
+      additionalProperties: false
+    ManagedGuideSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        subtitle:
+          type: string
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        version:
+          type: integer
+        is_published:
+          type: boolean
+      required:
+      - id
+      - kind
+      - title
+      - subtitle
+      - cover
+      - version
+      - is_published
+      additionalProperties: false
+    ManagedStory:
+      type: object
+      properties:
+        id:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        caption:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/StoryStatus'
+      required:
+      - id
+      - photo
+      - caption
+      - created_at
+      - expires_at
+      - status
+      additionalProperties: false
     MealHelperSwitchRequest:
       type: object
       properties:
@@ -3285,6 +5997,255 @@ components:
           type: boolean
         contest_notify:
           type: boolean
+    PlaceCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          enum:
+          - museum
+          - park
+          - historic
+          type: string
+          description: |-
+            * `museum` - Museum
+            * `park` - Park
+            * `historic` - Historic
+          x-spec-enum-id: ae754575615b2129
+        description:
+          type: string
+          maxLength: 2000
+        visit_info:
+          type: string
+          maxLength: 1000
+        district:
+          type: string
+          maxLength: 60
+        address:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        photo_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 10
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - address
+      - description
+      - district
+      - kind
+      - lat
+      - lng
+      - name
+      - opening_hours
+      - photo_ids
+      - visit_info
+    PlaceDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+        version:
+          type: integer
+        description:
+          type: string
+        visit_info:
+          type: string
+        address:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+      required:
+      - id
+      - name
+      - kind
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      - version
+      - description
+      - visit_info
+      - address
+      - photos
+      additionalProperties: false
+    PlaceKind:
+      type: string
+      enum:
+      - museum
+      - park
+      - historic
+    PlaceSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+      required:
+      - id
+      - name
+      - kind
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      additionalProperties: false
+    PlaceTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - place
+        summary:
+          $ref: '#/components/schemas/PlaceSummary'
+      required:
+      - type
+      - summary
+      additionalProperties: false
+    PlaceUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          enum:
+          - museum
+          - park
+          - historic
+          type: string
+          description: |-
+            * `museum` - Museum
+            * `park` - Park
+            * `historic` - Historic
+          x-spec-enum-id: ae754575615b2129
+        description:
+          type: string
+          maxLength: 2000
+        visit_info:
+          type: string
+          maxLength: 1000
+        district:
+          type: string
+          maxLength: 60
+        address:
+          type: string
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHoursRequest'
+        photo_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 10
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - address
+      - base_version
+      - description
+      - district
+      - kind
+      - lat
+      - lng
+      - name
+      - opening_hours
+      - photo_ids
+      - visit_info
     Plan:
       type: string
       enum:
@@ -3370,6 +6331,41 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    ReportedStory:
+      type: object
+      properties:
+        id:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        caption:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/StoryStatus'
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        report_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryReportReason'
+      required:
+      - id
+      - photo
+      - caption
+      - created_at
+      - expires_at
+      - status
+      - venue
+      - report_reasons
+      additionalProperties: false
     RepricingPreview:
       type: object
       properties:
@@ -3495,6 +6491,131 @@ components:
           type: boolean
       required:
       - sold_out
+    StoryCaptionRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 160
+      required:
+      - caption
+    StoryCreateRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 160
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        photo_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - caption
+      - photo_id
+    StoryDecisionRequest:
+      type: object
+      properties:
+        decision:
+          enum:
+          - keep
+          - remove
+          type: string
+          description: |-
+            * `keep` - keep
+            * `remove` - remove
+          x-spec-enum-id: e2f8fe7651a8a8e2
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - decision
+    StoryGroup:
+      type: object
+      properties:
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        is_followed:
+          type: boolean
+        stories:
+          type: array
+          items:
+            $ref: '#/components/schemas/StorySummary'
+      required:
+      - venue
+      - is_followed
+      - stories
+      additionalProperties: false
+    StoryGroups:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryGroup'
+      required:
+      - results
+      additionalProperties: false
+    StoryReportReason:
+      type: string
+      enum:
+      - offensive
+      - misleading
+      - spam
+      - other
+    StoryReportRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - offensive
+          - misleading
+          - spam
+          - other
+          type: string
+          description: |-
+            * `offensive` - Offensive
+            * `misleading` - Misleading
+            * `spam` - Spam
+            * `other` - Other
+          x-spec-enum-id: 0115acd2f76ca600
+      required:
+      - reason
+    StoryStatus:
+      type: string
+      enum:
+      - visible
+      - hidden
+      - approved
+      - removed
+    StorySummary:
+      type: object
+      properties:
+        id:
+          type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        caption:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - photo
+      - caption
+      - created_at
+      - expires_at
+      additionalProperties: false
     SuggestionKind:
       type: string
       enum:
@@ -3502,6 +6623,14 @@ components:
       - low_price
       - house_combo
       - alternative
+    TargetType:
+      type: string
+      enum:
+      - venue
+      - place
+      - event
+      - campaign
+      - guide
     Team:
       type: object
       properties:
@@ -3787,6 +6916,61 @@ components:
       - name
       - category
       - cover
+      additionalProperties: false
+    VenueSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      additionalProperties: false
+    VenueTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - venue
+        summary:
+          $ref: '#/components/schemas/VenueSummary'
+      required:
+      - type
+      - summary
       additionalProperties: false
     VerifyCodeRequest:
       type: object

@@ -11,4 +11,11 @@ urlpatterns = [
     path("", include("apps.businesses.urls")),
     path("", include("apps.menus.urls")),
     path("", include("apps.meal_helper.urls")),
+    path("", include("apps.follows.urls")),
+    path("", include("apps.events.urls")),
+    path("", include("apps.campaigns.urls")),
+    path("", include("apps.stories.urls")),
+    path("", include("apps.places.urls")),
+    path("", include("apps.guides.urls")),
+    path("", include("apps.member_favourites.urls")),
 ]

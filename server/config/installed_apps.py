@@ -9,4 +9,11 @@ DOMAIN_APPS = [
     "apps.menus",
     "apps.meal_helper",
     "apps.search_index",
+    "apps.follows",
+    "apps.favourites",
+    "apps.events",
+    "apps.campaigns",
+    "apps.stories",
+    "apps.places",
+    "apps.guides",
 ]

@@ -58,7 +58,7 @@ def get_this_week_events() -> QuerySet[Event]:
     return get_events_between(today, today + timedelta(days=6))
 
 
-def get_event_days(start_date: date, end_date: date, event_type: str | None) -> list[date]:
+def get_event_days(start_date: date, end_date: date, event_type: str | None = None) -> list[date]:
     """Return the dates in the range, from today on, that at least one event overlaps."""
     start_date = max(start_date, get_city_today())
     periods = get_events_between(start_date, end_date, event_type).values_list(

@@ -1,0 +1,54 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+
+from apps.accounts.api import AdminView, PublicView
+from apps.common.pagination import Page, get_cursor, paginate
+from apps.common.requests import validate_body, validate_query
+from apps.common.responses import Created, NoContent, Ok
+from apps.places.models import Place
+from apps.places.schemas import PlaceDetail, PlaceSummary
+from apps.places.selectors import SUMMARY_COLUMNS, build_place_detail, build_place_summary
+from apps.places.serializers import (
+    PlaceCreateSerializer,
+    PlaceQuerySerializer,
+    PlaceUpdateSerializer,
+)
+from apps.places.services import create_place, delete_place, update_place
+
+
+class PlaceListView(PublicView):
+    @extend_schema(parameters=[PlaceQuerySerializer])
+    def get(self, request: Request) -> Ok[Page[PlaceSummary]]:
+        places = Place.objects.filter(**validate_query(request, PlaceQuerySerializer))
+        return Ok(
+            paginate(
+                places.values(*SUMMARY_COLUMNS),
+                ordering=("sort_key", "id"),
+                cursor=get_cursor(request),
+                build_results=lambda rows: [build_place_summary(row) for row in rows],
+            )
+        )
+
+
+class PlaceView(PublicView):
+    def get(self, request: Request, place_id: str) -> Ok[PlaceDetail]:
+        return Ok(build_place_detail(Place.objects.get(id=place_id)))
+
+
+class AdminPlaceListView(AdminView):
+    @extend_schema(request=PlaceCreateSerializer)
+    def post(self, request: Request) -> Created[PlaceDetail]:
+        place = create_place(editor=self.user, **validate_body(request, PlaceCreateSerializer))
+        return Created(build_place_detail(place))
+
+
+class AdminPlaceView(AdminView):
+    @extend_schema(request=PlaceUpdateSerializer)
+    def put(self, request: Request, place_id: str) -> Ok[PlaceDetail]:
+        place = Place.objects.get(id=place_id)
+        body = validate_body(request, PlaceUpdateSerializer)
+        return Ok(build_place_detail(update_place(editor=self.user, place=place, **body)))
+
+    def delete(self, request: Request, place_id: str) -> NoContent:
+        delete_place(editor=self.user, place=Place.objects.get(id=place_id))
+        return NoContent()
