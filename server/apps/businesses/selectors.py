@@ -26,7 +26,7 @@ def get_listed_businesses() -> QuerySet[Business]:
 
 
 def get_listed_business(business_id: str) -> Business:
-    """Raise `DoesNotExist`, which the API answers with 404, for a business that is unknown or not listed."""
+    """Raise `DoesNotExist`, a 404 in the API, if the business is unknown or not listed."""
     return get_listed_businesses().get(id=business_id)
 
 
