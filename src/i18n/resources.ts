@@ -2,3 +2,5 @@
 export {common} from './locales/common';
 export {allergens} from './locales/allergens';
 export {app} from './locales/app';
+export {hours} from './locales/hours';
+export {location} from './locales/location';

@@ -14,7 +14,10 @@ function buildHours(...weekly: [number, string, string][]): OpeningHours {
 
 // 2027-01-11 is a Monday.
 function getStatusAt(hours: OpeningHours, cityTime: string) {
-  return getOpenStatus(hours, new Date(`${cityTime}+03:00`), 'Europe/Istanbul');
+  return getOpenStatus(hours, {
+    date: cityTime.slice(0, 10),
+    time: cityTime.slice(11, 16),
+  });
 }
 
 describe('getOpenStatus', () => {

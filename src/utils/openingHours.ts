@@ -1,5 +1,13 @@
-import {TZDate} from '@date-fns/tz';
-import {addDays, format} from 'date-fns';
+const MINUTES_PER_DAY = 24 * 60;
+const MS_PER_DAY = MINUTES_PER_DAY * 60 * 1000;
+const CLOSING_SOON_MINUTES = 30;
+const LOOK_AHEAD_DAYS = 7;
+
+/** The city's `yyyy-MM-dd` date and `HH:mm` time. */
+export interface WallClock {
+  date: string;
+  time: string;
+}
 
 /** Times are "HH:mm". A `close` that is not after `open` falls on the next day. */
 export interface TimeInterval {
@@ -21,7 +29,7 @@ export interface StatusChange {
 }
 
 /** `nextChange` is null when the state lasts for the whole look-ahead period. */
-export interface OpenStatus {
+export interface OpeningStatus {
   state: 'unknown' | 'open' | 'closingSoon' | 'closed';
   nextChange: StatusChange | null;
 }
@@ -35,24 +43,12 @@ interface MinuteRange {
 export const EMPTY_OPENING_HOURS: OpeningHours = {weekly: [], overrides: []};
 export const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
-const MINUTES_PER_DAY = 24 * 60;
-const CLOSING_SOON_MINUTES = 30;
-const LOOK_AHEAD_DAYS = 7;
-
 export function getOpenStatus(
   hours: OpeningHours,
-  now: Date | number,
-  timeZone: string,
-): OpenStatus {
-  const cityNow = new TZDate(Number(now), timeZone);
-  // Noon keeps calendar arithmetic clear of the phone's daylight saving changes.
-  const today = new Date(
-    cityNow.getFullYear(),
-    cityNow.getMonth(),
-    cityNow.getDate(),
-    12,
-  );
-  const minute = cityNow.getHours() * 60 + cityNow.getMinutes();
+  clock: WallClock,
+): OpeningStatus {
+  const today = clock.date;
+  const minute = parseMinutes(clock.time);
   const range = listOpenRanges(hours, today).find(({end}) => minute < end);
 
   if (range && range.start <= minute) {
@@ -74,13 +70,14 @@ export function getOpenStatus(
   };
 }
 
-export function isOpenAt(
-  hours: OpeningHours,
-  now: Date | number,
-  timeZone: string,
-): boolean {
-  const {state} = getOpenStatus(hours, now, timeZone);
+export function isOpenAt(hours: OpeningHours, clock: WallClock): boolean {
+  const {state} = getOpenStatus(hours, clock);
   return state === 'open' || state === 'closingSoon';
+}
+
+/** Returns 0 for a Sunday. `date` is `yyyy-MM-dd`, which parses as UTC. */
+export function getDayOfWeek(date: string): number {
+  return new Date(date).getUTCDay();
 }
 
 export function getWeeklyIntervals(
@@ -116,21 +113,14 @@ export function hasOverlap(intervals: TimeInterval[]): boolean {
   );
 }
 
-export function areOpeningHoursValid(hours: OpeningHours): boolean {
-  return ![
-    ...DAYS_FROM_MONDAY.map(day => getWeeklyIntervals(hours, day)),
-    ...hours.overrides.map(override => override.intervals),
-  ].some(hasOverlap);
-}
-
 /** Lists the ranges from yesterday onwards in order, with adjacent ones merged. */
-function listOpenRanges(hours: OpeningHours, today: Date): MinuteRange[] {
+function listOpenRanges(hours: OpeningHours, today: string): MinuteRange[] {
   const ranges: MinuteRange[] = [];
   for (let dayOffset = -1; dayOffset <= LOOK_AHEAD_DAYS; dayOffset++) {
-    const date = addDays(today, dayOffset);
+    const date = new Date(Date.parse(today) + dayOffset * MS_PER_DAY);
     const intervals =
-      findOverride(hours, date)?.intervals ??
-      getWeeklyIntervals(hours, date.getDay());
+      findOverride(hours, date.toISOString().slice(0, 10))?.intervals ??
+      getWeeklyIntervals(hours, date.getUTCDay());
     ranges.push(...intervals.map(item => buildMinuteRange(item, dayOffset)));
   }
   ranges.sort((first, second) => first.start - second.start);
@@ -147,10 +137,8 @@ function listOpenRanges(hours: OpeningHours, today: Date): MinuteRange[] {
   return mergedRanges;
 }
 
-function findOverride(hours: OpeningHours, date: Date) {
-  return hours.overrides.find(
-    override => override.date === format(date, 'yyyy-MM-dd'),
-  );
+function findOverride(hours: OpeningHours, date: string) {
+  return hours.overrides.find(override => override.date === date);
 }
 
 function buildMinuteRange(
@@ -168,10 +156,10 @@ function parseMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-function buildStatusChange(minutes: number, today: Date): StatusChange {
+function buildStatusChange(minutes: number, today: string): StatusChange {
   const dayOffset = Math.floor(minutes / MINUTES_PER_DAY);
   const time = [Math.floor(minutes / 60) % 24, minutes % 60]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
-  return {dayOffset, day: (today.getDay() + dayOffset) % 7, time};
+  return {dayOffset, day: (getDayOfWeek(today) + dayOffset) % 7, time};
 }

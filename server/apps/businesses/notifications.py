@@ -6,7 +6,7 @@ from apps.common.localization import LocalizedText
 from apps.notifications.content import NotificationContent
 from apps.notifications.services import notify_users
 
-INVITATIONS_LINK = "/invitations"
+INVITATIONS_LINK = "/profile"
 
 ROLE_LABELS: dict[str, LocalizedText] = {
     Role.OWNER: LocalizedText(tr="işletme sahibi", en="an owner"),

@@ -4,6 +4,7 @@ from django.db import transaction
 
 from apps.accounts.models import User
 from apps.audit.services import record_decision
+from apps.businesses.indexing import update_search_index
 from apps.businesses.models import Business, BusinessStatus
 from apps.businesses.notifications import notify_status_changed
 from apps.businesses.plans import lock_business
@@ -67,4 +68,5 @@ def _change_status(business_id: str, status: BusinessStatus, reason: str) -> Bus
     business.status = status
     business.status_reason = reason
     business.save(update_fields=["status", "status_reason"])
+    update_search_index(business)
     return business

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field, fields
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.businesses.indexing import update_search_index
 from apps.businesses.models import Business, BusinessPhoto, BusinessStatus, Membership, Role
 from apps.businesses.plans import lock_business
 from apps.common.codes import generate_id
@@ -72,6 +73,7 @@ def create_business(
     _assign_profile(business, profile)
     business.save(force_insert=True)
     _create_gallery(business, profile.photo_ids)
+    update_search_index(business)
     return business
 
 
@@ -90,6 +92,7 @@ def update_business_profile(
     business.save(update_fields=[*PROFILE_COLUMNS, "sort_key", "search_text", "cover"])
     business.photos.all().delete()
     _create_gallery(business, profile.photo_ids)
+    update_search_index(business)
     return business
 
 

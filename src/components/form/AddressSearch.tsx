@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {
+  type AddressMatch,
+  MIN_ADDRESS_QUERY_LENGTH,
+  useAddressSearch,
+} from '../../api/addresses';
+import {useIsOnline} from '../../services/connectivity';
+import {useDebouncedValue} from '../../utils/useDebouncedValue';
+import {ListGroup} from '../ListGroup';
+import {ListRow} from '../ListRow';
+import {SearchField} from '../SearchField';
+import {Text} from '../Text';
+
+/** Searches the addresses that the server already stores. */
+export function AddressSearch({
+  onSelect,
+}: {
+  onSelect: (match: AddressMatch) => void;
+}) {
+  const {t} = useTranslation('location');
+  const isOnline = useIsOnline();
+  const [text, setText] = useState('');
+  const {data: matches, isError} = useAddressSearch(
+    useDebouncedValue(text.trim()),
+  );
+  const isSearching = text.trim().length >= MIN_ADDRESS_QUERY_LENGTH;
+  const hasFailed = isError || !isOnline;
+
+  function selectMatch(match: AddressMatch) {
+    Keyboard.dismiss();
+    setText('');
+    onSelect(match);
+  }
+
+  return (
+    <>
+      <SearchField
+        value={text}
+        placeholder={t('searchPlaceholder')}
+        maxLength={100}
+        onChangeText={setText}
+      />
+      {isSearching && (hasFailed || matches?.length === 0) && (
+        <Text variant="caption" color="textSecondary" aria-live="polite">
+          {t(hasFailed ? 'searchFailed' : 'noMatches')}
+        </Text>
+      )}
+      {isSearching && matches && matches.length > 0 && (
+        <ListGroup>
+          {matches.map(match => (
+            <ListRow
+              key={match.id}
+              icon="map-marker-outline"
+              title={match.address}
+              subtitle={[match.name, match.district]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => selectMatch(match)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}

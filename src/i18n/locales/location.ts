@@ -1,0 +1,33 @@
+const en = {
+  searchPlaceholder: 'Search a street or nearby venue',
+  noMatches: 'No saved address matches. Tap the map to place the pin.',
+  searchFailed: 'Address search needs a connection.',
+  map: 'Map for choosing the location',
+  pin: 'Chosen location',
+  placeHint: 'Tap the map to place the pin.',
+  dragHint: 'Drag the pin or tap the map to move it to the entrance.',
+  withoutMapHint:
+    'Search a nearby address, or use your location while you are there.',
+  chosen: 'Location set',
+  useMyLocation: 'Use my location',
+  unavailable:
+    'Your location isn’t available. Check the permission or search an address.',
+  required: 'Choose a location.',
+};
+
+const tr: typeof en = {
+  searchPlaceholder: 'Sokak ya da yakın mekân ara',
+  noMatches: 'Kayıtlı adreslerde bulamadık. İğneyi koymak için haritaya dokun.',
+  searchFailed: 'Adres aramak için internet gerekiyor.',
+  map: 'Konum seçme haritası',
+  pin: 'Seçilen konum',
+  placeHint: 'İğneyi koymak için haritaya dokun.',
+  dragHint: 'İğneyi sürükleyerek ya da haritaya dokunarak girişin önüne getir.',
+  withoutMapHint: 'Yakındaki bir adresi ara ya da oradayken konumunu kullan.',
+  chosen: 'Konum seçildi',
+  useMyLocation: 'Konumumu kullan',
+  unavailable: 'Konumun alınamadı. İzni kontrol et ya da bir adres ara.',
+  required: 'Bir konum seç.',
+};
+
+export const location = {en, tr};
