@@ -27,11 +27,18 @@ function scanCode(value: string): boolean {
   return true;
 }
 
+function openLink(path: string): void {
+  incomingUrls.emit(buildAppUrl(path));
+  // In a browser, React Navigation follows the history instead of `Links`.
+  history.pushState(null, '', path);
+  window.dispatchEvent(new PopStateEvent('popstate'));
+}
+
 export const deviceControls: DeviceControls = {
   log: deviceLog,
   updateSettings,
   scanCode,
-  openLink: path => incomingUrls.emit(buildAppUrl(path)),
+  openLink,
   pressBack: pressBackButton,
   receivePushMessage: pushMessages.emit,
   openNotification: openedNotifications.emit,

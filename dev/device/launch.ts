@@ -1,10 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type {Keychain} from '../../src/platform/types';
+import {readStoredValue, writeStoredValue} from '../../src/store/storage';
 import {LAUNCH_STORAGE_KEY} from './defaults';
 import type {LaunchOptions} from './types';
-
-const PREFERENCES_KEY = 'damga:v1:preferences';
 
 /** Stores the session and preferences that the panel or a test asked for. */
 export async function applyLaunchOptions(keychain: Keychain): Promise<void> {
@@ -26,12 +23,10 @@ export async function applyLaunchOptions(keychain: Keychain): Promise<void> {
     );
   }
   if (isOnboardingComplete) {
-    const preferences = JSON.parse(
-      (await AsyncStorage.getItem(PREFERENCES_KEY)) ?? '{}',
-    );
-    await AsyncStorage.setItem(
-      PREFERENCES_KEY,
-      JSON.stringify({...preferences, isOnboardingComplete}),
-    );
+    const preferences = await readStoredValue<object>('preferences');
+    await writeStoredValue('preferences', {
+      ...preferences,
+      isOnboardingComplete,
+    });
   }
 }

@@ -1,0 +1,77 @@
+/** Builds each phone's release bundle, checks its modules and compiles it to bytecode. */
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import path from 'node:path';
+
+import {PROJECT_ROOT} from './paths';
+import {exitWithMessage} from './prerequisites';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, '.cache/release');
+const HERMESC_PATH = path.join(
+  PROJECT_ROOT,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+const DEVELOPMENT_MODULE_PATTERN =
+  /^(dev|e2e|scripts|test|node_modules\/(react-dom|react-native-web))\/|^src\/.*\.test\.tsx?$/;
+
+function buildBundle(platform: string, bundlePath: string): void {
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      '--entry-file=index.js',
+      '--dev=false',
+      // As in Gradle and Xcode builds: Hermes gains nothing from minification.
+      '--minify=false',
+      `--platform=${platform}`,
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    {cwd: PROJECT_ROOT, stdio: ['ignore', 'ignore', 'inherit']},
+  );
+}
+
+function listModulePaths(bundlePath: string): string[] {
+  const sourceMap: {sources: string[]} = JSON.parse(
+    readFileSync(`${bundlePath}.map`, 'utf8'),
+  );
+  return sourceMap.sources.map(source => path.relative(PROJECT_ROOT, source));
+}
+
+function checkPlatform(platform: string): void {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+  buildBundle(platform, bundlePath);
+
+  const modulePaths = listModulePaths(bundlePath);
+  if (!modulePaths.includes('App.tsx')) {
+    exitWithMessage(`The ${platform} source map does not list App.tsx.`);
+  }
+  const developmentPaths = modulePaths.filter(modulePath =>
+    DEVELOPMENT_MODULE_PATTERN.test(modulePath),
+  );
+  if (developmentPaths.length > 0) {
+    exitWithMessage(
+      `The ${platform} bundle contains development modules:\n${developmentPaths.join('\n')}`,
+    );
+  }
+
+  const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
+  execFileSync(
+    HERMESC_PATH,
+    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    {
+      stdio: 'inherit',
+    },
+  );
+  const megabyteCount = (statSync(bytecodePath).size / 1e6).toFixed(2);
+  console.log(
+    `${platform}: ${modulePaths.length} modules, ${megabyteCount} MB of bytecode`,
+  );
+}
+
+mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+checkPlatform('ios');
+checkPlatform('android');
