@@ -301,6 +301,216 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/contest-pledges:
+    post:
+      operationId: post_admin_contest_pledges
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEditorPledgeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-pledges/{pledge_id}:
+    delete:
+      operationId: delete_admin_contest_pledges_pledge_id
+      parameters:
+      - in: path
+        name: pledge_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-seasons:
+    get:
+      operationId: get_admin_contest_seasons
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSeasonList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_admin_contest_seasons
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSeasonRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-seasons/{season_id}:
+    put:
+      operationId: put_admin_contest_seasons_season_id
+      parameters:
+      - in: path
+        name: season_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeasonChangesRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_admin_contest_seasons_season_id
+      parameters:
+      - in: path
+        name: season_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-seasons/{season_id}/answers:
+    get:
+      operationId: get_admin_contest_seasons_season_id_answers
+      parameters:
+      - in: path
+        name: season_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SeasonAnswerCounts'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-seasons/{season_id}/end:
+    post:
+      operationId: post_admin_contest_seasons_season_id_end
+      parameters:
+      - in: path
+        name: season_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/contest-seasons/{season_id}/publish:
+    post:
+      operationId: post_admin_contest_seasons_season_id_publish
+      parameters:
+      - in: path
+        name: season_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/admin/decisions:
     get:
       operationId: get_admin_decisions
@@ -1081,6 +1291,117 @@ paths:
               schema:
                 $ref: '#/components/schemas/ManagedCampaign'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/cashier:
+    get:
+      operationId: get_businesses_business_id_cashier
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashierSession'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/contest-pledges:
+    get:
+      operationId: get_businesses_business_id_contest_pledges
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PledgeSeasonList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_contest_pledges
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPledgeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/contest-pledges/{pledge_id}:
+    delete:
+      operationId: delete_businesses_business_id_contest_pledges_pledge_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: pledge_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2003,6 +2324,270 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/stamp-programs:
+    get:
+      operationId: get_businesses_business_id_stamp_programs
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StampProgramList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_stamp_programs
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProgramRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamp-programs/{program_id}:
+    put:
+      operationId: put_businesses_business_id_stamp_programs_program_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: program_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProgramChangesRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamp-programs/{program_id}/primary:
+    put:
+      operationId: put_businesses_business_id_stamp_programs_program_id_primary
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: program_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamp-programs/{program_id}/status:
+    put:
+      operationId: put_businesses_business_id_stamp_programs_program_id_status
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: program_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProgramStatusChangeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamps:
+    get:
+      operationId: get_businesses_business_id_stamps
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: staff_id
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/BusinessHistoryEntry'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamps/{stamp_id}/undo:
+    post:
+      operationId: post_businesses_business_id_stamps_stamp_id_undo
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: stamp_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StampReceipt'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/stamps/totals:
+    get:
+      operationId: get_businesses_business_id_stamps_totals
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashierTotals'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/stories:
     get:
       operationId: get_businesses_business_id_stories
@@ -2254,6 +2839,73 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/vouchers/check:
+    post:
+      operationId: post_businesses_business_id_vouchers_check
+      description: A read, sent as POST to keep the code out of access logs.
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoucherCodeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScannedVoucher'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/vouchers/collect:
+    post:
+      operationId: post_businesses_business_id_vouchers_collect
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoucherCodeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScannedVoucher'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/calendar.ics:
     get:
       operationId: get_calendar_ics
@@ -2350,6 +3002,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/City'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/contest:
+    get:
+      operationId: get_contest
+      tags:
+      - contest
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contest'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/contest/entries:
+    post:
+      operationId: post_contest_entries
+      tags:
+      - contest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContestEntryRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContestResult'
           description: ''
         4XX:
           content:
@@ -3136,6 +3835,138 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/me/vouchers/{voucher_id}:
+    get:
+      operationId: get_me_vouchers_voucher_id
+      parameters:
+      - in: path
+        name: voucher_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoucherDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/passport:
+    get:
+      operationId: get_passport
+      tags:
+      - passport
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passport'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/passport/cards/{card_id}/redeem:
+    post:
+      operationId: post_passport_cards_card_id_redeem
+      parameters:
+      - in: path
+        name: card_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - passport
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoucherDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/passport/credential:
+    get:
+      operationId: get_passport_credential
+      tags:
+      - passport
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCredentialDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/passport/history:
+    get:
+      operationId: get_passport_history
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - passport
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PassportHistoryEntry'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/places:
     get:
       operationId: get_places
@@ -3210,6 +4041,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PlaceDetail'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/stamps:
+    post:
+      operationId: post_stamps
+      tags:
+      - stamps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StampRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StampReceipt'
           description: ''
         4XX:
           content:
@@ -3585,6 +4442,68 @@ components:
       - plan
       - created_at
       additionalProperties: false
+    AdminSeason:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        phase:
+          type: string
+          enum:
+          - draft
+          - scheduled
+          - live
+          - ended
+        pledges:
+          type: array
+          items:
+            $ref: '#/components/schemas/PledgeDetail'
+        version:
+          type: integer
+        description:
+          type: string
+        rules:
+          type: string
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        entry_count:
+          type: integer
+        winner_count:
+          type: integer
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      - phase
+      - pledges
+      - version
+      - description
+      - rules
+      - questions
+      - entry_count
+      - winner_count
+      additionalProperties: false
+    AdminSeasonList:
+      type: object
+      properties:
+        seasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminSeason'
+      required:
+      - seasons
+      additionalProperties: false
     Allergen:
       type: string
       enum:
@@ -3798,6 +4717,33 @@ components:
       - opening_hours
       - phone
       - photo_ids
+    BusinessHistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/StampEventKind'
+        is_undone:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+        program_name:
+          type: string
+        member_name:
+          type: string
+        staff_name:
+          type: string
+      required:
+      - id
+      - kind
+      - is_undone
+      - created_at
+      - program_name
+      - member_name
+      - staff_name
+      additionalProperties: false
     BusinessOwner:
       type: object
       properties:
@@ -3977,6 +4923,81 @@ components:
       - photo_id
       - starts_at
       - title
+    CardStatus:
+      type: string
+      enum:
+      - active
+      - full
+      - redeemed
+    CashierProgram:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        reward:
+          type: string
+        stamps_needed:
+          type: integer
+      required:
+      - id
+      - name
+      - reward
+      - stamps_needed
+      additionalProperties: false
+    CashierSession:
+      type: object
+      properties:
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        is_listed:
+          type: boolean
+        can_manage_programs:
+          type: boolean
+        programs:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashierProgram'
+        today_stamp_count:
+          type: integer
+      required:
+      - venue
+      - is_listed
+      - can_manage_programs
+      - programs
+      - today_stamp_count
+      additionalProperties: false
+    CashierTotal:
+      type: object
+      properties:
+        staff_id:
+          type: string
+        staff_name:
+          type: string
+        stamp_count:
+          type: integer
+        undo_count:
+          type: integer
+      required:
+      - staff_id
+      - staff_name
+      - stamp_count
+      - undo_count
+      additionalProperties: false
+    CashierTotals:
+      type: object
+      properties:
+        day_count:
+          type: integer
+        cashiers:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashierTotal'
+      required:
+      - day_count
+      - cashiers
+      additionalProperties: false
     City:
       type: object
       properties:
@@ -4100,6 +5121,81 @@ components:
       required:
       - quantity
       - size_id
+    Contest:
+      type: object
+      properties:
+        live_season:
+          anyOf:
+          - $ref: '#/components/schemas/LiveSeason'
+          - type: 'null'
+        next_season:
+          anyOf:
+          - $ref: '#/components/schemas/SeasonReference'
+          - type: 'null'
+        previous_season:
+          anyOf:
+          - $ref: '#/components/schemas/EndedSeason'
+          - type: 'null'
+      required:
+      - live_season
+      - next_season
+      - previous_season
+      additionalProperties: false
+    ContestEntryRequest:
+      type: object
+      properties:
+        season_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        questions_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        answers:
+          type: array
+          items:
+            type: integer
+            maximum: 3
+            minimum: 0
+          maxItems: 5
+          minItems: 5
+      required:
+      - answers
+      - questions_version
+      - season_id
+    ContestResult:
+      type: object
+      properties:
+        answers:
+          type: array
+          items:
+            type: integer
+        is_all_correct:
+          type: boolean
+        voucher:
+          anyOf:
+          - $ref: '#/components/schemas/VoucherDetail'
+          - type: 'null'
+      required:
+      - answers
+      - is_all_correct
+      - voucher
+      additionalProperties: false
+    ContestReward:
+      type: object
+      properties:
+        id:
+          type: string
+        reward:
+          type: string
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+      required:
+      - id
+      - reward
+      - venue
+      additionalProperties: false
     Course:
       type: string
       enum:
@@ -4376,6 +5472,35 @@ components:
           maxLength: 254
       required:
       - email
+    EndedSeason:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        result:
+          anyOf:
+          - $ref: '#/components/schemas/ContestResult'
+          - type: 'null'
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      - questions
+      - result
+      additionalProperties: false
     ErrorBody:
       type: object
       properties:
@@ -5113,6 +6238,49 @@ components:
       enum:
       - tr
       - en
+    LiveSeason:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        questions_version:
+          type: integer
+        description:
+          type: string
+        rules:
+          type: string
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicQuestion'
+        rewards:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContestReward'
+        result:
+          anyOf:
+          - $ref: '#/components/schemas/ContestResult'
+          - type: 'null'
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      - questions_version
+      - description
+      - rules
+      - questions
+      - rewards
+      - result
+      additionalProperties: false
     ManagedCampaign:
       type: object
       properties:
@@ -5544,6 +6712,17 @@ components:
       - lowest_budget_kurus
       - lowest_food_budget_kurus
       additionalProperties: false
+    MemberCredentialDetail:
+      type: object
+      properties:
+        member_number:
+          type: string
+        secret:
+          type: string
+      required:
+      - member_number
+      - secret
+      additionalProperties: false
     MenuItemDetail:
       type: object
       properties:
@@ -5884,6 +7063,105 @@ components:
       - opening_hours
       - phone
       - photo_ids
+    NewEditorPledgeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        season_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        reward:
+          type: string
+          minLength: 1
+          maxLength: 80
+        business_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - business_id
+      - reward
+      - season_id
+    NewPledgeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        season_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        reward:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - reward
+      - season_id
+    NewProgramRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        reward:
+          type: string
+          minLength: 1
+          maxLength: 80
+        stamps_needed:
+          type: integer
+          maximum: 20
+          minimum: 3
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - name
+      - reward
+      - stamps_needed
+    NewSeasonRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 500
+        rules:
+          type: string
+          maxLength: 4000
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuestionInputRequest'
+          maxItems: 5
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - description
+      - ends_at
+      - questions
+      - rules
+      - starts_at
+      - title
     NewestNotificationRequest:
       type: object
       properties:
@@ -5937,6 +7215,85 @@ components:
       required:
       - overrides
       - weekly
+    Passport:
+      type: object
+      properties:
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/PassportCard'
+        vouchers:
+          type: array
+          items:
+            $ref: '#/components/schemas/VoucherDetail'
+      required:
+      - cards
+      - vouchers
+      additionalProperties: false
+    PassportCard:
+      type: object
+      properties:
+        reward:
+          type: string
+        stamps_needed:
+          type: integer
+        stamp_count:
+          type: integer
+        id:
+          type: string
+        program_name:
+          type: string
+        program_status:
+          $ref: '#/components/schemas/ProgramStatus'
+        status:
+          $ref: '#/components/schemas/CardStatus'
+        last_stamped_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+      required:
+      - reward
+      - stamps_needed
+      - stamp_count
+      - id
+      - program_name
+      - program_status
+      - status
+      - last_stamped_at
+      - venue
+      additionalProperties: false
+    PassportHistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/StampEventKind'
+        is_undone:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+        reward:
+          type: string
+        voucher_id:
+          anyOf:
+          - type: string
+          - type: 'null'
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+      required:
+      - id
+      - kind
+      - is_undone
+      - created_at
+      - reward
+      - voucher_id
+      - venue
+      additionalProperties: false
     PatchedAccountChangesRequest:
       type: object
       properties:
@@ -6252,6 +7609,77 @@ components:
       - free
       - trial
       - paid
+    PledgeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        reward:
+          type: string
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        is_withdrawn:
+          type: boolean
+        issued_count:
+          type: integer
+        collected_count:
+          type: integer
+      required:
+      - id
+      - reward
+      - venue
+      - is_withdrawn
+      - issued_count
+      - collected_count
+      additionalProperties: false
+    PledgeSeason:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        phase:
+          type: string
+          enum:
+          - draft
+          - scheduled
+          - live
+          - ended
+        pledges:
+          type: array
+          items:
+            $ref: '#/components/schemas/PledgeDetail'
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      - phase
+      - pledges
+      additionalProperties: false
+    PledgeSeasonList:
+      type: object
+      properties:
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        is_listed:
+          type: boolean
+        seasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/PledgeSeason'
+      required:
+      - venue
+      - is_listed
+      - seasons
+      additionalProperties: false
     PriceChange:
       type: object
       properties:
@@ -6275,6 +7703,52 @@ components:
       - old_price_kurus
       - new_price_kurus
       additionalProperties: false
+    ProgramChangesRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        reward:
+          type: string
+          minLength: 1
+          maxLength: 80
+        stamps_needed:
+          type: integer
+          maximum: 20
+          minimum: 3
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - name
+      - reward
+      - stamps_needed
+    ProgramStatus:
+      type: string
+      enum:
+      - active
+      - paused
+      - archived
+    ProgramStatusChangeRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - active
+          - paused
+          - archived
+          type: string
+          description: |-
+            * `active` - active
+            * `paused` - paused
+            * `archived` - archived
+          x-spec-enum-id: 614178aed0fb7408
+      required:
+      - status
     PublicMenu:
       type: object
       properties:
@@ -6304,6 +7778,57 @@ components:
       - table_label
       - prices_updated_at
       additionalProperties: false
+    PublicQuestion:
+      type: object
+      properties:
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+      required:
+      - text
+      - options
+      additionalProperties: false
+    Question:
+      type: object
+      properties:
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correct_index:
+          type: integer
+      required:
+      - text
+      - options
+      - correct_index
+      additionalProperties: false
+    QuestionInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 4
+          minItems: 2
+        correct_index:
+          type: integer
+          minimum: 0
+      required:
+      - correct_index
+      - options
+      - text
     ReceivedInvitation:
       type: object
       properties:
@@ -6451,6 +7976,100 @@ components:
       - id
       - version
       additionalProperties: false
+    ScannedVoucher:
+      type: object
+      properties:
+        code:
+          type: string
+        reward:
+          type: string
+        source:
+          $ref: '#/components/schemas/VoucherSource'
+        member_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        collected_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+      required:
+      - code
+      - reward
+      - source
+      - member_name
+      - created_at
+      - collected_at
+      additionalProperties: false
+    SeasonAnswerCounts:
+      type: object
+      properties:
+        answer_counts:
+          type: array
+          items:
+            type: array
+            items:
+              type: integer
+      required:
+      - answer_counts
+      additionalProperties: false
+    SeasonChangesRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 500
+        rules:
+          type: string
+          maxLength: 4000
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuestionInputRequest'
+          maxItems: 5
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - description
+      - ends_at
+      - questions
+      - rules
+      - starts_at
+      - title
+    SeasonReference:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      additionalProperties: false
     SentInvitation:
       type: object
       properties:
@@ -6491,6 +8110,110 @@ components:
           type: boolean
       required:
       - sold_out
+    StampEventKind:
+      type: string
+      enum:
+      - stamp
+      - undo
+      - redemption
+    StampProgramDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        reward:
+          type: string
+        stamps_needed:
+          type: integer
+        version:
+          type: integer
+        status:
+          $ref: '#/components/schemas/ProgramStatus'
+        is_primary:
+          type: boolean
+        open_card_count:
+          type: integer
+        redeemed_card_count:
+          type: integer
+      required:
+      - id
+      - name
+      - reward
+      - stamps_needed
+      - version
+      - status
+      - is_primary
+      - open_card_count
+      - redeemed_card_count
+      additionalProperties: false
+    StampProgramList:
+      type: object
+      properties:
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        active_program_limit:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        can_choose_primary:
+          type: boolean
+        programs:
+          type: array
+          items:
+            $ref: '#/components/schemas/StampProgramDetail'
+      required:
+      - venue
+      - active_program_limit
+      - can_choose_primary
+      - programs
+      additionalProperties: false
+    StampReceipt:
+      type: object
+      properties:
+        reward:
+          type: string
+        stamps_needed:
+          type: integer
+        stamp_count:
+          type: integer
+        stamp_id:
+          type: string
+        member_name:
+          type: string
+        visit_count:
+          type: integer
+        undo_seconds:
+          type: integer
+      required:
+      - reward
+      - stamps_needed
+      - stamp_count
+      - stamp_id
+      - member_name
+      - visit_count
+      - undo_seconds
+      additionalProperties: false
+    StampRequest:
+      type: object
+      properties:
+        business_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        program_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        member_code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - business_id
+      - member_code
+      - program_id
     StoryCaptionRequest:
       type: object
       properties:
@@ -6987,6 +8710,50 @@ components:
       required:
       - code
       - email
+    VoucherCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+    VoucherDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        code:
+          type: string
+        reward:
+          type: string
+        source:
+          $ref: '#/components/schemas/VoucherSource'
+        venue:
+          $ref: '#/components/schemas/VenueReference'
+        created_at:
+          type: string
+          format: date-time
+        collected_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+      required:
+      - id
+      - code
+      - reward
+      - source
+      - venue
+      - created_at
+      - collected_at
+      additionalProperties: false
+    VoucherSource:
+      type: string
+      enum:
+      - stamp_card
+      - contest
     WeeklyInterval:
       type: object
       properties:

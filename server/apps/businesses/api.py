@@ -14,7 +14,7 @@ class BusinessView(MemberView):
 
     def check_permissions(self, request: Request) -> None:
         super().check_permissions(request)
-        business_id = self.kwargs["business_id"]
+        business_id = self.get_business_id()
         try:
             self.membership = Membership.objects.select_related("business").get(
                 business_id=business_id, user=self.user
@@ -25,6 +25,9 @@ class BusinessView(MemberView):
             ) from None
         self.business = self.membership.business
         self.check_role(self.required_role)
+
+    def get_business_id(self) -> str:
+        return str(self.kwargs["business_id"])
 
     def check_role(self, minimum_role: Role) -> None:
         """Call this in a handler that needs more than the view's `required_role`."""

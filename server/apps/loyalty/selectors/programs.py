@@ -1,0 +1,89 @@
+from collections import defaultdict
+from collections.abc import Collection
+
+from django.db.models import Count, Q
+
+from apps.businesses.models import Business, Role
+from apps.businesses.plans import get_plan_limits
+from apps.businesses.selectors import build_venue_reference
+from apps.loyalty.models import CardStatus, ProgramStatus, StampProgram
+from apps.loyalty.schemas import CashierProgram, StampProgramDetail, StampProgramList
+
+
+def get_running_programs(business: Business) -> list[StampProgram]:
+    """Return the active programs that the business's plan covers now, oldest first."""
+    programs = StampProgram.objects.filter(business=business, status=ProgramStatus.ACTIVE)
+    return _apply_plan_limit(business, list(programs.order_by("created_at")))
+
+
+def get_running_program_ids(businesses: Collection[Business]) -> set[str]:
+    """The bulk form of `get_running_programs`."""
+    programs_by_business_id = defaultdict(list)
+    for program in StampProgram.objects.filter(
+        business__in=businesses, status=ProgramStatus.ACTIVE
+    ):
+        programs_by_business_id[program.business_id].append(program)
+    return {
+        program.id
+        for business in businesses
+        for program in _apply_plan_limit(business, programs_by_business_id[business.id])
+    }
+
+
+def get_effective_status(program: StampProgram, running_ids: Collection[str]) -> ProgramStatus:
+    if program.status == ProgramStatus.ACTIVE and program.id not in running_ids:
+        return ProgramStatus.PAUSED
+    return ProgramStatus(program.status)
+
+
+def get_program_list(*, business: Business, role: str) -> StampProgramList:
+    return {
+        "venue": build_venue_reference(business),
+        "active_program_limit": get_plan_limits(business).active_stamp_programs,
+        "can_choose_primary": role == Role.OWNER,
+        "programs": get_program_details(business),
+    }
+
+
+def get_program_details(business: Business) -> list[StampProgramDetail]:
+    running_ids = get_running_program_ids([business])
+    is_redeemed = Q(cards__status=CardStatus.REDEEMED)
+    programs = business.stamp_programs.annotate(
+        card_count=Count("cards"), redeemed_card_count=Count("cards", filter=is_redeemed)
+    )
+    return [
+        {
+            **build_cashier_program(program),
+            "version": program.version,
+            "status": get_effective_status(program, running_ids),
+            "is_primary": program.is_primary,
+            "open_card_count": program.card_count - program.redeemed_card_count,
+            "redeemed_card_count": program.redeemed_card_count,
+        }
+        for program in programs.order_by("created_at")
+    ]
+
+
+def build_cashier_program(program: StampProgram) -> CashierProgram:
+    return {
+        "id": program.id,
+        "name": program.name,
+        "reward": program.reward,
+        "stamps_needed": program.stamps_needed,
+    }
+
+
+def _apply_plan_limit(business: Business, programs: list[StampProgram]) -> list[StampProgram]:
+    """Keep the primary program, then those with the most cards, up to the plan's limit.
+
+    It queries only between the expiry of a plan and the job that pauses the excess programs.
+    """
+    limit = get_plan_limits(business).active_stamp_programs
+    if limit is None or len(programs) <= limit:
+        return programs
+    ranked_programs = (
+        StampProgram.objects.filter(id__in=[program.id for program in programs])
+        .annotate(card_count=Count("cards"))
+        .order_by("-is_primary", "-card_count", "created_at")
+    )
+    return list(ranked_programs[:limit])

@@ -1,0 +1,76 @@
+from datetime import datetime
+
+import pyotp
+from django.db import IntegrityError
+from django.db.models import QuerySet
+
+from apps.accounts.models import User
+from apps.common.codes import generate_code
+from apps.common.errors import ApiError
+from apps.loyalty.member_codes import (
+    MEMBER_NUMBER_LENGTH,
+    find_password_step,
+    is_step_expired,
+    parse_member_code,
+)
+from apps.loyalty.models import MemberCredential
+
+INVALID_CODE_ERROR = "member_code_invalid"
+
+
+def get_or_create_credential(*, user: User) -> MemberCredential:
+    while True:
+        defaults = {
+            "member_number": generate_code(MEMBER_NUMBER_LENGTH),
+            "secret": pyotp.random_base32(),
+        }
+        try:
+            return MemberCredential.objects.get_or_create(user=user, defaults=defaults)[0]
+        except IntegrityError:
+            # Retry only when another member holds the generated number.
+            if not MemberCredential.objects.filter(
+                member_number=defaults["member_number"]
+            ).exists():
+                raise
+
+
+def lock_member_cards(user_id: str | None) -> None:
+    """Serialise writes to the member's cards until the enclosing transaction ends."""
+    _get_locked_credentials().filter(user_id=user_id).first()
+
+
+def claim_member_code(*, text: str, business_id: str, now: datetime) -> User:
+    """Verify the member code `text`, bind it to `business_id` and return its member.
+
+    It also takes the lock of `lock_member_cards`.
+    """
+    code = parse_member_code(text)
+    if code is None:
+        raise ApiError(400, "member_code_malformed", "member_code has another format.")
+
+    credentials = _get_locked_credentials().select_related("user")
+    credential = credentials.filter(member_number=code.member_number).first()
+    step = find_password_step(credential.secret, code.password, now) if credential else None
+    if credential is None or step is None:
+        raise ApiError(400, INVALID_CODE_ERROR, "member_code does not match a member.")
+    if is_step_expired(step, now):
+        raise ApiError(400, "member_code_expired", "member_code has expired.")
+
+    _bind_step(credential, step=step, business_id=business_id, now=now)
+    return credential.user
+
+
+def _get_locked_credentials() -> QuerySet[MemberCredential]:
+    return MemberCredential.objects.select_for_update(of=("self",))
+
+
+def _bind_step(credential: MemberCredential, *, step: int, business_id: str, now: datetime) -> None:
+    bindings = {
+        bound_step: bound_business_id
+        for bound_step, bound_business_id in credential.business_id_by_step.items()
+        if not is_step_expired(int(bound_step), now)
+    }
+    if bindings.setdefault(str(step), business_id) != business_id:
+        raise ApiError(409, "member_code_used", "member_code was used at another business.")
+    credential.business_id_by_step = bindings
+    credential.save(update_fields=["business_id_by_step"])
