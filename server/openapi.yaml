@@ -1709,6 +1709,204 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/menu-export:
+    get:
+      operationId: get_businesses_business_id_menu_export
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: file_format
+        schema:
+          enum:
+          - xlsx
+          - csv
+          type: string
+          x-spec-enum-id: b48a7dc2cc239c88
+          minLength: 1
+        description: |-
+          * `xlsx` - xlsx
+          * `csv` - csv
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadLink'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu-imports:
+    post:
+      operationId: post_businesses_business_id_menu_imports
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportTable'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu-imports/{import_id}:
+    get:
+      operationId: get_businesses_business_id_menu_imports_import_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: has_header
+        schema:
+          type:
+          - boolean
+          - 'null'
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: sheet_index
+        schema:
+          type: integer
+          minimum: 0
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportTable'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu-imports/{import_id}/apply:
+    post:
+      operationId: post_businesses_business_id_menu_imports_import_id_apply
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportCounts'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/menu-imports/{import_id}/preview:
+    post:
+      operationId: post_businesses_business_id_menu_imports_import_id_preview
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: import_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/menu/combos:
     post:
       operationId: post_businesses_business_id_menu_combos
@@ -2238,6 +2436,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/price-list:
+    get:
+      operationId: get_businesses_business_id_price_list
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadLink'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/profile:
     get:
       operationId: get_businesses_business_id_profile
@@ -2742,6 +2967,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ManagedStory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/table-cards:
+    get:
+      operationId: get_businesses_business_id_table_cards
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: table_id
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        description: 'Print this table only. Default: all tables.'
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadLink'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/table-codes:
+    get:
+      operationId: get_businesses_business_id_table_codes
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TableCodeList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_businesses_business_id_table_codes
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TableCodeBatchRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TableCodeList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/table-codes/{table_id}:
+    put:
+      operationId: put_businesses_business_id_table_codes_table_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: table_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TableCodeUpdateRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TableCodeDetail'
           description: ''
         4XX:
           content:
@@ -5433,6 +5790,21 @@ components:
       - spicy
       - sugar_free
       - local
+    DownloadLink:
+      type: object
+      properties:
+        url:
+          type: string
+        file_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - url
+      - file_name
+      - expires_at
+      additionalProperties: false
     EditorMenu:
       type: object
       properties:
@@ -6161,6 +6533,311 @@ components:
       - medium_url
       - large_url
       additionalProperties: false
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        title:
+          type: string
+        sample_values:
+          type: array
+          items:
+            type: string
+        field:
+          anyOf:
+          - $ref: '#/components/schemas/ImportField'
+          - type: 'null'
+      required:
+      - index
+      - title
+      - sample_values
+      - field
+      additionalProperties: false
+    ImportColumnChoiceRequest:
+      type: object
+      properties:
+        index:
+          type: integer
+          maximum: 63
+          minimum: 0
+        field:
+          enum:
+          - section
+          - name
+          - size
+          - price
+          - allergens
+          - description
+          - ingredients
+          - calories
+          - serving_count
+          - duration_minutes
+          - contains_alcohol
+          - contains_pork
+          type: string
+          description: |-
+            * `section` - Section
+            * `name` - Name
+            * `size` - Size
+            * `price` - Price
+            * `allergens` - Allergens
+            * `description` - Description
+            * `ingredients` - Ingredients
+            * `calories` - Calories
+            * `serving_count` - Serving Count
+            * `duration_minutes` - Duration Minutes
+            * `contains_alcohol` - Contains Alcohol
+            * `contains_pork` - Contains Pork
+          x-spec-enum-id: 882155f0592a0596
+      required:
+      - field
+      - index
+    ImportCounts:
+      type: object
+      properties:
+        new:
+          type: integer
+        changed:
+          type: integer
+        unchanged:
+          type: integer
+        invalid:
+          type: integer
+        undeclared_allergens:
+          type: integer
+      required:
+      - new
+      - changed
+      - unchanged
+      - invalid
+      - undeclared_allergens
+      additionalProperties: false
+    ImportField:
+      type: string
+      enum:
+      - section
+      - name
+      - size
+      - price
+      - allergens
+      - description
+      - ingredients
+      - calories
+      - serving_count
+      - duration_minutes
+      - contains_alcohol
+      - contains_pork
+    ImportOptionsRequest:
+      type: object
+      properties:
+        sheet_index:
+          type: integer
+          minimum: 0
+        has_header:
+          type:
+          - boolean
+          - 'null'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumnChoiceRequest'
+          maxItems: 12
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSectionChoiceRequest'
+          maxItems: 5000
+      required:
+      - columns
+      - sections
+      - sheet_index
+    ImportPreview:
+      type: object
+      properties:
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSection'
+        new_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        changed_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        invalid_rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvalidImportRow'
+      required:
+      - counts
+      - sections
+      - new_rows
+      - changed_rows
+      - invalid_rows
+      additionalProperties: false
+    ImportProblem:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        params:
+          type: object
+          additionalProperties:
+            anyOf:
+            - type: string
+            - type: integer
+      required:
+      - code
+      - message
+      - params
+      additionalProperties: false
+    ImportRow:
+      type: object
+      properties:
+        line_number:
+          type: integer
+        section:
+          type: string
+        name:
+          type: string
+        size:
+          type: string
+        price_kurus:
+          type: integer
+        previous_price_kurus:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        allergens:
+          anyOf:
+          - type: array
+            items:
+              $ref: '#/components/schemas/Allergen'
+          - type: 'null'
+        changed_fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+      required:
+      - line_number
+      - section
+      - name
+      - size
+      - price_kurus
+      - previous_price_kurus
+      - allergens
+      - changed_fields
+      additionalProperties: false
+    ImportSection:
+      type: object
+      properties:
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/MenuKind'
+        course:
+          $ref: '#/components/schemas/Course'
+        is_alcoholic:
+          type: boolean
+        is_new:
+          type: boolean
+        row_count:
+          type: integer
+      required:
+      - name
+      - kind
+      - course
+      - is_alcoholic
+      - is_new
+      - row_count
+      additionalProperties: false
+    ImportSectionChoiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+        kind:
+          enum:
+          - product
+          - service
+          - catalog
+          type: string
+          description: |-
+            * `product` - Product
+            * `service` - Service
+            * `catalog` - Catalog
+          x-spec-enum-id: 96cc32667755ce27
+        course:
+          enum:
+          - main
+          - snack
+          - drink
+          - dessert
+          - other
+          type: string
+          description: |-
+            * `main` - Main
+            * `snack` - Snack
+            * `drink` - Drink
+            * `dessert` - Dessert
+            * `other` - Other
+          x-spec-enum-id: cae7ada0a6e5de00
+        is_alcoholic:
+          type: boolean
+      required:
+      - course
+      - is_alcoholic
+      - kind
+      - name
+    ImportSourceRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        text:
+          type: string
+          minLength: 1
+    ImportTable:
+      type: object
+      properties:
+        id:
+          type: string
+        sheet_names:
+          type: array
+          items:
+            type: string
+        sheet_index:
+          type: integer
+        has_header:
+          type: boolean
+        row_count:
+          type: integer
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        column_problem:
+          anyOf:
+          - $ref: '#/components/schemas/ImportProblem'
+          - type: 'null'
+      required:
+      - id
+      - sheet_names
+      - sheet_index
+      - has_header
+      - row_count
+      - columns
+      - column_problem
+      additionalProperties: false
     InboxEntry:
       type: object
       properties:
@@ -6211,6 +6888,20 @@ components:
       - self_care
       - workshops
       - family
+    InvalidImportRow:
+      type: object
+      properties:
+        line_number:
+          type: integer
+        name:
+          type: string
+        problem:
+          $ref: '#/components/schemas/ImportProblem'
+      required:
+      - line_number
+      - name
+      - problem
+      additionalProperties: false
     InvitationRequest:
       type: object
       properties:
@@ -8346,6 +9037,69 @@ components:
       - low_price
       - house_combo
       - alternative
+    TableCodeBatchRequest:
+      type: object
+      properties:
+        table_labels:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 200
+          minItems: 1
+      required:
+      - table_labels
+    TableCodeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        version:
+          type: integer
+        code:
+          type: string
+        table_label:
+          type: string
+        url:
+          type: string
+        is_archived:
+          type: boolean
+      required:
+      - id
+      - version
+      - code
+      - table_label
+      - url
+      - is_archived
+      additionalProperties: false
+    TableCodeList:
+      type: object
+      properties:
+        tables:
+          type: array
+          items:
+            $ref: '#/components/schemas/TableCodeDetail'
+      required:
+      - tables
+      additionalProperties: false
+    TableCodeUpdateRequest:
+      type: object
+      properties:
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        table_label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        is_archived:
+          type: boolean
+      required:
+      - base_version
+      - is_archived
+      - table_label
     TargetType:
       type: string
       enum:

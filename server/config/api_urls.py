@@ -21,4 +21,6 @@ urlpatterns = [
     path("", include("apps.places.urls")),
     path("", include("apps.guides.urls")),
     path("", include("apps.member_favourites.urls")),
+    path("", include("apps.menu_import.urls")),
+    path("", include("apps.table_cards.urls")),
 ]

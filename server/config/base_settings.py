@@ -25,6 +25,10 @@ TIME_ZONE: str = env.str("CITY_TIME_ZONE", "Europe/Istanbul")
 TERMS_URL: str = env.str("TERMS_URL", "")
 PRIVACY_URL: str = env.str("PRIVACY_URL", "")
 CONTACT_EMAIL: str = env.str("CONTACT_EMAIL", "")
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", "")
+ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = env.list(
+    "ANDROID_CERTIFICATE_FINGERPRINTS", default=[]
+)
 
 USE_TZ = True
 USE_I18N = False

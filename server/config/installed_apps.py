@@ -11,6 +11,8 @@ DOMAIN_APPS = [
     "apps.contests",
     "apps.menus",
     "apps.meal_helper",
+    "apps.menu_import",
+    "apps.web_menu",
     "apps.search_index",
     "apps.follows",
     "apps.favourites",

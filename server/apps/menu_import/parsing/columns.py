@@ -1,0 +1,71 @@
+"""The fields of a menu file and the column titles that name them."""
+
+from django.db import models
+
+from apps.spreadsheets.headers import HeaderVocabulary
+
+
+class ImportField(models.TextChoices):
+    SECTION = "section"
+    NAME = "name"
+    SIZE = "size"
+    PRICE = "price"
+    ALLERGENS = "allergens"
+    DESCRIPTION = "description"
+    INGREDIENTS = "ingredients"
+    CALORIES = "calories"
+    SERVING_COUNT = "serving_count"
+    DURATION_MINUTES = "duration_minutes"
+    CONTAINS_ALCOHOL = "contains_alcohol"
+    CONTAINS_PORK = "contains_pork"
+
+
+# The zero-based column index of each field that the table has.
+ColumnIndexes = dict[ImportField, int]
+
+REQUIRED_FIELDS = (ImportField.NAME, ImportField.PRICE)
+
+# Titles match whole, so "Alış fiyatı", "Cost price" and "Ürün kodu" name no field.
+MENU_VOCABULARY = HeaderVocabulary(
+    {
+        ImportField.SECTION: [
+            "section, section name, menu section, category, category name, product category, "
+            "bolum, bolum adi, kategori, kategori adi, urun kategorisi, urun grubu, grup, "
+            "grup adi, menu grubu, group, product group",
+            "ana kategori, ana grup, baslik, tur, type, course",
+        ],
+        ImportField.NAME: [
+            "item, item name, menu item, product, product name, dish, dish name, service name, "
+            "urun, urunler, urun adi, urun ad, urun ismi, urunun adi, yemek, yemek adi, hizmet, "
+            "hizmet adi, stok adi, malzeme adi",
+            "name, title, service, ad, adi, isim, ismi",
+        ],
+        ImportField.SIZE: [
+            "size, size label, portion, portion size, variant, variation, boy, boyut, boyu, "
+            "porsiyon, porsiyon adi, ebat, olcu, beden, varyant, secenek",
+            "option, gramaj",
+        ],
+        ImportField.PRICE: [
+            "price, prices, new price, sale price, selling price, unit price, menu price, fiyat, "
+            "fiyati, fiyatlar, yeni fiyat, guncel fiyat, satis fiyati, satis fiyat, birim fiyat, "
+            "birim fiyati, urun fiyati, menu fiyati, ucret, ucreti",
+            "tutar, amount",
+        ],
+        ImportField.ALLERGENS: [
+            "allergens, allergen, allergen info, allergen information, allergies, allergy, "
+            "alerjen, alerjenler, alerjenleri, allerjen, allerjenler, alerjen bilgisi, "
+            "alerjen bilgileri, alerjen maddeler, alerjen madde, alerjen uyarisi, alerji"
+        ],
+        ImportField.DESCRIPTION: [
+            "description, item description, product description, desc, details, aciklama, "
+            "aciklamasi, aciklamalar, urun aciklamasi, detay, tanim"
+        ],
+        ImportField.INGREDIENTS: ["ingredients, icindekiler, icerik, urun icerigi, malzemeler"],
+        ImportField.CALORIES: ["calories, calorie, kcal, energy, kalori, kalori kcal, enerji"],
+        ImportField.SERVING_COUNT: ["serves, servings, serving count, kisi sayisi, kac kisilik"],
+        ImportField.DURATION_MINUTES: ["duration, duration minutes, minutes, sure, sure dk"],
+        ImportField.CONTAINS_ALCOHOL: ["alcohol, contains alcohol, alkol, alkollu, alkol icerir"],
+        ImportField.CONTAINS_PORK: ["pork, contains pork, domuz, domuz urunu, domuz eti"],
+    },
+    ignored_words={"tl", "try", "lira", "kdv", "dahil", "incl", "vat"},
+)

@@ -1,0 +1,132 @@
+"""Turns the data rows of a sheet into validated menu rows, one per size."""
+
+from dataclasses import dataclass
+
+from apps.common.text import split_folded_words
+from apps.menu_import.parsing.allergens import parse_allergens
+from apps.menu_import.parsing.columns import ImportField
+from apps.menu_import.parsing.layout import Layout
+from apps.menu_import.parsing.prices import parse_price_kurus
+from apps.menu_import.parsing.values import (
+    check_text_length,
+    parse_flag,
+    parse_integer,
+    parse_label,
+    parse_paragraph,
+)
+from apps.menus.models import (
+    DESCRIPTION_MAX_LENGTH,
+    ITEM_NAME_MAX_LENGTH,
+    MAX_SERVING_COUNT,
+    SECTION_NAME_MAX_LENGTH,
+    SIZE_LABEL_MAX_LENGTH,
+)
+from apps.menus.serializers import MAX_CALORIES, MAX_DURATION_MINUTES
+from apps.spreadsheets.tables import Row, TableError
+
+TOTAL_ROW_LABELS = {"toplam", "genel toplam", "ara toplam", "total", "grand total", "subtotal"}
+
+
+@dataclass(frozen=True, slots=True)
+class MenuRow:
+    """One size of an item. None means that the file does not give the value."""
+
+    line_number: int
+    section: str
+    name: str
+    size: str
+    price_kurus: int
+    allergens: list[str] | None
+    serving_count: int | None
+    description: str | None
+    ingredients: str | None
+    calories: int | None
+    duration_minutes: int | None
+    contains_alcohol: bool | None
+    contains_pork: bool | None
+
+
+@dataclass(frozen=True, slots=True)
+class RowError:
+    line_number: int
+    name: str
+    error: TableError
+
+
+def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:
+    """Return the valid rows and the first error of each invalid row.
+
+    An empty section repeats the one above, as merged cells and heading rows imply. So does the
+    empty name of a further size.
+    """
+    section_index = layout.column_indexes.get(ImportField.SECTION)
+    name_index = layout.column_indexes[ImportField.NAME]
+    size_index = layout.column_indexes.get(ImportField.SIZE)
+    heading_index = _find_heading_column_index(layout)
+
+    menu_rows: list[MenuRow] = []
+    row_errors: list[RowError] = []
+    section = continued_name = ""
+    for row in layout.data_rows:
+        if _is_total_row(row):
+            continue
+        if row.list_values() == [row.get_cell(heading_index)]:
+            section, continued_name = row.get_text(heading_index), ""
+            continue
+        if row.get_text(section_index) not in {"", section}:
+            section, continued_name = row.get_text(section_index), ""
+        has_size = row.get_text(size_index) != ""
+        name = row.get_text(name_index) or (continued_name if has_size else "")
+        continued_name = name if has_size else ""
+        try:
+            menu_rows.append(_parse_row(row, layout, section=section, name=name))
+        except TableError as error:
+            row_errors.append(RowError(row.line_number, name[:ITEM_NAME_MAX_LENGTH], error))
+    return menu_rows, row_errors
+
+
+def _find_heading_column_index(layout: Layout) -> int | None:
+    """Return the column in which a lone value is a section heading, not an item without a price."""
+    if ImportField.SECTION in layout.column_indexes:
+        return layout.column_indexes[ImportField.SECTION]
+    if layout.data_rows and len(values := layout.data_rows[0].list_values()) == 1:
+        return layout.data_rows[0].cells.index(values[0])
+    return None
+
+
+def _is_total_row(row: Row) -> bool:
+    label, *values = map(str, row.list_values())
+    return " ".join(split_folded_words(label)) in TOTAL_ROW_LABELS and all(
+        value.lstrip("₺ ")[:1].isdigit() for value in values
+    )
+
+
+def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> MenuRow:
+    def get_text(field: ImportField) -> str:
+        return row.get_text(layout.column_indexes.get(field))
+
+    # An unquoted decimal comma shifts every later cell, so no value of the row can be trusted.
+    if layout.header_row and any(row.cells[len(layout.header_row.cells) :]):
+        message = "The row has more cells than the header. Quote values that contain a separator."
+        raise TableError("too_many_cells", message)
+    if not name:
+        raise TableError("missing_name", "The name is empty.")
+    return MenuRow(
+        line_number=row.line_number,
+        section=parse_label(section, SECTION_NAME_MAX_LENGTH),
+        name=parse_label(name, ITEM_NAME_MAX_LENGTH),
+        size=parse_label(get_text(ImportField.SIZE), SIZE_LABEL_MAX_LENGTH),
+        price_kurus=parse_price_kurus(row.get_cell(layout.column_indexes[ImportField.PRICE])),
+        allergens=parse_allergens(
+            check_text_length(get_text(ImportField.ALLERGENS), DESCRIPTION_MAX_LENGTH)
+        ),
+        serving_count=parse_integer(get_text(ImportField.SERVING_COUNT), 1, MAX_SERVING_COUNT),
+        description=parse_paragraph(get_text(ImportField.DESCRIPTION), DESCRIPTION_MAX_LENGTH),
+        ingredients=parse_paragraph(get_text(ImportField.INGREDIENTS), DESCRIPTION_MAX_LENGTH),
+        calories=parse_integer(get_text(ImportField.CALORIES), 0, MAX_CALORIES),
+        duration_minutes=parse_integer(
+            get_text(ImportField.DURATION_MINUTES), 1, MAX_DURATION_MINUTES
+        ),
+        contains_alcohol=parse_flag(get_text(ImportField.CONTAINS_ALCOHOL)),
+        contains_pork=parse_flag(get_text(ImportField.CONTAINS_PORK)),
+    )

@@ -1,0 +1,79 @@
+import pytest
+
+from apps.menu_import.parsing.columns import ImportField
+from apps.menu_import.parsing.rows import parse_menu_rows
+from apps.menu_import.services import read_menu_layout
+from apps.spreadsheets.tables import TableError
+
+
+def read_layout(*lines):
+    return read_menu_layout("\n".join(lines).encode())
+
+
+def list_names(*lines):
+    rows, errors = parse_menu_rows(read_layout(*lines))
+    assert errors == []
+    return [(row.section, row.name, row.size) for row in rows]
+
+
+def list_error_codes(*lines):
+    return [row_error.error.code for row_error in parse_menu_rows(read_layout(*lines))[1]]
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "Ürün Kodu;Ürün Adı;Alış Fiyatı;Satış Fiyatı (KDV dahil)",
+        "SKU;item_name;Cost price;Price TRY",
+        "No;ProductName;Eski fiyat;FIYAT*",
+    ],
+)
+def test_finds_name_and_price_among_similar_titles(header):
+    layout = read_layout(header, "1;Çay;8;20")
+
+    assert layout.column_indexes == {ImportField.NAME: 1, ImportField.PRICE: 3}
+
+
+def test_two_price_columns_are_ambiguous():
+    error = read_layout("Ürün;Fiyat;Yeni fiyat", "Çay;20;25").column_error
+
+    assert (error.code, error.params) == ("ambiguous_column", {"titles": "Fiyat, Yeni fiyat"})
+
+
+def test_heading_rows_name_the_sections():
+    names = list_names("Ürün;Fiyat", "Çorbalar;", "Yayla;90", "Tatlılar;", "Sütlaç;80")
+
+    assert names == [("Çorbalar", "Yayla", ""), ("Tatlılar", "Sütlaç", "")]
+
+
+def test_name_without_a_price_is_an_error_in_a_file_without_headings():
+    assert list_error_codes("Ürün;Fiyat", "Yayla;90", "Ezogelin;") == ["missing_price"]
+
+
+def test_merged_cells_repeat_the_section_and_name():
+    names = list_names("Bölüm;Ürün;Boy;Fiyat", "Kahve;Latte;Küçük;40", ";;Büyük;55")
+
+    assert names == [("Kahve", "Latte", "Küçük"), ("Kahve", "Latte", "Büyük")]
+
+
+def test_repeated_header_and_total_rows_are_skipped():
+    names = list_names("Ürün;Fiyat", "Çay;20", "Ürün;Fiyat", "Boza;70", "TOPLAM;90")
+
+    assert names == [("", "Çay", ""), ("", "Boza", "")]
+
+
+def test_unquoted_decimal_comma_is_an_error():
+    assert list_error_codes("name,price", "Salep,75,50") == ["too_many_cells"]
+
+
+def test_overlong_name_is_an_error():
+    assert list_error_codes("name,price", f"{'a' * 121},20") == ["text_too_long"]
+
+
+def test_accepts_5000_rows():
+    assert len(read_layout("Başlık", "name,price", *["Çay,20"] * 5000).data_rows) == 5000
+
+
+def test_refuses_5001_rows():
+    with pytest.raises(TableError, match="more than 5000 rows"):
+        read_layout("name,price", *["Çay,20"] * 5001)

@@ -1,0 +1,138 @@
+import pytest
+
+from apps.businesses.models import BusinessCategory
+from apps.businesses.tests.factories import BusinessFactory
+from apps.menu_import.previews import count_rows
+from apps.menu_import.section_settings import SectionSettings, suggest_section_settings
+from apps.menu_import.services import InvalidRowsError, apply_import, read_menu_layout
+from apps.menus.choices import Course, MenuKind
+from apps.menus.models import Menu, MenuItem, MenuSection, MenuSize
+
+pytestmark = pytest.mark.django_db
+
+HEADER = "section,name,size,price,allergens"
+
+
+def import_lines(business, *lines, **options):
+    layout = read_menu_layout("\n".join(lines).encode())
+    return apply_import(business=business, layout=layout, **options)
+
+
+@pytest.fixture
+def business():
+    business = BusinessFactory(category=BusinessCategory.CAFE)
+    import_lines(business, HEADER, "Kahveler,Latte,Büyük,55,süt")
+    return business
+
+
+def test_reimport_updates_the_size_in_place(business):
+    size_id = MenuSize.objects.get().id
+
+    import_lines(business, HEADER, "KAHVELER,latte,BUYUK,60,süt")
+
+    assert list(MenuSize.objects.values_list("id", "price_kurus")) == [(size_id, 6000)]
+
+
+def test_reimport_advances_the_item_version(business):
+    version = MenuItem.objects.get().version
+
+    import_lines(business, HEADER, "Kahveler,Latte,Büyük,60,", "Kahveler,Latte,Küçük,40,")
+
+    assert MenuItem.objects.get().version == version + 1
+
+
+def test_unchanged_import_keeps_the_menu_revision(business):
+    revision = Menu.objects.get().revision
+
+    import_lines(business, HEADER, "Kahveler,Latte,Büyük,55,süt")
+
+    assert Menu.objects.get().revision == revision
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        pytest.param(["section,name,size,price", "Kahveler,Latte,Büyük,60"], id="absent column"),
+        pytest.param([HEADER, "Kahveler,Latte,Büyük,60,"], id="empty cell"),
+    ],
+)
+def test_reimport_never_clears_allergens(business, lines):
+    import_lines(business, *lines)
+
+    assert MenuSize.objects.get().allergens == ["milk"]
+
+
+def test_price_list_without_sections_or_sizes_updates_the_stored_item(business):
+    import_lines(business, "Ürün;Fiyat", "Latte;70")
+
+    assert MenuSize.objects.get().price_kurus == 7000
+
+
+def test_row_without_a_size_is_refused_for_an_item_with_several(business):
+    import_lines(business, HEADER, "Kahveler,Latte,Küçük,40,süt")
+
+    with pytest.raises(InvalidRowsError, match="several sizes"):
+        import_lines(business, "Ürün;Fiyat", "Latte;70")
+
+
+def test_new_items_follow_the_stored_ones(business):
+    import_lines(business, HEADER, "Kahveler,Americano,,45,yok")
+
+    names = MenuItem.objects.order_by("position").values_list("name", flat=True)
+    assert list(names) == ["Latte", "Americano"]
+
+
+def test_one_invalid_row_cancels_the_valid_ones(business):
+    with pytest.raises(InvalidRowsError):
+        import_lines(business, HEADER, "Kahveler,Latte,Büyük,60,süt", "Kahveler,Mocha,,?,süt")
+
+    assert MenuSize.objects.get().price_kurus == 5500
+
+
+def test_identical_rows_count_once(business):
+    plan = import_lines(business, HEADER, "Çaylar,Çay,,20,yok", "Çaylar,Çay,,20,yok")
+
+    assert count_rows(plan)["new"] == 1
+
+
+def test_does_not_touch_another_business(business):
+    import_lines(BusinessFactory(), HEADER, "Kahveler,Latte,Büyük,99,süt")
+
+    assert MenuSize.objects.get(item__business=business).price_kurus == 5500
+
+
+def test_confirmed_course_replaces_the_stored_one(business):
+    settings = SectionSettings(MenuKind.PRODUCT, Course.DESSERT, is_alcoholic=False)
+
+    import_lines(
+        business,
+        HEADER,
+        "Kahveler,Latte,Büyük,55,",
+        settings_by_section_name={"Kahveler": settings},
+    )
+
+    assert MenuSection.objects.get().course == Course.DESSERT
+
+
+def test_alcoholic_section_flags_items_unless_their_row_says_no(business):
+    import_lines(business, "Bölüm,Ürün,Fiyat,Alkol", "Biralar,Fıçı,150,", "Biralar,Malt,90,hayır")
+
+    flagged_items = MenuItem.objects.filter(contains_alcohol=True)
+    assert [item.name for item in flagged_items] == ["Fıçı"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_course", "expected_is_alcoholic"),
+    [
+        ("Sıcak İçecekler", Course.DRINK, False),
+        ("KAHVALTI", Course.MAIN, False),
+        ("Tatlılarımız", Course.DESSERT, False),
+        ("Şaraplar", Course.DRINK, True),
+        ("Alkolsüz Kokteyller", Course.DRINK, False),
+        ("Şefin Önerisi", Course.OTHER, False),
+    ],
+)
+def test_suggests_section_settings(name, expected_course, expected_is_alcoholic):
+    expected_settings = SectionSettings(MenuKind.PRODUCT, expected_course, expected_is_alcoholic)
+
+    assert suggest_section_settings(name, BusinessCategory.RESTAURANT) == expected_settings
