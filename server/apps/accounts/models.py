@@ -14,7 +14,7 @@ class Role(models.TextChoices):
 
 class User(BaseModel, AbstractBaseUser):
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     email = models.EmailField(unique=True)
     display_name = models.CharField(max_length=60, blank=True)

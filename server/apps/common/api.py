@@ -1,5 +1,7 @@
+from collections.abc import Sequence
 from typing import Any
 
+from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
@@ -9,7 +11,7 @@ from apps.common.errors import ApiError
 class BaseView(APIView):
     """Refuses an oversized body before reading it."""
 
-    permission_classes = ()
+    permission_classes: Sequence[type[BasePermission]] = ()
     max_body_bytes = 256 * 1024
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:

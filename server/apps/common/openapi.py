@@ -21,7 +21,7 @@ class AnnotationSchema(AutoSchema):
         path_words = self.path.removeprefix("/api/v1/").translate(str.maketrans("/-.", "___", "{}"))
         return f"{self.method.lower()}_{path_words}"
 
-    def get_description(self) -> str:
+    def get_description(self) -> str:  # type: ignore[override]
         # `__doc__` is not inherited, so the base views' docstrings stay out of the file.
         return cleandoc(self._get_handler().__doc__ or type(self.view).__doc__ or "")
 
@@ -74,7 +74,7 @@ class AnnotationSchema(AutoSchema):
         return dict(build_basic_type(hint) or {})
 
     def _register_component(self, hint: Any) -> Schema:
-        component = ResolvedComponent(hint.__name__, ResolvedComponent.SCHEMA, object=hint)
+        component = ResolvedComponent(hint.__name__, ResolvedComponent.SCHEMA, object=hint)  # type: ignore[no-untyped-call]
         if component not in self.registry:
             self.registry.register(component)
             if is_typeddict(hint):
