@@ -2,4 +2,6 @@
 
 SEED_STEPS = [
     "dev.seed.accounts.seed_accounts",
+    "dev.seed.businesses.seed_businesses",
+    "dev.seed.menus.seed_menus",
 ]
