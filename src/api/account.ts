@@ -1,4 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
+import {z} from 'zod';
 
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
@@ -12,6 +13,8 @@ import {
 
 export type Account = Schemas['Account'];
 type AccountChanges = RequestBody<'patch', '/api/v1/me'>;
+
+export const displayNameSchema = z.string().trim().min(1).max(60);
 
 export const accountKeys = {me: ['account'] as const};
 

@@ -1,0 +1,119 @@
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
+
+import type {FormPhoto} from '../api/uploads';
+import {useAppSelector} from '../store/hooks';
+import {createStyles} from '../theme/createStyles';
+import {useTheme} from '../theme/ThemeProvider';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Photo} from './Photo';
+import {Pressable} from './Pressable';
+import {ProgressBar} from './ProgressBar';
+import {Text} from './Text';
+
+interface PhotoTileProps {
+  photo: FormPhoto;
+  /** Counted from 1, for the accessible names. */
+  position: number;
+  resolution: 'small' | 'medium';
+  onRemove: () => void;
+  onMoveToFront?: () => void;
+  /** Sets the dimensions. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A photo in a form, with its controls and its upload progress. */
+export function PhotoTile({
+  photo,
+  position,
+  resolution,
+  onRemove,
+  onMoveToFront,
+  style,
+}: PhotoTileProps) {
+  const {t} = useTranslation('app');
+  const styles = useStyles();
+  const {radii} = useTheme();
+  const progress = useAppSelector(
+    state => state.writeQueue.uploadProgress[photo.id],
+  );
+  return (
+    <View style={style}>
+      <Photo
+        image={photo}
+        resolution={resolution}
+        radius={radii.button}
+        style={styles.photo}
+      />
+      <IconButton
+        icon="close"
+        variant="floating"
+        label={t('photos.remove', {position})}
+        onPress={onRemove}
+        style={styles.removeButton}
+      />
+      {onMoveToFront && (
+        <IconButton
+          icon="arrow-collapse-left"
+          variant="floating"
+          label={t('photos.moveToFront', {position})}
+          onPress={onMoveToFront}
+          style={styles.moveButton}
+        />
+      )}
+      {progress !== undefined && (
+        <ProgressBar
+          progress={progress}
+          label={t('photos.uploading')}
+          style={styles.progress}
+        />
+      )}
+    </View>
+  );
+}
+
+interface AddPhotoTileProps {
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function AddPhotoTile({onPress, style}: AddPhotoTileProps) {
+  const {t} = useTranslation('app');
+  const styles = useStyles();
+  return (
+    <Pressable role="button" onPress={onPress} style={[styles.addTile, style]}>
+      <Icon name="camera-plus-outline" size={26} color="accent" />
+      <Text
+        variant="badge"
+        color="accent"
+        align="center"
+        maxFontSizeMultiplier={1.4}>
+        {t('photos.add')}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({colors, radii, spacing}) => ({
+  photo: {flex: 1},
+  removeButton: {position: 'absolute', top: 2, right: 2},
+  moveButton: {position: 'absolute', bottom: 2, left: 2},
+  progress: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: spacing.sm,
+  },
+  addTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+}));

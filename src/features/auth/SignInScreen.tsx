@@ -1,0 +1,66 @@
+import {useEffect, useState} from 'react';
+
+import {useUpdateAccount, type Account} from '../../api/account';
+import {getLanguage} from '../../i18n/i18n';
+import {settleDeferredAction} from '../../services/useMemberAction';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {updatePreferences} from '../../store/preferencesSlice';
+import {CodeStep} from './components/CodeStep';
+import {EmailStep} from './components/EmailStep';
+import {WelcomeStep} from './components/WelcomeStep';
+
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
+  const [step, setStep] = useState<'email' | 'code' | 'welcome'>('email');
+  const [email, setEmail] = useState('');
+  const dispatch = useAppDispatch();
+  const updateAccount = useUpdateAccount();
+  const guestInterests = useAppSelector(
+    state => state.preferences.guestInterests,
+  );
+  const close = () => navigation.goBack();
+
+  useEffect(() => settleDeferredAction, []);
+
+  async function adoptGuestPreferences(account: Account) {
+    if (account.interests.length === 0 && guestInterests.length > 0) {
+      await updateAccount({interests: guestInterests});
+      dispatch(updatePreferences({guestInterests: []}));
+    }
+    if (account.language !== getLanguage()) {
+      await updateAccount({language: getLanguage()});
+    }
+  }
+
+  async function finishSignIn(account: Account) {
+    await adoptGuestPreferences(account);
+    if (account.display_name === '') {
+      setStep('welcome');
+    } else {
+      close();
+    }
+  }
+
+  switch (step) {
+    case 'email':
+      return (
+        <EmailStep
+          initialEmail={email}
+          onCodeSent={address => {
+            setEmail(address);
+            setStep('code');
+          }}
+          onContinueAsGuest={close}
+        />
+      );
+    case 'code':
+      return (
+        <CodeStep
+          email={email}
+          onSignedIn={finishSignIn}
+          onChangeEmail={() => setStep('email')}
+        />
+      );
+    case 'welcome':
+      return <WelcomeStep onComplete={close} />;
+  }
+}
