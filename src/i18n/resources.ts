@@ -4,3 +4,4 @@ export {allergens} from './locales/allergens';
 export {app} from './locales/app';
 export {hours} from './locales/hours';
 export {location} from './locales/location';
+export {auth} from './locales/auth';
