@@ -19,7 +19,11 @@ import {Text} from './Text';
 import {useRefreshControl} from './useRefreshControl';
 
 const BANNER_HEIGHT = 260;
-const FADE_HEIGHT = 120;
+const FADE_HEIGHT = 130;
+/** Evenly spaced stops of an ease-in-out curve, which hides the fade's edges. */
+const FADE_OPACITIES = [0, 0.06, 0.22, 0.47, 0.73, 0.92, 1, 1];
+/** Keeps the status bar legible over any photo. */
+const STATUS_BAR_OPACITIES = [0.55, 0.4, 0.14, 0];
 /** The scroll offsets between which the top bar becomes opaque. */
 const TOP_BAR_FADE_RANGE = [130, 190];
 
@@ -74,6 +78,10 @@ export function DetailLayout({
     ),
   }));
 
+  function buildFadeColors(opacities: number[]): string[] {
+    return opacities.map(opacity => applyOpacity(colors.background, opacity));
+  }
+
   return (
     <View style={styles.screen}>
       <View style={[styles.topBar, {paddingTop: insets.top + spacing.sm}]}>
@@ -108,10 +116,11 @@ export function DetailLayout({
             />
           )}
           <Gradient
-            colors={[0, 0.25, 0.85, 1].map(opacity =>
-              applyOpacity(colors.background, opacity),
-            )}
-            locations={[0, 0.3, 0.72, 0.92]}
+            colors={buildFadeColors(STATUS_BAR_OPACITIES)}
+            style={[styles.statusBarScrim, {height: insets.top + spacing.xl}]}
+          />
+          <Gradient
+            colors={buildFadeColors(FADE_OPACITIES)}
             style={styles.fade}
           />
         </View>
@@ -155,6 +164,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   topBarTitle: {flex: 1, paddingLeft: spacing.xs},
   photo: {flex: 1},
+  statusBarScrim: {position: 'absolute', top: 0, left: 0, right: 0},
   fade: {
     position: 'absolute',
     left: 0,

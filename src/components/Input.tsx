@@ -101,8 +101,6 @@ const useStyles = createStyles(
       fontFamily: typography.body.fontFamily,
       fontSize: 16,
       color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     multiline: {
       minHeight: 112,

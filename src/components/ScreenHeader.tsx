@@ -31,7 +31,10 @@ export function ScreenHeader({
       {isLarge ? (
         <View style={styles.largeTitles}>
           {Boolean(subtitle) && (
-            <Text variant="overline" numberOfLines={1}>
+            <Text
+              variant="overline"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}
@@ -41,11 +44,7 @@ export function ScreenHeader({
         </View>
       ) : (
         <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant="section"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="section" numberOfLines={2}>
             {title}
           </Text>
           {Boolean(subtitle) && (

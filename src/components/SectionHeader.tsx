@@ -24,7 +24,7 @@ export function SectionHeader({
         {title}
       </Text>
       {Boolean(detail) && (
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {detail}
         </Text>
       )}
@@ -33,7 +33,7 @@ export function SectionHeader({
           aria-label={`${action.label}: ${title}`}
           onPress={action.onPress}
           style={styles.action}>
-          <Text variant="label" color="accent">
+          <Text variant="label" color="accent" maxFontSizeMultiplier={1.5}>
             {action.label}
           </Text>
         </Pressable>

@@ -1,10 +1,17 @@
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {
+  type StyleProp,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from 'react-native';
 import type {Tone} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {Badge} from './Badge';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+
+const MIN_WIDTH = 128;
 
 interface StatTileProps {
   label: string;
@@ -16,7 +23,7 @@ interface StatTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Two tiles share a line in a wrapping row. */
+/** Two tiles share a line in a wrapping row; with large text each takes its own. */
 export function StatTile({
   label,
   value,
@@ -26,8 +33,11 @@ export function StatTile({
   style,
 }: StatTileProps) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   return (
-    <Card onPress={onPress} style={[styles.tile, style]}>
+    <Card
+      onPress={onPress}
+      style={[styles.tile, {flexBasis: MIN_WIDTH * fontScale}, style]}>
       <View style={styles.labelRow}>
         {icon && <Icon name={icon} size={16} color="textSecondary" />}
         <Text
@@ -49,8 +59,6 @@ export function StatTile({
 const useStyles = createStyles(({spacing}) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

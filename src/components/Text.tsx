@@ -10,10 +10,14 @@ import {
   fontFamilies,
   type FontWeight,
   type TextVariant,
+  typography,
 } from '../theme/typography';
 import {convertToUpperCase} from '../utils/text';
 
-const LARGE_FONT_SIZE = 24;
+/** Headings grow less than body text, as they do in the systems' own type scales. */
+function getMaxFontScale(fontSize: number): number {
+  return fontSize >= typography.section.fontSize ? 1.4 : 2;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -32,12 +36,12 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
-  const {colors, typography} = useTheme();
+  const {colors} = useTheme();
   const variantStyle = typography[variant];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       {...textProps}
       style={[
         variantStyle,

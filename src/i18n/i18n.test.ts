@@ -8,11 +8,11 @@ jest.mock('./resources', () => {
       cooldown_other: 'Wait {{count}} minutes.',
     },
   };
-  return {
-    __esModule: true,
+  const resources = {
     first: {en: first, tr: first},
     second: {en: second, tr: second},
   };
+  return Object.defineProperty(resources, '__esModule', {value: true});
 });
 
 beforeEach(() => i18n.changeLanguage('en'));

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../ConfirmDialog';
 
@@ -25,6 +25,13 @@ export function useDiscardGuard(isDirty: boolean): {allowLeave: () => void} {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
+
+  // Editing again after a save restores the guard.
+  useEffect(() => {
+    if (isDirty) {
+      isLeaveAllowedRef.current = false;
+    }
+  }, [isDirty]);
 
   usePreventRemove(isDirty, async ({data}) => {
     if (isLeaveAllowedRef.current || (await confirmDiscard())) {
