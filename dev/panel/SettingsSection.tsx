@@ -65,7 +65,7 @@ export function SettingsSection({settings, onChange}: SettingsSectionProps) {
           />
         ))}
         <Select
-          label="Answer to prompts"
+          label="Prompts"
           options={{Allow: 'granted', Refuse: 'denied'} as const}
           value={settings.promptResult}
           onChange={promptResult => onChange({promptResult})}

@@ -1,24 +1,24 @@
+import axios, {HttpStatusCode} from 'axios';
+
 import type {SignIn} from '../device/types';
 import {fetchMailbox, findSignInCode} from '../mailbox';
 
-async function postJson(path: string, body: object): Promise<Response> {
-  const response = await fetch(`${window.previewApiBaseUrl}/api/v1/${path}`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify(body),
-  });
-  if (!response.ok) {
-    throw new Error((await response.json()).message);
-  }
-  return response;
-}
-
 /** Signs in as a person would: requests a code and reads it in the mailbox. */
 export async function signInByEmail(email: string): Promise<SignIn> {
-  await postJson('auth/request-code', {email});
-  const code = findSignInCode(
-    await fetchMailbox(window.previewApiBaseUrl, email),
+  const baseURL = window.previewApiBaseUrl;
+  const client = axios.create({baseURL});
+  const {status} = await client.post(
+    '/api/v1/auth/request-code',
+    {email},
+    {
+      validateStatus: code =>
+        code < 300 || code === HttpStatusCode.TooManyRequests,
+    },
   );
-  const response = await postJson('auth/verify-code', {email, code});
-  return response.json();
+  // Switching between logins soon reaches the hourly limit of codes.
+  if (status === HttpStatusCode.TooManyRequests) {
+    return (await client.post('/dev/sessions', {email})).data;
+  }
+  const code = findSignInCode(await fetchMailbox(baseURL, email));
+  return (await client.post('/api/v1/auth/verify-code', {email, code})).data;
 }

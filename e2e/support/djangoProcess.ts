@@ -24,7 +24,12 @@ export interface DjangoProcess {
 /** Starts `server/dev/e2e` on a free port with a data directory of its own. */
 export async function startDjangoProcess(): Promise<DjangoProcess> {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'damga-e2e-'));
-  const environment = buildDjangoEnvironment({DATA_DIRECTORY: dataDirectory});
+  const environment = buildDjangoEnvironment({
+    DATA_DIRECTORY: dataDirectory,
+    // Without cached bytecode, compiling Django is most of each start.
+    PYTHONDONTWRITEBYTECODE: '',
+    PYTHONPYCACHEPREFIX: path.join(tmpdir(), 'damga-pycache'),
+  });
   delete environment.DATABASE_URL;
   delete environment.REDIS_URL;
 
