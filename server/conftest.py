@@ -5,6 +5,11 @@ from apps.accounts.tests.factories import AdminFactory, UserFactory
 from tests.api_client import ValidatingClient
 
 
+@pytest.fixture(autouse=True)
+def empty_media_storage(settings):
+    settings.STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
+
+
 @pytest.fixture
 def create_client(db):
     """Return a function that builds a client signed in as a user, or a guest's for None."""

@@ -2,4 +2,3 @@ from dev.settings import *
 
 PUBLIC_BASE_URL = "https://damga.test"
 MEDIA_URL = f"{PUBLIC_BASE_URL}/media/"
-STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}

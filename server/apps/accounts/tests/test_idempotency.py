@@ -1,0 +1,50 @@
+from apps.accounts.tests.factories import UserFactory
+
+
+def rename_account(client, display_name, key):
+    return client.patch("/api/v1/me", {"display_name": display_name}, HTTP_IDEMPOTENCY_KEY=key)
+
+
+def test_repeated_key_returns_the_original_response(member_client):
+    first_response = rename_account(member_client, "Ada", "key-1")
+    rename_account(member_client, "Ece", "key-2")
+
+    assert rename_account(member_client, "Ada", "key-1").json() == first_response.json()
+
+
+def test_repeated_key_does_not_write_again(member_client, member):
+    rename_account(member_client, "Ada", "key-1")
+    rename_account(member_client, "Ece", "key-2")
+
+    rename_account(member_client, "Ada", "key-1")
+
+    member.refresh_from_db()
+    assert member.display_name == "Ece"
+
+
+def test_refused_write_leaves_its_key_free(member_client):
+    rename_account(member_client, "", "key-1")
+
+    assert rename_account(member_client, "Ada", "key-1").status_code == 200
+
+
+def test_keys_are_separate_per_member(member_client, create_client):
+    rename_account(member_client, "Ada", "key-1")
+
+    response = rename_account(create_client(UserFactory()), "Ece", "key-1")
+
+    assert response.json()["display_name"] == "Ece"
+
+
+def test_key_of_another_route_is_refused(member_client):
+    rename_account(member_client, "Ada", "key-1")
+
+    response = member_client.post(
+        "/api/v1/me/notifications/read", {"notification_ids": []}, HTTP_IDEMPOTENCY_KEY="key-1"
+    )
+
+    assert response.json()["code"] == "idempotency_key_reused"
+
+
+def test_overlong_key_is_refused(member_client):
+    assert rename_account(member_client, "Ada", "k" * 65).status_code == 400

@@ -1,0 +1,65 @@
+from datetime import timedelta
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from unittest.mock import patch
+
+import pytest
+from django.utils import timezone
+
+from apps.mail.content import EmailContent
+from apps.mail.delivery import send_email_batch
+from apps.mail.models import OutgoingEmail
+from apps.mail.services import queue_email, queue_emails
+
+pytestmark = pytest.mark.django_db
+
+CONTENT = EmailContent(language="tr", subject="Merhaba\r\nBcc: x", heading="Merhaba", body="Metin")
+
+
+def fail_sending(error):
+    return patch("django.core.mail.backends.locmem.EmailBackend.send_messages", side_effect=error)
+
+
+def test_email_arrives_once_after_an_smtp_failure(mailoutbox, time_machine):
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+    with fail_sending(SMTPServerDisconnected()):
+        send_email_batch()
+    time_machine.move_to(timezone.now() + timedelta(minutes=2))
+
+    send_email_batch()
+    send_email_batch()
+
+    assert len(mailoutbox) == 1
+
+
+def test_expired_email_is_not_sent(mailoutbox):
+    queue_email(recipient="deniz@example.com", content=CONTENT, expires_at=timezone.now())
+
+    send_email_batch()
+
+    assert mailoutbox == []
+
+
+def test_permanently_refused_recipient_is_not_retried():
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+
+    with fail_sending(SMTPRecipientsRefused({"deniz@example.com": (550, b"Unknown user")})):
+        send_email_batch()
+
+    assert not OutgoingEmail.objects.exists()
+
+
+def test_service_email_is_sent_before_older_bulk_email(mailoutbox):
+    queue_emails(contents_by_recipient={"follower@example.com": CONTENT}, is_bulk=True)
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+
+    send_email_batch()
+
+    assert mailoutbox[0].to == ["deniz@example.com"]
+
+
+def test_line_break_in_a_subject_adds_no_header(mailoutbox):
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+
+    send_email_batch()
+
+    assert mailoutbox[0].message()["Subject"] == "Merhaba Bcc: x"
