@@ -4,4 +4,12 @@ SEED_STEPS = [
     "dev.seed.accounts.seed_accounts",
     "dev.seed.businesses.seed_businesses",
     "dev.seed.menus.seed_menus",
+    "dev.seed.demo_cafe.seed_demo_cafe",
+    "dev.seed.places.seed_places",
+    "dev.seed.follows.seed_follows",
+    "dev.seed.publications.seed_events",
+    "dev.seed.publications.seed_campaigns",
+    "dev.seed.publications.seed_stories",
+    "dev.seed.places.seed_guides",
+    "dev.seed.follows.seed_favourites",
 ]
