@@ -44,7 +44,11 @@ export function ScreenHeader({
         </View>
       ) : (
         <View style={styles.titles}>
-          <Text role="heading" variant="section" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -16,7 +16,10 @@ import {convertToUpperCase} from '../utils/text';
 
 /** Headings grow less than body text, as they do in the systems' own type scales. */
 function getMaxFontScale(fontSize: number): number {
-  return fontSize >= typography.section.fontSize ? 1.4 : 2;
+  if (fontSize >= typography.figure.fontSize) {
+    return 1.4;
+  }
+  return fontSize >= typography.section.fontSize ? 1.7 : 2;
 }
 
 interface TextProps extends NativeTextProps {
