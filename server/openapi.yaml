@@ -235,6 +235,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/businesses/{business_id}/payment:
+    post:
+      operationId: post_admin_businesses_business_id_payment
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/admin/businesses/{business_id}/reject:
     post:
       operationId: post_admin_businesses_business_id_reject
@@ -991,6 +1020,108 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/StoryDecisionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/summary:
+    get:
+      operationId: get_admin_summary
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/upgrades:
+    get:
+      operationId: get_admin_upgrades
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending
+          - confirmed
+          - declined
+          type: string
+          x-spec-enum-id: f90ab539137e1557
+          default: pending
+          minLength: 1
+        description: |-
+          * `pending` - pending
+          * `confirmed` - confirmed
+          * `declined` - declined
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/AdminUpgrade'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/upgrades/{upgrade_id}/decline:
+    post:
+      operationId: post_admin_upgrades_upgrade_id_decline
+      parameters:
+      - in: path
+        name: upgrade_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionReasonRequest'
         required: true
       security:
       - bearer: []
@@ -2436,6 +2567,89 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/plan:
+    get:
+      operationId: get_businesses_business_id_plan
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanStatus'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/plan/trial:
+    post:
+      operationId: post_businesses_business_id_plan_trial
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanStatus'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/plan/upgrade:
+    post:
+      operationId: post_businesses_business_id_plan_upgrade
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpgradeNoteRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/price-list:
     get:
       operationId: get_businesses_business_id_price_list
@@ -2967,6 +3181,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ManagedStory'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/summary:
+    get:
+      operationId: get_businesses_business_id_summary
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConsoleSummary'
           description: ''
         4XX:
           content:
@@ -4735,6 +4976,11 @@ components:
           type: string
         plan:
           $ref: '#/components/schemas/Plan'
+        paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
         owners:
           type: array
           items:
@@ -4764,6 +5010,7 @@ components:
       - status
       - status_reason
       - plan
+      - paid_until
       - owners
       - invited_owner_emails
       additionalProperties: false
@@ -4860,6 +5107,61 @@ components:
             $ref: '#/components/schemas/AdminSeason'
       required:
       - seasons
+      additionalProperties: false
+    AdminSummary:
+      type: object
+      properties:
+        pending_business_count:
+          type: integer
+        pending_upgrade_count:
+          type: integer
+      required:
+      - pending_business_count
+      - pending_upgrade_count
+      additionalProperties: false
+    AdminUpgrade:
+      type: object
+      properties:
+        id:
+          type: string
+        status:
+          $ref: '#/components/schemas/UpgradeStatus'
+        note:
+          type: string
+        decline_reason:
+          type: string
+        paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        created_at:
+          type: string
+          format: date-time
+        business:
+          $ref: '#/components/schemas/VenueReference'
+        business_plan:
+          $ref: '#/components/schemas/Plan'
+        business_paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/BusinessOwner'
+      required:
+      - id
+      - status
+      - note
+      - decline_reason
+      - paid_until
+      - created_at
+      - business
+      - business_plan
+      - business_paid_until
+      - owners
       additionalProperties: false
     Allergen:
       type: string
@@ -5478,6 +5780,22 @@ components:
       required:
       - quantity
       - size_id
+    ConsoleSummary:
+      type: object
+      properties:
+        checklist:
+          $ref: '#/components/schemas/SetupChecklist'
+        today:
+          $ref: '#/components/schemas/TodayFigures'
+        plan_days_left:
+          anyOf:
+          - type: integer
+          - type: 'null'
+      required:
+      - checklist
+      - today
+      - plan_days_left
+      additionalProperties: false
     Contest:
       type: object
       properties:
@@ -6929,6 +7247,24 @@ components:
       enum:
       - tr
       - en
+    LimitUsage:
+      type: object
+      properties:
+        used_count:
+          type: integer
+        limit:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        free_limit:
+          anyOf:
+          - type: integer
+          - type: 'null'
+      required:
+      - used_count
+      - limit
+      - free_limit
+      additionalProperties: false
     LiveSeason:
       type: object
       properties:
@@ -8045,6 +8381,14 @@ components:
           type: boolean
         contest_notify:
           type: boolean
+    PaymentRequest:
+      type: object
+      properties:
+        paid_until:
+          type: string
+          format: date
+      required:
+      - paid_until
     PlaceCreateRequest:
       type: object
       properties:
@@ -8300,6 +8644,48 @@ components:
       - free
       - trial
       - paid
+    PlanStatus:
+      type: object
+      properties:
+        plan:
+          $ref: '#/components/schemas/Plan'
+        trial_ends_at:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+        paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        days_left:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        trial_day_count:
+          type: integer
+        can_start_trial:
+          type: boolean
+        campaigns:
+          $ref: '#/components/schemas/LimitUsage'
+        stamp_programs:
+          $ref: '#/components/schemas/LimitUsage'
+        latest_upgrade:
+          anyOf:
+          - $ref: '#/components/schemas/UpgradeState'
+          - type: 'null'
+      required:
+      - plan
+      - trial_ends_at
+      - paid_until
+      - days_left
+      - trial_day_count
+      - can_start_trial
+      - campaigns
+      - stamp_programs
+      - latest_upgrade
+      additionalProperties: false
     PledgeDetail:
       type: object
       properties:
@@ -8783,6 +9169,32 @@ components:
       - role
       - expires_at
       additionalProperties: false
+    SetupChecklist:
+      type: object
+      properties:
+        has_photos:
+          type: boolean
+        has_hours:
+          type: boolean
+        has_menu:
+          type: boolean
+        has_table_codes:
+          type: boolean
+        has_stamp_program:
+          type: boolean
+        has_campaign:
+          type: boolean
+        has_team:
+          type: boolean
+      required:
+      - has_photos
+      - has_hours
+      - has_menu
+      - has_table_codes
+      - has_stamp_program
+      - has_campaign
+      - has_team
+      additionalProperties: false
     SignIn:
       type: object
       properties:
@@ -9185,6 +9597,20 @@ components:
       required:
       - close
       - open
+    TodayFigures:
+      type: object
+      properties:
+        stamp_count:
+          type: integer
+        collected_reward_count:
+          type: integer
+        new_follower_count:
+          type: integer
+      required:
+      - stamp_count
+      - collected_reward_count
+      - new_follower_count
+      additionalProperties: false
     Tokens:
       type: object
       properties:
@@ -9363,6 +9789,47 @@ components:
       - course
       - kind
       - name
+    UpgradeNoteRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - note
+    UpgradeState:
+      type: object
+      properties:
+        id:
+          type: string
+        status:
+          $ref: '#/components/schemas/UpgradeStatus'
+        note:
+          type: string
+        decline_reason:
+          type: string
+        paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - status
+      - note
+      - decline_reason
+      - paid_until
+      - created_at
+      additionalProperties: false
+    UpgradeStatus:
+      type: string
+      enum:
+      - pending
+      - confirmed
+      - declined
     UploadRequest:
       type: object
       properties:

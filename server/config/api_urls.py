@@ -23,4 +23,6 @@ urlpatterns = [
     path("", include("apps.member_favourites.urls")),
     path("", include("apps.menu_import.urls")),
     path("", include("apps.table_cards.urls")),
+    path("", include("apps.billing.urls")),
+    path("", include("apps.console.urls")),
 ]

@@ -21,4 +21,6 @@ DOMAIN_APPS = [
     "apps.stories",
     "apps.places",
     "apps.guides",
+    "apps.billing",
+    "apps.console",
 ]

@@ -2,9 +2,14 @@
 
 from django.db.models import QuerySet
 
-from apps.businesses.models import Business, BusinessStatus, Role
+from apps.businesses.models import Business, BusinessStatus, Membership, Role
 from apps.businesses.plans import get_effective_plan
-from apps.businesses.schemas import AddressMatch, AdminBusinessDetail, AdminBusinessSummary
+from apps.businesses.schemas import (
+    AddressMatch,
+    AdminBusinessDetail,
+    AdminBusinessSummary,
+    BusinessOwner,
+)
 from apps.businesses.selectors import (
     build_business_detail,
     build_venue_reference,
@@ -46,11 +51,14 @@ def build_admin_detail(business: Business) -> AdminBusinessDetail:
     return {
         **build_business_detail(business),
         "plan": get_effective_plan(business),
-        "owners": [
-            {"display_name": owner.user.display_name, "email": owner.user.email} for owner in owners
-        ],
+        "paid_until": business.paid_until,
+        "owners": [build_business_owner(owner) for owner in owners],
         "invited_owner_emails": list(invitations.values_list("email", flat=True)),
     }
+
+
+def build_business_owner(membership: Membership) -> BusinessOwner:
+    return {"display_name": membership.user.display_name, "email": membership.user.email}
 
 
 def _filter_by_words(businesses: QuerySet[Business], query: str) -> QuerySet[Business]:

@@ -3,6 +3,7 @@
 SEED_STEPS = [
     "dev.seed.accounts.seed_accounts",
     "dev.seed.businesses.seed_businesses",
+    "dev.seed.plans.seed_plans",
     "dev.seed.menus.seed_menus",
     "dev.seed.demo_cafe.seed_demo_cafe",
     "dev.seed.places.seed_places",

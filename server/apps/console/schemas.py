@@ -1,0 +1,30 @@
+from typing import TypedDict
+
+
+class SetupChecklist(TypedDict):
+    has_photos: bool
+    has_hours: bool
+    has_menu: bool
+    has_table_codes: bool
+    has_stamp_program: bool
+    has_campaign: bool
+    has_team: bool
+
+
+class TodayFigures(TypedDict):
+    stamp_count: int
+    collected_reward_count: int
+    new_follower_count: int
+
+
+class ConsoleSummary(TypedDict):
+    checklist: SetupChecklist
+    today: TodayFigures
+    plan_days_left: int | None
+
+
+class AdminSummary(TypedDict):
+    """The size of each queue that waits for an editor."""
+
+    pending_business_count: int
+    pending_upgrade_count: int

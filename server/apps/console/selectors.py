@@ -1,0 +1,52 @@
+"""The home screens of the two consoles, which read across the other apps."""
+
+from apps.billing.models import UpgradeRequest, UpgradeStatus
+from apps.billing.selectors import count_plan_days_left
+from apps.businesses.models import Business, BusinessStatus
+from apps.common.city_time import get_city_today, get_day_start
+from apps.console.schemas import AdminSummary, ConsoleSummary, SetupChecklist, TodayFigures
+from apps.loyalty.models import StampEvent, StampEventKind
+from apps.menus.models import MenuItem, TableCode
+from apps.vouchers.models import Voucher
+
+
+def get_console_summary(business: Business) -> ConsoleSummary:
+    return {
+        "checklist": _get_checklist(business),
+        "today": _get_today_figures(business),
+        "plan_days_left": count_plan_days_left(business),
+    }
+
+
+def get_admin_summary() -> AdminSummary:
+    pending_businesses = Business.objects.filter(status=BusinessStatus.PENDING)
+    pending_upgrades = UpgradeRequest.objects.filter(status=UpgradeStatus.PENDING)
+    return {
+        "pending_business_count": pending_businesses.count(),
+        "pending_upgrade_count": pending_upgrades.count(),
+    }
+
+
+def _get_checklist(business: Business) -> SetupChecklist:
+    return {
+        "has_photos": business.cover_id is not None,
+        "has_hours": bool(business.opening_hours["weekly"]),
+        "has_menu": MenuItem.objects.filter(business=business).exists(),
+        "has_table_codes": TableCode.objects.filter(business=business).exists(),
+        "has_stamp_program": business.stamp_programs.exists(),
+        "has_campaign": business.campaigns.exists(),
+        "has_team": business.memberships.count() > 1 or business.invitations.exists(),
+    }
+
+
+def _get_today_figures(business: Business) -> TodayFigures:
+    day_start = get_day_start(get_city_today())
+    stamps = StampEvent.objects.filter(
+        business=business, created_at__gte=day_start, kind=StampEventKind.STAMP, is_undone=False
+    )
+    collected_rewards = Voucher.objects.filter(business=business, collected_at__gte=day_start)
+    return {
+        "stamp_count": stamps.count(),
+        "collected_reward_count": collected_rewards.count(),
+        "new_follower_count": business.follows.filter(created_at__gte=day_start).count(),
+    }
