@@ -8,14 +8,18 @@ import subprocess
 import sys
 import tempfile
 import time
+from contextlib import suppress
 from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 CACHE_DIRECTORY = Path(tempfile.gettempdir()) / f"damga-e2e-snapshots-{os.getuid()}"
 SECONDS_PER_HOUR = 3600
 RETENTION_SECONDS = 3 * SECONDS_PER_HOUR
-MIGRATION_PATTERNS = ("apps/*/migrations/*.py",)
-SEED_PATTERNS = ("dev/seed/**/*", "../dev/imagery/**/*")
+MIGRATION_PATTERNS = ["apps/*/migrations/*.py"]
+SEED_PATTERNS = ["dev/seed/**/*", "dev/imagery/**/*"]
+if os.environ.get("CI"):
+    # The seed runs through the services. Locally, reseeding after each edit is too slow.
+    SEED_PATTERNS.append("apps/**/*.py")
 
 
 def get_snapshot(city: str) -> Path:
@@ -37,7 +41,7 @@ def restore_snapshot(snapshot: Path, data_directory: Path) -> None:
 
 
 def _copy_data_file(source: str, destination: str) -> None:
-    # Media files are never modified in place, so a hard link is a safe copy.
+    # A media file's content never changes, so a hard link is a safe copy.
     if "media" in Path(source).relative_to(CACHE_DIRECTORY).parts:
         os.link(source, destination)
     else:
@@ -45,7 +49,7 @@ def _copy_data_file(source: str, destination: str) -> None:
 
 
 def _build_cache_key(city: str) -> str:
-    patterns = MIGRATION_PATTERNS + (SEED_PATTERNS if city == "demo" else ())
+    patterns = MIGRATION_PATTERNS + (SEED_PATTERNS if city == "demo" else [])
     digest = hashlib.sha256()
     for pattern in patterns:
         for path in sorted(SERVER_DIRECTORY.glob(pattern)):
@@ -72,5 +76,11 @@ def _build_snapshot(city: str, snapshot: Path) -> None:
 
 def _delete_expired_snapshots() -> None:
     for path in CACHE_DIRECTORY.iterdir():
-        if path.is_dir() and path.stat().st_mtime < time.time() - RETENTION_SECONDS:
-            shutil.rmtree(path, ignore_errors=True)
+        # Another process may rename or delete an entry at the same time.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime >= time.time() - RETENTION_SECONDS:
+                continue
+            if path.is_dir():
+                shutil.rmtree(path)
+            else:
+                path.unlink()
