@@ -45,12 +45,17 @@ def stop_server(process_id: int | None) -> None:
         os.waitpid(process_id, 0)
 
 
+def write_line(text: str) -> None:
+    sys.stdout.write(f"{text}\n")
+    sys.stdout.flush()
+
+
 def main() -> None:
     listener = socket.create_server(("127.0.0.1", 0))
     base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
     os.environ["PUBLIC_BASE_URL"] = base_url
     config = load_server_config()
-    print(base_url, flush=True)
+    write_line(base_url)
 
     get_cached_snapshot = cache(get_snapshot)
     process_id = None
@@ -61,7 +66,7 @@ def main() -> None:
             snapshot = get_cached_snapshot(line.strip())
             restore_snapshot(snapshot, Path(os.environ["DATA_DIRECTORY"]))
             process_id = fork_server(config, listener)
-            print("ready", flush=True)
+            write_line("ready")
     finally:
         stop_server(process_id)
 
