@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '../../../components/Button';
+import {useConfirm} from '../../../components/ConfirmDialog';
+import {
+  discardWrite,
+  resendWrite,
+} from '../../../services/writeQueue/writeQueue';
+import type {QueuedWrite} from '../../../store/writeQueueSlice';
+import {createStyles} from '../../../theme/createStyles';
+import type {DisplayStatus} from './WriteStatusBadge';
+
+interface WriteActionsProps {
+  write: QueuedWrite;
+  status: DisplayStatus;
+}
+
+export function WriteActions({write, status}: WriteActionsProps) {
+  const {t} = useTranslation('pendingWrites');
+  const styles = useStyles();
+  const confirm = useConfirm();
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage', {description: write.description}),
+      confirmLabel: t('discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discardWrite(write);
+    }
+  }
+
+  async function confirmOverwrite() {
+    const isConfirmed = await confirm({
+      title: t('overwriteTitle'),
+      message: t('overwriteMessage'),
+      confirmLabel: t('keepMine'),
+    });
+    if (isConfirmed) {
+      await resendWrite(write);
+    }
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="trash-can-outline"
+        label={t('discard')}
+        disabled={status === 'sending' || status === 'uploading'}
+        onPress={confirmDiscard}
+      />
+      {status === 'conflict' && (
+        <Button size="small" label={t('keepMine')} onPress={confirmOverwrite} />
+      )}
+      {status === 'failed' && (
+        <Button
+          size="small"
+          icon="refresh"
+          label={t('resend')}
+          onPress={() => resendWrite(write)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+}));

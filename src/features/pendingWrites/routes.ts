@@ -1,0 +1,6 @@
+export const pendingWriteRoutes: FeatureRoutes = {
+  PendingWrites: {
+    path: 'pending-writes',
+    getComponent: () => require('./PendingWritesScreen').PendingWritesScreen,
+  },
+};

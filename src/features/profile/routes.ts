@@ -1,0 +1,10 @@
+export const profileRoutes: FeatureRoutes = {
+  Profile: {
+    path: 'profile',
+    getComponent: () => require('./ProfileScreen').ProfileScreen,
+  },
+  Settings: {
+    path: 'settings',
+    getComponent: () => require('./SettingsScreen').SettingsScreen,
+  },
+};
