@@ -5,3 +5,5 @@ export {app} from './locales/app';
 export {hours} from './locales/hours';
 export {location} from './locales/location';
 export {auth} from './locales/auth';
+export {pendingWrites} from './locales/pendingWrites';
+export {profile} from './locales/profile';

@@ -1,16 +1,24 @@
 import type {ComponentType} from 'react';
 
+import {WriteFailureNotifier} from '../features/pendingWrites/WriteFailureNotifier';
+import {AccountLanguageSync} from '../features/profile/AccountLanguageSync';
+import {pendingWriteRoutes} from '../features/pendingWrites/routes';
+import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
 import {authRoutes} from '../features/auth/routes';
 
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
+  pendingWriteRoutes,
+  profileRoutes,
   authRoutes,
   // Each feature exports its screens and link paths from its `routes.ts`.
 ];
 
 /** Mounted for the app's lifetime inside the navigation container, to observe app-wide events. */
 export const backgroundComponents: ComponentType[] = [
+  WriteFailureNotifier,
+  AccountLanguageSync,
   SessionExpiryNotifier,
   // One line per component.
 ];
