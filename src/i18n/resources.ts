@@ -7,3 +7,4 @@ export {location} from './locales/location';
 export {auth} from './locales/auth';
 export {pendingWrites} from './locales/pendingWrites';
 export {profile} from './locales/profile';
+export {stamps} from './locales/stamps';

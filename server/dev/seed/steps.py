@@ -13,4 +13,6 @@ SEED_STEPS = [
     "dev.seed.publications.seed_stories",
     "dev.seed.places.seed_guides",
     "dev.seed.follows.seed_favourites",
+    "dev.seed.loyalty.seed_loyalty",
+    "dev.seed.contests.seed_contest",
 ]

@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Schemas} from '../api/client';
+import {createStyles} from '../theme/createStyles';
+import type {BusinessCategory} from '../theme/visuals';
+import {Badge} from './Badge';
+import {Card} from './Card';
+import {StampGrid} from './StampGrid';
+import {Text} from './Text';
+
+interface StampCardTileProps {
+  title: string;
+  /** A `PassportCard` or a `VenueStampOffer`. */
+  card: Pick<
+    Schemas['PassportCard'],
+    'reward' | 'stamp_count' | 'stamps_needed'
+  >;
+  category: BusinessCategory;
+  /** Before the title, such as the venue's photo. */
+  leading?: ReactNode;
+  variant?: 'default' | 'reward';
+  onPress?: () => void;
+  /** Below the stamps. */
+  children?: ReactNode;
+}
+
+export function StampCardTile({
+  title,
+  card,
+  category,
+  leading,
+  variant,
+  onPress,
+  children,
+}: StampCardTileProps) {
+  const {t} = useTranslation('stamps');
+  const styles = useStyles();
+  const {reward, stamp_count: stampCount, stamps_needed: stampsNeeded} = card;
+  const count = stampsNeeded - stampCount;
+  const progressKey = stampCount === 0 ? 'notStarted' : 'remaining';
+
+  return (
+    <Card variant={variant} onPress={onPress} style={styles.card}>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.titles}>
+          <Text variant="cardTitle">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {count === 0
+              ? t('ready', {reward})
+              : t(progressKey, {count, reward})}
+          </Text>
+        </View>
+        <Badge
+          tone="reward"
+          label={t('progress', {stampCount, stampsNeeded})}
+          style={styles.badge}
+        />
+      </View>
+      <StampGrid
+        stampCount={stampCount}
+        stampsNeeded={stampsNeeded}
+        category={category}
+      />
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  card: {gap: spacing.md},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  titles: {flex: 1, minWidth: 110},
+  badge: {alignSelf: 'center'},
+}));

@@ -1,0 +1,49 @@
+const en = {
+  progress: '{{stampCount}} of {{stampsNeeded}}',
+  gridLabel: '{{stampCount}} of {{stampsNeeded}} stamps',
+  remaining_one: '{{count}} more stamp: {{reward}}',
+  remaining_other: '{{count}} more stamps: {{reward}}',
+  notStarted: 'Collect {{count}} stamps: {{reward}}',
+  ready: 'Your reward is ready: {{reward}}',
+  status: {active: 'Active', paused: 'Paused', archived: 'Ended'},
+  voucher: {
+    source: {stamp_card: 'Stamp reward', contest: 'Contest reward'},
+    qrLabel: 'Reward QR code',
+    code: 'Reward code',
+    instruction: 'Show this at the till. It works once, at {{venue}}.',
+    collected: 'Collected',
+    collectedAt: 'You collected this reward on {{time}}. Enjoy!',
+  },
+  events: {
+    stamp: 'Stamp',
+    undone: 'Undone',
+    undo: 'Stamp undone',
+    redemption: 'Reward redeemed',
+  },
+};
+
+const tr: typeof en = {
+  progress: '{{stampCount}} / {{stampsNeeded}}',
+  gridLabel: '{{stampsNeeded}} damgadan {{stampCount}} tanesi tamam',
+  remaining_one: '{{count}} damga kaldı: {{reward}}',
+  remaining_other: '{{count}} damga kaldı: {{reward}}',
+  notStarted: '{{count}} damga topla: {{reward}}',
+  ready: 'Ödülün hazır: {{reward}}',
+  status: {active: 'Yayında', paused: 'Duraklatıldı', archived: 'Sona erdi'},
+  voucher: {
+    source: {stamp_card: 'Damga ödülü', contest: 'Yarışma ödülü'},
+    qrLabel: 'Ödül karekodu',
+    code: 'Ödül kodu',
+    instruction: 'Kasada göster. Tek kullanımlık; geçtiği yer: {{venue}}.',
+    collected: 'Teslim alındı',
+    collectedAt: 'Ödülünü {{time}} tarihinde aldın. Keyfini çıkar!',
+  },
+  events: {
+    stamp: 'Damga',
+    undone: 'Geri alındı',
+    undo: 'Damga geri alındı',
+    redemption: 'Ödül alındı',
+  },
+};
+
+export const stamps = {en, tr};
