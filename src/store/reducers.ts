@@ -1,10 +1,14 @@
+import {followPromptsSlice} from './followPromptsSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {sessionSlice} from './sessionSlice';
+import {storyViewsSlice} from './storyViewsSlice';
 import {writeQueueSlice} from './writeQueueSlice';
 
 /** Slices that belong to the installation and survive a restart. */
 export const persistedReducers = {
   preferences: preferencesSlice.reducer,
+  storyViews: storyViewsSlice.reducer,
+  followPrompts: followPromptsSlice.reducer,
 };
 
 export const transientReducers = {

@@ -1,0 +1,42 @@
+import type {CampaignSummary} from '../api/campaigns';
+import {contentVisuals} from '../theme/visuals';
+import {CampaignBadge} from './CampaignBadge';
+import {MediaRow, type RowOptions} from './MediaRow';
+import {Text} from './Text';
+import {useOpenTarget} from './useOpenTarget';
+
+interface CampaignRowProps extends RowOptions {
+  campaign: CampaignSummary;
+  /** Set on the venue's own page. */
+  isVenueHidden?: boolean;
+}
+
+export function CampaignRow({
+  campaign,
+  isVenueHidden = false,
+  onPress,
+  ...options
+}: CampaignRowProps) {
+  const openTarget = useOpenTarget();
+  return (
+    <MediaRow
+      {...options}
+      image={campaign.photo}
+      visual={contentVisuals.campaign}
+      onPress={onPress ?? (() => openTarget('campaign', campaign.id))}
+      texts={
+        <>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {campaign.title}
+          </Text>
+          {!isVenueHidden && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {campaign.venue.name}
+            </Text>
+          )}
+          <CampaignBadge campaign={campaign} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import type {CursorQueryResult} from '../api/useCursorQuery';
+import {createStyles} from '../theme/createStyles';
+import {OfflineBanner} from './OfflineBanner';
+import {QueryBoundary} from './QueryBoundary';
+import {SkeletonList} from './Skeleton';
+import {useRefreshControl} from './useRefreshControl';
+
+interface CursorListProps<Item> {
+  /** The state of the request. Its `data` is not read. */
+  query: Omit<CursorQueryResult<unknown>, 'data'>;
+  /** The query's data, or rows derived from it. */
+  items: readonly Item[] | undefined;
+  getKey: (item: Item) => string;
+  /** Rows of one type share recycled views. */
+  getType?: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  emptyState: ReactElement;
+  /** Scrolls with the list, without a gutter. */
+  header?: ReactNode;
+}
+
+/** A virtualised, paginated list of cards with every state. Use it in a non-scrollable `Screen`. */
+export function CursorList<Item>({
+  query,
+  items,
+  getKey,
+  getType,
+  renderItem,
+  emptyState,
+  header,
+}: CursorListProps<Item>) {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(() => query.refetch());
+
+  return (
+    <FlashList
+      data={items ?? []}
+      keyExtractor={getKey}
+      getItemType={getType}
+      renderItem={({item}) => (
+        <View style={styles.row}>{renderItem(item)}</View>
+      )}
+      onEndReached={query.loadMore}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {header}
+          <OfflineBanner style={styles.banner} />
+        </>
+      }
+      ListEmptyComponent={
+        <View style={styles.row}>
+          <QueryBoundary query={{...query, data: items}}>
+            {() => emptyState}
+          </QueryBoundary>
+        </View>
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <SkeletonList rowCount={1} style={styles.row} />
+        ) : null
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  content: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+  row: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.md},
+  banner: {marginHorizontal: spacing.gutter, marginBottom: spacing.md},
+}));

@@ -1,0 +1,17 @@
+const en = {
+  mapOf: 'Map of {{name}}',
+  about: 'About',
+  location: 'Location',
+  backToDiscover: 'Go to Discover',
+  showAll: 'Show all',
+};
+
+const tr: typeof en = {
+  mapOf: '{{name}} haritası',
+  about: 'Hakkında',
+  location: 'Konum',
+  backToDiscover: 'Keşfet’e git',
+  showAll: 'Tümünü göster',
+};
+
+export const content = {en, tr};
