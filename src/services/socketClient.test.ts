@@ -1,0 +1,72 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {addCleanup} from '../../test/cleanups';
+import {startTestServices} from '../../test/testServices';
+import {getAccountId, signOut} from './session';
+import {isSocketConnected, subscribeToSocketMessages} from './socketClient';
+
+const waitForConnection = () =>
+  waitFor(() => expect(isSocketConnected()).toBe(true));
+
+async function startConnected() {
+  const services = await startTestServices({isMember: true});
+  await waitForConnection();
+  return services;
+}
+
+test('a listener receives only the messages of its type', async () => {
+  const {sockets} = await startConnected();
+  const listener = jest.fn();
+  addCleanup(subscribeToSocketMessages('passport_changed', listener));
+
+  sockets.sendMessage('notification', {id: 'first'});
+  sockets.sendMessage('passport_changed', {id: 'second'});
+
+  expect(listener.mock.calls).toEqual([[{id: 'second'}]]);
+});
+
+test('the socket reconnects after the server closes it', async () => {
+  const {sockets} = await startConnected();
+
+  sockets.closeAll(1006);
+
+  expect(isSocketConnected()).toBe(false);
+  await waitForConnection();
+});
+
+test('close code 4401 refreshes the token and reconnects', async () => {
+  const {server, sockets} = await startConnected();
+  server.accounts.accessTokens.clear();
+
+  sockets.closeAll(4401);
+
+  await waitForConnection();
+  expect(server.getRequests('post', '/api/v1/auth/refresh')).toHaveLength(1);
+});
+
+test('close code 4401 for a revoked session signs the member out', async () => {
+  const {server, sockets} = await startConnected();
+  server.accounts.refreshTokens.clear();
+
+  sockets.closeAll(4401);
+
+  await waitFor(() => expect(getAccountId()).toBeNull());
+});
+
+test('the socket follows the network status', async () => {
+  const {setOnline} = await startConnected();
+
+  setOnline(false);
+  expect(isSocketConnected()).toBe(false);
+
+  setOnline(true);
+  await waitForConnection();
+});
+
+test('sign-out closes the socket', async () => {
+  await startConnected();
+
+  await signOut();
+
+  expect(isSocketConnected()).toBe(false);
+});

@@ -1,0 +1,278 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {waitFor} from '@testing-library/react-native';
+
+import {ErrorResponse, handle} from '../../../dev/inMemoryServer/handlers';
+import {startTestServices} from '../../../test/testServices';
+import {store} from '../../store/store';
+import type {NewWrite} from '../../store/writeQueueSlice';
+import {getAccountId, signOut} from '../session';
+import {discardWrite, enqueueWrite, resendWrite} from './writeQueue';
+
+jest.mock('../backoff', () => ({getBackoffDelayMs: () => 1}));
+
+const PHOTO = {
+  id: 'photo00000000000',
+  file: {
+    uri: 'file:///a.jpg',
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 1,
+  },
+};
+
+interface NoteBody {
+  text: string;
+  base_version?: number;
+}
+
+/** Adds a versioned resource, and records the writes that it accepts. */
+async function startNoteServer() {
+  const services = await startTestServices({isMember: true});
+  const notes = {
+    acceptedTexts: [] as string[],
+    version: 1,
+    errorsByText: new Map<string, ErrorResponse>(),
+  };
+  services.server.addHandlers({
+    method: 'put',
+    pathPattern: /^\/notes$/,
+    respond: ({body, accountId}) => {
+      const {text, base_version: baseVersion} = body as NoteBody;
+      const error = accountId
+        ? notes.errorsByText.get(text)
+        : new ErrorResponse(401, 'not_authenticated');
+      if (error) {
+        throw error;
+      }
+      if (baseVersion && baseVersion !== notes.version) {
+        throw new ErrorResponse(409, 'version_conflict', {
+          current_version: notes.version,
+        });
+      }
+      notes.version += baseVersion ? 1 : 0;
+      notes.acceptedTexts.push(text);
+    },
+  });
+  const waitForAccepted = (texts: string[]) =>
+    waitFor(() => expect(notes.acceptedTexts).toEqual(texts));
+  return {...services, notes, waitForAccepted};
+}
+
+function enqueueNote(body: NoteBody, overrides: Partial<NewWrite> = {}) {
+  return enqueueWrite({
+    type: 'notes.save',
+    input: body,
+    request: {method: 'put', url: '/notes', body},
+    description: body.text,
+    resourceKey: body.base_version ? 'versionedNote' : body.text,
+    dependsOn: [],
+    invalidates: [],
+    uploads: [],
+    ...overrides,
+  });
+}
+
+const getWrites = () => store.getState().writeQueue.writes;
+
+function waitForFailedWrite() {
+  return waitFor(() => {
+    const failedWrite = getWrites().find(({status}) => status === 'failed');
+    expect(failedWrite).toBeDefined();
+    return failedWrite!;
+  });
+}
+
+describe('delivery', () => {
+  test('offline writes survive a restart and are sent in order', async () => {
+    const {setOnline, restart, waitForAccepted} = await startNoteServer();
+    setOnline(false);
+    await Promise.all(['a', 'b', 'c'].map(text => enqueueNote({text})));
+    await restart();
+
+    setOnline(true);
+
+    await waitForAccepted(['a', 'b', 'c']);
+  });
+
+  test('a write whose responses are lost ten times is applied once', async () => {
+    const {server, waitForAccepted} = await startNoteServer();
+    server.shouldDropResponse = () => server.requests.length <= 10;
+
+    await enqueueNote({text: 'a'});
+    await enqueueNote({text: 'b'});
+
+    await waitForAccepted(['a', 'b']);
+  });
+
+  test('a write that cannot be stored is rejected and not shown', async () => {
+    await startNoteServer();
+    await enqueueNote({text: 'a'});
+    await waitFor(() => expect(getWrites()[0]?.status).toBe('sent'));
+    jest
+      .spyOn(AsyncStorage, 'setItem')
+      .mockRejectedValueOnce(new Error('disk full'));
+
+    await expect(enqueueNote({text: 'b'})).rejects.toThrow('disk full');
+
+    expect(getWrites().map(write => write.description)).toEqual(['a']);
+  });
+
+  test('a rate-limited write waits without holding unrelated writes', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    const error = new ErrorResponse(429, 'rate_limited', {
+      retry_after_seconds: 1,
+    });
+    notes.errorsByText.set('a', error);
+    await enqueueNote({text: 'a'});
+    await enqueueNote({text: 'b'});
+    await waitForAccepted(['b']);
+
+    notes.errorsByText.clear();
+
+    await waitForAccepted(['b', 'a']);
+  });
+
+  test('deleting a record that is already gone succeeds', async () => {
+    await startNoteServer();
+
+    await enqueueNote({text: 'a'}, {request: {method: 'delete', url: '/gone'}});
+
+    await waitFor(() => expect(getWrites()[0]?.status).toBe('sent'));
+  });
+});
+
+describe('failures', () => {
+  test('a refused write blocks only related writes until it is resent', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('a', new ErrorResponse(400, 'validation_failed'));
+    await enqueueNote({text: 'a'});
+    await enqueueNote({text: 'same record'}, {resourceKey: 'a'});
+    await enqueueNote({text: 'child'}, {dependsOn: ['a']});
+    await enqueueNote({text: 'unrelated'});
+    await waitForAccepted(['unrelated']);
+
+    notes.errorsByText.clear();
+    await resendWrite(await waitForFailedWrite());
+
+    await waitForAccepted(['unrelated', 'a', 'same record', 'child']);
+  });
+
+  test('a write fails after five server errors and keeps its input', async () => {
+    const {server, notes} = await startNoteServer();
+    notes.errorsByText.set('a', new ErrorResponse(500, 'server_error'));
+
+    await enqueueNote({text: 'a'});
+
+    expect((await waitForFailedWrite()).input).toEqual({text: 'a'});
+    expect(server.getRequests('put', '/notes')).toHaveLength(5);
+  });
+});
+
+describe('accounts', () => {
+  test("one account's writes are not shown or sent as another's", async () => {
+    const {setOnline, signIn, waitForAccepted} = await startNoteServer();
+    setOnline(false);
+    await enqueueNote({text: 'by Deniz'});
+    await signOut();
+    await signIn('ece@example.com');
+    setOnline(true);
+
+    await enqueueNote({text: 'by Ece'});
+
+    await waitForAccepted(['by Ece']);
+    expect(getWrites().map(write => write.description)).toEqual(['by Ece']);
+  });
+
+  test('an ended session pauses the queue until sign-in', async () => {
+    const {server, signIn, waitForAccepted} = await startNoteServer();
+    server.accounts.accessTokens.clear();
+    server.accounts.refreshTokens.clear();
+    await enqueueNote({text: 'a'});
+    await waitFor(() => expect(getAccountId()).toBeNull());
+
+    await signIn();
+
+    await waitForAccepted(['a']);
+  });
+
+  test('deleting the account erases its queue', async () => {
+    const {setOnline} = await startNoteServer();
+    setOnline(false);
+    await enqueueNote({text: 'a'});
+
+    await signOut({isAccountDeleted: true});
+
+    expect((await AsyncStorage.getAllKeys()).join()).not.toContain('writes');
+  });
+});
+
+describe('versions', () => {
+  test('consecutive edits of one version do not conflict', async () => {
+    const {setOnline, waitForAccepted} = await startNoteServer();
+    setOnline(false);
+    await enqueueNote({text: 'a', base_version: 1});
+    await enqueueNote({text: 'b', base_version: 1});
+    setOnline(true);
+    await waitForAccepted(['a', 'b']);
+
+    await enqueueNote({text: 'c', base_version: 1});
+
+    await waitForAccepted(['a', 'b', 'c']);
+  });
+
+  test('a newer edit is overwritten only after the member resends', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    notes.version = 4;
+    await enqueueNote({text: 'a', base_version: 1});
+    await enqueueNote({text: 'b', base_version: 1});
+    const conflictingWrite = await waitForFailedWrite();
+    expect(notes.acceptedTexts).toEqual([]);
+
+    await resendWrite(conflictingWrite);
+
+    await waitForAccepted(['a', 'b']);
+  });
+
+  test('discarding a conflict does not let the next edit overwrite', async () => {
+    const {notes} = await startNoteServer();
+    notes.version = 2;
+    await enqueueNote({text: 'a', base_version: 1});
+    await enqueueNote({text: 'b', base_version: 1});
+
+    await discardWrite(await waitForFailedWrite());
+
+    expect((await waitForFailedWrite()).description).toBe('b');
+    expect(notes.acceptedTexts).toEqual([]);
+  });
+});
+
+describe('photos', () => {
+  test('photos are uploaded before their write', async () => {
+    const {server, waitForAccepted} = await startNoteServer();
+
+    await enqueueNote({text: 'a'}, {uploads: [PHOTO]});
+
+    await waitForAccepted(['a']);
+    expect(server.requests.map(({path}) => path)).toEqual([
+      '/api/v1/uploads',
+      '/notes',
+    ]);
+  });
+
+  test('an upload is retried twice, then kept for the member to resend', async () => {
+    const {server} = await startNoteServer();
+    server.addHandlers(
+      handle('post', '/api/v1/uploads', () => {
+        throw new ErrorResponse(503, 'server_error');
+      }),
+    );
+
+    await enqueueNote({text: 'a'}, {uploads: [PHOTO]});
+
+    expect(await waitForFailedWrite()).toMatchObject({
+      uploads: [PHOTO],
+      error: {code: 'upload_failed'},
+    });
+    expect(server.getRequests('post', '/api/v1/uploads')).toHaveLength(3);
+  });
+});
