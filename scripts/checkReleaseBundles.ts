@@ -28,6 +28,7 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--minify=false',
       `--platform=${platform}`,
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     {cwd: PROJECT_ROOT, stdio: ['ignore', 'ignore', 'inherit']},
@@ -35,10 +36,12 @@ function buildBundle(platform: string, bundlePath: string): void {
 }
 
 function listModulePaths(bundlePath: string): string[] {
-  const sourceMap: {sources: string[]} = JSON.parse(
+  const indexMap: {sections: {map: {sources: string[]}}[]} = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
   );
-  return sourceMap.sources.map(source => path.relative(PROJECT_ROOT, source));
+  return indexMap.sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(PROJECT_ROOT, source));
 }
 
 function checkPlatform(platform: string): void {
