@@ -3849,6 +3849,71 @@ paths:
               schema:
                 type: string
           description: ''
+  /api/v1/feed:
+    get:
+      operationId: get_feed
+      description: Everything on Home. A guest's deck is seeded by the X-Installation-Id
+        header.
+      parameters:
+      - in: query
+        name: interests
+        schema:
+          type: array
+          items:
+            enum:
+            - coffee
+            - local_food
+            - breakfast
+            - desserts
+            - world_food
+            - nightlife
+            - music
+            - art
+            - history
+            - nature
+            - books
+            - shopping
+            - self_care
+            - workshops
+            - family
+            type: string
+            description: |-
+              * `coffee` - coffee
+              * `local_food` - local_food
+              * `breakfast` - breakfast
+              * `desserts` - desserts
+              * `world_food` - world_food
+              * `nightlife` - nightlife
+              * `music` - music
+              * `art` - art
+              * `history` - history
+              * `nature` - nature
+              * `books` - books
+              * `shopping` - shopping
+              * `self_care` - self_care
+              * `workshops` - workshops
+              * `family` - family
+            x-spec-enum-id: cbc465018e2ef55f
+          maxItems: 15
+        description: A guest's interests. A member's come from the account.
+      tags:
+      - feed
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feed'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/guides:
     get:
       operationId: get_guides
@@ -3939,6 +4004,121 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/map-pins:
+    get:
+      operationId: get_map_pins
+      description: Every venue and place in the radius, unpaginated, for the app to
+        cluster.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - cafe
+          - restaurant
+          - bakery
+          - fast_food
+          - bar
+          - shop
+          - beauty
+          - culture
+          - sport
+          - services
+          - museum
+          - park
+          - historic
+          type: string
+          x-spec-enum-id: 2ccaa1fda5872949
+          minLength: 1
+        description: |-
+          * `cafe` - cafe
+          * `restaurant` - restaurant
+          * `bakery` - bakery
+          * `fast_food` - fast_food
+          * `bar` - bar
+          * `shop` - shop
+          * `beauty` - beauty
+          * `culture` - culture
+          * `sport` - sport
+          * `services` - services
+          * `museum` - museum
+          * `park` - park
+          * `historic` - historic
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: open_now
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: radius_km
+        schema:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+          default: 3.0
+      tags:
+      - map-pins
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapPins'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/map-pins/{pin_id}:
+    get:
+      operationId: get_map_pins_pin_id
+      parameters:
+      - in: path
+        name: pin_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - map-pins
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/VenueTarget'
+                - $ref: '#/components/schemas/PlaceTarget'
           description: ''
         4XX:
           content:
@@ -4646,6 +4826,121 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/search:
+    get:
+      operationId: get_search
+      description: The first page of every tab, or one page of `tab`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,5}$
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: open_now
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: order
+        schema:
+          enum:
+          - relevance
+          - price
+          - distance
+          type: string
+          x-spec-enum-id: e7288560d16fdf96
+          default: relevance
+          minLength: 1
+        description: |-
+          * `relevance` - relevance
+          * `price` - price
+          * `distance` - distance
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - venues
+          - products
+          - events
+          - campaigns
+          - guides
+          type: string
+          x-spec-enum-id: 74ac011ef8535693
+          minLength: 1
+        description: |-
+          * `venues` - venues
+          * `products` - products
+          * `events` - events
+          * `campaigns` - campaigns
+          * `guides` - guides
+      tags:
+      - search
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_search
+      description: The same search with allergen exclusions, which are health data
+        and stay out of URLs.
+      tags:
+      - search
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SearchRequest'
+        required: true
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/stamps:
     post:
       operationId: post_stamps
@@ -4779,6 +5074,97 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Image'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/venues:
+    get:
+      operationId: get_venues
+      description: Venues and places, nearest first; without a position, around the
+        city centre by name.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - cafe
+          - restaurant
+          - bakery
+          - fast_food
+          - bar
+          - shop
+          - beauty
+          - culture
+          - sport
+          - services
+          - museum
+          - park
+          - historic
+          type: string
+          x-spec-enum-id: 2ccaa1fda5872949
+          minLength: 1
+        description: |-
+          * `cafe` - cafe
+          * `restaurant` - restaurant
+          * `bakery` - bakery
+          * `fast_food` - fast_food
+          * `bar` - bar
+          * `shop` - shop
+          * `beauty` - beauty
+          * `culture` - culture
+          * `sport` - sport
+          * `services` - services
+          * `museum` - museum
+          * `park` - park
+          * `historic` - historic
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,5}$
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: open_now
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: radius_km
+        schema:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+          default: 3.0
+      tags:
+      - venues
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NearbyPage'
           description: ''
         4XX:
           content:
@@ -5871,6 +6257,28 @@ components:
       - reward
       - venue
       additionalProperties: false
+    ContestSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+        has_entered:
+          type: boolean
+      required:
+      - id
+      - title
+      - starts_at
+      - ends_at
+      - has_entered
+      additionalProperties: false
     Course:
       type: string
       enum:
@@ -6094,6 +6502,33 @@ components:
           maxLength: 500
       required:
       - reason
+    DeckCard:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/DeckReason'
+        interest:
+          anyOf:
+          - $ref: '#/components/schemas/Interest'
+          - type: 'null'
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+      required:
+      - reason
+      - interest
+      - target
+      additionalProperties: false
+    DeckReason:
+      type: string
+      enum:
+      - interest
+      - top_rated
+      - this_week
+      - landmark
+      - explore
     Diet:
       type: string
       enum:
@@ -6573,6 +7008,50 @@ components:
             $ref: '#/components/schemas/FavouriteKey'
       required:
       - keys
+      additionalProperties: false
+    Feed:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        story_groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoryGroup'
+        deck:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeckCard'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+        campaigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignSummary'
+        contest:
+          anyOf:
+          - $ref: '#/components/schemas/ContestSummary'
+          - type: 'null'
+        guides:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideSummary'
+        places:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlaceSummary'
+      required:
+      - date
+      - story_groups
+      - deck
+      - events
+      - campaigns
+      - contest
+      - guides
+      - places
       additionalProperties: false
     FieldError:
       type: object
@@ -7539,6 +8018,40 @@ components:
       - expires_at
       - status
       additionalProperties: false
+    MapPin:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          anyOf:
+          - $ref: '#/components/schemas/BusinessCategory'
+          - $ref: '#/components/schemas/PlaceKind'
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - id
+      - name
+      - category
+      - lat
+      - lng
+      additionalProperties: false
+    MapPins:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapPin'
+      required:
+      - results
+      additionalProperties: false
     MealHelperSwitchRequest:
       type: object
       properties:
@@ -8008,6 +8521,23 @@ components:
       required:
       - businesses
       - invitations
+      additionalProperties: false
+    NearbyPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            anyOf:
+            - $ref: '#/components/schemas/VenueTarget'
+            - $ref: '#/components/schemas/PlaceTarget'
+        next_cursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next_cursor
       additionalProperties: false
     NewBusinessRequest:
       type: object
@@ -8780,6 +9310,47 @@ components:
       - old_price_kurus
       - new_price_kurus
       additionalProperties: false
+    ProductSummary:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/MenuKind'
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        size_label:
+          type: string
+        price_kurus:
+          type: integer
+        venue:
+          $ref: '#/components/schemas/VenueSummary'
+      required:
+      - id
+      - name
+      - kind
+      - photo
+      - size_label
+      - price_kurus
+      - venue
+      additionalProperties: false
+    ProductTarget:
+      type: object
+      properties:
+        type:
+          type: string
+          enum:
+          - product
+        summary:
+          $ref: '#/components/schemas/ProductSummary'
+      required:
+      - type
+      - summary
+      additionalProperties: false
     ProgramChangesRequest:
       type: object
       properties:
@@ -9079,6 +9650,143 @@ components:
       - member_name
       - created_at
       - collected_at
+      additionalProperties: false
+    SearchRequest:
+      type: object
+      description: '`order` and `open_now` apply to the products tab.'
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        q:
+          type: string
+          maxLength: 100
+        tab:
+          enum:
+          - venues
+          - products
+          - events
+          - campaigns
+          - guides
+          type: string
+          description: |-
+            * `venues` - venues
+            * `products` - products
+            * `events` - events
+            * `campaigns` - campaigns
+            * `guides` - guides
+          x-spec-enum-id: 74ac011ef8535693
+        cursor:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,5}$
+        order:
+          enum:
+          - relevance
+          - price
+          - distance
+          type: string
+          description: |-
+            * `relevance` - relevance
+            * `price` - price
+            * `distance` - distance
+          x-spec-enum-id: e7288560d16fdf96
+          default: relevance
+        open_now:
+          type: boolean
+          default: false
+        excluded_allergens:
+          type: array
+          items:
+            enum:
+            - gluten
+            - crustaceans
+            - eggs
+            - fish
+            - peanuts
+            - soy
+            - milk
+            - tree_nuts
+            - celery
+            - mustard
+            - sesame
+            - sulphites
+            - lupin
+            - molluscs
+            type: string
+            description: |-
+              * `gluten` - gluten
+              * `crustaceans` - crustaceans
+              * `eggs` - eggs
+              * `fish` - fish
+              * `peanuts` - peanuts
+              * `soy` - soy
+              * `milk` - milk
+              * `tree_nuts` - tree_nuts
+              * `celery` - celery
+              * `mustard` - mustard
+              * `sesame` - sesame
+              * `sulphites` - sulphites
+              * `lupin` - lupin
+              * `molluscs` - molluscs
+            x-spec-enum-id: 7cd59641a76b0915
+          maxItems: 14
+      required:
+      - q
+    SearchResults:
+      type: object
+      properties:
+        is_typo_corrected:
+          type: boolean
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchTabPage'
+      required:
+      - is_typo_corrected
+      - pages
+      additionalProperties: false
+    SearchTab:
+      type: string
+      enum:
+      - venues
+      - products
+      - events
+      - campaigns
+      - guides
+    SearchTabPage:
+      type: object
+      properties:
+        tab:
+          $ref: '#/components/schemas/SearchTab'
+        count:
+          type: integer
+        results:
+          type: array
+          items:
+            anyOf:
+            - $ref: '#/components/schemas/VenueTarget'
+            - $ref: '#/components/schemas/PlaceTarget'
+            - $ref: '#/components/schemas/EventTarget'
+            - $ref: '#/components/schemas/CampaignTarget'
+            - $ref: '#/components/schemas/GuideTarget'
+            - $ref: '#/components/schemas/ProductTarget'
+        next_cursor:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - tab
+      - count
+      - results
+      - next_cursor
       additionalProperties: false
     SeasonAnswerCounts:
       type: object

@@ -7,11 +7,11 @@ whatever the size of the city.
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable
-from uuid import UUID
 
 from apps.search_index.documents import DocumentType
 from apps.search_index.entries import DocumentRow, Entry, build_entries
-from apps.search_index.models import IndexedDocument, IndexState
+from apps.search_index.models import IndexedDocument
+from apps.search_index.revisions import EMPTY_REVISION, IndexRevision, get_index_revision
 
 LOAD_CHUNK_SIZE = 5000
 
@@ -53,9 +53,8 @@ class PostingLists:
 
 
 class InvertedIndex:
-    def __init__(self, generation: UUID | None = None) -> None:
-        self.generation = generation
-        self.revision = 0
+    def __init__(self) -> None:
+        self.revision = EMPTY_REVISION
         self.vocabulary: list[str] = []
         self.title_postings: defaultdict[str, PostingLists] = defaultdict(PostingLists)
         self.keyword_postings: defaultdict[str, PostingLists] = defaultdict(PostingLists)
@@ -64,10 +63,10 @@ class InvertedIndex:
         self.venue_positions: dict[str, tuple[float, float]] = {}
         self._entries: defaultdict[str, dict[str, tuple[Entry, ...]]] = defaultdict(dict)
 
-    def load_changes(self, revision: int) -> None:
+    def load_changes(self, revision: IndexRevision) -> None:
         """Apply every row written since `self.revision`."""
-        changed_rows = IndexedDocument.objects.filter(revision__gt=self.revision)
-        if self.revision == 0:
+        changed_rows = IndexedDocument.objects.filter(revision__gt=self.revision.number)
+        if self.revision == EMPTY_REVISION:
             changed_rows = changed_rows.filter(is_removed=False)
         added_entries: list[Entry] = []
         for values in changed_rows.values_list(*DocumentRow._fields).iterator(LOAD_CHUNK_SIZE):
@@ -112,12 +111,9 @@ class IndexCache:
 
     def get_current_index(self) -> InvertedIndex:
         """Return the index at the committed revision: one query while nothing has changed."""
-        states = IndexState.objects.values_list("generation", "revision")
-        generation, revision = next(iter(states), (None, 0))
-        index = self._index
-        if generation != index.generation or revision < index.revision:
-            index = InvertedIndex(generation)
-        if revision > index.revision:
+        revision = get_index_revision()
+        index = self._index if revision.is_successor_of(self._index.revision) else InvertedIndex()
+        if revision != index.revision:
             # If loading raises, the next call starts again instead of using a partial index.
             self._index = InvertedIndex()
             index.load_changes(revision)

@@ -41,6 +41,14 @@ def remove_documents(document_type: DocumentType, ids: Collection[str]) -> None:
         )
 
 
+@transaction.atomic(savepoint=False)
+def mark_document_changed(document_type: DocumentType, target_id: str) -> None:
+    """Make every process reload a target after a change to an unindexed field, such as a rating."""
+    IndexedDocument.objects.filter(document_type=document_type, target_id=target_id).update(
+        revision=_advance_revision()
+    )
+
+
 def remove_expired_documents() -> None:
     """Free the memory of documents past `visible_until`, which queries already skip."""
     _mark_removed(IndexedDocument.objects.filter(visible_until__lte=timezone.now()))
