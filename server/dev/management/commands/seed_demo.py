@@ -1,3 +1,4 @@
+import logging
 import time
 from typing import Any
 
@@ -15,6 +16,8 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if User.objects.exists():
             return
+        # The seed sends an email per business, which would fill the terminal.
+        logging.getLogger("dev.mailbox").setLevel(logging.WARNING)
         with transaction.atomic():
             for step_path in SEED_STEPS:
                 start_time = time.monotonic()
