@@ -4,6 +4,7 @@ import type {HttpMethod} from '../../src/api/client';
 import {AccountStore} from './accounts';
 import {cityHandlers} from './cityHandlers';
 import {ErrorResponse, type Handler, type ReceivedRequest} from './handlers';
+import {LoyaltyStore} from './loyalty';
 
 interface Reply {
   status: number;
@@ -13,13 +14,18 @@ interface Reply {
 /** Serves the API to Jest as an axios adapter, without a network. */
 export class InMemoryServer {
   readonly accounts = new AccountStore();
+  readonly loyalty = new LoyaltyStore();
   /** Every request that arrived, including replays. */
   readonly requests: ReceivedRequest[] = [];
   isReachable = true;
   /** Selects requests that are handled but whose response is lost. */
   shouldDropResponse: (request: ReceivedRequest) => boolean = () => false;
 
-  private handlers: Handler[] = [...this.accounts.handlers, ...cityHandlers];
+  private handlers: Handler[] = [
+    ...this.accounts.handlers,
+    ...this.loyalty.handlers,
+    ...cityHandlers,
+  ];
   private readonly repliesByIdempotencyKey = new Map<string, Reply>();
 
   /** Adds routes. They take precedence over earlier ones. */

@@ -1,4 +1,5 @@
-import {handle, requireAccountId} from './handlers';
+import {menu, TABLE_CODE, venueTarget} from './fixtures';
+import {ErrorResponse, handle, requireAccountId} from './handlers';
 
 export const cityHandlers = [
   handle('get', '/api/v1/city', () => ({
@@ -12,6 +13,33 @@ export const cityHandlers = [
     contact_email: 'destek@damga.test',
     server_time: new Date().toISOString(),
   })),
+  handle('get', '/api/v1/feed', () => ({
+    date: '2027-01-10',
+    deck: [{reason: 'top_rated', interest: null, target: venueTarget}],
+    story_groups: [],
+    events: [],
+    campaigns: [],
+    contest: null,
+    guides: [],
+    places: [],
+  })),
+  handle('get', '/api/v1/venues', () => ({
+    results: [venueTarget],
+    next_cursor: null,
+  })),
+  handle('get', '/api/v1/search', () => ({
+    is_typo_corrected: false,
+    pages: [
+      {tab: 'venues', count: 1, results: [venueTarget], next_cursor: null},
+    ],
+  })),
+  handle('get', '/api/v1/venues/{venue_id}/menu', () => menu),
+  handle('get', '/api/v1/table-codes/{code}/menu', ({pathParameters}) => {
+    if (pathParameters.code !== TABLE_CODE) {
+      throw new ErrorResponse(404, 'unknown_table_code');
+    }
+    return {...menu, table_label: 'Masa 1'};
+  }),
   handle('post', '/api/v1/uploads', request => {
     requireAccountId(request);
     const id = String(request.body.getAll('id')[0]);

@@ -1,22 +1,26 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
-import type {TestServer} from './TestServer';
+import type {Account, TestServer} from './TestServer';
 
 /** Asks for a code on the open sign-in screen and returns the code from the email. */
 export async function requestSignInCode(
   page: Page,
   server: TestServer,
-  email: string,
+  email: Account,
 ): Promise<string> {
   await page
     .getByRole('textbox', {name: /Email address|E-posta adresi/})
     .fill(email);
   await page.getByRole('button', {name: /Send code|Kod gönder/}).click();
   await getCodeInput(page).waitFor();
-  return server.readSignInCode(email);
+  const code = await server.readSignInCode(email);
+  if (code === undefined) {
+    throw new Error(`The mailbox has no sign-in code for ${email}.`);
+  }
+  return code;
 }
 
-export function getCodeInput(page: Page) {
+export function getCodeInput(page: Page): Locator {
   return page.getByRole('textbox', {name: /Sign-in code|Giriş kodu/});
 }
 

@@ -1,6 +1,7 @@
 import {dehydrate, type QueryMeta} from '@tanstack/react-query';
 
 import {startTestServices} from '../../test/testServices';
+import {ApiError} from './ApiError';
 import {queryClient} from './queryClient';
 import {saveQueryCache, selectQueriesToStore} from './queryPersistence';
 import {signOut} from './session';
@@ -35,6 +36,26 @@ test('cached data survives a failed refetch and a restart', async () => {
     data: 'Latte',
     error: null,
   });
+});
+
+test('data that the server now refuses is not stored', async () => {
+  const {restart} = await startTestServices({isMember: true});
+  await cacheQuery('team', 'three cashiers');
+  const error = new ApiError({
+    status: 403,
+    code: 'permission_denied',
+    message: '',
+  });
+  await queryClient.prefetchQuery({
+    queryKey: ['team'],
+    queryFn: () => Promise.reject(error),
+    staleTime: 0,
+  });
+  await saveQueryCache();
+
+  await restart();
+
+  expect(queryClient.getQueryData(['team'])).toBeUndefined();
 });
 
 test('a query with persistence "never" is not stored', async () => {

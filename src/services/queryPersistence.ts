@@ -12,6 +12,7 @@ import {
   writeStoredValue,
 } from '../store/storage';
 import {subscribeToState} from '../store/store';
+import {hasErrorStatus} from './ApiError';
 import {getPlatformServices} from './platformServices';
 import {CACHE_LIFETIME_MS, queryClient} from './queryClient';
 import {getAccountId} from './session';
@@ -100,8 +101,11 @@ export function saveQueryCache(): Promise<void> {
     persister,
     buster: getCacheOwner(),
     dehydrateOptions: {
-      shouldDehydrateQuery: query =>
-        query.state.data !== undefined && query.meta?.persistence !== 'never',
+      shouldDehydrateQuery: ({state, meta}) =>
+        state.data !== undefined &&
+        meta?.persistence !== 'never' &&
+        !hasErrorStatus(state.error, 403) &&
+        !hasErrorStatus(state.error, 404),
     },
   }).catch(error => console.warn('Failed to store the query cache.', error));
 }
@@ -129,10 +133,11 @@ export function startQueryPersistence(): () => void {
   };
   const stopFunctions = [
     queryClient.getQueryCache().subscribe(event => {
-      const hasDataChanged =
+      const hasResultChanged =
         event.type === 'removed' ||
-        (event.type === 'updated' && event.action.type === 'success');
-      if (hasDataChanged) {
+        (event.type === 'updated' &&
+          ['success', 'error'].includes(event.action.type));
+      if (hasResultChanged) {
         saveTimer ??= setTimeout(flushSave, SAVE_DELAY_MS);
       }
     }),

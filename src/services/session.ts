@@ -28,7 +28,13 @@ export function getAccountId(): string | null {
 }
 
 export async function restoreSession(): Promise<void> {
-  const json = await getPlatformServices().keychain.getItem(KEYCHAIN_KEY);
+  // Android can lose its keystore key. The member then signs in again.
+  const json = await getPlatformServices()
+    .keychain.getItem(KEYCHAIN_KEY)
+    .catch(error => {
+      console.warn('Failed to read the session from the keychain.', error);
+      return null;
+    });
   credentials = json === null ? null : (JSON.parse(json) as Credentials);
   activeRefresh = null;
   store.dispatch(
