@@ -20,6 +20,8 @@ interface CursorListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list, without a gutter. */
   header?: ReactNode;
+  /** Runs beside the refetch of `query` on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised, paginated list of cards with every state. Use it in a non-scrollable `Screen`. */
@@ -31,9 +33,12 @@ export function CursorList<Item>({
   renderItem,
   emptyState,
   header,
+  onRefresh,
 }: CursorListProps<Item>) {
   const styles = useStyles();
-  const refreshControl = useRefreshControl(() => query.refetch());
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([query.refetch(), onRefresh?.()]),
+  );
 
   return (
     <FlashList

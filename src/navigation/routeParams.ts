@@ -44,7 +44,8 @@ export type StackParamList = {
   CampaignList: undefined;
   Guide: {guideId: string};
   GuideList: undefined;
-  StoryViewer: {venueIds: string[]; startVenueId: string};
+  GuideMap: {guideId: string};
+  StoryViewer: {venueIds?: string[]; startVenueId: string};
 
   Search: undefined;
   Inbox: undefined;

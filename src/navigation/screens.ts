@@ -6,12 +6,24 @@ import {pendingWriteRoutes} from '../features/pendingWrites/routes';
 import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
 import {authRoutes} from '../features/auth/routes';
+import {favouriteRoutes} from '../features/favourites/routes';
+import {storyRoutes} from '../features/stories/routes';
+import {guideRoutes} from '../features/guides/routes';
+import {placeRoutes} from '../features/places/routes';
+import {campaignRoutes} from '../features/campaigns/routes';
+import {eventRoutes} from '../features/events/routes';
 
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
   pendingWriteRoutes,
   profileRoutes,
   authRoutes,
+  favouriteRoutes,
+  storyRoutes,
+  guideRoutes,
+  placeRoutes,
+  campaignRoutes,
+  eventRoutes,
   // Each feature exports its screens and link paths from its `routes.ts`.
 ];
 

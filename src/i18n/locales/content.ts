@@ -1,6 +1,5 @@
 const en = {
   mapOf: 'Map of {{name}}',
-  about: 'About',
   location: 'Location',
   backToDiscover: 'Go to Discover',
   showAll: 'Show all',
@@ -8,7 +7,6 @@ const en = {
 
 const tr: typeof en = {
   mapOf: '{{name}} haritası',
-  about: 'Hakkında',
   location: 'Konum',
   backToDiscover: 'Keşfet’e git',
   showAll: 'Tümünü göster',

@@ -9,9 +9,9 @@ const en = {
     collection_one: '{{count}} pick',
     collection_other: '{{count}} picks',
   },
-  stop: 'Stop {{number}}',
   showMap: 'Show on the map',
-  mapHint: 'Tap a pin to see what’s there.',
+  nextStop: 'Next',
+  noMap: 'There is no map for this list',
   noItems: 'Nothing on this list is available right now.',
   empty: {
     title: 'No guides here yet',
@@ -34,9 +34,9 @@ const tr: typeof en = {
     collection_one: '{{count}} öneri',
     collection_other: '{{count}} öneri',
   },
-  stop: '{{number}}. durak',
   showMap: 'Haritada göster',
-  mapHint: 'Ayrıntı için bir iğneye dokun.',
+  nextStop: 'Sıradaki',
+  noMap: 'Bu liste için harita yok',
   noItems: 'Bu listedekilerin hiçbiri şu an yayında değil.',
   empty: {
     title: 'Burada henüz rehber yok',

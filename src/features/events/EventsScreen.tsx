@@ -1,0 +1,113 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCity} from '../../api/city';
+import {useEventDays, useEvents} from '../../api/events';
+import {useCityClock} from '../../api/useCityClock';
+import {CursorList} from '../../components/CursorList';
+import {EmptyState} from '../../components/EmptyState';
+import {FilterChips} from '../../components/FilterChips';
+import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {
+  EVENT_TYPES,
+  type EventType,
+  eventTypeVisuals,
+} from '../../theme/visuals';
+import {buildAgenda} from './agenda';
+import {
+  type CalendarView,
+  getAdjacentPageStart,
+  getPageRange,
+} from './calendarRanges';
+import {AgendaItem} from './components/AgendaItem';
+import {EventCalendar} from './components/EventCalendar';
+
+export function EventsScreen() {
+  const {t} = useTranslation(['events', 'content']);
+  const {data: city} = useCity();
+  const {date: today} = useCityClock();
+  const [view, setView] = useState<CalendarView>('week');
+  const [type, setType] = useState<EventType>();
+  const [chosenDate, setChosenDate] = useState(today);
+
+  const selectedDate = chosenDate < today ? today : chosenDate;
+  const pageRange = getPageRange(view, selectedDate, today);
+  const listEndDate = view === 'week' ? pageRange.end_date : selectedDate;
+  const listRange = useMemo(
+    () => ({start_date: selectedDate, end_date: listEndDate}),
+    [selectedDate, listEndDate],
+  );
+  const daysQuery = useEventDays({...pageRange, type});
+  const eventsQuery = useEvents({...listRange, type});
+  const {data: events, hasNextPage} = eventsQuery;
+  const rows = useMemo(
+    () => events && buildAgenda(events, listRange, hasNextPage),
+    [events, listRange, hasNextPage],
+  );
+
+  const emptyAction = type
+    ? {label: t('content:showAll'), onPress: () => setType(undefined)}
+    : {
+        label: t(`next.${view}`),
+        onPress: () =>
+          setChosenDate(
+            getAdjacentPageStart(view, selectedDate, today, 'next'),
+          ),
+      };
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={city?.name}
+      headerVariant="large"
+      isScrollable={false}
+      actions={
+        <SegmentedControl
+          aria-label={t('view.label')}
+          value={view}
+          onChange={setView}
+          options={[
+            {value: 'week', label: t('view.week')},
+            {value: 'month', label: t('view.month')},
+          ]}
+        />
+      }>
+      <CursorList
+        query={eventsQuery}
+        onRefresh={daysQuery.refetch}
+        items={rows}
+        getKey={({day, event}) => `${day}:${event?.id}`}
+        getType={({event}) => (event ? 'event' : 'heading')}
+        renderItem={row => <AgendaItem {...row} />}
+        header={
+          <>
+            <EventCalendar
+              view={view}
+              today={today}
+              selectedDate={selectedDate}
+              eventDays={daysQuery.data?.days}
+              onSelectDate={setChosenDate}
+            />
+            <FilterChips
+              value={type}
+              onChange={setType}
+              options={EVENT_TYPES.map(value => ({
+                value,
+                label: t(`types.${value}`),
+                icon: eventTypeVisuals[value].icon,
+              }))}
+            />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={t('empty.title')}
+            message={t(`empty.${type ? 'filtered' : view}`)}
+            action={emptyAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

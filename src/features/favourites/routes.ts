@@ -1,0 +1,6 @@
+export const favouriteRoutes: FeatureRoutes = {
+  Favourites: {
+    path: 'favourites',
+    getComponent: () => require('./FavouritesScreen').FavouritesScreen,
+  },
+};

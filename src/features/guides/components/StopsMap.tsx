@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {getTargetTitle} from '../../../api/targets';
+import {MapPin} from '../../../components/MapPin';
+import {usePlatform} from '../../../platform/PlatformContext';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {getBoundingRegion} from '../../../utils/mapRegion';
+import type {MappedStop} from '../guideStops';
+
+interface StopsMapProps {
+  title: string;
+  stops: MappedStop[];
+  selectedKey?: string;
+  /** Without it the map is a still preview. */
+  onSelect?: (key: string) => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function StopsMap({
+  title,
+  stops,
+  selectedKey,
+  onSelect,
+  style,
+}: StopsMapProps) {
+  const {t} = useTranslation('content');
+  const {scheme} = useTheme();
+  const {MapView} = usePlatform();
+
+  const markers = stops.map(({key, target, visual, label, coordinates}) => {
+    const isSelected = key === selectedKey;
+    const size = isSelected ? 46 : 32;
+    return {
+      id: `${key}:${label}:${size}`,
+      coordinates,
+      content: <MapPin visual={visual} label={label} size={size} />,
+      accessibilityLabel: getTargetTitle(target),
+      zIndex: Number(isSelected),
+      onPress: onSelect && (() => onSelect(key)),
+    };
+  });
+
+  return (
+    <MapView
+      initialRegion={getBoundingRegion(stops.map(stop => stop.coordinates))}
+      colorScheme={scheme}
+      accessibilityLabel={t('mapOf', {name: title})}
+      isInteractive={Boolean(onSelect)}
+      markers={markers}
+      style={style}
+    />
+  );
+}

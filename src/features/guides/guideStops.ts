@@ -1,0 +1,54 @@
+import type {Schemas} from '../../api/client';
+import type {Target} from '../../api/targets';
+import type {Coordinates} from '../../platform/types';
+import {
+  categoryVisuals,
+  contentVisuals,
+  eventTypeVisuals,
+  placeKindVisuals,
+  type Visual,
+} from '../../theme/visuals';
+
+export interface GuideStop {
+  key: string;
+  target: Target;
+  note: string;
+  visual: Visual;
+  /** The position in an itinerary. A collection has no order to follow. */
+  label?: string;
+  /** Campaigns and other guides have none. */
+  coordinates?: Coordinates;
+}
+
+export type MappedStop = GuideStop & {coordinates: Coordinates};
+
+function getTargetVisual(target: Target): Visual {
+  switch (target.type) {
+    case 'venue':
+      return categoryVisuals[target.summary.category];
+    case 'place':
+      return placeKindVisuals[target.summary.kind];
+    case 'event':
+      return eventTypeVisuals[target.summary.type];
+    default:
+      return contentVisuals[target.type];
+  }
+}
+
+export function buildStops(guide: Schemas['GuideDetail']): GuideStop[] {
+  return guide.items.map(({target, note}, index) => ({
+    key: `${target.type}:${target.summary.id}`,
+    target,
+    note,
+    visual: getTargetVisual(target),
+    label: guide.kind === 'guide' ? String(index + 1) : undefined,
+    coordinates:
+      'lat' in target.summary
+        ? {lat: target.summary.lat, lng: target.summary.lng}
+        : undefined,
+  }));
+}
+
+export function isMappedStop(stop: GuideStop): stop is MappedStop {
+  return stop.coordinates !== undefined;
+}

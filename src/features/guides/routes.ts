@@ -1,0 +1,14 @@
+export const guideRoutes: FeatureRoutes = {
+  GuideList: {
+    path: 'guides',
+    getComponent: () => require('./GuideListScreen').GuideListScreen,
+  },
+  Guide: {
+    path: 'guides/:guideId',
+    getComponent: () => require('./GuideScreen').GuideScreen,
+  },
+  GuideMap: {
+    path: 'guides/:guideId/map',
+    getComponent: () => require('./GuideMapScreen').GuideMapScreen,
+  },
+};

@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {usePlace} from '../../api/places';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DetailBoundary} from '../../components/DetailBoundary';
+import {DetailLayout} from '../../components/DetailLayout';
+import {LocationCard} from '../../components/LocationCard';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {OpenStatus} from '../../components/OpenStatus';
+import {SectionHeader} from '../../components/SectionHeader';
+import {TargetActions} from '../../components/TargetActions';
+import {Text} from '../../components/Text';
+import {useDirections} from '../../components/useDirections';
+import {WeeklyHours} from '../../components/WeeklyHours';
+import {placeKindVisuals} from '../../theme/visuals';
+
+export function PlaceScreen({route}: ScreenProps<'Place'>) {
+  const {t} = useTranslation(['places', 'common', 'content']);
+  const openDirections = useDirections();
+  const query = usePlace(route.params.placeId);
+
+  return (
+    <DetailBoundary query={query} title={t('detailTitle')}>
+      {place => (
+        <DetailLayout
+          title={place.name}
+          overline={[t(`common:placeKinds.${place.kind}`), place.district]
+            .filter(Boolean)
+            .join(' · ')}
+          summary={<OpenStatus hours={place.opening_hours} variant="large" />}
+          image={place.cover}
+          visual={placeKindVisuals[place.kind]}
+          actions={<TargetActions target={{type: 'place', summary: place}} />}
+          onRefresh={query.refetch}
+          footer={
+            <Button
+              label={t('common:actions.directions')}
+              icon="directions"
+              onPress={() => openDirections(place)}
+            />
+          }>
+          <OfflineBanner />
+          {Boolean(place.description) && (
+            <Text selectable>{place.description}</Text>
+          )}
+          {Boolean(place.visit_info) && (
+            <Banner
+              tone="accent"
+              icon="information-outline"
+              title={t('visitInfo')}
+              message={place.visit_info}
+            />
+          )}
+          <SectionHeader title={t('hours')} />
+          <Card>
+            <WeeklyHours hours={place.opening_hours} />
+          </Card>
+          <SectionHeader title={t('content:location')} />
+          <LocationCard
+            name={place.name}
+            address={place.address}
+            coordinates={place}
+            visual={placeKindVisuals[place.kind]}
+            onPress={() => openDirections(place)}
+          />
+        </DetailLayout>
+      )}
+    </DetailBoundary>
+  );
+}
