@@ -15,7 +15,7 @@ export const cityHandlers = [
   })),
   handle('get', '/api/v1/feed', () => ({
     date: '2027-01-10',
-    deck: [{reason: 'top_rated', interest: null, target: venueTarget}],
+    deck: [{reason: 'top_rated' as const, interest: null, target: venueTarget}],
     story_groups: [],
     events: [],
     campaigns: [],
@@ -30,7 +30,12 @@ export const cityHandlers = [
   handle('get', '/api/v1/search', () => ({
     is_typo_corrected: false,
     pages: [
-      {tab: 'venues', count: 1, results: [venueTarget], next_cursor: null},
+      {
+        tab: 'venues' as const,
+        count: 1,
+        results: [venueTarget],
+        next_cursor: null,
+      },
     ],
   })),
   handle('get', '/api/v1/venues/{venue_id}/menu', () => menu),

@@ -82,7 +82,11 @@ export function AddPhotoTile({onPress, style}: AddPhotoTileProps) {
   const {t} = useTranslation('app');
   const styles = useStyles();
   return (
-    <Pressable role="button" onPress={onPress} style={[styles.addTile, style]}>
+    <Pressable
+      role="button"
+      aria-label={t('photos.add')}
+      onPress={onPress}
+      style={[styles.addTile, style]}>
       <Icon name="camera-plus-outline" size={26} color="accent" />
       <Text
         variant="badge"
