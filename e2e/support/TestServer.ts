@@ -1,5 +1,7 @@
 import {spawnSync} from 'node:child_process';
 
+import {expect} from '@playwright/test';
+
 import {TEST_LOGINS} from '../../dev/device/defaults';
 import type {SignIn} from '../../dev/device/types';
 import {fetchMailbox, findSignInCode, type Email} from '../../dev/mailbox';
@@ -8,7 +10,7 @@ import {ApiClient} from './ApiClient';
 import type {DjangoProcess} from './djangoProcess';
 
 /** A demo login, or any address: an unknown one becomes a new member. */
-export type Account = keyof typeof TEST_LOGINS | `${string}@${string}`;
+export type Account = keyof typeof TEST_LOGINS | (string & {});
 
 function getEmailAddress(account: Account): string {
   const addresses: Record<string, string> = TEST_LOGINS;
@@ -50,8 +52,14 @@ export class TestServer {
     return fetchMailbox(this.baseUrl, getEmailAddress(account));
   }
 
-  async readSignInCode(account: Account): Promise<string | undefined> {
-    return findSignInCode(await this.readMail(account));
+  /** Waits for a sign-in email to `account` and returns the newest code. */
+  async readSignInCode(account: Account): Promise<string> {
+    let code = '';
+    await expect(async () => {
+      code = findSignInCode(await this.readMail(account)) ?? '';
+      expect(code, `the sign-in code of ${account}`).not.toBe('');
+    }).toPass({timeout: 20_000});
+    return code;
   }
 
   /** Runs `manage.py` on this test's data and returns its output. */
