@@ -2,6 +2,7 @@ import pytest
 from django.db import transaction
 
 from apps.accounts.tests.factories import AdminFactory, UserFactory
+from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
 from tests.api_client import ValidatingClient
 
 
@@ -39,6 +40,21 @@ def editor(db):
 @pytest.fixture
 def editor_client(create_client, editor):
     return create_client(editor)
+
+
+@pytest.fixture
+def business(db):
+    return BusinessFactory()
+
+
+@pytest.fixture
+def owner(business):
+    return MembershipFactory(business=business).user
+
+
+@pytest.fixture
+def owner_client(create_client, owner):
+    return create_client(owner)
 
 
 @pytest.fixture

@@ -1,0 +1,51 @@
+from apps.places.tests.factories import PlaceFactory, build_place_body
+from apps.uploads.tests.factories import UploadFactory
+from tests.search import search_ids
+
+
+def list_place_names(client, **query):
+    return [place["name"] for place in client.get("/api/v1/places", query).json()["results"]]
+
+
+def test_places_are_in_turkish_order(guest_client):
+    names = ["Cam", "Çay", "Dere", "Irmak", "İnci"]
+    for name in reversed(names):
+        PlaceFactory(name=name)
+
+    assert list_place_names(guest_client) == names
+
+
+def test_kind_filter(guest_client):
+    PlaceFactory(name="Kentpark", kind="park")
+    PlaceFactory(name="OMM", kind="museum")
+
+    assert list_place_names(guest_client, kind="museum") == ["OMM"]
+
+
+def test_edit_reorders_the_gallery_and_its_cover(editor, editor_client):
+    photo_ids = [upload.id for upload in UploadFactory.create_batch(2, owner=editor)]
+    place = editor_client.post("/api/v1/admin/places", build_place_body(photo_ids=photo_ids)).json()
+
+    body = build_place_body(base_version=1, photo_ids=photo_ids[::-1])
+    place = editor_client.put(f"/api/v1/admin/places/{place['id']}", body).json()
+
+    assert [photo["id"] for photo in place["photos"]] == photo_ids[::-1]
+    assert place["cover"]["id"] == photo_ids[1]
+
+
+def test_rating_is_not_writable(editor_client):
+    place = PlaceFactory(rating_average=3, rating_count=1)
+
+    body = build_place_body(base_version=1, rating_average=5)
+    editor_client.put(f"/api/v1/admin/places/{place.id}", body)
+
+    assert editor_client.get(f"/api/v1/places/{place.id}").json()["rating_average"] == 3
+
+
+def test_place_is_searchable_until_deleted(editor_client):
+    place_id = editor_client.post("/api/v1/admin/places", build_place_body()).json()["id"]
+    assert search_ids("sazova", "place") == [place_id]
+
+    editor_client.delete(f"/api/v1/admin/places/{place_id}")
+
+    assert search_ids("sazova", "place") == []
