@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type RequestBody, type Schemas} from './client';
+import {feedKeys} from './feed';
 import {
   defineWrite,
   onWrite,
@@ -24,7 +25,9 @@ const updateAccountWrite = defineWrite(
     request: buildRequest('patch', '/api/v1/me', {body: changes}),
     description: i18n.t('app:writes.updateAccount'),
     resourceKey: 'account',
-    invalidates: [accountKeys.me],
+    invalidates: changes.interests
+      ? [accountKeys.me, feedKeys.all]
+      : [accountKeys.me],
   }),
 );
 

@@ -15,3 +15,5 @@ export {places} from './locales/places';
 export {guides} from './locales/guides';
 export {stories} from './locales/stories';
 export {favourites} from './locales/favourites';
+export {home} from './locales/home';
+export {onboarding} from './locales/onboarding';

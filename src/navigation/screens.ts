@@ -6,6 +6,8 @@ import {pendingWriteRoutes} from '../features/pendingWrites/routes';
 import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
 import {authRoutes} from '../features/auth/routes';
+import {onboardingRoutes} from '../features/onboarding/routes';
+import {homeRoutes} from '../features/home/routes';
 import {favouriteRoutes} from '../features/favourites/routes';
 import {storyRoutes} from '../features/stories/routes';
 import {guideRoutes} from '../features/guides/routes';
@@ -18,6 +20,8 @@ export const featureRoutes: FeatureRoutes[] = [
   pendingWriteRoutes,
   profileRoutes,
   authRoutes,
+  onboardingRoutes,
+  homeRoutes,
   favouriteRoutes,
   storyRoutes,
   guideRoutes,

@@ -1,5 +1,7 @@
+import {deckProgressSlice} from './deckProgressSlice';
 import {followPromptsSlice} from './followPromptsSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {recentSearchesSlice} from './recentSearchesSlice';
 import {sessionSlice} from './sessionSlice';
 import {storyViewsSlice} from './storyViewsSlice';
 import {writeQueueSlice} from './writeQueueSlice';
@@ -7,6 +9,8 @@ import {writeQueueSlice} from './writeQueueSlice';
 /** Slices that belong to the installation and survive a restart. */
 export const persistedReducers = {
   preferences: preferencesSlice.reducer,
+  deckProgress: deckProgressSlice.reducer,
+  recentSearches: recentSearchesSlice.reducer,
   storyViews: storyViewsSlice.reducer,
   followPrompts: followPromptsSlice.reducer,
 };

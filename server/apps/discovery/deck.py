@@ -66,7 +66,7 @@ def _draw_listings(
         interest: TOTAL_INTEREST_WEIGHT / len(interests) for interest in sorted(interests)
     }
     iterators = {name: _iterate_ring(rings.get(name, []), f"{seed}:{name}") for name in weights}
-    generator = random.Random(seed)  # noqa: S311
+    generator = random.Random(seed)
     drawn_keys: set[tuple[str, str]] = set()
     while weights:
         [name] = generator.choices(list(weights), list(weights.values()))

@@ -11,7 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {isTransientError} from '../../../services/ApiError';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {LegalLinks} from './LegalLinks';
-import {MemberBenefits} from './MemberBenefits';
+import {MemberBenefits} from '../../../components/MemberBenefits';
 import {StepHeading} from './StepHeading';
 
 const emailFormSchema = z.object({

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {ListGroup} from '../../../components/ListGroup';
-import {ListRow} from '../../../components/ListRow';
+import {ListGroup} from './ListGroup';
+import {ListRow} from './ListRow';
 
 export function MemberBenefits() {
   const {t} = useTranslation('auth');

@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/client';
+import type {EventSummary} from '../../../api/events';
+import type {DeckCard} from '../../../api/feed';
+import {Icon} from '../../../components/Icon';
+import {useOpenStatus} from '../../../components/OpenStatus';
+import {Text} from '../../../components/Text';
+import {useEventText} from '../../../components/useEventText';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {Coordinates} from '../../../platform/types';
+import {getDistanceMeters} from '../../../utils/distance';
+
+interface DeckFactsProps {
+  target: DeckCard['target'];
+  position: Coordinates | null;
+}
+
+/** The two lines under a card's title: what and where it is, then when. */
+export function DeckFacts({target: {type, summary}, position}: DeckFactsProps) {
+  const {t} = useTranslation();
+  if (type === 'event') {
+    return <EventFacts event={summary} />;
+  }
+  return (
+    <LocationFacts
+      location={summary}
+      label={
+        type === 'venue'
+          ? t(`categories.${summary.category}`)
+          : t(`placeKinds.${summary.kind}`)
+      }
+      position={position}
+    />
+  );
+}
+
+function EventFacts({event}: {event: EventSummary}) {
+  const {t} = useTranslation();
+  const {shortSchedule} = useEventText(event);
+  return (
+    <>
+      <Text variant="caption" color="onImage">
+        {`${t(`eventTypes.${event.type}`)} · ${event.venue_name}`}
+      </Text>
+      <Text variant="caption" color="onImage" weight="semibold">
+        {shortSchedule}
+      </Text>
+    </>
+  );
+}
+
+interface LocationFactsProps {
+  location: Schemas['VenueSummary'] | Schemas['PlaceSummary'];
+  label: string;
+  position: Coordinates | null;
+}
+
+function LocationFacts({location, label, position}: LocationFactsProps) {
+  const {formatDistance, formatNumber} = useFormatters();
+  const openStatus = useOpenStatus(location.opening_hours);
+  const whereabouts = position
+    ? formatDistance(getDistanceMeters(position, location))
+    : location.district;
+
+  return (
+    <>
+      <Text variant="caption" color="onImage">
+        {location.rating_average !== null && (
+          <>
+            <Icon name="star" size={13} color="rewardFill" />
+            <Text variant="caption" color="onImage" weight="bold">
+              {` ${formatNumber(location.rating_average, 1)} · `}
+            </Text>
+          </>
+        )}
+        {[label, whereabouts].filter(Boolean).join(' · ')}
+      </Text>
+      {openStatus.state !== 'unknown' && (
+        <Text variant="caption" color="onImage" weight="semibold">
+          {openStatus.text}
+        </Text>
+      )}
+    </>
+  );
+}

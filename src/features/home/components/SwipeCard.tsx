@@ -1,0 +1,150 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import type {DeckCard} from '../../../api/feed';
+import {getTargetTitle} from '../../../api/targets';
+import {Badge} from '../../../components/Badge';
+import {IconButton} from '../../../components/IconButton';
+import {Pressable} from '../../../components/Pressable';
+import {Text} from '../../../components/Text';
+import {useOpenTarget} from '../../../components/useOpenTarget';
+import {usePlatform} from '../../../platform/PlatformContext';
+import type {Coordinates} from '../../../platform/types';
+import type {DeckDecision} from '../../../store/deckProgressSlice';
+import {useIsMember} from '../../../store/sessionSlice';
+import {applyOpacity} from '../../../theme/colors';
+import {createStyles} from '../../../theme/createStyles';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {useSwipe} from '../useSwipe';
+import {DeckFacts} from './DeckFacts';
+import {DeckPhoto} from './DeckPhoto';
+import {SwipeLabel} from './SwipeLabel';
+
+export const CARD_HEIGHT = 300;
+const DEGREES_PER_POINT = 0.04;
+
+interface SwipeCardProps {
+  card: DeckCard;
+  position: Coordinates | null;
+  onDecide: (decision: DeckDecision) => void;
+  /** Absent on the first card. */
+  onUndo?: () => void;
+}
+
+export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
+  const {t} = useTranslation(['home', 'common']);
+  const styles = useStyles();
+  const {gradients} = useTheme();
+  const {Gradient} = usePlatform();
+  const openTarget = useOpenTarget();
+  const {offset, gesture, swipeCard} = useSwipe({
+    canFavourite: useIsMember(),
+    onDecide,
+  });
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: offset.get()},
+      {rotate: `${offset.get() * DEGREES_PER_POINT}deg`},
+    ],
+  }));
+  const {target, reason, interest} = card;
+  const title = getTargetTitle(target);
+
+  function openCard() {
+    const isAtRest = Math.abs(offset.get()) < 1;
+    if (isAtRest) {
+      openTarget(target.type, target.summary.id);
+    }
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View testID="deck-card" style={[styles.card, dragStyle]}>
+        <DeckPhoto card={card} />
+        <Gradient
+          colors={gradients.imageOverlay}
+          locations={[0.35, 0.9]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Pressable onPress={openCard} style={styles.body}>
+          <Badge
+            tone="image"
+            icon="creation"
+            label={
+              interest
+                ? t(`deck.interests.${interest}`)
+                : t(`deck.reasons.${reason}`)
+            }
+            style={styles.reason}
+          />
+          <View style={styles.texts}>
+            <Text variant="figure" color="onImage" numberOfLines={3}>
+              {title}
+            </Text>
+            <View style={styles.facts}>
+              <DeckFacts target={target} position={position} />
+            </View>
+          </View>
+        </Pressable>
+        {onUndo && (
+          <IconButton
+            icon="undo"
+            variant="floating"
+            label={t('common:actions.undo')}
+            onPress={onUndo}
+            style={styles.undo}
+          />
+        )}
+        <View style={styles.actions}>
+          <IconButton
+            icon="close"
+            variant="floating"
+            label={t('deck.skip', {title})}
+            onPress={() => swipeCard('skip')}
+            style={styles.skip}
+          />
+          <IconButton
+            icon="heart"
+            variant="floating"
+            color="destructiveFill"
+            label={t('deck.favourite', {title})}
+            onPress={() => swipeCard('favourite')}
+            style={styles.favourite}
+          />
+        </View>
+        <SwipeLabel decision="favourite" offset={offset} />
+        <SwipeLabel decision="skip" offset={offset} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
+  card: {borderRadius: radii.hero, overflow: 'hidden'},
+  body: {
+    minHeight: CARD_HEIGHT,
+    justifyContent: 'space-between',
+    gap: 96,
+    padding: spacing.lg,
+  },
+  reason: {marginRight: sizes.touchTarget + spacing.xs},
+  texts: {gap: spacing.xs},
+  // Leaves the corner to the two buttons.
+  facts: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: 2,
+    marginRight: 2 * sizes.touchTarget + spacing.lg,
+  },
+  undo: {position: 'absolute', top: spacing.md, right: spacing.md},
+  actions: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  skip: {backgroundColor: applyOpacity(colors.onImage, 0.22)},
+  favourite: {backgroundColor: colors.onImage},
+}));

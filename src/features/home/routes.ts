@@ -1,0 +1,6 @@
+export const homeRoutes: FeatureRoutes = {
+  Discover: {
+    path: 'discover',
+    getComponent: () => require('./HomeScreen').HomeScreen,
+  },
+};

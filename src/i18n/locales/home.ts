@@ -1,0 +1,133 @@
+const en = {
+  title: 'Discover',
+  inbox: 'Inbox',
+  inboxUnread: 'Inbox, {{count}} unread',
+  profile: 'Profile',
+  deck: {
+    title: 'Today’s picks',
+    position: '{{index}} of {{total}}',
+    skip: 'Skip {{title}}',
+    favourite: 'Add {{title}} to favourites',
+    decisions: {favourite: 'Favourite', skip: 'Skip'},
+    reasons: {
+      interest: 'Matches your interests',
+      top_rated: 'One of the best rated',
+      this_week: 'On this week',
+      landmark: 'A city must-see',
+      explore: 'Something different',
+    },
+    interests: {
+      coffee: 'You like coffee',
+      local_food: 'You like local food',
+      breakfast: 'You like breakfast',
+      desserts: 'You like desserts',
+      world_food: 'You like world food',
+      nightlife: 'You like nightlife',
+      music: 'You like music',
+      art: 'You like art',
+      history: 'You like history',
+      nature: 'You like nature',
+      books: 'You like books',
+      shopping: 'You like shopping',
+      self_care: 'Time for yourself',
+      workshops: 'You like workshops',
+      family: 'One for the family',
+    },
+    end: {
+      title: 'That’s all for today',
+      saved_one: 'You saved {{count}} pick. New ones arrive tomorrow.',
+      saved_other: 'You saved {{count}} picks. New ones arrive tomorrow.',
+      noneSaved: 'New picks arrive tomorrow. Until then, see what’s near you.',
+      openFavourites: 'See my favourites',
+      openMap: 'Open the map',
+    },
+  },
+  sections: {
+    events: 'This week',
+    campaigns: 'Campaigns',
+    guides: 'Guides and collections',
+    places: 'Places to visit',
+  },
+  weeklyPicks: {
+    title: 'Picks of the week',
+    subtitle: 'The best of the city, in one list',
+  },
+  nextContest: {
+    title: 'City contest',
+    subtitle: 'Hear about it when the next season starts',
+  },
+  emptyCity: {
+    title: 'We’re just getting started',
+    message:
+      'The city’s venues, events and campaigns will appear here as they join. Run a business? Be the first.',
+    register: 'Add your business',
+  },
+};
+
+const tr: typeof en = {
+  title: 'Keşfet',
+  inbox: 'Bildirimler',
+  inboxUnread: 'Bildirimler, {{count}} okunmamış',
+  profile: 'Profil',
+  deck: {
+    title: 'Günün önerileri',
+    position: '{{index}}/{{total}}',
+    skip: 'Geç: {{title}}',
+    favourite: 'Favorilere ekle: {{title}}',
+    decisions: {favourite: 'Favori', skip: 'Geç'},
+    reasons: {
+      interest: 'İlgi alanlarına uygun',
+      top_rated: 'En beğenilenlerden',
+      this_week: 'Bu hafta şehirde',
+      landmark: 'Görmeden olmaz',
+      explore: 'Farklı bir şey dene',
+    },
+    interests: {
+      coffee: 'Kahve seviyorsun',
+      local_food: 'Yöresel lezzetleri seviyorsun',
+      breakfast: 'Kahvaltı seviyorsun',
+      desserts: 'Tatlı seviyorsun',
+      world_food: 'Dünya mutfağını seviyorsun',
+      nightlife: 'Gece hayatını seviyorsun',
+      music: 'Müzik seviyorsun',
+      art: 'Sanatla ilgileniyorsun',
+      history: 'Tarihle ilgileniyorsun',
+      nature: 'Doğayı seviyorsun',
+      books: 'Kitap seviyorsun',
+      shopping: 'Alışverişi seviyorsun',
+      self_care: 'Kendine vakit ayır',
+      workshops: 'Atölyeleri seviyorsun',
+      family: 'Ailece gidilir',
+    },
+    end: {
+      title: 'Bugünlük bu kadar',
+      saved_one: '{{count}} öneriyi kaydettin. Yenileri yarın burada.',
+      saved_other: '{{count}} öneriyi kaydettin. Yenileri yarın burada.',
+      noneSaved: 'Yeni öneriler yarın burada. O zamana kadar çevrene göz at.',
+      openFavourites: 'Favorilerime bak',
+      openMap: 'Haritayı aç',
+    },
+  },
+  sections: {
+    events: 'Bu hafta',
+    campaigns: 'Kampanyalar',
+    guides: 'Rehberler ve seçkiler',
+    places: 'Gezilecek yerler',
+  },
+  weeklyPicks: {
+    title: 'Haftanın seçtikleri',
+    subtitle: 'Şehrin en iyileri tek listede',
+  },
+  nextContest: {
+    title: 'Şehir yarışması',
+    subtitle: 'Yeni sezon başlayınca haberin olsun',
+  },
+  emptyCity: {
+    title: 'Daha yeni başlıyoruz',
+    message:
+      'Şehrin mekânları, etkinlikleri ve kampanyaları eklendikçe burada görünecek. İşletmen mi var? İlk sen ol.',
+    register: 'İşletmeni ekle',
+  },
+};
+
+export const home = {en, tr};
