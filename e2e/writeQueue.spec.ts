@@ -1,0 +1,153 @@
+import type {Page} from '@playwright/test';
+
+import {expect, test} from './support/fixtures';
+import {waitForStoredCache} from './support/offline';
+import {getCodeInput, requestSignInCode} from './support/signIn';
+import type {TestApp} from './support/TestApp';
+import type {Account, TestServer} from './support/TestServer';
+
+const PLACE_COUNT = 3;
+const TOGGLES_PER_BATCH = 9;
+
+interface Place {
+  id: string;
+  name: string;
+}
+
+/** Makes ten writes and returns their request lines in order. */
+async function makeWrites(app: TestApp, places: Place[], displayName: string) {
+  const {page} = app;
+  const requestLines: string[] = [];
+  await app.openLink('/places');
+  for (let index = 0; index < TOGGLES_PER_BATCH; index += 1) {
+    const {id, name} = places[index % places.length]!;
+    const addButton = page.getByRole('button', {name: `Add ${name} to`});
+    const removeButton = page.getByRole('button', {
+      name: `Remove ${name} from`,
+    });
+    await addButton.or(removeButton).waitFor();
+    const isFavourite = await removeButton.isVisible();
+    await (isFavourite ? removeButton : addButton).click();
+    await expect(isFavourite ? addButton : removeButton).toBeVisible();
+    requestLines.push(
+      `${isFavourite ? 'DELETE' : 'PUT'} /api/v1/me/favourites/place/${id}`,
+    );
+  }
+
+  await app.openLink('/profile');
+  await page.getByRole('button', {name: 'Your name'}).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill(displayName);
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(page.getByRole('textbox')).toBeHidden();
+  return [...requestLines, 'PATCH /api/v1/me'];
+}
+
+/** Reads the idempotency records, which commit in the transaction of their write. */
+function readAppliedWrites(server: TestServer, email: string): string[] {
+  const script = `
+import json
+from apps.accounts.models import IdempotencyRecord
+records = IdempotencyRecord.objects.filter(user__email="${email}").order_by("id")
+print(json.dumps([record.request_line for record in records]))`;
+  return JSON.parse(server.runCommand('shell', '--no-imports', '-c', script));
+}
+
+/** Lets the server apply every fifth write, then drops its response. */
+async function dropResponses(page: Page) {
+  let writeCount = 0;
+  await page.route(/\/api\/v1\/me/, async route => {
+    const isWrite = 'idempotency-key' in route.request().headers();
+    if (isWrite && ++writeCount % 5 === 0) {
+      await route.fetch();
+      await route.abort();
+    } else {
+      await route.fallback();
+    }
+  });
+}
+
+function invalidateAccessToken(page: Page) {
+  return page.evaluate(() => {
+    const session = JSON.parse(localStorage.getItem('keychain.session')!);
+    localStorage.setItem(
+      'keychain.session',
+      JSON.stringify({...session, accessToken: 'expired'}),
+    );
+  });
+}
+
+async function signOut({page}: TestApp) {
+  await page.getByRole('button', {name: 'Sign out'}).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+  await page.getByText('You’re browsing as a guest').waitFor();
+}
+
+async function signIn(app: TestApp, server: TestServer, email: Account) {
+  await app.openLink('/sign-in');
+  const code = await requestSignInCode(app.page, server, email);
+  await getCodeInput(app.page).fill(code);
+  await expect(getCodeInput(app.page)).toBeHidden();
+}
+
+async function waitForEmptyQueue(app: TestApp) {
+  await app.openLink('/pending-writes');
+  await expect(app.page.getByText('Everything is sent')).toBeVisible({
+    timeout: 90_000,
+  });
+}
+
+test('fifty writes are applied once and in order through every interruption', async ({
+  openApp,
+  server,
+}) => {
+  test.slow();
+  const {results} = await server.api.get('/places');
+  const places = results.slice(0, PLACE_COUNT);
+  // Sign-in would otherwise queue a write that changes the account's language.
+  for (const account of ['member', 'owner'] as const) {
+    await (await server.signIn(account)).patch('/me', {language: 'en'});
+  }
+  const app = await openApp({
+    path: '/places',
+    account: 'member',
+    allowedConsoleMessages: [/ERR_FAILED/],
+  });
+  const expectedWrites: string[] = [];
+  const makeBatch = async (displayName: string) =>
+    expectedWrites.push(...(await makeWrites(app, places, displayName)));
+  await waitForStoredCache(app.page, places[0].name);
+  await waitForStoredCache(app.page, '"favourites","keys"');
+  await dropResponses(app.page);
+  await makeBatch('Deniz Bir');
+  await waitForStoredCache(app.page, 'member@damga.test');
+
+  await app.goOffline();
+  await makeBatch('Deniz İki');
+  await app.restart('/profile');
+  await makeBatch('Deniz Üç');
+
+  await invalidateAccessToken(app.page);
+  await app.restart('/profile');
+  await app.goOnline();
+  await makeBatch('Deniz Dört');
+
+  await app.goOffline();
+  await makeBatch('Deniz Beş');
+  await signOut(app);
+  await app.goOnline();
+  await signIn(app, server, 'owner@damga.test');
+  await waitForEmptyQueue(app);
+  await app.openLink('/profile');
+  await signOut(app);
+  await signIn(app, server, 'member@damga.test');
+  await waitForEmptyQueue(app);
+
+  expect(expectedWrites).toHaveLength(50);
+  expect(readAppliedWrites(server, 'member@damga.test')).toEqual(
+    expectedWrites,
+  );
+  expect(readAppliedWrites(server, 'owner@damga.test')).toEqual([]);
+});
