@@ -2,11 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {updatePreferences} from '../store/preferencesSlice';
-import {ALLERGENS, type Allergen} from '../utils/allergens';
+import {ALLERGENS, NUTS, type Allergen} from '../utils/allergens';
 import {Chip} from './Chip';
 import {ChipRow} from './ChipRow';
-
-const NUTS: Allergen[] = ['peanuts', 'tree_nuts'];
 
 /** Edits the allergen exclusions that are stored on this phone. */
 export function AllergenExclusionPicker() {

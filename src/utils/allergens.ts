@@ -16,3 +16,6 @@ export const ALLERGENS = [
 ] as const;
 
 export type Allergen = (typeof ALLERGENS)[number];
+
+/** What the "nuts" choice excludes. */
+export const NUTS: Allergen[] = ['peanuts', 'tree_nuts'];

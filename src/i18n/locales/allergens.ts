@@ -16,6 +16,16 @@ const en = {
     molluscs: 'Molluscs',
   },
   nuts: 'Nuts',
+  contains: 'Contains {{lowerCaseName}}',
+  undeclared: 'Allergens not declared',
+  partlyDeclared: 'Some allergens not declared',
+  none: 'No allergens',
+  disclaimer: 'Allergens as declared by the venue. Tell the staff too.',
+  exclusions: {
+    title: 'My allergens',
+    explanation:
+      'Anything that contains them is marked on every menu. Your choices are saved on this phone only.',
+  },
 };
 
 const tr: typeof en = {
@@ -36,6 +46,16 @@ const tr: typeof en = {
     molluscs: 'Yumuşakçalar',
   },
   nuts: 'Kuruyemiş',
+  contains: '{{name}} içerir',
+  undeclared: 'Alerjen bilgisi yok',
+  partlyDeclared: 'Alerjen bilgisi eksik',
+  none: 'Alerjen içermez',
+  disclaimer: 'Alerjenler mekânın beyanıdır. Personele de söylemeyi unutma.',
+  exclusions: {
+    title: 'Alerjenlerim',
+    explanation:
+      'Bunları içeren ürünler her menüde işaretlenir. Seçimlerin yalnızca bu telefonda saklanır.',
+  },
 };
 
 export const allergens = {en, tr};

@@ -1,0 +1,119 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {type PublicMenu, useMenu} from '../../api/menus';
+import {Banner} from '../../components/Banner';
+import {useConfirm} from '../../components/ConfirmDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {getExclusionNames} from '../../i18n/allergenNames';
+import {useKeepAwake} from '../../services/useKeepAwake';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {replaceOrderLines} from '../../store/orderListSlice';
+import {OrderChangeNotice} from './components/OrderChangeNotice';
+import {OrderLineCard} from './components/OrderLineCard';
+import {OrderTotal} from './components/OrderTotal';
+import {useTableName} from './useMenuSubtitle';
+import {useOrderEstimate} from './useOrderEstimate';
+
+export function OrderListScreen({route}: ScreenProps<'OrderList'>) {
+  const {t} = useTranslation('menu');
+  const query = useMenu(route.params);
+  useKeepAwake();
+
+  return query.data ? (
+    <OrderList menu={query.data} />
+  ) : (
+    <Screen title={t('order.title')}>
+      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function OrderList({menu}: {menu: PublicMenu}) {
+  const {t} = useTranslation('menu');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const estimate = useOrderEstimate(menu);
+  const tableName = useTableName(menu.table_label);
+  const exclusionNames = getExclusionNames(
+    useAppSelector(state => state.preferences.allergenExclusions),
+  );
+  const venueId = menu.venue.id;
+  const hasLines = estimate.lines.length > 0;
+
+  async function clearList() {
+    const isConfirmed = await confirm({
+      title: t('order.clearTitle'),
+      message: t('order.clearMessage'),
+      confirmLabel: t('order.clear'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      dispatch(replaceOrderLines({venueId, lines: []}));
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('order.title')}
+      subtitle={[menu.venue.name, tableName].filter(Boolean).join(' · ')}
+      contentStyle={styles.content}
+      actions={
+        hasLines && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('order.clear')}
+            onPress={clearList}
+          />
+        )
+      }
+      footer={
+        hasLines && (
+          <View style={styles.footer}>
+            <OrderTotal totalKurus={estimate.totalKurus} />
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              maxFontSizeMultiplier={1.3}
+              style={styles.footnote}>
+              {t('order.notAnOrder')}
+            </Text>
+          </View>
+        )
+      }>
+      <OrderChangeNotice venueId={venueId} estimate={estimate} />
+      {hasLines && exclusionNames.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert"
+          title={t('order.allergyNote')}
+          message={exclusionNames.join(', ')}
+        />
+      )}
+      {estimate.lines.map(line => (
+        <OrderLineCard key={line.offer.id} venueId={venueId} line={line} />
+      ))}
+      {!hasLines && (
+        <EmptyState
+          icon="playlist-plus"
+          title={t('order.emptyTitle')}
+          message={t('order.emptyMessage')}
+          action={{label: t('order.backToMenu'), onPress: navigation.goBack}}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 10},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: 16},
+  footnote: {flex: 1},
+});

@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../i18n/useFormatters';
+import type {Offer} from '../orderEstimate';
+import {OfferStepper} from './OfferStepper';
+
+interface OfferRowProps {
+  venueId: string;
+  offer: Offer;
+  label: string;
+  unavailableLabel: string;
+  /** Badges beside the label. */
+  inlineBadges?: ReactNode;
+  /** Badges on their own line, at the card's full width. */
+  badges?: ReactNode;
+}
+
+/** A price with its quantity control. */
+export function OfferRow({
+  venueId,
+  offer,
+  label,
+  unavailableLabel,
+  inlineBadges,
+  badges,
+}: OfferRowProps) {
+  const {formatPrice} = useFormatters();
+  const color = offer.isAvailable ? 'text' : 'textSecondary';
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={[styles.badges, styles.labels]}>
+          {Boolean(label) && (
+            <Text variant="label" color={color}>
+              {label}
+            </Text>
+          )}
+          {inlineBadges}
+        </View>
+        <View style={styles.purchase}>
+          <Text
+            variant="button"
+            color={color}
+            style={!offer.isAvailable && styles.unavailablePrice}>
+            {formatPrice(offer.priceKurus)}
+          </Text>
+          <View style={styles.control}>
+            {offer.isAvailable ? (
+              <OfferStepper venueId={venueId} offer={offer} />
+            ) : (
+              <Badge label={unavailableLabel} style={styles.unavailable} />
+            )}
+          </View>
+        </View>
+      </View>
+      {badges ? <View style={styles.badges}>{badges}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 4,
+    paddingBottom: 4,
+  },
+  labels: {flexGrow: 1, flexShrink: 1, columnGap: 6, paddingTop: 4},
+  purchase: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginLeft: 'auto',
+  },
+  // As wide as an expanded stepper, so that the price stays still.
+  control: {minWidth: 96, alignItems: 'flex-end', marginRight: -4},
+  unavailable: {marginRight: 4},
+  unavailablePrice: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,14 @@
+export const menuRoutes: FeatureRoutes = {
+  Menu: {
+    path: 'venues/:venueId/menu',
+    getComponent: () => require('./MenuScreen').VenueMenuScreen,
+  },
+  TableMenu: {
+    path: 't/:tableCode',
+    getComponent: () => require('./MenuScreen').TableMenuScreen,
+  },
+  OrderList: {
+    path: 'order-list',
+    getComponent: () => require('./OrderListScreen').OrderListScreen,
+  },
+};

@@ -1,0 +1,3 @@
+export const scanRoutes: FeatureRoutes = {
+  Scan: {path: 'scan', getComponent: () => require('./ScanScreen').ScanScreen},
+};
