@@ -2,10 +2,9 @@
 
 from dataclasses import dataclass
 
+from apps.menus import labels
 from apps.menus.choices import MenuKind
 from apps.menus.schemas import ComboDetail, MenuContent, MenuItemDetail, MenuSizeDetail
-
-from apps.menus import labels
 from apps.uploads.schemas import Image
 
 

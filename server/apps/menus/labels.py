@@ -2,11 +2,10 @@
 
 from datetime import datetime
 
-from apps.menus.choices import Allergen, DietTag
-from apps.menus.schemas import ComboDetail, MenuItemDetail
-
 from apps.common.city_time import convert_to_city_time
 from apps.common.localization import Language, LocalizedText
+from apps.menus.choices import Allergen, DietTag
+from apps.menus.schemas import ComboDetail, MenuItemDetail
 
 ALLERGEN_LABELS: dict[str, LocalizedText] = {
     Allergen.GLUTEN: LocalizedText("Gluten", "Gluten"),

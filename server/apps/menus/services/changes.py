@@ -1,10 +1,14 @@
 import secrets
+from collections import defaultdict
 from collections.abc import Collection
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
-from apps.menus.models import Menu
+from apps.menus.models import Menu, MenuItem, MenuSize
+from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
+from apps.search_index.services import index_documents, remove_documents
 
 
 @transaction.atomic(savepoint=False)
@@ -20,3 +24,46 @@ def mark_menu_changed(
     if prices_changed:
         values["prices_updated_at"] = timezone.now()
     Menu.objects.update_or_create(business_id=business_id, defaults=values)
+    _index_items(business_id, item_ids)
+
+
+def _index_items(business_id: str, item_ids: Collection[str] | None) -> None:
+    items = MenuItem.objects.filter(business_id=business_id)
+    if item_ids is not None:
+        items = items.filter(id__in=item_ids)
+    affected_ids = items.values_list("id", flat=True) if item_ids is None else item_ids
+
+    documents = _build_documents(items)
+    index_documents(documents)
+    remove_documents(
+        DocumentType.PRODUCT, set(affected_ids) - {document.id for document in documents}
+    )
+
+
+def _build_documents(items: QuerySet[MenuItem]) -> list[SearchDocument]:
+    """Hidden, sold-out and alcoholic items have no document. Promoting alcohol is illegal."""
+    sizes = MenuSize.objects.filter(
+        item__in=items.filter(is_active=True, contains_alcohol=False), sold_out=False
+    ).values_list(
+        "item_id",
+        "item__name",
+        "item__section__name",
+        "item__business_id",
+        "price_kurus",
+        "allergens",
+    )
+    variants_by_item: dict[tuple[str, str, str, str], list[ProductVariant]] = defaultdict(list)
+    for item_id, name, section_name, business_id, price_kurus, allergens in sizes:
+        variant = ProductVariant(price_kurus, allergens)
+        variants_by_item[item_id, name, section_name, business_id].append(variant)
+    return [
+        SearchDocument(
+            type=DocumentType.PRODUCT,
+            id=item_id,
+            title=name,
+            keywords=section_name,
+            business_id=business_id,
+            variants=variants,
+        )
+        for (item_id, name, section_name, business_id), variants in variants_by_item.items()
+    ]
