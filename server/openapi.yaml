@@ -8205,9 +8205,9 @@ components:
           type: string
         size_label:
           type: string
-        photo_url:
+        photo:
           anyOf:
-          - type: string
+          - $ref: '#/components/schemas/Image'
           - type: 'null'
         price_kurus:
           type: integer
@@ -8219,15 +8219,18 @@ components:
             items:
               $ref: '#/components/schemas/Allergen'
           - type: 'null'
+        contains_pork:
+          type: boolean
       required:
       - id
       - is_combo
       - name
       - size_label
-      - photo_url
+      - photo
       - price_kurus
       - quantity
       - allergens
+      - contains_pork
       additionalProperties: false
     MealSuggestions:
       type: object

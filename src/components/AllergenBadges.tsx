@@ -40,7 +40,9 @@ export function AllergenBadges({
         <Badge
           tone={exclusions.length > 0 ? 'warning' : 'neutral'}
           icon="help-circle-outline"
-          label={t(declaredAllergens.length > 0 ? 'partlyDeclared' : 'undeclared')}
+          label={t(
+            declaredAllergens.length > 0 ? 'partlyDeclared' : 'undeclared',
+          )}
         />
       )}
     </>

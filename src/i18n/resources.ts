@@ -1,6 +1,10 @@
 // One line per namespace. The exported name is the namespace's name.
 export {common} from './locales/common';
 export {allergens} from './locales/allergens';
+export {menu} from './locales/menu';
+export {scan} from './locales/scan';
+export {mealHelper} from './locales/mealHelper';
+export {menuEditor} from './locales/menuEditor';
 export {app} from './locales/app';
 export {hours} from './locales/hours';
 export {location} from './locales/location';

@@ -35,6 +35,7 @@ export type StackParamList = {
     itemId?: string;
   };
   TableMenu: {tableCode: string};
+  OrderList: {venueId: string} | {tableCode: string};
   MealHelper: {venueId: string};
 
   Place: {placeId: string};
@@ -72,7 +73,13 @@ export type StackParamList = {
   Cashier: BusinessParams;
   StampPrograms: BusinessParams;
 
+  MenuSectionEditor: BusinessParams & {sectionId?: string};
+  MenuItemEditor: BusinessParams & {itemId?: string; sectionId?: string};
+  ComboEditor: BusinessParams & {comboId?: string};
+  MenuReorder: BusinessParams;
+  Repricing: BusinessParams;
   MenuEditor: BusinessParams;
+  MenuImport: BusinessParams;
   TableCodes: BusinessParams;
 
   CampaignManager: BusinessParams;

@@ -3,6 +3,10 @@ import type {ComponentType} from 'react';
 import {WriteFailureNotifier} from '../features/pendingWrites/WriteFailureNotifier';
 import {AccountLanguageSync} from '../features/profile/AccountLanguageSync';
 import {pendingWriteRoutes} from '../features/pendingWrites/routes';
+import {mealHelperRoutes} from '../features/mealHelper/routes';
+import {menuEditorRoutes} from '../features/menuEditor/routes';
+import {menuRoutes} from '../features/menu/routes';
+import {scanRoutes} from '../features/scan/routes';
 import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
 import {authRoutes} from '../features/auth/routes';
@@ -18,6 +22,10 @@ import {eventRoutes} from '../features/events/routes';
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
   pendingWriteRoutes,
+  mealHelperRoutes,
+  menuEditorRoutes,
+  menuRoutes,
+  scanRoutes,
   profileRoutes,
   authRoutes,
   onboardingRoutes,

@@ -33,7 +33,8 @@ export function useCameraAccess(): CameraAccess {
 
   const grantedStatus = isUnavailable ? 'unavailable' : 'ready';
   return {
-    status: permission === 'granted' ? grantedStatus : (permission ?? 'checking'),
+    status:
+      permission === 'granted' ? grantedStatus : (permission ?? 'checking'),
     requestAccess: () => permissions.request('camera').then(setPermission),
     openSettings: () => permissions.openSettings(),
     markUnavailable: useCallback(() => setIsUnavailable(true), []),

@@ -1,5 +1,6 @@
 import {deckProgressSlice} from './deckProgressSlice';
 import {followPromptsSlice} from './followPromptsSlice';
+import {orderListSlice} from './orderListSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {sessionSlice} from './sessionSlice';
@@ -8,6 +9,7 @@ import {writeQueueSlice} from './writeQueueSlice';
 
 /** Slices that belong to the installation and survive a restart. */
 export const persistedReducers = {
+  orderList: orderListSlice.reducer,
   preferences: preferencesSlice.reducer,
   deckProgress: deckProgressSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,

@@ -1,3 +1,5 @@
+export const MAX_PRICE_KURUS = 1_000_000_000;
+
 /** Returns "Latte (Large)", or the item's name alone for an unnamed size. */
 export function formatSizeName(itemName: string, sizeLabel: string): string {
   return sizeLabel ? `${itemName} (${sizeLabel})` : itemName;

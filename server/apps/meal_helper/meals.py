@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from django.db import models
 
 from apps.menus.choices import Course
+from apps.uploads.schemas import Image
 
 
 class Diet(models.TextChoices):
@@ -45,7 +46,7 @@ class MealOption:
     item_id: str
     name: str
     size_label: str
-    photo_url: str | None
+    photo: Image | None
     price_kurus: int
     serving_count: int
     courses: frozenset[str]

@@ -5,6 +5,7 @@ from django.db import models
 from apps.common.interests import Interest
 from apps.meal_helper.meals import Diet, SuggestionKind
 from apps.menus.choices import Allergen
+from apps.uploads.schemas import Image
 
 
 class MealReasonCode(models.TextChoices):
@@ -40,10 +41,11 @@ class MealSuggestionLine(TypedDict):
     is_combo: bool
     name: str
     size_label: str
-    photo_url: str | None
+    photo: Image | None
     price_kurus: int
     quantity: int
     allergens: list[Allergen] | None
+    contains_pork: bool
 
 
 class MealSuggestion(TypedDict):

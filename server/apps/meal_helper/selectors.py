@@ -1,6 +1,6 @@
 from apps.businesses.models import Business
 from apps.common.errors import ApiError
-from apps.meal_helper.meals import MealRequest, Suggestion
+from apps.meal_helper.meals import Diet, MealRequest, Suggestion
 from apps.meal_helper.options import build_meal_options
 from apps.meal_helper.reasons import build_reasons
 from apps.meal_helper.schemas import MealOutcome, MealSuggestion, MealSuggestions
@@ -58,10 +58,11 @@ def _build_suggestion(suggestion: Suggestion, request: MealRequest) -> MealSugge
                 "is_combo": line.option.is_combo,
                 "name": line.option.name,
                 "size_label": line.option.size_label,
-                "photo_url": line.option.photo_url,
+                "photo": line.option.photo,
                 "price_kurus": line.option.price_kurus,
                 "quantity": line.quantity,
                 "allergens": sort_allergens(line.option.allergens),
+                "contains_pork": Diet.PORK_FREE not in line.option.diets,
             }
             for line in meal.lines
         ],

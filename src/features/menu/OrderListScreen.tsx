@@ -16,7 +16,6 @@ import {replaceOrderLines} from '../../store/orderListSlice';
 import {OrderChangeNotice} from './components/OrderChangeNotice';
 import {OrderLineCard} from './components/OrderLineCard';
 import {OrderTotal} from './components/OrderTotal';
-import {useTableName} from './useMenuSubtitle';
 import {useOrderEstimate} from './useOrderEstimate';
 
 export function OrderListScreen({route}: ScreenProps<'OrderList'>) {
@@ -39,7 +38,6 @@ function OrderList({menu}: {menu: PublicMenu}) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const estimate = useOrderEstimate(menu);
-  const tableName = useTableName(menu.table_label);
   const exclusionNames = getExclusionNames(
     useAppSelector(state => state.preferences.allergenExclusions),
   );
@@ -62,7 +60,7 @@ function OrderList({menu}: {menu: PublicMenu}) {
   return (
     <Screen
       title={t('order.title')}
-      subtitle={[menu.venue.name, tableName].filter(Boolean).join(' · ')}
+      subtitle={[menu.venue.name, menu.table_label].filter(Boolean).join(' · ')}
       contentStyle={styles.content}
       actions={
         hasLines && (

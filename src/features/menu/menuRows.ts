@@ -87,7 +87,11 @@ function buildComboRows(combos: readonly Combo[], query: string): MenuRow[] {
     }));
 }
 
-function addHeading(groupId: string, title: string, rows: MenuRow[]): MenuRow[] {
+function addHeading(
+  groupId: string,
+  title: string,
+  rows: MenuRow[],
+): MenuRow[] {
   return rows.length > 0
     ? [{type: 'heading', key: groupId, groupId, title}, ...rows]
     : [];

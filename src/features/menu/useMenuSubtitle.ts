@@ -1,28 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {useCity} from '../../api/city';
 import type {PublicMenu} from '../../api/menus';
+import {useTimeZone} from '../../api/useCityClock';
 import {useLanguage} from '../../i18n/useLanguage';
 import {formatDate} from '../../utils/cityTime';
 
-/** A bare number such as "7" reads as "Table 7"; a name such as "Terrace 2" stays. */
-export function useTableName(tableLabel: string | null): string | null {
-  const {t} = useTranslation('menu');
-  return tableLabel && /^\d+$/.test(tableLabel)
-    ? t('table', {label: tableLabel})
-    : tableLabel;
-}
-
+/** Returns the table's label and the date of the last price change. */
 export function useMenuSubtitle(menu: PublicMenu): string {
   const {t} = useTranslation('menu');
   const language = useLanguage();
-  const {data: city} = useCity();
-  const tableName = useTableName(menu.table_label);
-  const priceDate =
-    city &&
+  const timeZone = useTimeZone();
+  const date =
     menu.prices_updated_at &&
-    formatDate(menu.prices_updated_at, 'date', language, city.time_zone);
+    formatDate(menu.prices_updated_at, 'dayMonth', language, timeZone);
 
-  return [tableName, priceDate && t('pricesUpdated', {date: priceDate})]
+  return [menu.table_label, date && t('pricesUpdated', {date})]
     .filter(Boolean)
     .join(' · ');
 }

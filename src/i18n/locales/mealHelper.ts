@@ -1,10 +1,6 @@
 const en = {
   title: 'What should I eat?',
-  signIn: {
-    title: 'Sign in for meal ideas',
-    message:
-      'Tell us your budget and what you avoid, and get three ideas from this menu.',
-  },
+  needsConnection: 'Meal ideas need a connection.',
   form: {
     budget: 'Total budget',
     budgetHint: 'For everyone at the table',
@@ -16,6 +12,7 @@ const en = {
     exclusions: 'Allergens to avoid',
     exclusionsHint: 'Saved on this phone only.',
     submit: 'Show ideas',
+    signInAndSubmit: 'Sign in and show ideas',
   },
   cravings: {
     anything: 'Anything',
@@ -70,11 +67,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Ne yesem?',
-  signIn: {
-    title: 'Öneriler için giriş yap',
-    message:
-      'Bütçeni ve uzak durduklarını söyle, bu menüden sana üç öneri hazırlayalım.',
-  },
+  needsConnection: 'Öneri almak için internet gerekiyor.',
   form: {
     budget: 'Toplam bütçe',
     budgetHint: 'Masadaki herkes için',
@@ -86,6 +79,7 @@ const tr: typeof en = {
     exclusions: 'Uzak durduğun alerjenler',
     exclusionsHint: 'Yalnızca bu telefonda saklanır.',
     submit: 'Önerileri göster',
+    signInAndSubmit: 'Giriş yap, önerileri gör',
   },
   cravings: {
     anything: 'Fark etmez',

@@ -1,6 +1,5 @@
 const en = {
   kinds: {product: 'Menu', service: 'Services', catalog: 'Catalog'},
-  table: 'Table {{label}}',
   pricesUpdated: 'Prices updated {{date}}',
   offline: 'You’re offline. This is the menu as you last saw it.',
   openVenue: 'See the venue',
@@ -77,7 +76,6 @@ const en = {
 
 const tr: typeof en = {
   kinds: {product: 'Menü', service: 'Hizmetler', catalog: 'Katalog'},
-  table: 'Masa {{label}}',
   pricesUpdated: 'Fiyat tarihi {{date}}',
   offline: 'Çevrimdışısın. Menünün en son gördüğün hâli bu.',
   openVenue: 'Mekâna göz at',
@@ -143,7 +141,8 @@ const tr: typeof en = {
   ask: {
     action: 'Sor',
     label: '{{name}} hakkında sor',
-    message: 'Merhaba, Damga’da gördüğüm “{{name}}” hakkında bilgi alabilir miyim?',
+    message:
+      'Merhaba, Damga’da gördüğüm “{{name}}” hakkında bilgi alabilir miyim?',
     failed: 'Mesaj uygulaması açılamadı. Mekânın numarası: {{number}}',
   },
   errors: {

@@ -29,7 +29,9 @@ export function AllergenButton() {
         isVisible={isOpen}
         onClose={closeSheet}
         title={t('exclusions.title')}
-        footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}>
+        footer={
+          <Button label={t('common:actions.done')} onPress={closeSheet} />
+        }>
         <Text color="textSecondary">{t('exclusions.explanation')}</Text>
         <AllergenExclusionPicker />
       </BottomSheet>

@@ -34,7 +34,9 @@ export function ComboCard({venueId, combo}: ComboCardProps) {
         venueId={venueId}
         offer={offer}
         label={
-          combo.serving_count > 1 ? t('serves', {count: combo.serving_count}) : ''
+          combo.serving_count > 1
+            ? t('serves', {count: combo.serving_count})
+            : ''
         }
         unavailableLabel={t('unavailable')}
         inlineBadges={

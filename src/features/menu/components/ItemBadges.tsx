@@ -20,19 +20,38 @@ export function ItemBadges({facts}: {facts: ItemFacts}) {
   const {tags = [], calories, duration_minutes: durationMinutes} = facts;
   const badges = [
     facts.contains_alcohol && (
-      <Badge key="alcohol" tone="reward" icon="glass-wine" label={t('containsAlcohol')} />
+      <Badge
+        key="alcohol"
+        tone="reward"
+        icon="glass-wine"
+        label={t('containsAlcohol')}
+      />
     ),
     facts.contains_pork && (
-      <Badge key="pork" tone="reward" icon="pig-variant" label={t('containsPork')} />
+      <Badge
+        key="pork"
+        tone="reward"
+        icon="pig-variant"
+        label={t('containsPork')}
+      />
     ),
     ...tags.map(tag => (
-      <Badge key={tag} tone="accent" icon={tagIcons[tag]} label={t(`tags.${tag}`)} />
+      <Badge
+        key={tag}
+        tone="accent"
+        icon={tagIcons[tag]}
+        label={t(`tags.${tag}`)}
+      />
     )),
     typeof calories === 'number' && (
       <Badge key="calories" label={t('calories', {count: calories})} />
     ),
     typeof durationMinutes === 'number' && (
-      <Badge key="duration" icon="clock-outline" label={t('duration', {count: durationMinutes})} />
+      <Badge
+        key="duration"
+        icon="clock-outline"
+        label={t('duration', {count: durationMinutes})}
+      />
     ),
   ].filter(Boolean);
 

@@ -41,7 +41,8 @@ export function MenuView({
   const [openItemId, setOpenItemId] = useState<string>();
 
   const kinds = useMemo(() => listMenuKinds(menu), [menu]);
-  const kind = kinds.find(entry => entry === chosenKind) ?? kinds[0] ?? 'product';
+  const kind =
+    kinds.find(entry => entry === chosenKind) ?? kinds[0] ?? 'product';
   const rows = useMemo(
     () =>
       buildMenuRows(menu, {

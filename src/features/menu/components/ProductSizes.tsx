@@ -17,13 +17,16 @@ export function ProductSizes({venueId, item}: ProductSizesProps) {
     <View>
       {item.sizes.map((size, index) => {
         const servingLabel =
-          size.serving_count > 1 ? t('serves', {count: size.serving_count}) : '';
+          size.serving_count > 1
+            ? t('serves', {count: size.serving_count})
+            : '';
         const label = [...new Set([size.label, servingLabel])]
           .filter(Boolean)
           .join(' · ');
         const badges = <AllergenBadges allergens={size.allergens} />;
         const hasOwnBadgeLine =
-          label !== '' && (size.allergens === null || size.allergens.length > 1);
+          label !== '' &&
+          (size.allergens === null || size.allergens.length > 1);
         return (
           // Keyed by position, so that the list can recycle the card.
           <OfferRow

@@ -34,7 +34,12 @@ export function ServiceCard({
       </Pressable>
       <Divider />
       <PriceList sizes={item.sizes} />
-      <AskButton venue={venue} itemName={item.name} variant="tinted" size="small" />
+      <AskButton
+        venue={venue}
+        itemName={item.name}
+        variant="tinted"
+        size="small"
+      />
     </Card>
   );
 }

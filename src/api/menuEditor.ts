@@ -1,0 +1,139 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useIsMember} from '../store/sessionSlice';
+import {api, type RequestBody, type Schemas} from './client';
+import {
+  type EditorMenu,
+  removeById,
+  setSoldOut,
+  sortByIds,
+  updateItems,
+  upsertById,
+  upsertItem,
+} from './menuEditorUpdates';
+import * as writes from './menuEditorWrites';
+import {menuKeys} from './menus';
+import {
+  onWrite,
+  type OptimisticUpdate,
+  useOptimisticQuery,
+} from './queuedWrites';
+
+export type {EditorMenu};
+export type RepricingRule = RequestBody<
+  'post',
+  '/api/v1/businesses/{business_id}/menu/repricing-preview'
+>;
+export type RepricingPreview = Schemas['RepricingPreview'];
+export type RepricingSummary = Schemas['RepricingSummary'];
+
+/** Keep one `idempotencyKey` per preview, so that a retry after a lost response applies it once. */
+type RepricingConfirmation = RepricingRule & {
+  menu_revision: string;
+  idempotencyKey: string;
+};
+
+/** The server derives these from a combo's lines. They are replaced when the write is sent. */
+const UNDERIVED_COMBO_FIELDS = {
+  is_available: true,
+  savings_kurus: 0,
+  allergens: null,
+  declared_allergens: [],
+  contains_alcohol: false,
+  contains_pork: false,
+};
+
+const editorUpdates: OptimisticUpdate<EditorMenu>[] = [
+  onWrite(writes.saveSectionWrite, (menu, {section}) => {
+    const items = menu.sections.find(({id}) => id === section.id)?.items ?? [];
+    return {...menu, sections: upsertById(menu.sections, {...section, items})};
+  }),
+  onWrite(writes.deleteSectionWrite, (menu, {id}) => ({
+    ...menu,
+    sections: removeById(menu.sections, id),
+  })),
+  onWrite(writes.saveItemWrite, (menu, {sectionId, item}) =>
+    upsertItem(menu, sectionId, item),
+  ),
+  onWrite(writes.deleteItemWrite, (menu, {id}) =>
+    updateItems(menu, section => removeById(section.items, id)),
+  ),
+  onWrite(writes.setSoldOutWrite, (menu, {sizeId, isSoldOut}) =>
+    setSoldOut(menu, sizeId, isSoldOut),
+  ),
+  onWrite(writes.saveComboWrite, (menu, {combo}) => ({
+    ...menu,
+    combos: upsertById(menu.combos, {...UNDERIVED_COMBO_FIELDS, ...combo}),
+  })),
+  onWrite(writes.deleteComboWrite, (menu, {id}) => ({
+    ...menu,
+    combos: removeById(menu.combos, id),
+  })),
+  onWrite(writes.reorderWrite, (menu, {sectionId, ids}) =>
+    sectionId
+      ? updateItems(menu, ({id, items}) =>
+          id === sectionId ? sortByIds(items, ids) : items,
+        )
+      : {...menu, sections: sortByIds(menu.sections, ids)},
+  ),
+  onWrite(writes.setMealHelperWrite, (menu, {isOn}) => ({
+    ...menu,
+    meal_helper_on: isOn,
+  })),
+];
+
+/** The whole menu, hidden items included, with this phone's queued edits applied. */
+export function useEditorMenu(businessId: string): UseQueryResult<EditorMenu> {
+  return useOptimisticQuery(
+    {
+      queryKey: menuKeys.editor(businessId),
+      queryFn: ({signal}) =>
+        api.get('/api/v1/businesses/{business_id}/menu', {
+          path: {business_id: businessId},
+          signal,
+        }),
+      enabled: useIsMember(),
+    },
+    editorUpdates,
+  );
+}
+
+export function usePreviewRepricing(businessId: string) {
+  return useMutation({
+    mutationFn: (rule: RepricingRule) =>
+      api.post('/api/v1/businesses/{business_id}/menu/repricing-preview', {
+        path: {business_id: businessId},
+        body: rule,
+      }),
+  });
+}
+
+export function useApplyRepricing(businessId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({idempotencyKey, ...body}: RepricingConfirmation) =>
+      api.post('/api/v1/businesses/{business_id}/menu/repricings', {
+        path: {business_id: businessId},
+        body,
+        idempotencyKey,
+      }),
+    onSettled: () => queryClient.invalidateQueries({queryKey: menuKeys.all}),
+  });
+}
+
+export function useUndoRepricing(businessId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (repricingId: string) =>
+      api.post(
+        '/api/v1/businesses/{business_id}/menu/repricings/{repricing_id}/undo',
+        {
+          path: {business_id: businessId, repricing_id: repricingId},
+        },
+      ),
+    onSettled: () => queryClient.invalidateQueries({queryKey: menuKeys.all}),
+  });
+}

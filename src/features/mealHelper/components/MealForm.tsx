@@ -1,0 +1,75 @@
+import type {UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AllergenExclusionPicker} from '../../../components/AllergenExclusionPicker';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {ChipSelectField} from '../../../components/form/ChipSelectField';
+import {Field} from '../../../components/form/Field';
+import {MultiChipSelectField} from '../../../components/form/MultiChipSelectField';
+import {PriceField} from '../../../components/form/PriceField';
+import {StepperField} from '../../../components/form/StepperField';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {
+  choiceIcons,
+  CRAVINGS,
+  DIETS,
+  MAX_PARTY_SIZE,
+  type MealFormValues,
+} from '../mealForm';
+
+export function MealForm({
+  form,
+}: {
+  form: UseFormReturn<MealFormValues, unknown, MealFormValues>;
+}) {
+  const {t} = useTranslation('mealHelper');
+  const {control} = form;
+
+  return (
+    <>
+      <OfflineBanner message={t('needsConnection')} />
+      <Card style={styles.card}>
+        <PriceField
+          control={control}
+          name="budget_kurus"
+          label={t('form.budget')}
+          hint={t('form.budgetHint')}
+        />
+        <Divider />
+        <StepperField
+          control={control}
+          name="party_size"
+          label={t('form.partySize')}
+          unitName={t('form.person')}
+          max={MAX_PARTY_SIZE}
+        />
+      </Card>
+      <ChipSelectField
+        control={control}
+        name="craving"
+        label={t('form.craving')}
+        options={CRAVINGS.map(value => ({
+          value,
+          label: t(`cravings.${value}`),
+          icon: choiceIcons[value],
+        }))}
+      />
+      <MultiChipSelectField
+        control={control}
+        name="diets"
+        label={t('form.diets')}
+        options={DIETS.map(value => ({
+          value,
+          label: t(`diets.${value}`),
+          icon: choiceIcons[value],
+        }))}
+      />
+      <Field label={t('form.exclusions')} hint={t('form.exclusionsHint')}>
+        <AllergenExclusionPicker />
+      </Field>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: 10, paddingBottom: 10}});

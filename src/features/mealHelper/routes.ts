@@ -1,0 +1,6 @@
+export const mealHelperRoutes: FeatureRoutes = {
+  MealHelper: {
+    path: 'venues/:venueId/meal-helper',
+    getComponent: () => require('./MealHelperScreen').MealHelperScreen,
+  },
+};

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {EditorMenu} from '../../api/menuEditor';
+import {reorderWrite} from '../../api/menuEditorWrites';
+import {useQueuedWrite} from '../../api/queuedWrites';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {ReorderableList} from '../../components/ReorderableList';
+import {Screen} from '../../components/Screen';
+import {EditorMenuLoader} from './components/EditorMenuLoader';
+
+export function ReorderScreen({route}: ScreenProps<'MenuReorder'>) {
+  const {t} = useTranslation('menuEditor');
+  const {businessId} = route.params;
+  return (
+    <EditorMenuLoader businessId={businessId} title={t('reorder.title')}>
+      {menu => <MenuOrder businessId={businessId} menu={menu} />}
+    </EditorMenuLoader>
+  );
+}
+
+function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
+  const {t} = useTranslation('menuEditor');
+  const reorder = useQueuedWrite(reorderWrite);
+  const [chosenSectionId, setChosenSectionId] = useState<string>();
+  const section = menu.sections.find(({id}) => id === chosenSectionId);
+  const entries: {id: string; name: string}[] = section?.items ?? menu.sections;
+
+  return (
+    <Screen
+      title={t('reorder.title')}
+      subtitle={t('reorder.hint')}
+      scrollKey={chosenSectionId}
+      toolbar={
+        <ChipRow>
+          <Chip
+            role="radio"
+            label={t('reorder.sections')}
+            isSelected={!section}
+            onPress={() => setChosenSectionId(undefined)}
+          />
+          {menu.sections
+            .filter(({items}) => items.length > 1)
+            .map(({id, name}) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                isSelected={id === section?.id}
+                onPress={() => setChosenSectionId(id)}
+              />
+            ))}
+        </ChipRow>
+      }>
+      <OfflineBanner />
+      <ReorderableList
+        items={entries}
+        getKey={entry => entry.id}
+        getLabel={entry => entry.name}
+        onReorder={ordered =>
+          reorder({
+            businessId,
+            sectionId: section?.id ?? null,
+            ids: ordered.map(({id}) => id),
+          })
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {EditorMenu} from '../../../api/menuEditor';
+import {setMealHelperWrite} from '../../../api/menuEditorWrites';
+import {useQueuedWrite} from '../../../api/queuedWrites';
+import {Banner} from '../../../components/Banner';
+import {ListGroup} from '../../../components/ListGroup';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {SwitchRow} from '../../../components/SwitchRow';
+import {getServerNow} from '../../../services/serverClock';
+import {useAppSelector} from '../../../store/hooks';
+import {UndoRepricingBanner} from './UndoRepricingBanner';
+
+/** After this, the undo is offered on the repricing screen only. */
+const UNDO_BANNER_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+interface EditorOverviewProps {
+  businessId: string;
+  menu: EditorMenu;
+  undeclaredCount: number;
+  isUndeclaredOnly: boolean;
+  onUndeclaredOnlyChange: (isUndeclaredOnly: boolean) => void;
+}
+
+/** What needs the owner's attention, and the meal helper's switch. */
+export function EditorOverview({
+  businessId,
+  menu,
+  undeclaredCount,
+  isUndeclaredOnly,
+  onUndeclaredOnlyChange,
+}: EditorOverviewProps) {
+  const {t} = useTranslation('menuEditor');
+  const navigation = useNavigation();
+  const setMealHelper = useQueuedWrite(setMealHelperWrite);
+  const failedWriteCount = useAppSelector(
+    state =>
+      state.writeQueue.writes.filter(
+        ({status, request}) =>
+          status === 'failed' && request.url.includes(`/${businessId}/menu/`),
+      ).length,
+  );
+  const repricing = menu.undoable_repricing;
+
+  return (
+    <View style={styles.overview}>
+      <OfflineBanner />
+      {failedWriteCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('failedWrites.title', {count: failedWriteCount})}
+          message={t('failedWrites.message')}
+          action={{
+            label: t('failedWrites.review'),
+            onPress: () => navigation.navigate('PendingWrites'),
+          }}
+        />
+      )}
+      {repricing &&
+        Date.parse(repricing.created_at) >
+          getServerNow().getTime() - UNDO_BANNER_LIFETIME_MS && (
+          <UndoRepricingBanner businessId={businessId} repricing={repricing} />
+        )}
+      {undeclaredCount > 0 && (
+        <Banner
+          tone="reward"
+          icon="help-circle-outline"
+          title={t('undeclared.title', {count: undeclaredCount})}
+          message={t('undeclared.message')}
+          action={{
+            label: t(
+              isUndeclaredOnly ? 'undeclared.showAll' : 'undeclared.show',
+            ),
+            onPress: () => onUndeclaredOnlyChange(!isUndeclaredOnly),
+          }}
+        />
+      )}
+      {!isUndeclaredOnly &&
+        menu.sections.some(section => section.kind === 'product') && (
+          <ListGroup>
+            <SwitchRow
+              icon="creation"
+              title={t('helper.title')}
+              subtitle={t('helper.description')}
+              value={menu.meal_helper_on}
+              onValueChange={isOn => setMealHelper({businessId, isOn})}
+            />
+          </ListGroup>
+        )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({overview: {gap: 10, paddingBottom: 4}});
