@@ -66,7 +66,7 @@ export type StackParamList = {
 
   BusinessRegistration: undefined;
   BusinessConsole: BusinessParams;
-  BusinessProfileEditor: BusinessParams;
+  BusinessProfileEditor: BusinessParams & {section?: string};
   Team: BusinessParams;
   Plan: BusinessParams;
 
@@ -91,7 +91,10 @@ export type StackParamList = {
   ContestPledges: BusinessParams;
 
   AdminConsole: undefined;
-  AdminBusinesses: undefined;
+  AdminBusinesses: {status?: string} | undefined;
+  AdminBusiness: BusinessParams;
+  AdminVenueCreator: undefined;
+  AdminVenueEditor: BusinessParams;
   AdminUpgrades: undefined;
   AdminPlaces: undefined;
   AdminEvents: undefined;

@@ -9,6 +9,11 @@ import {menuRoutes} from '../features/menu/routes';
 import {scanRoutes} from '../features/scan/routes';
 import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
+import {adminConsoleRoutes} from '../features/adminConsole/routes';
+import {billingRoutes} from '../features/billing/routes';
+import {businessConsoleRoutes} from '../features/businessConsole/routes';
+import {businessProfileRoutes} from '../features/businessProfile/routes';
+import {teamRoutes} from '../features/team/routes';
 import {authRoutes} from '../features/auth/routes';
 import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
@@ -27,6 +32,11 @@ export const featureRoutes: FeatureRoutes[] = [
   menuRoutes,
   scanRoutes,
   profileRoutes,
+  adminConsoleRoutes,
+  billingRoutes,
+  businessConsoleRoutes,
+  businessProfileRoutes,
+  teamRoutes,
   authRoutes,
   onboardingRoutes,
   homeRoutes,

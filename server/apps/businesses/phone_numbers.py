@@ -16,6 +16,7 @@ class PhoneNumberField(serializers.CharField):
             number = phonenumbers.parse(super().to_internal_value(data), DEFAULT_REGION)
         except phonenumbers.NumberParseException:
             self.fail("invalid_phone")
-        if not phonenumbers.is_valid_number(number):
+        # Checks the length only, so that a prefix newer than the library's data is accepted.
+        if not phonenumbers.is_possible_number(number):
             self.fail("invalid_phone")
         return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

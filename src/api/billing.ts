@@ -1,0 +1,106 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {usePlatform} from '../platform/PlatformContext';
+import type {BillingTransport} from '../platform/types';
+import {useIsMember} from '../store/sessionSlice';
+import {adminConsoleKeys} from './adminConsole';
+import {api, type Schemas} from './client';
+import {useCursorQuery} from './useCursorQuery';
+
+export type PlanStatus = Schemas['PlanStatus'];
+export type AdminUpgrade = Schemas['AdminUpgrade'];
+export type UpgradeStatus = AdminUpgrade['status'];
+
+const billingKeys = {
+  plan: (businessId: string) => ['business', businessId, 'plan'] as const,
+  upgrades: ['adminUpgrades'] as const,
+};
+
+const billingTransport: BillingTransport = {
+  createUpgradeRequest: ({businessId, note}) =>
+    api.post('/api/v1/businesses/{business_id}/plan/upgrade', {
+      path: {business_id: businessId},
+      body: {note},
+    }),
+};
+
+export function usePlanStatus(businessId: string) {
+  return useQuery({
+    queryKey: billingKeys.plan(businessId),
+    queryFn: ({signal}) =>
+      api.get('/api/v1/businesses/{business_id}/plan', {
+        path: {business_id: businessId},
+        signal,
+      }),
+    enabled: useIsMember(),
+    staleTime: 0,
+  });
+}
+
+export function useStartTrial(businessId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.post('/api/v1/businesses/{business_id}/plan/trial', {
+        path: {business_id: businessId},
+      }),
+    // The plan's limits are part of the campaign and stamp program queries too.
+    onSettled: () => queryClient.invalidateQueries(),
+  });
+}
+
+export function useRequestUpgrade(businessId: string) {
+  const queryClient = useQueryClient();
+  const {createBillingGateway} = usePlatform();
+  return useMutation({
+    mutationFn: (note: string) =>
+      createBillingGateway(billingTransport).requestUpgrade({businessId, note}),
+    onSuccess: () =>
+      queryClient.invalidateQueries({queryKey: billingKeys.plan(businessId)}),
+  });
+}
+
+export function useAdminUpgrades(status: UpgradeStatus) {
+  return useCursorQuery({
+    queryKey: [...billingKeys.upgrades, status],
+    fetchPage: (cursor, signal) =>
+      api.get('/api/v1/admin/upgrades', {query: {status, cursor}, signal}),
+    enabled: useIsMember(),
+    staleTime: 0,
+  });
+}
+
+function useInvalidateUpgrades(): () => void {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.invalidateQueries({queryKey: billingKeys.upgrades});
+    queryClient.invalidateQueries({queryKey: adminConsoleKeys.summary});
+  };
+}
+
+export function useRecordPayment() {
+  return useMutation({
+    mutationFn: ({
+      businessId,
+      paidUntil,
+    }: {
+      businessId: string;
+      paidUntil: string;
+    }) =>
+      api.post('/api/v1/admin/businesses/{business_id}/payment', {
+        path: {business_id: businessId},
+        body: {paid_until: paidUntil},
+      }),
+    onSettled: useInvalidateUpgrades(),
+  });
+}
+
+export function useDeclineUpgrade() {
+  return useMutation({
+    mutationFn: ({upgradeId, reason}: {upgradeId: string; reason: string}) =>
+      api.post('/api/v1/admin/upgrades/{upgrade_id}/decline', {
+        path: {upgrade_id: upgradeId},
+        body: {reason},
+      }),
+    onSettled: useInvalidateUpgrades(),
+  });
+}

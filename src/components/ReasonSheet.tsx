@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {FormSheet} from './form/FormSheet';
+import {TextField} from './form/TextField';
+import {useZodForm} from './form/useZodForm';
+
+const MAX_REASON_LENGTH = 500;
+
+const reasonSchema = z.object({
+  reason: z.string().trim().min(1).max(MAX_REASON_LENGTH),
+});
+
+interface ReasonSheetProps {
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks an editor for the reason of a decision against a business. */
+export function ReasonSheet({onSubmit, ...sheetProps}: ReasonSheetProps) {
+  const {t} = useTranslation('adminConsole');
+  const form = useZodForm(reasonSchema, {reason: ''});
+  return (
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      isDestructive
+      onSubmit={({reason}) => onSubmit(reason)}>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reason')}
+        hint={t('reasonHint')}
+        characterLimit={MAX_REASON_LENGTH}
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {PlanStatus} from '../../../api/billing';
+import {ListGroup} from '../../../components/ListGroup';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
+
+export function PlanComparison({status}: {status: PlanStatus}) {
+  const {t} = useTranslation('billing');
+  const styles = useStyles();
+  const included = t('comparison.included');
+  const unlimited = t('comparison.unlimited');
+  const rows = [
+    {
+      label: t('usage.campaigns'),
+      free: String(status.campaigns.free_limit),
+      paid: unlimited,
+    },
+    {
+      label: t('usage.stamp_programs'),
+      free: String(status.stamp_programs.free_limit),
+      paid: unlimited,
+    },
+    {label: t('comparison.menu'), free: included, paid: included},
+    {label: t('comparison.feed'), free: included, paid: included},
+    {label: t('comparison.reportCard'), free: included, paid: included},
+    {
+      label: t('comparison.commission'),
+      free: t('comparison.none'),
+      paid: t('comparison.none'),
+    },
+  ];
+
+  return (
+    <ListGroup title={t('comparison.title')}>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
+        <Text variant="label" align="center" style={styles.cell}>
+          {t('plans.free')}
+        </Text>
+        <Text variant="label" color="reward" align="center" style={styles.cell}>
+          {t('plans.paid')}
+        </Text>
+      </View>
+      {rows.map(({label, free, paid}) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}. ${t('plans.free')}: ${free}. ${t('plans.paid')}: ${paid}.`}
+          style={styles.row}>
+          <Text variant="label" style={styles.label}>
+            {label}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.cell}>
+            {free}
+          </Text>
+          <Text
+            variant="caption"
+            weight={paid === free ? 'regular' : 'bold'}
+            color={paid === free ? 'textSecondary' : 'reward'}
+            align="center"
+            style={styles.cell}>
+            {paid}
+          </Text>
+        </View>
+      ))}
+    </ListGroup>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  label: {flex: 2},
+  cell: {flex: 1},
+}));

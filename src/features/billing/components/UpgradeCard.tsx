@@ -1,0 +1,105 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {AdminUpgrade} from '../../../api/billing';
+import {useTimeZone} from '../../../api/useCityClock';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {useOpenUrl} from '../../../components/useOpenUrl';
+import {VenuePhoto} from '../../../components/VenuePhoto';
+import {useLanguage} from '../../../i18n/useLanguage';
+import {useIsOnline} from '../../../services/connectivity';
+import {createStyles} from '../../../theme/createStyles';
+import {formatDate} from '../../../utils/cityTime';
+
+interface UpgradeCardProps {
+  upgrade: AdminUpgrade;
+  onRecordPayment: () => void;
+  onDecline: () => void;
+}
+
+export function UpgradeCard({
+  upgrade,
+  onRecordPayment,
+  onDecline,
+}: UpgradeCardProps) {
+  const {t} = useTranslation(['billing', 'team']);
+  const styles = useStyles();
+  const language = useLanguage();
+  const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const openUrl = useOpenUrl();
+  const {
+    business,
+    business_plan: plan,
+    business_paid_until: paidUntil,
+    status,
+  } = upgrade;
+  const planText =
+    plan === 'paid' && paidUntil
+      ? t('summaries.paid', {
+          date: formatDate(paidUntil, 'date', language, timeZone),
+        })
+      : t(`plans.${plan}`);
+
+  return (
+    <Card padding="none">
+      <ListRow
+        leading={<VenuePhoto venue={business} size={48} />}
+        title={business.name}
+        subtitle={planText}
+        value={formatDate(upgrade.created_at, 'dayMonth', language, timeZone)}
+      />
+      <Divider />
+      {upgrade.owners.map(({display_name: name, email}) => (
+        <ListRow
+          key={email}
+          icon="email-outline"
+          title={name || t('team:unnamed')}
+          subtitle={email}
+          onPress={() => openUrl(`mailto:${encodeURIComponent(email)}`)}
+        />
+      ))}
+      <View style={styles.details}>
+        {Boolean(upgrade.note) && <Text selectable>{upgrade.note}</Text>}
+        {status === 'declined' && (
+          <Banner tone="warning" message={upgrade.decline_reason} />
+        )}
+        {status === 'confirmed' && (
+          <Button
+            label={t('admin.changeDate')}
+            variant="secondary"
+            disabled={!isOnline}
+            onPress={onRecordPayment}
+          />
+        )}
+        {status === 'pending' && (
+          <View style={styles.buttons}>
+            <Button
+              label={t('admin.decline')}
+              variant="secondary"
+              disabled={!isOnline}
+              onPress={onDecline}
+              style={styles.button}
+            />
+            <Button
+              label={t('admin.recordPayment')}
+              disabled={!isOnline}
+              onPress={onRecordPayment}
+              style={styles.button}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  details: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+}));

@@ -1,0 +1,71 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useConsoleSummary} from '../../../api/businesses';
+import type {MyBusiness} from '../../../api/myBusinesses';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {QueryBoundary} from '../../../components/QueryBoundary';
+import {Skeleton} from '../../../components/Skeleton';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {
+  canOpenRoute,
+  consoleGroups,
+  consoleIcons,
+  type ConsoleRoute,
+} from '../consoleLinks';
+import {SetupChecklist} from './SetupChecklist';
+import {TodayFigures} from './TodayFigures';
+
+/** The part of the console's home that owners and staff see. */
+export function ConsoleOverview({business}: {business: MyBusiness}) {
+  const {t} = useTranslation(['businessConsole', 'billing']);
+  const {radii} = useTheme();
+  const navigation = useNavigation();
+  const query = useConsoleSummary(business.id, useIsFocused());
+  const daysLeft = query.data?.plan_days_left;
+  const planText =
+    business.plan === 'trial' && daysLeft
+      ? t('billing:daysLeft', {count: daysLeft})
+      : t(`billing:plans.${business.plan}`);
+
+  function openRoute(route: ConsoleRoute) {
+    navigation.navigate(route, {businessId: business.id});
+  }
+
+  return (
+    <>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton height={220} radius={radii.card} />}>
+        {({today, checklist}) => (
+          <>
+            {business.status === 'approved' && (
+              <TodayFigures
+                figures={today}
+                onOpenReportCard={() => openRoute('ReportCard')}
+              />
+            )}
+            <SetupChecklist business={business} checklist={checklist} />
+          </>
+        )}
+      </QueryBoundary>
+      {consoleGroups
+        .filter(({routes}) =>
+          routes.every(route => canOpenRoute(business.role, route)),
+        )
+        .map(({name, routes}) => (
+          <ListGroup key={name} title={t(`groups.${name}`)}>
+            {routes.map(route => (
+              <ListRow
+                key={route}
+                icon={consoleIcons[route]}
+                title={t(`links.${route}`)}
+                value={route === 'Plan' ? planText : undefined}
+                onPress={() => openRoute(route)}
+              />
+            ))}
+          </ListGroup>
+        ))}
+    </>
+  );
+}

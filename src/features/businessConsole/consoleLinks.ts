@@ -1,0 +1,43 @@
+import type {TeamRole} from '../../api/team';
+import type {IconName} from '../../components/Icon';
+
+export const consoleIcons = {
+  BusinessProfileEditor: 'storefront-outline',
+  MenuEditor: 'book-open-page-variant-outline',
+  TableCodes: 'qrcode',
+  CampaignManager: 'tag-outline',
+  EventManager: 'calendar-star',
+  StoryManager: 'camera-outline',
+  StampPrograms: 'stamper',
+  BusinessReviews: 'star-outline',
+  ReportCard: 'chart-bar',
+  ContestPledges: 'trophy-outline',
+  Team: 'account-group-outline',
+  Plan: 'crown-outline',
+} satisfies Record<string, IconName>;
+
+export type ConsoleRoute = keyof typeof consoleIcons;
+
+export const consoleGroups = [
+  {name: 'page', routes: ['BusinessProfileEditor', 'MenuEditor', 'TableCodes']},
+  {
+    name: 'publish',
+    routes: ['CampaignManager', 'EventManager', 'StoryManager'],
+  },
+  {
+    name: 'customers',
+    routes: [
+      'StampPrograms',
+      'BusinessReviews',
+      'ReportCard',
+      'ContestPledges',
+    ],
+  },
+  {name: 'manage', routes: ['Team', 'Plan']},
+] as const;
+
+/** Decides which rows to show. The server checks the role on every request. */
+export function canOpenRoute(role: TeamRole, route: ConsoleRoute): boolean {
+  const isOwnerRoute = route === 'Team' || route === 'Plan';
+  return role === 'owner' || (role === 'staff' && !isOwnerRoute);
+}

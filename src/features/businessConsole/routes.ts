@@ -1,0 +1,7 @@
+export const businessConsoleRoutes: FeatureRoutes = {
+  BusinessConsole: {
+    path: 'console/:businessId',
+    getComponent: () =>
+      require('./BusinessConsoleScreen').BusinessConsoleScreen,
+  },
+};

@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  type BusinessProfile,
+  useRegisterBusiness,
+  useRegistrationStatus,
+} from '../../api/businesses';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {SignInPrompt} from '../../components/SignInPrompt';
+import {useIsMember} from '../../store/sessionSlice';
+import {createId} from '../../utils/ids';
+import {ProfileWizard} from './components/ProfileWizard';
+
+export function BusinessRegistrationScreen({
+  navigation,
+}: ScreenProps<'BusinessRegistration'>) {
+  const {t} = useTranslation(['businessProfile', 'common']);
+  const isMember = useIsMember();
+  const registerBusiness = useRegisterBusiness();
+  const [businessId] = useState(createId);
+  const [businessName, setBusinessName] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const status = useRegistrationStatus(businessId);
+
+  function submitProfile(profile: BusinessProfile) {
+    setBusinessName(profile.name);
+    return registerBusiness({businessId, profile});
+  }
+
+  if (!isMember) {
+    return (
+      <Screen title={t('registrationTitle')}>
+        <SignInPrompt
+          icon="storefront-plus-outline"
+          message={t('signInMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (!isSubmitted) {
+    return (
+      <ProfileWizard
+        title={t('registrationTitle')}
+        submitLabel={t('submit')}
+        audience="owner"
+        onSubmit={submitProfile}
+        onFinish={() => setIsSubmitted(true)}
+      />
+    );
+  }
+  return (
+    <Screen title={t('registrationTitle')}>
+      {status === 'pending' && (
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={t('submitted.sendingTitle')}
+          message={t('submitted.sendingMessage')}
+          secondaryAction={{
+            label: t('common:actions.close'),
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      )}
+      {status === 'failed' && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="warning"
+          title={t('submitted.failedTitle')}
+          message={t('submitted.failedMessage')}
+          action={{
+            label: t('submitted.openPendingWrites'),
+            onPress: () => navigation.replace('PendingWrites'),
+          }}
+        />
+      )}
+      {status === 'sent' && (
+        <EmptyState
+          icon="store-check-outline"
+          tone="success"
+          title={t('submitted.title')}
+          message={t('submitted.message', {name: businessName})}
+          action={{
+            label: t('submitted.openConsole'),
+            onPress: () => navigation.replace('BusinessConsole', {businessId}),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

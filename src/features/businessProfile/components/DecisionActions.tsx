@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  type AdminBusiness,
+  useDecideBusiness,
+} from '../../../api/adminBusinesses';
+import {Button} from '../../../components/Button';
+import {ReasonSheet} from '../../../components/ReasonSheet';
+import {useToast} from '../../../components/Toast';
+import {createStyles} from '../../../theme/createStyles';
+
+/** The decisions that the business's current status allows. */
+export function DecisionActions({business}: {business: AdminBusiness}) {
+  const {t} = useTranslation('adminBusinesses');
+  const styles = useStyles();
+  const showToast = useToast();
+  const decideBusiness = useDecideBusiness();
+  const [adverseStatus, setAdverseStatus] = useState<
+    'rejected' | 'suspended' | null
+  >(null);
+  const {id: businessId, name} = business;
+
+  async function applyDecision(
+    status: 'approved' | 'rejected' | 'suspended',
+    reason = '',
+  ) {
+    await decideBusiness({businessId, name, status, reason});
+    showToast({message: t(`decided.${status}`, {name})});
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {business.status === 'pending' && (
+        <Button
+          label={t('actions.reject')}
+          variant="secondary"
+          onPress={() => setAdverseStatus('rejected')}
+          style={styles.button}
+        />
+      )}
+      {business.status === 'approved' ? (
+        <Button
+          label={t('actions.suspend')}
+          icon="pause-circle-outline"
+          variant="secondary"
+          onPress={() => setAdverseStatus('suspended')}
+          style={styles.button}
+        />
+      ) : (
+        <Button
+          label={t(
+            business.status === 'suspended'
+              ? 'actions.reinstate'
+              : 'actions.approve',
+          )}
+          icon="check"
+          onPress={() => applyDecision('approved')}
+          style={styles.button}
+        />
+      )}
+      {adverseStatus && (
+        <ReasonSheet
+          title={t(`reasonTitles.${adverseStatus}`)}
+          subtitle={name}
+          submitLabel={t(
+            adverseStatus === 'rejected' ? 'actions.reject' : 'actions.suspend',
+          )}
+          onSubmit={reason => applyDecision(adverseStatus, reason)}
+          onClose={() => setAdverseStatus(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+}));

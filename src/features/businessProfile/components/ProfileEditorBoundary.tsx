@@ -1,0 +1,30 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import type {BusinessDetail, ProfileEdit} from '../../../api/businesses';
+import {QueryBoundary} from '../../../components/QueryBoundary';
+import {Screen} from '../../../components/Screen';
+import {hasErrorStatus} from '../../../services/ApiError';
+import type {ProfileSection} from '../profileForm';
+import {ProfileEditor} from './ProfileEditor';
+
+interface ProfileEditorBoundaryProps {
+  query: UseQueryResult<BusinessDetail>;
+  initialSection?: ProfileSection;
+  onSave: (edit: ProfileEdit) => Promise<void>;
+}
+
+/** The editor once the profile is available, and the query's state until then. */
+export function ProfileEditorBoundary({
+  query,
+  ...editorProps
+}: ProfileEditorBoundaryProps) {
+  const {t} = useTranslation('businessProfile');
+  if (query.data && !hasErrorStatus(query.error, 403)) {
+    return <ProfileEditor business={query.data} {...editorProps} />;
+  }
+  return (
+    <Screen title={t('editorTitle')}>
+      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+    </Screen>
+  );
+}

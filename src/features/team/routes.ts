@@ -1,0 +1,6 @@
+export const teamRoutes: FeatureRoutes = {
+  Team: {
+    path: 'console/:businessId/team',
+    getComponent: () => require('./TeamScreen').TeamScreen,
+  },
+};

@@ -1,0 +1,84 @@
+const en = {
+  title: 'Businesses',
+  search: 'Search by name or address',
+  add: 'Add a venue',
+  publish: 'Publish the venue',
+  added: 'Venue added. Open it to assign its owner.',
+  appliedOn: 'applied {{date}}',
+  empty: {
+    pending: 'No applications waiting',
+    approved: 'No venues yet',
+    rejected: 'No rejected applications',
+    suspended: 'No suspended businesses',
+    message:
+      'Owners apply from their profile. You can also add a venue yourself.',
+    searchTitle: 'No match',
+    searchMessage: 'Try another word or another tab.',
+  },
+  owners: 'Owners',
+  noOwner: 'No owner yet. Editors maintain this page until one accepts.',
+  invited: 'Invited',
+  assignOwner: 'Assign an owner',
+  actions: {
+    approve: 'Approve',
+    reject: 'Reject',
+    suspend: 'Suspend',
+    reinstate: 'Lift the suspension',
+  },
+  reasonTitles: {
+    rejected: 'Reject the application',
+    suspended: 'Suspend the business',
+  },
+  decided: {
+    approved: '{{name}} is live',
+    rejected: '{{name}} rejected',
+    suspended: '{{name}} suspended',
+  },
+  writes: {
+    add: 'New venue: {{name}}',
+  },
+};
+
+const tr: typeof en = {
+  title: 'İşletmeler',
+  search: 'Ad ya da adresle ara',
+  add: 'Mekân ekle',
+  publish: 'Mekânı yayınla',
+  added: 'Mekân eklendi. Sahibini sayfasından atayabilirsin.',
+  appliedOn: 'başvuru {{date}}',
+  empty: {
+    pending: 'Bekleyen başvuru yok',
+    approved: 'Henüz mekân yok',
+    rejected: 'Reddedilen başvuru yok',
+    suspended: 'Askıda işletme yok',
+    message:
+      'İşletmeler profillerinden başvurur. İstersen sen de mekân ekleyebilirsin.',
+    searchTitle: 'Sonuç yok',
+    searchMessage: 'Başka bir kelime ya da sekme dene.',
+  },
+  owners: 'İşletme sahipleri',
+  noOwner:
+    'Henüz sahibi yok. Biri daveti kabul edene kadar sayfayı editörler yönetir.',
+  invited: 'Davet edildi',
+  assignOwner: 'Sahip ata',
+  actions: {
+    approve: 'Onayla',
+    reject: 'Reddet',
+    suspend: 'Askıya al',
+    reinstate: 'Yeniden yayına al',
+  },
+  reasonTitles: {
+    rejected: 'Başvuruyu reddet',
+    suspended: 'İşletmeyi askıya al',
+  },
+  decided: {
+    approved: '{{name}} yayında',
+    rejected: '{{name}} reddedildi',
+    suspended: '{{name}} askıya alındı',
+  },
+  writes: {
+    add: 'Yeni mekân: {{name}}',
+  },
+};
+
+export const adminBusinesses = {en, tr};

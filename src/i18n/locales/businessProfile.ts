@@ -1,0 +1,160 @@
+const en = {
+  editorTitle: 'Profile',
+  registrationTitle: 'Add your business',
+  signInMessage:
+    'Sign in to list your business. The free plan needs no card and takes no commission.',
+  sections: {
+    details: 'Details',
+    location: 'Location',
+    hours: 'Hours',
+    photos: 'Photos',
+  },
+  steps: {
+    details: {
+      title: 'Introduce your business',
+      description:
+        'This is what the city sees first. You can change all of it later.',
+    },
+    location: {
+      title: 'Where are you?',
+      description: 'Directions lead to this pin.',
+    },
+    hours: {
+      title: 'When are you open?',
+      description: 'Visitors see at a glance whether you are open.',
+    },
+    photos: {
+      title: 'Show the place',
+      description:
+        'A bright photo of the room or your best seller makes a good cover.',
+    },
+    review: {
+      title: 'One last look',
+      description:
+        'A city editor checks the details before your page goes live.',
+    },
+  },
+  fields: {
+    name: 'Business name',
+    category: 'Category',
+    description: 'Description',
+    descriptionHint: 'A few sentences on what makes you worth the trip.',
+    phone: 'Phone',
+    messagingNumber: 'WhatsApp number',
+    messagingHint: 'Visitors’ questions about your services go to this number.',
+    location: 'Position on the map',
+    address: 'Address',
+    district: 'Neighbourhood',
+    hours: 'Opening hours',
+    photos: 'Gallery',
+    photosHint: 'The first photo is your cover.',
+  },
+  preview: 'Preview',
+  previewTitle: 'As visitors see it',
+  saved: 'Profile saved',
+  submit: 'Send for approval',
+  submitted: {
+    title: 'We have your application',
+    message:
+      'A city editor will review {{name}}, and we’ll email you the result. Meanwhile you can prepare your menu, stamp card and team.',
+    openConsole: 'Start setting up',
+    sendingTitle: 'Sending your application',
+    sendingMessage:
+      'It is saved on this phone. If you are offline, it goes out as soon as you reconnect.',
+    failedTitle: 'Your application wasn’t sent',
+    failedMessage: 'Nothing is lost. See the reason and send it again.',
+    openPendingWrites: 'See the reason',
+  },
+  writes: {
+    register: 'Application of {{name}}',
+    save: 'Profile of {{name}}',
+  },
+  errors: {
+    invalid_phone: 'Enter a number such as 0532 123 45 67.',
+    too_many_pending_businesses:
+      'You already have {{limit}} applications waiting. Try again once one is decided.',
+    business_status_conflict: 'This business’s status has already changed.',
+  },
+};
+
+const tr: typeof en = {
+  editorTitle: 'İşletme profili',
+  registrationTitle: 'İşletmeni ekle',
+  signInMessage:
+    'İşletmeni eklemek için giriş yap. Ücretsiz pakette kart da komisyon da yok.',
+  sections: {
+    details: 'Bilgiler',
+    location: 'Konum',
+    hours: 'Saatler',
+    photos: 'Fotoğraflar',
+  },
+  steps: {
+    details: {
+      title: 'İşletmeni tanıt',
+      description:
+        'Şehirde ilk bunlar görünecek. Hepsini sonra değiştirebilirsin.',
+    },
+    location: {
+      title: 'Neredesin?',
+      description: 'Yol tarifi alanlar bu iğneye gelecek.',
+    },
+    hours: {
+      title: 'Hangi saatlerde açıksın?',
+      description: 'Ziyaretçiler açık olup olmadığını bir bakışta görür.',
+    },
+    photos: {
+      title: 'Mekânını göster',
+      description:
+        'Mekânın ya da en sevilen ürününün aydınlık bir fotoğrafı iyi bir kapak olur.',
+    },
+    review: {
+      title: 'Son bir göz at',
+      description:
+        'Sayfan yayına girmeden önce şehir editörü bilgileri kontrol eder.',
+    },
+  },
+  fields: {
+    name: 'İşletme adı',
+    category: 'Kategori',
+    description: 'Tanıtım yazısı',
+    descriptionHint: 'Seni özel kılan şeyi birkaç cümleyle anlat.',
+    phone: 'Telefon',
+    messagingNumber: 'WhatsApp numarası',
+    messagingHint: 'Hizmetlerinle ilgili sorular bu numaraya gelir.',
+    location: 'Haritadaki yerin',
+    address: 'Açık adres',
+    district: 'Semt',
+    hours: 'Çalışma saatleri',
+    photos: 'Galeri',
+    photosHint: 'İlk fotoğraf kapağın olur.',
+  },
+  preview: 'Önizle',
+  previewTitle: 'Ziyaretçinin gözünden',
+  saved: 'Profil kaydedildi',
+  submit: 'Onaya gönder',
+  submitted: {
+    title: 'Başvurunu aldık',
+    message:
+      'Şehir editörü {{name}} başvurusunu inceleyecek, sonucu e-postayla bildireceğiz. Bu arada menünü, damga kartını ve ekibini hazırlayabilirsin.',
+    openConsole: 'Kuruluma başla',
+    sendingTitle: 'Başvurun gönderiliyor',
+    sendingMessage:
+      'Başvurun telefonuna kaydedildi. Çevrimdışıysan bağlantı gelir gelmez gönderilecek.',
+    failedTitle: 'Başvurun gönderilemedi',
+    failedMessage:
+      'Yazdıkların duruyor. Nedenine bakıp yeniden gönderebilirsin.',
+    openPendingWrites: 'Nedenini gör',
+  },
+  writes: {
+    register: '{{name}} başvurusu',
+    save: '{{name}} profili',
+  },
+  errors: {
+    invalid_phone: '0532 123 45 67 gibi bir numara yaz.',
+    too_many_pending_businesses:
+      'Onay bekleyen {{limit}} başvurun var. Biri sonuçlanınca tekrar dene.',
+    business_status_conflict: 'Bu işletmenin durumu bu arada değişmiş.',
+  },
+};
+
+export const businessProfile = {en, tr};
