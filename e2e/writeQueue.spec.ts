@@ -110,6 +110,7 @@ test('fifty writes are applied once and in order through every interruption', as
   for (const account of ['member', 'owner'] as const) {
     await (await server.signIn(account)).patch('/me', {language: 'en'});
   }
+  const setupWrites = ['PATCH /api/v1/me'];
   const app = await openApp({
     path: '/places',
     account: 'member',
@@ -146,8 +147,9 @@ test('fifty writes are applied once and in order through every interruption', as
   await waitForEmptyQueue(app);
 
   expect(expectedWrites).toHaveLength(50);
-  expect(readAppliedWrites(server, 'member@damga.test')).toEqual(
-    expectedWrites,
-  );
-  expect(readAppliedWrites(server, 'owner@damga.test')).toEqual([]);
+  expect(readAppliedWrites(server, 'member@damga.test')).toEqual([
+    ...setupWrites,
+    ...expectedWrites,
+  ]);
+  expect(readAppliedWrites(server, 'owner@damga.test')).toEqual(setupWrites);
 });

@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
+                maxFontSizeMultiplier={1.4}
                 variant="label"
                 color={isSelected ? 'accent' : 'textSecondary'}
                 align="center">

@@ -19,8 +19,6 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-const hasOnboarding = stackRoutes.some(route => route.name === 'Onboarding');
-
 function buildNavigationTheme({scheme, colors}: Theme): NavigationTheme {
   return {
     dark: scheme === 'dark',
@@ -56,9 +54,7 @@ export function AppNavigator() {
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         // A launch link overrides it, so a table code opens before onboarding.
-        initialRouteName={
-          hasOnboarding && !isOnboardingComplete ? 'Onboarding' : 'Tabs'
-        }
+        initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
         screenLayout={renderScreenLayout}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -75,7 +75,7 @@ const tr: typeof en = {
   favourites: 'Favoriler ve takip',
   notifications: 'Bildirimler',
   pendingWrites: 'Bekleyen değişiklikler',
-  failedCount: '{{count}} sorun',
+  failedCount: '{{count}} tanesi gönderilemedi',
   business: {
     title: 'İşletmeler için',
     register: 'İşletmeni kaydet',

@@ -18,7 +18,7 @@ export function AccountCard({account}: {account: Account}) {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={account.display_name || account.email} size={64} />
+      <Avatar name={account.display_name || account.email} size={52} />
       <View style={styles.texts}>
         <Text variant="section">{account.display_name || t('addName')}</Text>
         <Text

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Badge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
 import {useAppSelector} from '../../../store/hooks';
 import {countWrites} from '../../../store/writeQueueSlice';
@@ -14,17 +13,13 @@ export function PendingWritesRow() {
 
   return (
     <ListRow
-      icon="cloud-upload-outline"
+      icon={failedCount > 0 ? 'cloud-alert-outline' : 'cloud-upload-outline'}
       title={t('pendingWrites')}
-      value={failedCount === 0 && pendingCount > 0 ? String(pendingCount) : ''}
-      trailing={
-        failedCount > 0 && (
-          <Badge
-            tone="warning"
-            label={t('failedCount', {count: failedCount})}
-          />
-        )
+      tone={failedCount > 0 ? 'warning' : 'accent'}
+      subtitle={
+        failedCount > 0 ? t('failedCount', {count: failedCount}) : undefined
       }
+      value={pendingCount > 0 ? String(pendingCount) : undefined}
       onPress={() => navigation.navigate('PendingWrites')}
     />
   );
