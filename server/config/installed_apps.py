@@ -12,6 +12,7 @@ DOMAIN_APPS = [
     "apps.menus",
     "apps.meal_helper",
     "apps.menu_import",
+    "apps.place_import",
     "apps.web_menu",
     "apps.search_index",
     "apps.follows",

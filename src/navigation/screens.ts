@@ -2,6 +2,8 @@ import type {ComponentType} from 'react';
 
 import {WriteFailureNotifier} from '../features/pendingWrites/WriteFailureNotifier';
 import {AccountLanguageSync} from '../features/profile/AccountLanguageSync';
+import {menuImportRoutes} from '../features/menuImport/routes';
+import {tableCodeRoutes} from '../features/tableCodes/routes';
 import {pendingWriteRoutes} from '../features/pendingWrites/routes';
 import {mealHelperRoutes} from '../features/mealHelper/routes';
 import {menuEditorRoutes} from '../features/menuEditor/routes';
@@ -26,6 +28,8 @@ import {eventRoutes} from '../features/events/routes';
 
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
+  menuImportRoutes,
+  tableCodeRoutes,
   pendingWriteRoutes,
   mealHelperRoutes,
   menuEditorRoutes,

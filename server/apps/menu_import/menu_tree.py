@@ -4,8 +4,8 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 from typing import Generic, TypeVar
 
-from apps.common.text import fold_text
 from apps.menus.models import MenuItem, MenuSection, MenuSize
+from apps.spreadsheets.names import fold_name
 
 ValueT = TypeVar("ValueT")
 
@@ -25,14 +25,10 @@ class NameIndex(Generic[ValueT]):
 
     def add_value(self, name: str, value: ValueT) -> None:
         self._values_by_name[name] = value
-        self._values_by_folded_name.setdefault(_fold_name(name), value)
+        self._values_by_folded_name.setdefault(fold_name(name), value)
 
     def find_value(self, name: str) -> ValueT | None:
-        return self._values_by_name.get(name) or self._values_by_folded_name.get(_fold_name(name))
-
-
-def _fold_name(name: str) -> str:
-    return " ".join(fold_text(name).split())
+        return self._values_by_name.get(name) or self._values_by_folded_name.get(fold_name(name))
 
 
 @dataclass(eq=False)

@@ -6,12 +6,12 @@ from dataclasses import dataclass, field, replace
 
 from apps.menu_import.menu_tree import ItemNode, NameIndex, SectionNode
 from apps.menu_import.parsing.layout import Layout
-from apps.menu_import.parsing.rows import MenuRow, RowError, parse_menu_rows
+from apps.menu_import.parsing.rows import MenuRow, parse_menu_rows
 from apps.menu_import.section_settings import SectionSettings, suggest_section_settings
 from apps.menus.choices import Course, MenuKind
 from apps.menus.models import MenuItem, MenuSection, MenuSize
 from apps.menus.serializers import MAX_SIZE_COUNT
-from apps.spreadsheets.tables import TableError
+from apps.spreadsheets.tables import RowError, TableError
 
 DEFAULT_SECTION_NAME = "Menü"
 # Attributes that `MenuRow` shares with each model.

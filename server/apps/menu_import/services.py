@@ -7,7 +7,6 @@ from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
 from apps.menu_import.menu_tree import load_menu_tree
 from apps.menu_import.parsing.layout import Layout, detect_layout, list_menu_sheet_indexes
-from apps.menu_import.parsing.rows import RowError
 from apps.menu_import.planning import (
     ITEM_DETAIL_ATTRIBUTES,
     ITEM_FLAG_ATTRIBUTES,
@@ -20,16 +19,9 @@ from apps.menu_import.section_settings import SectionSettings
 from apps.menus.models import MenuItem, MenuSection, MenuSize
 from apps.menus.services.changes import mark_menu_changed
 from apps.spreadsheets.reader import read_sheets
-from apps.spreadsheets.tables import TableError
+from apps.spreadsheets.tables import InvalidRowsError, TableError
 
 ModelT = TypeVar("ModelT", bound=models.Model)
-
-
-class InvalidRowsError(TableError):
-    def __init__(self, row_errors: list[RowError]) -> None:
-        lines = [f"Line {error.line_number}: {error.error.message}" for error in row_errors]
-        message = "\n".join([f"Nothing was imported. Invalid rows: {len(row_errors)}.", *lines])
-        super().__init__("invalid_rows", message, row_count=len(row_errors))
 
 
 def read_menu_layout(content: bytes, sheet_name: str | None = None) -> Layout:

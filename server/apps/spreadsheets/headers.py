@@ -21,6 +21,14 @@ class Header(Generic[FieldT]):
     # More than one index for a field means that its column is ambiguous.
     column_indexes_by_field: dict[FieldT, list[int]]
 
+    def list_data_rows(self, sheet: Sheet) -> list[Row]:
+        """Return the rows below the header, without the headers that a printed report repeats."""
+        return [
+            row
+            for row in sheet.rows
+            if row.line_number > self.row.line_number and row.cells != self.row.cells
+        ]
+
 
 @dataclass(frozen=True)
 class HeaderVocabulary(Generic[FieldT]):

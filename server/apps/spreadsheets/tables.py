@@ -26,6 +26,20 @@ class TableError(Exception):
 
 
 @dataclass(frozen=True, slots=True)
+class RowError:
+    line_number: int
+    name: str
+    error: TableError
+
+
+class InvalidRowsError(TableError):
+    def __init__(self, row_errors: list[RowError]) -> None:
+        lines = [f"Line {error.line_number}: {error.error.message}" for error in row_errors]
+        message = "\n".join([f"Nothing was imported. Invalid rows: {len(row_errors)}.", *lines])
+        super().__init__("invalid_rows", message, row_count=len(row_errors))
+
+
+@dataclass(frozen=True, slots=True)
 class Row:
     """A non-empty row. `line_number` is 1-based, as a spreadsheet program shows it."""
 

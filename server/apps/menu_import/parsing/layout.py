@@ -49,12 +49,7 @@ def detect_layout(
     elif has_header and header is None:
         header = MENU_VOCABULARY.match_row(max(sheet.rows[:3], key=_count_values))
 
-    header_line_number = header.row.line_number if header else 0
-    data_rows = [
-        row
-        for row in sheet.rows
-        if row.line_number > header_line_number and not (header and row.cells == header.row.cells)
-    ]
+    data_rows = header.list_data_rows(sheet) if header else sheet.rows
     check_data_row_count(len(data_rows))
 
     if chosen_column_indexes is None:

@@ -22,7 +22,7 @@ from apps.menus.models import (
     SIZE_LABEL_MAX_LENGTH,
 )
 from apps.menus.serializers import MAX_CALORIES, MAX_DURATION_MINUTES
-from apps.spreadsheets.tables import Row, TableError
+from apps.spreadsheets.tables import Row, RowError, TableError
 
 TOTAL_ROW_LABELS = {"toplam", "genel toplam", "ara toplam", "total", "grand total", "subtotal"}
 
@@ -44,13 +44,6 @@ class MenuRow:
     duration_minutes: int | None
     contains_alcohol: bool | None
     contains_pork: bool | None
-
-
-@dataclass(frozen=True, slots=True)
-class RowError:
-    line_number: int
-    name: str
-    error: TableError
 
 
 def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:

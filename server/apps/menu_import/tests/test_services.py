@@ -4,9 +4,10 @@ from apps.businesses.models import BusinessCategory
 from apps.businesses.tests.factories import BusinessFactory
 from apps.menu_import.previews import count_rows
 from apps.menu_import.section_settings import SectionSettings, suggest_section_settings
-from apps.menu_import.services import InvalidRowsError, apply_import, read_menu_layout
+from apps.menu_import.services import apply_import, read_menu_layout
 from apps.menus.choices import Course, MenuKind
 from apps.menus.models import Menu, MenuItem, MenuSection, MenuSize
+from apps.spreadsheets.tables import InvalidRowsError
 
 pytestmark = pytest.mark.django_db
 

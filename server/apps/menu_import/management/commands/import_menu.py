@@ -9,9 +9,9 @@ from apps.menu_import.menu_tree import NameIndex
 from apps.menu_import.parsing.layout import Layout
 from apps.menu_import.planning import plan_import
 from apps.menu_import.previews import count_rows
-from apps.menu_import.services import InvalidRowsError, apply_import, read_menu_layout
+from apps.menu_import.services import apply_import, read_menu_layout
 from apps.spreadsheets.reader import read_limited_bytes
-from apps.spreadsheets.tables import TableError
+from apps.spreadsheets.tables import InvalidRowsError, TableError
 
 
 class Command(BaseCommand):

@@ -1,0 +1,73 @@
+import {expect, test} from './support/fixtures';
+
+const TABLE_CODES_PATH = '/console/koprubasi0000000/table-codes';
+
+test('the QR code of a new table opens the menu on the web and in the app', async ({
+  openApp,
+}) => {
+  const owner = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+  await owner.page.getByRole('button', {name: 'Add tables'}).click();
+  await owner.page.getByLabel('Name', {exact: true}).fill('Garden');
+  await owner.page.getByLabel('How many?').fill('3');
+  await owner.page.getByRole('button', {name: 'Create codes'}).click();
+  await owner.page.getByRole('button', {name: /Garden 3/}).click();
+  await owner.page.getByLabel('QR code of Garden 3').waitFor();
+
+  const url = await owner.readQrCode();
+
+  expect(await (await fetch(url)).text()).toContain('Garden 3');
+  const guest = await openApp({path: new URL(url).pathname});
+  await expect(guest.page.getByText(/Garden 3/)).toBeVisible();
+});
+
+test('renaming a table keeps its code', async ({openApp, server}) => {
+  const {page} = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+
+  await page.getByRole('button', {name: /Masa 7/}).click();
+  await page.getByRole('button', {name: 'Rename'}).click();
+  await page.getByLabel('Table name').fill('Cam kenarı');
+  await page.getByRole('button', {name: 'Save'}).click();
+
+  await expect
+    .poll(() => server.api.get('/table-codes/DEM0CAFE/menu'))
+    .toMatchObject({table_label: 'Cam kenarı'});
+});
+
+test('an archived table moves to the archive', async ({openApp}) => {
+  const {page} = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+  const tableButton = page.getByRole('button', {name: /Masa 7/});
+
+  await tableButton.click();
+  await page.getByRole('button', {name: 'Archive', exact: true}).click();
+
+  await expect(tableButton).toHaveCount(0);
+  await page.getByText('Archived', {exact: true}).click();
+  await expect(tableButton).toBeVisible();
+});
+
+test('a table added offline gets its code after reconnecting', async ({
+  openApp,
+}) => {
+  const app = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+  await app.page.getByText('Masa 7').waitFor();
+  await app.goOffline();
+  await app.page.getByRole('button', {name: 'Add tables'}).click();
+  await app.page.getByRole('button', {name: 'Create codes'}).click();
+  await expect(app.page.getByText('Code pending')).toBeVisible();
+
+  await app.goOnline();
+
+  await expect(app.page.getByRole('button', {name: /Table 1/})).toBeVisible();
+});
+
+for (const title of ['Table cards', 'Price list']) {
+  test(`"${title}" shares a PDF`, async ({openApp}) => {
+    const app = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+
+    await app.page.getByRole('button', {name: title}).click();
+
+    await expect.poll(() => app.readDeviceLog('sharedFiles')).toHaveLength(1);
+    const [file] = await app.readDeviceLog('sharedFiles');
+    expect(await (await fetch(file!.url)).text()).toMatch(/^%PDF/);
+  });
+}

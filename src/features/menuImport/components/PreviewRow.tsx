@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ImportPreview} from '../../../api/menuImports';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../i18n/useFormatters';
+import {createStyles} from '../../../theme/createStyles';
+
+export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
+  const {t} = useTranslation(['menuImport', 'allergens']);
+  const {formatPrice} = useFormatters();
+  const styles = useStyles();
+  const allergens =
+    row.allergens &&
+    (row.allergens.map(code => t(`allergens:names.${code}`)).join(', ') ||
+      t('preview.noAllergens'));
+  const changedFields = row.changed_fields.map(field => t(`fields.${field}`));
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text weight="semibold">
+          {[row.name, row.size].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {[row.section, allergens].filter(Boolean).join(' · ')}
+        </Text>
+        {changedFields.length > 0 && (
+          <Text variant="caption" weight="semibold" color="accent">
+            {t('preview.changedFields', {fields: changedFields.join(', ')})}
+          </Text>
+        )}
+      </View>
+      <View style={styles.prices}>
+        <Text variant="cardTitle">{formatPrice(row.price_kurus)}</Text>
+        {row.previous_price_kurus !== null && (
+          <Text variant="caption" color="textSecondary">
+            {t('preview.previousPrice', {
+              price: formatPrice(row.previous_price_kurus),
+            })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: {flex: 1},
+  prices: {alignItems: 'flex-end', maxWidth: '50%'},
+}));

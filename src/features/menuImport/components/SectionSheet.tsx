@@ -1,0 +1,74 @@
+import {useTranslation} from 'react-i18next';
+
+import {BottomSheet} from '../../../components/BottomSheet';
+import {Button} from '../../../components/Button';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {Field} from '../../../components/form/Field';
+import {ListGroup} from '../../../components/ListGroup';
+import {SwitchRow} from '../../../components/SwitchRow';
+import type {SectionChoice} from '../importChoices';
+
+const KINDS = ['product', 'service', 'catalog'] as const;
+const COURSES = ['main', 'snack', 'drink', 'dessert', 'other'] as const;
+
+interface SectionSheetProps {
+  choice: SectionChoice;
+  onChange: (choice: SectionChoice) => void;
+  onClose: () => void;
+}
+
+export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
+  const {t} = useTranslation(['menuImport', 'common']);
+
+  return (
+    <BottomSheet
+      isVisible
+      title={choice.name}
+      onClose={onClose}
+      footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
+      <Field label={t('sections.kind')}>
+        <ChipRow isWrapping>
+          {KINDS.map(kind => (
+            <Chip
+              key={kind}
+              label={t(`sections.kinds.${kind}`)}
+              role="radio"
+              isSelected={kind === choice.kind}
+              onPress={() =>
+                onChange({
+                  ...choice,
+                  kind,
+                  course: kind === 'product' ? choice.course : 'other',
+                })
+              }
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      {choice.kind === 'product' && (
+        <Field label={t('sections.course')} hint={t('sections.courseHint')}>
+          <ChipRow isWrapping>
+            {COURSES.map(course => (
+              <Chip
+                key={course}
+                label={t(`sections.courses.${course}`)}
+                role="radio"
+                isSelected={course === choice.course}
+                onPress={() => onChange({...choice, course})}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
+      <ListGroup>
+        <SwitchRow
+          title={t('sections.alcoholic')}
+          subtitle={t('sections.alcoholicHint')}
+          value={choice.is_alcoholic}
+          onValueChange={value => onChange({...choice, is_alcoholic: value})}
+        />
+      </ListGroup>
+    </BottomSheet>
+  );
+}

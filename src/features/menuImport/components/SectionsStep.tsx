@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ImportPreview} from '../../../api/menuImports';
+import {Badge} from '../../../components/Badge';
+import type {IconName} from '../../../components/Icon';
+import {ListRow} from '../../../components/ListRow';
+import {createStyles} from '../../../theme/createStyles';
+import type {SectionChoice} from '../importChoices';
+import {PagedListGroup} from './PagedListGroup';
+import {SectionSheet} from './SectionSheet';
+
+type Section = ImportPreview['sections'][number];
+
+const iconsByRole = {
+  main: 'silverware-fork-knife',
+  snack: 'food-croissant',
+  drink: 'coffee-outline',
+  dessert: 'cupcake',
+  other: 'shape-outline',
+  service: 'hand-heart-outline',
+  catalog: 'shopping-outline',
+} satisfies Record<string, IconName>;
+
+interface SectionsStepProps {
+  sections: readonly Section[];
+  choices: readonly SectionChoice[];
+  onChoose: (choice: SectionChoice) => void;
+}
+
+export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
+  const {t} = useTranslation('menuImport');
+  const styles = useStyles();
+  const [editedSection, setEditedSection] = useState<Section | null>(null);
+
+  function getChoice({name, kind, course, is_alcoholic}: Section) {
+    const suggestion = {name, kind, course, is_alcoholic};
+    return choices.find(choice => choice.name === name) ?? suggestion;
+  }
+
+  function renderSection(section: Section) {
+    const {kind, course, is_alcoholic: isAlcoholic} = getChoice(section);
+    const isFood = kind === 'product';
+    const details = [
+      isFood ? t(`sections.courses.${course}`) : t(`sections.kinds.${kind}`),
+      t('rowCount', {count: section.row_count}),
+    ];
+    return (
+      <ListRow
+        key={section.name}
+        title={section.name}
+        subtitle={details.join(' · ')}
+        icon={iconsByRole[isFood ? course : kind]}
+        trailing={
+          isAlcoholic && (
+            <Badge
+              label={t('sections.alcoholic')}
+              tone="warning"
+              style={styles.badge}
+            />
+          )
+        }
+        onPress={() => setEditedSection(section)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedListGroup items={sections} renderItem={renderSection} />
+      {editedSection && (
+        <SectionSheet
+          choice={getChoice(editedSection)}
+          onChange={onChoose}
+          onClose={() => setEditedSection(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({badge: {alignSelf: 'center'}}));

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
+import {formatTableCode} from '../tableLabels';
+
+interface TableTileProps {
+  label: string;
+  /** Absent while the table's creation is queued. */
+  code?: string;
+  onPress?: () => void;
+}
+
+export function TableTile({label, code, onPress}: TableTileProps) {
+  const {t} = useTranslation('tableCodes');
+  const styles = useStyles();
+
+  return (
+    <Card padding="compact" onPress={onPress} style={styles.tile}>
+      <IconTile
+        icon={code ? 'qrcode' : 'clock-outline'}
+        tone={code ? 'accent' : 'neutral'}
+      />
+      <View style={styles.texts}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {label}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {code ? formatTableCode(code) : t('pending')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    margin: spacing.xs,
+  },
+  texts: {flex: 1},
+}));

@@ -1,0 +1,6 @@
+export const tableCodeRoutes: FeatureRoutes = {
+  TableCodes: {
+    path: 'console/:businessId/table-codes',
+    getComponent: () => require('./TableCodesScreen').TableCodesScreen,
+  },
+};
