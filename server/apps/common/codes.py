@@ -10,7 +10,8 @@ _CROCKFORD_SUBSTITUTIONS = str.maketrans("OIİL", "0111", " -")
 
 
 def generate_code(length: int) -> str:
-    return "".join(secrets.choice(CROCKFORD_ALPHABET) for _ in range(length))
+    # One system call per code. 256 is a multiple of 32, so the remainder is uniform.
+    return "".join(CROCKFORD_ALPHABET[byte % 32] for byte in secrets.token_bytes(length))
 
 
 def normalize_code(typed_code: str) -> str:

@@ -1,6 +1,7 @@
 """Parses an allergen cell. A word that is not understood is an error, never a guess."""
 
 import re
+from functools import lru_cache
 
 from apps.common.text import split_folded_words
 from apps.menus.choices import Allergen
@@ -90,7 +91,8 @@ def parse_allergens(text: str) -> list[str] | None:
     return [allergen.value for allergen in Allergen if allergen in allergens]
 
 
-def _parse_entry(entry: str) -> set[Allergen]:
+@lru_cache(maxsize=256)
+def _parse_entry(entry: str) -> frozenset[Allergen]:
     """Return the allergens of one list entry, matching the longest phrase first."""
     words = split_folded_words(entry)
     allergens: set[Allergen] = set()
@@ -108,7 +110,7 @@ def _parse_entry(entry: str) -> set[Allergen]:
                 break
         else:
             raise _build_unknown_allergen_error(entry)
-    return allergens
+    return frozenset(allergens)
 
 
 def _build_unknown_allergen_error(text: str) -> TableError:
