@@ -62,7 +62,9 @@ defineScene('import problems', async ({openApp, selectText, capture}) => {
   await page.getByRole('alert').waitFor();
   await capture('ambiguous-columns');
 
-  await page.getByRole('button', {name: selectText('Previous', 'Önceki')}).click();
+  await page
+    .getByRole('button', {name: selectText('Previous', 'Önceki')})
+    .click();
   await app.pickFiles(
     getButton('Choose a file', 'Dosya seç'),
     'server/apps/menu_import/tests/samples/invalid-rows.csv',

@@ -25,7 +25,8 @@ function buildTable(
   };
 }
 
-const listFields = (table: ImportTable) => table.columns.map(({field}) => field);
+const listFields = (table: ImportTable) =>
+  table.columns.map(({field}) => field);
 
 test('assigning a field takes it from the column that had it', () => {
   const table = buildTable({Ürün: 'name', Fiyat: 'price', Paket: null});

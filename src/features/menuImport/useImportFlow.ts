@@ -85,7 +85,9 @@ export function useImportFlow(businessId: string) {
     }
     if ((file.sizeBytes ?? 0) > MAX_FILE_MEGABYTES * 1024 * 1024) {
       rejectSource(
-        t('importErrors:errors.table_too_large', {max_megabytes: MAX_FILE_MEGABYTES}),
+        t('importErrors:errors.table_too_large', {
+          max_megabytes: MAX_FILE_MEGABYTES,
+        }),
       );
     } else {
       setPastedText('');

@@ -36,7 +36,8 @@ export function ColumnsStep({
   const problem = table.column_problem;
 
   const getTitle = (column: Column) =>
-    column.title || t('columns.untitled', {letter: getColumnLetter(column.index)});
+    column.title ||
+    t('columns.untitled', {letter: getColumnLetter(column.index)});
 
   return (
     <>

@@ -20,7 +20,10 @@ export function ExampleTable() {
       {ROW_KEYS.map(rowKey => (
         <View
           key={rowKey}
-          style={[styles.row, rowKey === 'header' ? styles.header : styles.body]}>
+          style={[
+            styles.row,
+            rowKey === 'header' ? styles.header : styles.body,
+          ]}>
           {t(`source.example.${rowKey}`)
             .split('|')
             .map((cell, index) => (

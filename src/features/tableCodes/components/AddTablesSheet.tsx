@@ -42,7 +42,9 @@ export function AddTablesSheet({
     prefix: t('add.defaultPrefix'),
     count: takenLabels.length > 0 ? 1 : DEFAULT_TABLE_COUNT,
   });
-  const {data: batch} = batchSchema.safeParse(useWatch({control: form.control}));
+  const {data: batch} = batchSchema.safeParse(
+    useWatch({control: form.control}),
+  );
   const labels = batch
     ? buildNumberedLabels(batch.prefix, batch.count, takenLabels)
     : [];

@@ -41,7 +41,9 @@ export function TableSheet({
   const showToast = useToast();
   const updateTable = useUpdateTable();
   const hasPendingWrites = useHasPendingTableWrites(businessId);
-  const card = useShareDownload(() => fetchTableCardsLink(businessId, table.id));
+  const card = useShareDownload(() =>
+    fetchTableCardsLink(businessId, table.id),
+  );
   const [isRenaming, setIsRenaming] = useState(false);
   const label = table.table_label;
   const otherLabels = activeLabels.filter(
@@ -56,7 +58,10 @@ export function TableSheet({
     }
     try {
       const isArchived = !table.is_archived;
-      await updateTable({businessId, table: {...table, is_archived: isArchived}});
+      await updateTable({
+        businessId,
+        table: {...table, is_archived: isArchived},
+      });
       onClose();
       showToast({
         message: t(isArchived ? 'table.archived' : 'table.restored', {label}),
