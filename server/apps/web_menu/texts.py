@@ -4,8 +4,8 @@ from apps.menus.labels import ALLERGEN_NOTICE
 TEXTS = {
     "open_in_app": LocalizedText("Uygulamada aç", "Open in the app"),
     "app_benefits": LocalizedText(
-        "Uygulamada listeni hazırla, tutarı gör, damga topla.",
-        "Build your list, see the total and collect stamps in the app.",
+        "Listeni hazırla, tutarı gör, damga topla.",
+        "Build a list, see the total, collect stamps.",
     ),
     "other_language": LocalizedText("English", "Türkçe"),
     "menu": LocalizedText("Menü", "Menu"),
@@ -35,7 +35,7 @@ TEXTS = {
         "Kaldırılmış ya da süresi dolmuş olabilir. Şehirde başka neler var, Damga'da bak.",
         "It may have been removed or have ended. See what else is on in Damga.",
     ),
-    "app_page_title": LocalizedText("Damga'da devam et", "Continue in Damga"),
+    "app_page_title": LocalizedText("Devamı Damga'da", "Continue in Damga"),
     "app_page_message": LocalizedText(
         "Şehrin mekânları, etkinlikleri, menüleri ve damga kartların tek uygulamada. Bu "
         "bağlantıyı Damga'nın yüklü olduğu telefonda aç.",

@@ -102,7 +102,7 @@ export function useImportFlow(businessId: string) {
       setSourceError(undefined);
       setStep('columns');
     } else {
-      rejectSource(t('source.required'));
+      pickFile();
     }
   }
 

@@ -72,6 +72,15 @@ def test_table_without_a_header_imports_with_chosen_columns(client, url, paste_c
     assert client.post(f"{url}/{table['id']}/apply", OPTIONS).json()["new"] == 2
 
 
+def test_choosing_another_sheet_detects_its_columns(client, url):
+    content = build_workbook({"Yaz": [["Ürün", "Fiyat"]], "Kış": [["Fiyat", "Ürün"], [70, "Boza"]]})
+    table = upload_file(client, url, content).json()
+
+    response = client.get(f"{url}/{table['id']}", {"sheet_index": 1})
+
+    assert [column["field"] for column in response.json()["columns"]] == ["price", "name"]
+
+
 def test_unrecognised_header_can_be_declared(client, url, paste_cells):
     table = paste_cells("Ne\tKaça\nÇay\t20")
 

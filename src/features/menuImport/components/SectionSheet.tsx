@@ -19,7 +19,7 @@ interface SectionSheetProps {
 }
 
 export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
-  const {t} = useTranslation(['menuImport', 'common']);
+  const {t} = useTranslation(['menuImport', 'menuEditor', 'common']);
 
   return (
     <BottomSheet
@@ -27,12 +27,12 @@ export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
       title={choice.name}
       onClose={onClose}
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
-      <Field label={t('sections.kind')}>
+      <Field label={t('menuEditor:section.kind')}>
         <ChipRow isWrapping>
           {KINDS.map(kind => (
             <Chip
               key={kind}
-              label={t(`sections.kinds.${kind}`)}
+              label={t(`menuEditor:kinds.${kind}`)}
               role="radio"
               isSelected={kind === choice.kind}
               onPress={() =>
@@ -47,12 +47,12 @@ export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
         </ChipRow>
       </Field>
       {choice.kind === 'product' && (
-        <Field label={t('sections.course')} hint={t('sections.courseHint')}>
+        <Field label={t('menuEditor:section.course')} hint={t('menuEditor:section.courseHint')}>
           <ChipRow isWrapping>
             {COURSES.map(course => (
               <Chip
                 key={course}
-                label={t(`sections.courses.${course}`)}
+                label={t(`menuEditor:courses.${course}`)}
                 role="radio"
                 isSelected={course === choice.course}
                 onPress={() => onChange({...choice, course})}

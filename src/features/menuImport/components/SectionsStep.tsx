@@ -29,7 +29,7 @@ interface SectionsStepProps {
 }
 
 export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
-  const {t} = useTranslation('menuImport');
+  const {t} = useTranslation(['menuImport', 'menuEditor']);
   const styles = useStyles();
   const [editedSection, setEditedSection] = useState<Section | null>(null);
 
@@ -42,7 +42,7 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
     const {kind, course, is_alcoholic: isAlcoholic} = getChoice(section);
     const isFood = kind === 'product';
     const details = [
-      isFood ? t(`sections.courses.${course}`) : t(`sections.kinds.${kind}`),
+      isFood ? t(`menuEditor:courses.${course}`) : t(`menuEditor:kinds.${kind}`),
       t('rowCount', {count: section.row_count}),
     ];
     return (

@@ -60,7 +60,7 @@ export function SourceStep({
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({
+const useStyles = createStyles(({spacing, typography}) => ({
   fileCard: {gap: spacing.md},
-  pasteInput: {maxHeight: 200},
+  pasteInput: {maxHeight: 200, fontSize: typography.caption.fontSize},
 }));

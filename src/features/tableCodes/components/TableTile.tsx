@@ -25,7 +25,7 @@ export function TableTile({label, code, onPress}: TableTileProps) {
         tone={code ? 'accent' : 'neutral'}
       />
       <View style={styles.texts}>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text weight="bold">
           {label}
         </Text>
         <Text variant="caption" color="textSecondary">

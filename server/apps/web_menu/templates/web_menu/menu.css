@@ -78,6 +78,15 @@ li div {
   align-items: center;
   gap: 12px;
 }
+/* An item with nothing but one price shows it beside its name. */
+article:has(li:only-child > div:empty) {
+  display: flex;
+  justify-content: space-between;
+  padding-bottom: 14px;
+}
+article:has(li:only-child > div:empty) li {
+  padding: 0;
+}
 article img {
   flex: none;
   align-self: start;
