@@ -30,11 +30,11 @@ DIET_TAG_LABELS: dict[str, LocalizedText] = {
     DietTag.SUGAR_FREE: LocalizedText("Şekersiz", "Sugar-free"),
     DietTag.LOCAL: LocalizedText("Yöresel", "Local"),
 }
-ALLERGENS_UNDECLARED = LocalizedText("Alerjenler belirtilmemiş", "Allergens not declared")
+ALLERGENS_UNDECLARED = LocalizedText("Alerjen bilgisi yok", "Allergens not declared")
 OTHER_ALLERGENS_UNDECLARED = LocalizedText(
     "Diğer alerjenler belirtilmemiş", "Other allergens not declared"
 )
-NO_ALLERGENS = LocalizedText("Alerjen yok", "No allergens")
+NO_ALLERGENS = LocalizedText("Alerjen içermez", "No allergens")
 CONTAINS_ALCOHOL = LocalizedText("Alkol içerir", "Contains alcohol")
 CONTAINS_PORK = LocalizedText("Domuz ürünü içerir", "Contains pork")
 COMBOS = LocalizedText("Set menüler", "Combos")

@@ -102,9 +102,9 @@ const tr: typeof en = {
   rowCount_other: '{{count}} satır',
   showMore: 'Daha fazla göster ({{count}} kaldı)',
   undeclared_one:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjenler belirtilmemiş” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjen bilgisi yok” yazısını görür.',
   undeclared_other:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjenler belirtilmemiş” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjen bilgisi yok” yazısını görür.',
   fields: {
     none: 'Atla',
     section: 'Bölüm',
@@ -176,7 +176,7 @@ const tr: typeof en = {
     noChanges: 'Menün zaten dosyadakiyle aynı.',
     unchanged_one: '{{count}} satır zaten güncel.',
     unchanged_other: '{{count}} satır zaten güncel.',
-    noAllergens: 'Alerjen yok',
+    noAllergens: 'Alerjen içermez',
     changedFields: 'Değişen: {{fields}}',
     previousPrice: 'önce {{price}}',
     apply: 'İçe aktar',

@@ -58,7 +58,7 @@ NONE_PHRASES = {
 }
 # A cell without words, such as "-" or "?", is undeclared too.
 UNDECLARED_PHRASES = {
-    *("", "bilinmiyor", "belirtilmedi", "belirtilmemis"),
+    *("", "bilinmiyor", "belirtilmedi", "belirtilmemis", "bilgi yok", "alerjen bilgisi yok"),
     *("unknown", "not declared", "n a", "na", "null"),
 }
 LIST_SEPARATOR_PATTERN = re.compile(r"[,;/|+&\n]")
