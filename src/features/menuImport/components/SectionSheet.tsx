@@ -47,7 +47,9 @@ export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
         </ChipRow>
       </Field>
       {choice.kind === 'product' && (
-        <Field label={t('menuEditor:section.course')} hint={t('menuEditor:section.courseHint')}>
+        <Field
+          label={t('menuEditor:section.course')}
+          hint={t('menuEditor:section.courseHint')}>
           <ChipRow isWrapping>
             {COURSES.map(course => (
               <Chip

@@ -42,7 +42,9 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
     const {kind, course, is_alcoholic: isAlcoholic} = getChoice(section);
     const isFood = kind === 'product';
     const details = [
-      isFood ? t(`menuEditor:courses.${course}`) : t(`menuEditor:kinds.${kind}`),
+      isFood
+        ? t(`menuEditor:courses.${course}`)
+        : t(`menuEditor:kinds.${kind}`),
       t('rowCount', {count: section.row_count}),
     ];
     return (

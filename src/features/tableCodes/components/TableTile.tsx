@@ -25,9 +25,7 @@ export function TableTile({label, code, onPress}: TableTileProps) {
         tone={code ? 'accent' : 'neutral'}
       />
       <View style={styles.texts}>
-        <Text weight="bold">
-          {label}
-        </Text>
+        <Text weight="bold">{label}</Text>
         <Text variant="caption" color="textSecondary">
           {code ? formatTableCode(code) : t('pending')}
         </Text>
