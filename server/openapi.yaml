@@ -4826,6 +4826,24 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/readiness:
+    get:
+      operationId: get_readiness
+      tags:
+      - readiness
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/search:
     get:
       operationId: get_search
@@ -9480,6 +9498,29 @@ components:
       - correct_index
       - options
       - text
+    Readiness:
+      type: object
+      properties:
+        status:
+          type: string
+          enum:
+          - ready
+          - degraded
+        is_redis_available:
+          type: boolean
+        queued_email_count:
+          type: integer
+        oldest_email_age_seconds:
+          type: integer
+        pending_broadcast_count:
+          type: integer
+      required:
+      - status
+      - is_redis_available
+      - queued_email_count
+      - oldest_email_age_seconds
+      - pending_broadcast_count
+      additionalProperties: false
     ReceivedInvitation:
       type: object
       properties:

@@ -26,4 +26,5 @@ urlpatterns = [
     path("", include("apps.table_cards.urls")),
     path("", include("apps.billing.urls")),
     path("", include("apps.console.urls")),
+    path("", include("apps.operations.urls")),
 ]

@@ -24,4 +24,5 @@ DOMAIN_APPS = [
     "apps.guides",
     "apps.billing",
     "apps.console",
+    "apps.operations",
 ]

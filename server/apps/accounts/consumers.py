@@ -6,6 +6,7 @@ from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 
 from apps.accounts.sessions import find_session_user
+from apps.common.socket_monitor import socket_monitor
 from apps.common.sockets import get_user_group
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -34,10 +35,12 @@ class MemberConsumer(AsyncWebsocketConsumer):
         # Channels leaves every group in `groups` on disconnect.
         self.groups = [get_user_group(user.id)]
         await self.channel_layer.group_add(self.groups[0], self.channel_name)
+        socket_monitor.add_consumer(self)
         await self.send('{"type":"ready"}')
 
     async def disconnect(self, code: int) -> None:
         self.authentication_timeout.cancel()
+        socket_monitor.remove_consumer(self)
 
     async def forward_message(self, event: dict[str, Any]) -> None:
         await self.send(event["text"])
