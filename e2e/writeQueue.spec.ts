@@ -76,6 +76,11 @@ function invalidateAccessToken(page: Page) {
   });
 }
 
+async function restartOnProfile(app: TestApp) {
+  await app.restart('/profile');
+  await app.page.getByRole('heading', {name: 'Profile'}).waitFor();
+}
+
 async function signOut({page}: TestApp) {
   await page.getByRole('button', {name: 'Sign out'}).click();
   await page
@@ -127,11 +132,11 @@ test('fifty writes are applied once and in order through every interruption', as
 
   await app.goOffline();
   await makeBatch('Deniz İki');
-  await app.restart('/profile');
+  await restartOnProfile(app);
   await makeBatch('Deniz Üç');
 
   await invalidateAccessToken(app.page);
-  await app.restart('/profile');
+  await restartOnProfile(app);
   await app.goOnline();
   await makeBatch('Deniz Dört');
 
