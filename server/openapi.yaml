@@ -965,6 +965,44 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/reported-reviews:
+    get:
+      operationId: get_admin_reported_reviews
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReportedReview'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/admin/reported-stories:
     get:
       operationId: get_admin_reported_stories
@@ -997,6 +1035,35 @@ paths:
                 - next_cursor
                 additionalProperties: false
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/admin/reviews/{review_id}/decision:
+    post:
+      operationId: post_admin_reviews_review_id_decision
+      parameters:
+      - in: path
+        name: review_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewDecisionRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -2736,6 +2803,88 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/report-card:
+    get:
+      operationId: get_businesses_business_id_report_card
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: day_count
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          x-spec-enum-id: 2e5d1943e8d2dd5e
+          default: 7
+        description: |-
+          * `7` - 7
+          * `30` - 30
+          * `90` - 90
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCard'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/report-card/export:
+    get:
+      operationId: get_businesses_business_id_report_card_export
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: day_count
+        schema:
+          enum:
+          - 7
+          - 30
+          - 90
+          type: integer
+          x-spec-enum-id: 2e5d1943e8d2dd5e
+          default: 7
+        description: |-
+          * `7` - 7
+          * `30` - 30
+          * `90` - 90
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadLink'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/resubmit:
     post:
       operationId: post_businesses_business_id_resubmit
@@ -2757,6 +2906,145 @@ paths:
               schema:
                 $ref: '#/components/schemas/BusinessDetail'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/review-summary:
+    get:
+      operationId: get_businesses_business_id_review_summary
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BusinessReviewSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/reviews:
+    get:
+      operationId: get_businesses_business_id_reviews
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: is_unanswered
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReviewDetail'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/businesses/{business_id}/reviews/{review_id}/reply:
+    put:
+      operationId: put_businesses_business_id_reviews_review_id_reply
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: review_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewReplyInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_businesses_business_id_reviews_review_id_reply
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: review_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -4170,6 +4458,89 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/me/blocks:
+    get:
+      operationId: get_me_blocks
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReviewAuthor'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/blocks/{member_id}:
+    put:
+      operationId: put_me_blocks_member_id
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_me_blocks_member_id
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/me/businesses:
     get:
       operationId: get_me_businesses
@@ -4613,6 +4984,67 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/me/reviews/{target_type}/{target_id}:
+    post:
+      operationId: post_me_reviews_target_type_target_id
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInputRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    delete:
+      operationId: delete_me_reviews_target_type_target_id
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/me/vouchers/{voucher_id}:
     get:
       operationId: get_me_vouchers_voucher_id
@@ -4838,6 +5270,124 @@ paths:
               schema:
                 $ref: '#/components/schemas/Readiness'
           description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/review-targets/{target_type}/{target_id}:
+    get:
+      operationId: get_review_targets_target_type_target_id
+      parameters:
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+        required: true
+      tags:
+      - review-targets
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewOverview'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/review-targets/{target_type}/{target_id}/reviews:
+    get:
+      operationId: get_review_targets_target_type_target_id_reviews
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: stars
+        schema:
+          type: integer
+          maximum: 5
+          minimum: 1
+      - in: path
+        name: target_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: target_type
+        schema:
+          type: string
+        required: true
+      tags:
+      - review-targets
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/ReviewDetail'
+                  next_cursor:
+                    anyOf:
+                    - type: string
+                    - type: 'null'
+                required:
+                - results
+                - next_cursor
+                additionalProperties: false
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/reviews/{review_id}/reports:
+    post:
+      operationId: post_reviews_review_id_reports
+      parameters:
+      - in: path
+        name: review_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - reviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewReportRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           content:
             application/json:
@@ -5073,6 +5623,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/taps:
+    post:
+      operationId: post_taps
+      tags:
+      - taps
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TapBatchRequest'
+        required: true
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/uploads:
     post:
       operationId: post_uploads
@@ -5183,6 +5756,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NearbyPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/venues/{venue_id}:
+    get:
+      operationId: get_venues_venue_id
+      parameters:
+      - in: path
+        name: venue_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - venues
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VenueDetail'
           description: ''
         4XX:
           content:
@@ -5817,6 +6418,25 @@ components:
       required:
       - display_name
       - email
+      additionalProperties: false
+    BusinessReviewSummary:
+      type: object
+      properties:
+        star_counts:
+          type: array
+          items:
+            type: integer
+        venue_name:
+          type: string
+        unanswered_count:
+          type: integer
+        hidden_count:
+          type: integer
+      required:
+      - star_counts
+      - venue_name
+      - unanswered_count
+      - hidden_count
       additionalProperties: false
     BusinessStatus:
       type: string
@@ -6458,6 +7078,28 @@ components:
       - course
       - kind
       - name
+    CustomerVisits:
+      type: object
+      properties:
+        new_customer_count:
+          type: integer
+        returning_customer_count:
+          type: integer
+        frequencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitFrequency'
+        average_days_between_visits:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+      required:
+      - new_customer_count
+      - returning_customer_count
+      - frequencies
+      - average_days_between_visits
+      additionalProperties: false
     DateOverride:
       type: object
       properties:
@@ -8356,6 +8998,17 @@ components:
           maxItems: 5000
       required:
       - ids
+    MenuOverview:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/MenuKind'
+        item_count:
+          type: integer
+      required:
+      - kind
+      - item_count
+      additionalProperties: false
     MenuSectionDetail:
       type: object
       properties:
@@ -8940,6 +9593,22 @@ components:
           format: date
       required:
       - paid_until
+    PeriodCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        previous_total:
+          type: integer
+        daily_counts:
+          type: array
+          items:
+            type: integer
+      required:
+      - total
+      - previous_total
+      - daily_counts
+      additionalProperties: false
     PlaceCreateRequest:
       type: object
       properties:
@@ -9548,6 +10217,97 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    ReportCard:
+      type: object
+      properties:
+        venue_name:
+          type: string
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+        taps:
+          type: array
+          items:
+            $ref: '#/components/schemas/TapCounts'
+        visits:
+          $ref: '#/components/schemas/CustomerVisits'
+        stamps:
+          $ref: '#/components/schemas/PeriodCounts'
+        collected_rewards:
+          $ref: '#/components/schemas/PeriodCounts'
+        new_followers:
+          $ref: '#/components/schemas/PeriodCounts'
+        follower_count:
+          type: integer
+      required:
+      - venue_name
+      - dates
+      - taps
+      - visits
+      - stamps
+      - collected_rewards
+      - new_followers
+      - follower_count
+      additionalProperties: false
+    ReportedReview:
+      type: object
+      properties:
+        id:
+          type: string
+        author:
+          $ref: '#/components/schemas/ReviewAuthor'
+        stars:
+          type: integer
+        text:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        status:
+          $ref: '#/components/schemas/ReviewStatus'
+        created_at:
+          type: string
+          format: date-time
+        is_edited:
+          type: boolean
+        reply:
+          anyOf:
+          - $ref: '#/components/schemas/ReviewReply'
+          - type: 'null'
+        version:
+          type: integer
+        target_type:
+          type: string
+          enum:
+          - venue
+          - place
+        target_id:
+          type: string
+        target_name:
+          type: string
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewReportReason'
+      required:
+      - id
+      - author
+      - stars
+      - text
+      - photos
+      - status
+      - created_at
+      - is_edited
+      - reply
+      - version
+      - target_type
+      - target_id
+      - target_name
+      - reasons
+      additionalProperties: false
     ReportedStory:
       type: object
       properties:
@@ -9652,6 +10412,181 @@ components:
       - restored_count
       - skipped_count
       additionalProperties: false
+    ReviewAuthor:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+      additionalProperties: false
+    ReviewDecisionRequest:
+      type: object
+      properties:
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        decision:
+          enum:
+          - keep
+          - remove
+          type: string
+          description: |-
+            * `keep` - keep
+            * `remove` - remove
+          x-spec-enum-id: e2f8fe7651a8a8e2
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - base_version
+      - decision
+    ReviewDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        author:
+          $ref: '#/components/schemas/ReviewAuthor'
+        stars:
+          type: integer
+        text:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        status:
+          $ref: '#/components/schemas/ReviewStatus'
+        created_at:
+          type: string
+          format: date-time
+        is_edited:
+          type: boolean
+        reply:
+          anyOf:
+          - $ref: '#/components/schemas/ReviewReply'
+          - type: 'null'
+      required:
+      - id
+      - author
+      - stars
+      - text
+      - photos
+      - status
+      - created_at
+      - is_edited
+      - reply
+      additionalProperties: false
+    ReviewInputRequest:
+      type: object
+      properties:
+        stars:
+          type: integer
+          maximum: 5
+          minimum: 1
+        text:
+          type: string
+          default: ''
+          maxLength: 1000
+        photo_ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[0-9a-z]{16}$
+          maxItems: 4
+      required:
+      - stars
+    ReviewOverview:
+      type: object
+      properties:
+        star_counts:
+          type: array
+          items:
+            type: integer
+        target_name:
+          type: string
+        can_review:
+          type: boolean
+        own_review:
+          anyOf:
+          - $ref: '#/components/schemas/ReviewDetail'
+          - type: 'null'
+        latest_reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewDetail'
+      required:
+      - star_counts
+      - target_name
+      - can_review
+      - own_review
+      - latest_reviews
+      additionalProperties: false
+    ReviewReply:
+      type: object
+      properties:
+        text:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - text
+      - created_at
+      additionalProperties: false
+    ReviewReplyInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - text
+    ReviewReportReason:
+      type: string
+      enum:
+      - offensive
+      - spam
+      - fake
+      - personal_data
+      - other
+    ReviewReportRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - offensive
+          - spam
+          - fake
+          - personal_data
+          - other
+          type: string
+          description: |-
+            * `offensive` - Offensive
+            * `spam` - Spam
+            * `fake` - Fake
+            * `personal_data` - Personal Data
+            * `other` - Other
+          x-spec-enum-id: 473f46a6a59b48bb
+      required:
+      - reason
+    ReviewStatus:
+      type: string
+      enum:
+      - visible
+      - hidden
+      - approved
+      - removed
+      - resubmitted
+      - withdrawn
     Role:
       type: string
       enum:
@@ -10264,6 +11199,72 @@ components:
       - base_version
       - is_archived
       - table_label
+    TapBatchRequest:
+      type: object
+      properties:
+        taps:
+          type: array
+          items:
+            $ref: '#/components/schemas/TapRequest'
+          maxItems: 50
+      required:
+      - taps
+    TapCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        previous_total:
+          type: integer
+        daily_counts:
+          type: array
+          items:
+            type: integer
+        metric:
+          $ref: '#/components/schemas/TapMetric'
+      required:
+      - total
+      - previous_total
+      - daily_counts
+      - metric
+      additionalProperties: false
+    TapMetric:
+      type: string
+      enum:
+      - profile_view
+      - menu_open
+      - directions
+      - call
+      - ask
+    TapRequest:
+      type: object
+      properties:
+        venue_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+        metric:
+          enum:
+          - profile_view
+          - menu_open
+          - directions
+          - call
+          - ask
+          type: string
+          description: |-
+            * `profile_view` - Profile View
+            * `menu_open` - Menu Open
+            * `directions` - Directions
+            * `call` - Call
+            * `ask` - Ask
+          x-spec-enum-id: 48e57f8c3a281f88
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - metric
+      - occurred_at
+      - venue_id
     TargetType:
       type: string
       enum:
@@ -10358,10 +11359,13 @@ components:
           type: integer
         new_follower_count:
           type: integer
+        tap_count:
+          type: integer
       required:
       - stamp_count
       - collected_reward_count
       - new_follower_count
+      - tap_count
       additionalProperties: false
     Tokens:
       type: object
@@ -10594,6 +11598,88 @@ components:
           format: binary
       required:
       - file
+    VenueDetail:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        category:
+          $ref: '#/components/schemas/BusinessCategory'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
+        district:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        rating_average:
+          anyOf:
+          - type: number
+            format: double
+          - type: 'null'
+        rating_count:
+          type: integer
+        opening_hours:
+          $ref: '#/components/schemas/OpeningHours'
+        description:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        messaging_number:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        meal_helper_on:
+          type: boolean
+        menus:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuOverview'
+        stamp_offers:
+          type: array
+          items:
+            $ref: '#/components/schemas/VenueStampOffer'
+        campaigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignSummary'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+      required:
+      - id
+      - name
+      - category
+      - cover
+      - district
+      - lat
+      - lng
+      - rating_average
+      - rating_count
+      - opening_hours
+      - description
+      - address
+      - phone
+      - messaging_number
+      - photos
+      - meal_helper_on
+      - menus
+      - stamp_offers
+      - campaigns
+      - events
+      additionalProperties: false
     VenueReference:
       type: object
       properties:
@@ -10612,6 +11698,26 @@ components:
       - name
       - category
       - cover
+      additionalProperties: false
+    VenueStampOffer:
+      type: object
+      properties:
+        reward:
+          type: string
+        stamps_needed:
+          type: integer
+        stamp_count:
+          type: integer
+        program_id:
+          type: string
+        program_name:
+          type: string
+      required:
+      - reward
+      - stamps_needed
+      - stamp_count
+      - program_id
+      - program_name
       additionalProperties: false
     VenueSummary:
       type: object
@@ -10683,6 +11789,22 @@ components:
       required:
       - code
       - email
+    VisitFrequency:
+      type: object
+      properties:
+        min_visits:
+          type: integer
+        max_visits:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        customer_count:
+          type: integer
+      required:
+      - min_visits
+      - max_visits
+      - customer_count
+      additionalProperties: false
     VoucherCodeRequest:
       type: object
       properties:

@@ -5,6 +5,7 @@ from django.urls import include, path
 urlpatterns = [
     path("", include("apps.common.urls")),
     path("", include("apps.discovery.urls")),
+    path("", include("apps.venue_pages.urls")),
     path("", include("apps.accounts.urls")),
     path("", include("apps.uploads.urls")),
     path("", include("apps.notifications.urls")),
@@ -27,4 +28,6 @@ urlpatterns = [
     path("", include("apps.billing.urls")),
     path("", include("apps.console.urls")),
     path("", include("apps.operations.urls")),
+    path("", include("apps.reviews.urls")),
+    path("", include("apps.analytics.urls")),
 ]

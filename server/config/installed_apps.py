@@ -25,4 +25,6 @@ DOMAIN_APPS = [
     "apps.billing",
     "apps.console",
     "apps.operations",
+    "apps.reviews",
+    "apps.analytics",
 ]

@@ -15,6 +15,7 @@ class TodayFigures(TypedDict):
     stamp_count: int
     collected_reward_count: int
     new_follower_count: int
+    tap_count: int
 
 
 class ConsoleSummary(TypedDict):

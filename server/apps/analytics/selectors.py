@@ -1,0 +1,71 @@
+from collections import Counter, defaultdict
+from datetime import date, timedelta
+from typing import Any
+
+from django.db.models import QuerySet, Sum
+
+from apps.analytics.models import TapMetric
+from apps.analytics.schemas import PeriodCounts, ReportCard
+from apps.analytics.visits import get_customer_visits
+from apps.businesses.models import Business
+from apps.common.city_time import convert_to_city_time, get_city_today, get_day_start
+from apps.loyalty.selectors.cashier import get_effective_stamps
+
+
+def get_report_card(business: Business, day_count: int) -> ReportCard:
+    """Cover the `day_count` days that end today. The business's own team is not counted."""
+    start_date = get_city_today() - timedelta(days=day_count - 1)
+    dates = [start_date + timedelta(days=offset) for offset in range(day_count)]
+    previous_start_date = start_date - timedelta(days=day_count)
+
+    team_ids = list(business.memberships.values_list("user_id", flat=True))
+    stamps = get_effective_stamps(business).exclude(user__in=team_ids)
+    vouchers = business.vouchers.exclude(user__in=team_ids)
+    follows = business.follows.exclude(user__in=team_ids)
+    tap_counts = _get_tap_counts(business, previous_start_date)
+
+    def count_rows(rows: QuerySet[Any], time_field: str) -> PeriodCounts:
+        return _build_period_counts(_count_by_date(rows, time_field, previous_start_date), dates)
+
+    return {
+        "venue_name": business.name,
+        "dates": dates,
+        "taps": [
+            {"metric": metric, **_build_period_counts(tap_counts[metric], dates)}
+            for metric in TapMetric
+        ],
+        "visits": get_customer_visits(stamps, start_date),
+        "stamps": count_rows(stamps, "created_at"),
+        "collected_rewards": count_rows(vouchers, "collected_at"),
+        "new_followers": count_rows(follows, "created_at"),
+        "follower_count": follows.count(),
+    }
+
+
+def count_today_taps(business: Business) -> int:
+    stats = business.tap_stats.filter(date=get_city_today())
+    return int(stats.aggregate(total=Sum("count", default=0))["total"])
+
+
+def _get_tap_counts(business: Business, start_date: date) -> dict[str, Counter[date]]:
+    counts_by_metric: dict[str, Counter[date]] = defaultdict(Counter)
+    stats = business.tap_stats.filter(date__gte=start_date)
+    for metric, stat_date, count in stats.values_list("metric", "date", "count"):
+        counts_by_metric[metric][stat_date] = count
+    return counts_by_metric
+
+
+def _count_by_date(rows: QuerySet[Any], time_field: str, start_date: date) -> Counter[date]:
+    recent_rows = rows.filter(**{f"{time_field}__gte": get_day_start(start_date)})
+    instants = recent_rows.values_list(time_field, flat=True)
+    return Counter(convert_to_city_time(instant).date() for instant in instants)
+
+
+def _build_period_counts(counts: Counter[date], dates: list[date]) -> PeriodCounts:
+    """`counts` starts at the first day of the previous period."""
+    daily_counts = [counts[day] for day in dates]
+    return {
+        "total": sum(daily_counts),
+        "previous_total": sum(count for day, count in counts.items() if day < dates[0]),
+        "daily_counts": daily_counts,
+    }

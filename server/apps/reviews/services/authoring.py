@@ -1,0 +1,113 @@
+"""A member's writes to their own reviews."""
+
+from collections.abc import Sequence
+
+from django.db import transaction
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.errors import ApiError
+from apps.reviews.models import (
+    PUBLIC_STATUSES,
+    QUEUED_STATUSES,
+    Review,
+    ReviewPhoto,
+    ReviewStatus,
+)
+from apps.reviews.targets import (
+    ReviewTarget,
+    get_review_target,
+    is_team_member,
+    lock_target,
+    update_rating,
+)
+from apps.uploads.models import Upload
+from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
+
+STATUS_AFTER_EDIT: dict[str, ReviewStatus] = {
+    ReviewStatus.VISIBLE: ReviewStatus.VISIBLE,
+    ReviewStatus.APPROVED: ReviewStatus.VISIBLE,
+    ReviewStatus.HIDDEN: ReviewStatus.HIDDEN,
+    ReviewStatus.REMOVED: ReviewStatus.RESUBMITTED,
+    ReviewStatus.RESUBMITTED: ReviewStatus.RESUBMITTED,
+    ReviewStatus.WITHDRAWN: ReviewStatus.RESUBMITTED,
+}
+
+
+@transaction.atomic
+def save_review(
+    *, user: User, target: ReviewTarget, stars: int, text: str, photo_ids: Sequence[str]
+) -> Review:
+    """Create the review of `target` by `user`, or replace its content."""
+    if is_team_member(target, user.id):
+        raise ApiError(403, "own_venue_review", f"The user is in the team of venue {target.id}.")
+    lock_target(target)
+    review, is_new = target.reviews.select_for_update().get_or_create(
+        user=user, defaults={"stars": stars, "text": text}
+    )
+    attached_ids = _get_photo_ids(review)
+    check_attachable_uploads(user=user, upload_ids=photo_ids, attached_ids=attached_ids)
+    is_changed = (review.stars, review.text, attached_ids) != (stars, text, list(photo_ids))
+    if not is_new and (is_changed or review.status == ReviewStatus.WITHDRAWN):
+        _apply_edit(review, stars=stars, text=text)
+    if attached_ids != list(photo_ids):
+        _replace_photos(review, photo_ids)
+    update_rating(target)
+    return review
+
+
+@transaction.atomic
+def delete_review(*, user: User, target: ReviewTarget) -> None:
+    lock_target(target)
+    review = target.reviews.select_for_update().filter(user=user).first()
+    if review is None:
+        return
+    _replace_photos(review, [])
+    if review.status in PUBLIC_STATUSES:
+        review.delete()
+    else:
+        review.status = ReviewStatus.WITHDRAWN
+        review.text = review.reply_text = ""
+        review.queued_at = review.replied_at = None
+        review.save()
+    update_rating(target)
+
+
+@transaction.atomic
+def delete_member_reviews(*, user: User) -> None:
+    """Delete every review by `user` and recompute the ratings. Call it before deleting `user`."""
+    reviews = list(user.reviews.select_related("business", "place").order_by("business", "place"))
+    targets = [get_review_target(review) for review in reviews]
+    for target in targets:
+        lock_target(target)
+    for review in reviews:
+        _replace_photos(review, [])
+        review.delete()
+    for target in targets:
+        update_rating(target)
+
+
+def _apply_edit(review: Review, *, stars: int, text: str) -> None:
+    review.stars = stars
+    review.text = text
+    review.edited_at = timezone.now()
+    review.version += 1
+    review.status = STATUS_AFTER_EDIT[review.status]
+    if review.status in QUEUED_STATUSES and review.queued_at is None:
+        review.queued_at = review.edited_at
+    review.save()
+
+
+def _get_photo_ids(review: Review) -> list[str]:
+    return list(review.photos.values_list("upload_id", flat=True))
+
+
+def _replace_photos(review: Review, photo_ids: Sequence[str]) -> None:
+    detached_ids = set(_get_photo_ids(review)) - set(photo_ids)
+    review.photos.all().delete()
+    ReviewPhoto.objects.bulk_create(
+        ReviewPhoto(review=review, upload_id=photo_id, position=position)
+        for position, photo_id in enumerate(photo_ids)
+    )
+    if detached_ids:
+        delete_unattached_uploads(Upload.objects.filter(id__in=detached_ids))

@@ -1,0 +1,37 @@
+"""The venue page, which reads across the other apps. Its reviews have their own route."""
+
+from functools import lru_cache
+
+from django.db.models import Count, F
+
+from apps.businesses.selectors import build_venue_profile, get_listed_businesses
+from apps.campaigns.selectors import get_venue_campaigns
+from apps.events.selectors import get_upcoming_events
+from apps.loyalty.selectors.venue import get_venue_stamp_offers
+from apps.menus.choices import MenuKind
+from apps.menus.models import MenuItem
+from apps.venue_pages.schemas import MenuOverview, VenueDetail
+
+MAX_CACHED_MENU_OVERVIEWS = 10_000
+
+
+def get_venue_detail(venue_id: str, viewer_id: str | None) -> VenueDetail:
+    """Raise `DoesNotExist` if the venue is unknown or not listed."""
+    business = get_listed_businesses().annotate(menu_revision=F("menu__revision")).get(id=venue_id)
+    return {
+        **build_venue_profile(business),
+        "menus": _get_menu_overviews(business.id, business.menu_revision),
+        "stamp_offers": get_venue_stamp_offers(business, viewer_id),
+        "campaigns": get_venue_campaigns(business.id),
+        "events": get_upcoming_events(business.id),
+    }
+
+
+@lru_cache(maxsize=MAX_CACHED_MENU_OVERVIEWS)
+def _get_menu_overviews(business_id: str, menu_revision: str | None) -> list[MenuOverview]:
+    """`menu_revision` is part of the cache key: every menu change produces a new one."""
+    items = MenuItem.objects.filter(business_id=business_id, is_active=True)
+    item_counts = dict(items.values_list("section__kind").annotate(Count("id")))
+    return [
+        {"kind": kind, "item_count": item_counts[kind]} for kind in MenuKind if kind in item_counts
+    ]
