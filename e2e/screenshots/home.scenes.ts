@@ -1,3 +1,4 @@
+import {dragCard} from '../support/deck';
 import {defineScene, expect} from '../support/scenes';
 
 defineScene('home', async ({openApp, selectText, capture}) => {
@@ -7,10 +8,7 @@ defineScene('home', async ({openApp, selectText, capture}) => {
   await card.waitFor();
   await capture('deck');
 
-  await card.hover();
-  await page.mouse.down();
-  await card.hover({position: {x: 270, y: 150}});
-  await page.mouse.move(300, 380, {steps: 6});
+  await dragCard(page, 130);
   await capture('swipe');
   await page.mouse.up();
 

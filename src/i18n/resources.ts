@@ -30,3 +30,5 @@ export {team} from './locales/team';
 export {billing} from './locales/billing';
 export {adminBusinesses} from './locales/adminBusinesses';
 export {adminConsole} from './locales/adminConsole';
+export {nearby} from './locales/nearby';
+export {search} from './locales/search';

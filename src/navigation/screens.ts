@@ -19,6 +19,8 @@ import {teamRoutes} from '../features/team/routes';
 import {authRoutes} from '../features/auth/routes';
 import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
+import {searchRoutes} from '../features/search/routes';
+import {nearbyRoutes} from '../features/nearby/routes';
 import {favouriteRoutes} from '../features/favourites/routes';
 import {storyRoutes} from '../features/stories/routes';
 import {guideRoutes} from '../features/guides/routes';
@@ -44,6 +46,8 @@ export const featureRoutes: FeatureRoutes[] = [
   authRoutes,
   onboardingRoutes,
   homeRoutes,
+  searchRoutes,
+  nearbyRoutes,
   favouriteRoutes,
   storyRoutes,
   guideRoutes,

@@ -1,21 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AllergenExclusionPicker} from '../../../components/AllergenExclusionPicker';
-import {BottomSheet} from '../../../components/BottomSheet';
-import {Button} from '../../../components/Button';
+import {AllergenExclusionSheet} from '../../../components/AllergenExclusionSheet';
 import {IconButton} from '../../../components/IconButton';
-import {Text} from '../../../components/Text';
 import {getExclusionNames} from '../../../i18n/allergenNames';
 import {useAppSelector} from '../../../store/hooks';
 
 /** Opens the sheet in which the diner chooses the allergens to mark. */
 export function AllergenButton() {
-  const {t} = useTranslation(['allergens', 'common']);
+  const {t} = useTranslation('allergens');
   const [isOpen, setIsOpen] = useState(false);
   const names = getExclusionNames(
     useAppSelector(state => state.preferences.allergenExclusions),
   );
-  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
@@ -25,16 +21,11 @@ export function AllergenButton() {
         badgeCount={names.length}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet
+      <AllergenExclusionSheet
         isVisible={isOpen}
-        onClose={closeSheet}
-        title={t('exclusions.title')}
-        footer={
-          <Button label={t('common:actions.done')} onPress={closeSheet} />
-        }>
-        <Text color="textSecondary">{t('exclusions.explanation')}</Text>
-        <AllergenExclusionPicker />
-      </BottomSheet>
+        explanation={t('exclusions.explanation')}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

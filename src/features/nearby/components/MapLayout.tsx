@@ -1,0 +1,156 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {City} from '../../../api/city';
+import type {Pin} from '../../../api/nearby';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {OfflineBanner} from '../../../components/OfflineBanner';
+import {SlideIn} from '../../../components/SlideIn';
+import {usePlatform} from '../../../platform/PlatformContext';
+import {useApiErrors} from '../../../services/useApiErrors';
+import {applyOpacity} from '../../../theme/colors';
+import {createStyles} from '../../../theme/createStyles';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {useEmptyAdvice} from '../useEmptyAdvice';
+import type {NearbyState} from '../useNearby';
+import {AdviceCard} from './AdviceCard';
+import {FilterBar} from './FilterBar';
+import {LocationBanner} from './LocationBanner';
+import {NearbyMap, type NearbyMapHandle} from './NearbyMap';
+import {PinCard} from './PinCard';
+
+const NO_PINS: Pin[] = [];
+
+interface MapLayoutProps {
+  city: City;
+  nearby: NearbyState;
+  onShowList: () => void;
+}
+
+/** The full-screen map with its floating controls. */
+export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
+  const {t} = useTranslation(['nearby', 'common']);
+  const styles = useStyles();
+  const {colors, spacing} = useTheme();
+  const {Gradient} = usePlatform();
+  const insets = useSafeAreaInsets();
+  const {getErrorMessage} = useApiErrors();
+  const emptyAdvice = useEmptyAdvice(city, nearby);
+  const mapRef = useRef<NearbyMapHandle>(null);
+  const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
+  const {position, positionStatus, filters, pinsQuery, listQuery} = nearby;
+  const pins = pinsQuery.data;
+  const selectedPin = pins?.find(pin => pin.id === selectedPinId);
+
+  function renderCard() {
+    if (selectedPin) {
+      return (
+        <SlideIn distance={spacing.xl}>
+          <PinCard
+            pin={selectedPin}
+            listedTarget={listQuery.data?.find(
+              ({summary}) => summary.id === selectedPin.id,
+            )}
+            position={position}
+          />
+        </SlideIn>
+      );
+    }
+    if (!pins && pinsQuery.error) {
+      return (
+        <AdviceCard
+          title={t('common:errorState.title')}
+          message={getErrorMessage(pinsQuery.error)}
+          action={{
+            label: t('common:actions.retry'),
+            onPress: () => pinsQuery.refetch(),
+          }}
+        />
+      );
+    }
+    const isEmpty = pins?.length === 0 && !pinsQuery.isPlaceholderData;
+    return isEmpty ? <AdviceCard {...emptyAdvice} /> : null;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <NearbyMap
+        ref={mapRef}
+        center={position ?? city}
+        radiusKm={filters.radiusKm}
+        pins={pins ?? NO_PINS}
+        selectedPin={selectedPin}
+        showsUserLocation={positionStatus === 'ready'}
+        onSelectPin={setSelectedPinId}
+      />
+      <View style={[styles.top, {paddingTop: insets.top + spacing.sm}]}>
+        <Gradient
+          colors={[
+            applyOpacity(colors.background, 0.92),
+            applyOpacity(colors.background, 0),
+          ]}
+          locations={[0.75, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+        <FilterBar filters={filters} onChange={nearby.changeFilters} />
+        {!selectedPin && (
+          <LocationBanner
+            status={positionStatus}
+            onRequestPosition={nearby.showOwnPosition}
+          />
+        )}
+        {pins && <OfflineBanner style={styles.offlineBanner} />}
+      </View>
+      <View style={styles.bottom}>
+        <View style={styles.controls}>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="format-list-bulleted"
+            label={
+              pins
+                ? t('showListWithCount', {count: pins.length})
+                : t('showList')
+            }
+            isLoading={pinsQuery.isPending || pinsQuery.isPlaceholderData}
+            onPress={onShowList}
+          />
+          <IconButton
+            icon="crosshairs-gps"
+            label={t('recenter')}
+            onPress={() => {
+              nearby.showOwnPosition();
+              mapRef.current?.showRadius();
+            }}
+          />
+        </View>
+        {renderCard()}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  top: {gap: spacing.sm, paddingBottom: spacing.xl, pointerEvents: 'box-none'},
+  offlineBanner: {
+    marginHorizontal: spacing.gutter,
+    backgroundColor: colors.surface,
+  },
+  bottom: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.lg,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+}));

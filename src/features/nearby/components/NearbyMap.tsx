@@ -1,0 +1,166 @@
+import {
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import type {Pin} from '../../../api/nearby';
+import {BottomSheet} from '../../../components/BottomSheet';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
+import {MapPin} from '../../../components/MapPin';
+import {usePlatform} from '../../../platform/PlatformContext';
+import type {
+  Coordinates,
+  MapMarker,
+  MapViewHandle,
+} from '../../../platform/types';
+import {applyOpacity} from '../../../theme/colors';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {
+  buildPinIndex,
+  type Cluster,
+  getClusterPins,
+  getExpansionRegion,
+  getRadiusRegion,
+  getVisibleGroups,
+} from '../clusters';
+import {pinVisuals} from '../filters';
+import {ClusterBubble} from './ClusterBubble';
+
+const SELECTED_PIN_SIZE = 50;
+
+export interface NearbyMapHandle {
+  showRadius(): void;
+}
+
+interface NearbyMapProps {
+  ref: Ref<NearbyMapHandle>;
+  center: Coordinates;
+  radiusKm: number;
+  pins: readonly Pin[];
+  selectedPin: Pin | undefined;
+  showsUserLocation: boolean;
+  onSelectPin: (pinId: string | null) => void;
+}
+
+export function NearbyMap({
+  ref,
+  center: {lat, lng},
+  radiusKm,
+  pins,
+  selectedPin,
+  showsUserLocation,
+  onSelectPin,
+}: NearbyMapProps) {
+  const {t} = useTranslation('nearby');
+  const {scheme, colors, tones} = useTheme();
+  const {MapView} = usePlatform();
+  const {width} = useWindowDimensions();
+  const mapRef = useRef<MapViewHandle>(null);
+  const radiusRegion = useMemo(
+    () => getRadiusRegion({lat, lng}, radiusKm),
+    [lat, lng, radiusKm],
+  );
+  const [region, setRegion] = useState(radiusRegion);
+  const [stackedPins, setStackedPins] = useState<Pin[]>([]);
+  const index = useMemo(() => buildPinIndex(pins), [pins]);
+
+  useEffect(() => {
+    mapRef.current?.animateToRegion(radiusRegion);
+  }, [radiusRegion]);
+  useImperativeHandle(ref, () => ({
+    showRadius: () => mapRef.current?.animateToRegion(radiusRegion),
+  }));
+
+  function expandCluster(cluster: Cluster) {
+    const expansionRegion = getExpansionRegion(index, cluster, width);
+    if (expansionRegion) {
+      mapRef.current?.animateToRegion(expansionRegion);
+    } else {
+      setStackedPins(getClusterPins(index, cluster));
+    }
+  }
+
+  function buildClusterMarker(cluster: Cluster): MapMarker {
+    const {clusterId, pinCount} = cluster;
+    return {
+      id: `cluster:${clusterId}:${pinCount}:${scheme}`,
+      coordinates: cluster,
+      content: <ClusterBubble pinCount={pinCount} />,
+      accessibilityLabel: t('map.cluster', {count: pinCount}),
+      onPress: () => expandCluster(cluster),
+    };
+  }
+
+  function buildPinMarker(pin: Pin): MapMarker {
+    const visual = pinVisuals[pin.category];
+    const isSelected = pin.id === selectedPin?.id;
+    return {
+      id: `pin:${pin.id}:${pin.category}:${isSelected}`,
+      coordinates: pin,
+      content: isSelected ? (
+        <MapPin
+          visual={{...visual, color: colors.accentFill}}
+          size={SELECTED_PIN_SIZE}
+        />
+      ) : (
+        <MapPin visual={visual} />
+      ),
+      accessibilityLabel: pin.name,
+      zIndex: isSelected ? 2 : 1,
+      onPress: () => onSelectPin(pin.id),
+    };
+  }
+
+  const markers = getVisibleGroups(index, region, width)
+    .filter(group => 'clusterId' in group || group.id !== selectedPin?.id)
+    .concat(selectedPin ?? [])
+    .map(group =>
+      'clusterId' in group ? buildClusterMarker(group) : buildPinMarker(group),
+    );
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        initialRegion={radiusRegion}
+        colorScheme={scheme}
+        accessibilityLabel={t('map.label')}
+        markers={markers}
+        circle={{
+          center: {lat, lng},
+          radiusMeters: radiusKm * 1000,
+          strokeColor: tones.accent.border,
+          fillColor: applyOpacity(colors.accent, 0.06),
+        }}
+        showsUserLocation={showsUserLocation}
+        onPress={() => onSelectPin(null)}
+        onRegionChangeComplete={setRegion}
+        style={StyleSheet.absoluteFill}
+      />
+      <BottomSheet
+        isVisible={stackedPins.length > 0}
+        onClose={() => setStackedPins([])}
+        title={t('map.sameAddress')}>
+        <ListGroup>
+          {stackedPins.map(pin => (
+            <ListRow
+              key={pin.id}
+              leading={<MapPin visual={pinVisuals[pin.category]} />}
+              title={pin.name}
+              onPress={() => {
+                setStackedPins([]);
+                onSelectPin(pin.id);
+              }}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </>
+  );
+}

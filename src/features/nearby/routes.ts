@@ -1,0 +1,6 @@
+export const nearbyRoutes: FeatureRoutes = {
+  Nearby: {
+    path: 'nearby',
+    getComponent: () => require('./NearbyScreen').NearbyScreen,
+  },
+};

@@ -1,0 +1,6 @@
+export const searchRoutes: FeatureRoutes = {
+  Search: {
+    path: 'search',
+    getComponent: () => require('./SearchScreen').SearchScreen,
+  },
+};
