@@ -1,6 +1,7 @@
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type Schemas} from './client';
+import {feedKeys} from './feed';
 import {
   defineWrite,
   onWrite,
@@ -35,7 +36,7 @@ const setFollowWrite = defineWrite(
       {name},
     ),
     resourceKey: `follow:${venue_id}`,
-    invalidates: [followKeys.all],
+    invalidates: [followKeys.all, feedKeys.all],
   }),
 );
 

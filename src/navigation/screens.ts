@@ -21,6 +21,7 @@ import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
 import {searchRoutes} from '../features/search/routes';
 import {nearbyRoutes} from '../features/nearby/routes';
+import {FavouritesPreloader} from '../features/favourites/FavouritesPreloader';
 import {favouriteRoutes} from '../features/favourites/routes';
 import {storyRoutes} from '../features/stories/routes';
 import {guideRoutes} from '../features/guides/routes';
@@ -62,5 +63,6 @@ export const backgroundComponents: ComponentType[] = [
   WriteFailureNotifier,
   AccountLanguageSync,
   SessionExpiryNotifier,
+  FavouritesPreloader,
   // One line per component.
 ];
