@@ -1,0 +1,62 @@
+import {PENDING_BUSINESS_ID} from '../support/businesses';
+import {defineScene} from '../support/scenes';
+
+defineScene('editor console', async ({openApp, selectText, capture}) => {
+  const app = await openApp({path: '/admin', account: 'editor'});
+  const {page} = app;
+  const getButton = (english: string, turkish: string) =>
+    page.getByRole('button', {name: selectText(english, turkish)}).last();
+  await getButton('Decision log', 'Karar geçmişi').waitFor();
+  await capture('01-home');
+
+  await getButton('Businesses', 'İşletmeler').click();
+  await page.getByText(/^Zeytin/).waitFor();
+  await capture('02-applications');
+  await page.getByRole('tab').nth(1).click();
+  await page.getByText('Adalar Sahne').waitFor();
+  await capture('03-listed');
+  await page.getByRole('tab').nth(3).click();
+  await page
+    .getByText(selectText('No suspended businesses', 'Askıda işletme yok'))
+    .waitFor();
+  await capture('04-empty');
+
+  await app.openLink(`/admin/businesses/${PENDING_BUSINESS_ID}`);
+  await getButton('Assign an owner', 'Sahip ata').waitFor();
+  await capture('05-application');
+  await getButton('Reject', 'Reddet').click();
+  await capture('06-reason');
+  await getButton('Close', 'Kapat').click();
+
+  await app.openLink('/admin/upgrades');
+  await page
+    .getByText(/Yıllık fatura/)
+    .first()
+    .waitFor();
+  await capture('07-upgrades');
+  await getButton('Record payment', 'Ödemeyi kaydet').click();
+  await page.getByRole('radio').last().click();
+  await capture('08-payment');
+  await getButton('Record payment', 'Ödemeyi kaydet').click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+
+  await app.openLink('/admin/decisions');
+  await page
+    .getByText(/^(Payment recorded|Ödeme kaydedildi) ·/)
+    .first()
+    .waitFor();
+  await capture('09-decision-log');
+});
+
+defineScene(
+  'editor console as a member',
+  async ({openApp, selectText, capture}) => {
+    const {page} = await openApp({path: '/admin', account: 'member'});
+    await page
+      .getByText(
+        selectText('You don’t have permission', 'Bunu yapmaya yetkin yok'),
+      )
+      .waitFor();
+    await capture('10-denied');
+  },
+);
