@@ -1,8 +1,25 @@
+import {execFileSync} from 'node:child_process';
+
+import {PYTHON_PATH} from '../scripts/paths';
 import {expect, test} from './support/fixtures';
 
 const TABLE_CODES_PATH = '/console/koprubasi0000000/table-codes';
 
-test('the QR code of a new table opens the menu on the web and in the app', async ({
+// The PDF renderer and the decoder are the server's development packages.
+const DECODE_PDF_SCRIPT = `
+import sys, pypdfium2, zxingcpp
+page = pypdfium2.PdfDocument(sys.stdin.buffer.read())[0]
+print(zxingcpp.read_barcode(page.render(scale=2).to_pil()).text)
+`;
+
+function decodeQrCode(pdf: ArrayBuffer): string {
+  return execFileSync(PYTHON_PATH, ['-c', DECODE_PDF_SCRIPT], {
+    input: Buffer.from(pdf),
+    encoding: 'utf8',
+  }).trim();
+}
+
+test('the printed card of a new table opens the menu on the web and in the app', async ({
   openApp,
 }) => {
   const owner = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
@@ -11,13 +28,24 @@ test('the QR code of a new table opens the menu on the web and in the app', asyn
   await owner.page.getByLabel('How many?').fill('3');
   await owner.page.getByRole('button', {name: 'Create codes'}).click();
   await owner.page.getByRole('button', {name: /Garden 3/}).click();
-  await owner.page.getByLabel('QR code of Garden 3').waitFor();
+  await owner.page.getByRole('button', {name: 'Print this card'}).click();
+  await expect.poll(() => owner.readDeviceLog('sharedFiles')).toHaveLength(1);
+  const [file] = await owner.readDeviceLog('sharedFiles');
 
-  const url = await owner.readQrCode();
+  const url = decodeQrCode(await (await fetch(file!.url)).arrayBuffer());
 
   expect(await (await fetch(url)).text()).toContain('Garden 3');
   const guest = await openApp({path: new URL(url).pathname});
   await expect(guest.page.getByText(/Garden 3/)).toBeVisible();
+});
+
+test('a table shows its QR code on screen', async ({openApp}) => {
+  const app = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+
+  await app.page.getByRole('button', {name: /Masa 7/}).click();
+
+  await app.page.getByLabel('QR code of Masa 7').waitFor();
+  expect(await app.readQrCode()).toMatch(/\/t\/DEM0CAFE$/);
 });
 
 test('renaming a table keeps its code', async ({openApp, server}) => {

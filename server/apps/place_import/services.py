@@ -72,6 +72,7 @@ def _get_content(place: Place) -> dict[str, Any]:
 
 def _plan_place(values: dict[str, Any], stored_place: Place | None) -> PlannedPlace:
     """Validate `values`, completed from `stored_place`, by the rules of the editor console."""
+    merged_values: dict[str, Any]
     if stored_place:
         merged_values = _get_content(stored_place) | values | {"name": stored_place.name}
         # A file has no holiday hours, so the stored ones are kept.

@@ -12,6 +12,7 @@ from pathlib import Path
 
 import charset_normalizer
 import openpyxl
+from openpyxl.worksheet.worksheet import Worksheet
 
 from apps.spreadsheets.formulas import unescape_formula
 from apps.spreadsheets.tables import (
@@ -32,7 +33,9 @@ TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 # In order of preference: a comma is the most likely of them to occur inside a cell.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LINE_COUNT = 200
-MAX_WORKSHEET_ROW_NUMBER = 1_048_576
+# The last row of a worksheet.
+MAX_ROW_NUMBER = 1_048_576
+EMPTY_ROW_BYTES = 16
 INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\ufeff]")
 
 
@@ -86,7 +89,7 @@ def _collect_rows(records: Iterable[tuple[Cell, ...]]) -> list[Row]:
     """Number `records` and drop the empty ones, stopping as soon as the row limit is exceeded."""
     rows = []
     for line_number, cells in enumerate(records, start=1):
-        if any(cell != "" for cell in cells):
+        if cells.count("") < len(cells):
             rows.append(Row(line_number, cells))
             check_data_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
     return rows
@@ -98,7 +101,9 @@ def _clean_text(text: str) -> str:
 
 
 def _read_delimited_text(text: str) -> Sheet:
-    lines = io.StringIO(text, newline=None).readlines()
+    lines = io.StringIO(text.rstrip("\r\n"), newline=None).readlines()
+    if len(lines) > MAX_ROW_NUMBER:
+        check_data_row_count(len(lines))
     sample_lines = list(islice(filter(str.strip, lines), DELIMITER_SAMPLE_LINE_COUNT))
     delimiter = max(DELIMITERS, key=lambda value: sum(value in line for line in sample_lines))
     try:
@@ -123,7 +128,8 @@ def _split_records(
     line_number = 1
     try:
         for record in reader:
-            yield tuple(unescape_formula(_clean_text(text)) for text in record[:MAX_COLUMN_COUNT])
+            texts = record[:MAX_COLUMN_COUNT]
+            yield tuple(map(unescape_formula, map(_clean_text, texts))) if any(texts) else ()
             line_number += 1
     except csv.Error as error:
         raise TableError(
@@ -133,41 +139,51 @@ def _split_records(
         ) from error
 
 
+class _SizeBudget:
+    """Bounds a workbook's expanded size, which shared strings and skipped rows make unlimited."""
+
+    def __init__(self) -> None:
+        self._remaining_byte_count = MAX_UNZIPPED_MEGABYTES * 1024 * 1024
+
+    def consume_bytes(self, byte_count: int) -> None:
+        self._remaining_byte_count -= byte_count
+        if self._remaining_byte_count < 0:
+            raise TableError(
+                "workbook_too_large",
+                f"The workbook is larger than {MAX_UNZIPPED_MEGABYTES} MB when unzipped.",
+                max_megabytes=MAX_UNZIPPED_MEGABYTES,
+            )
+
+
 def _read_workbook(content: bytes) -> list[Sheet]:
     try:
-        _check_unzipped_size(content)
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            _SizeBudget().consume_bytes(sum(entry.file_size for entry in archive.infolist()))
         workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        sheets = []
-        for worksheet in workbook.worksheets:
-            if worksheet.sheet_state == "visible":
-                # Explicit bounds override the stored dimensions, which exporters often get wrong.
-                records = worksheet.iter_rows(
-                    max_row=MAX_WORKSHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
-                )
-                sheets.append(Sheet(worksheet.title, _collect_rows(map(_convert_record, records))))
+        budget = _SizeBudget()
+        return [
+            Sheet(worksheet.title, _collect_rows(_iterate_records(worksheet, budget)))
+            for worksheet in workbook.worksheets
+            if worksheet.sheet_state == "visible"
+        ]
     except TableError:
         raise
     except Exception as error:
         # openpyxl has no base exception: a damaged part raises whatever its parser raises.
         raise _build_format_error() from error
-    return sheets
 
 
-def _check_unzipped_size(content: bytes) -> None:
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        byte_count = sum(entry.file_size for entry in archive.infolist())
-    if byte_count > MAX_UNZIPPED_MEGABYTES * 1024 * 1024:
-        raise TableError(
-            "workbook_too_large",
-            f"The workbook is larger than {MAX_UNZIPPED_MEGABYTES} MB when unzipped.",
-            max_megabytes=MAX_UNZIPPED_MEGABYTES,
-        )
-
-
-def _convert_record(values: tuple[object, ...]) -> tuple[Cell, ...]:
-    if values.count(None) == len(values):
-        return ()
-    return tuple("" if value is None else _convert_value(value) for value in values)
+def _iterate_records(worksheet: Worksheet, budget: _SizeBudget) -> Iterator[tuple[Cell, ...]]:
+    # Explicit bounds override the stored dimensions, which exporters often get wrong.
+    for values in worksheet.iter_rows(
+        max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
+    ):
+        if values.count(None) == len(values):
+            budget.consume_bytes(EMPTY_ROW_BYTES)
+            yield ()
+        else:
+            budget.consume_bytes(sum(len(value) for value in values if isinstance(value, str)))
+            yield tuple("" if value is None else _convert_value(value) for value in values)
 
 
 def _convert_value(value: object) -> Cell:

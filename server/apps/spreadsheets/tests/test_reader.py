@@ -91,3 +91,9 @@ def test_refuses_workbook_that_unzips_past_the_limit():
         archive.writestr("xl/sharedStrings.xml", bytes(MAX_UNZIPPED_MEGABYTES * 1024 * 1024 + 1))
 
     assert get_error(output.getvalue()).code == "workbook_too_large"
+
+
+def test_refuses_workbook_whose_repeated_text_expands_past_the_limit():
+    content = build_workbook({"Menü": [["x" * 32_000] * 10] * 70})
+
+    assert get_error(content).code == "workbook_too_large"

@@ -2,6 +2,7 @@
 
 import io
 from functools import partial
+from typing import Any
 from xml.sax.saxutils import escape
 
 from reportlab.lib.enums import TA_RIGHT
@@ -119,7 +120,7 @@ def _build_item_table(item: DisplayedItem) -> Table:
         ]
         for index, size in enumerate(item.sizes)
     ]
-    table_style = [
+    table_style: list[Any] = [
         ("FONTNAME", (0, 0), (-1, -1), style.REGULAR_FONT),
         ("VALIGN", (0, 0), (-1, -1), "TOP"),
         ("LEFTPADDING", (0, 0), (-1, -1), 0),

@@ -2,6 +2,7 @@
 
 from functools import cache
 from pathlib import Path
+from typing import cast
 
 from reportlab.lib.colors import HexColor
 from reportlab.pdfbase import pdfmetrics
@@ -27,6 +28,6 @@ def register_fonts() -> None:
 
 def remove_unprintable_characters(text: str) -> str:
     """Return `text` on one line, without the characters that Inter lacks, such as emoji."""
-    glyphs = pdfmetrics.getFont(REGULAR_FONT).face.charToGlyph
+    glyphs = cast(TTFont, pdfmetrics.getFont(REGULAR_FONT)).face.charToGlyph
     words = ("".join(letter for letter in word if ord(letter) in glyphs) for word in text.split())
     return " ".join(filter(None, words))

@@ -4,13 +4,10 @@ import {z} from 'zod';
 
 import {useCreateTables} from '../../../api/tableCodes';
 import {Banner} from '../../../components/Banner';
-import {BottomSheet} from '../../../components/BottomSheet';
-import {Button} from '../../../components/Button';
-import {FormError} from '../../../components/form/FormError';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {NumberField} from '../../../components/form/NumberField';
 import {TextField} from '../../../components/form/TextField';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {
   buildNumberedLabels,
   MAX_BATCH_SIZE,
@@ -36,7 +33,6 @@ export function AddTablesSheet({
   onClose,
 }: AddTablesSheetProps) {
   const {t} = useTranslation('tableCodes');
-  const {setFormErrors} = useApiErrors();
   const createTables = useCreateTables();
   const form = useZodForm(batchSchema, {
     prefix: t('add.defaultPrefix'),
@@ -49,27 +45,13 @@ export function AddTablesSheet({
     ? buildNumberedLabels(batch.prefix, batch.count, takenLabels)
     : [];
 
-  const submit = form.handleSubmit(async () => {
-    try {
-      await createTables({businessId, labels});
-      onClose();
-    } catch (error) {
-      setFormErrors(error, form);
-    }
-  });
-
   return (
-    <BottomSheet
-      isVisible
+    <FormSheet
+      form={form}
       title={t('add.title')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('add.submit')}
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }>
+      submitLabel={t('add.submit')}
+      onSubmit={() => createTables({businessId, labels})}
+      onClose={onClose}>
       <TextField
         control={form.control}
         name="prefix"
@@ -80,8 +62,7 @@ export function AddTablesSheet({
       {labels.length > 0 && (
         <Banner icon="qrcode" message={summarizeLabels(labels)} />
       )}
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {BottomSheet} from '../../../components/BottomSheet';
-import {Button} from '../../../components/Button';
-import {FormError} from '../../../components/form/FormError';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
-import {useConfirmDiscard} from '../../../components/form/useDiscardGuard';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {isLabelTaken, MAX_LABEL_LENGTH} from '../tableLabels';
 
 interface RenameTableSheetProps {
@@ -24,8 +20,6 @@ export function RenameTableSheet({
   onClose,
 }: RenameTableSheetProps) {
   const {t} = useTranslation(['tableCodes', 'common']);
-  const {setFormErrors} = useApiErrors();
-  const confirmDiscard = useConfirmDiscard();
   const labelSchema = z
     .string()
     .trim()
@@ -33,45 +27,21 @@ export function RenameTableSheet({
     .max(MAX_LABEL_LENGTH)
     .refine(value => !isLabelTaken(value, takenLabels), t('table.labelTaken'));
   const form = useZodForm(z.object({label: labelSchema}), {label});
-  const {isDirty, isSubmitting} = form.formState;
-
-  const submit = form.handleSubmit(async values => {
-    try {
-      await onSave(values.label);
-      onClose();
-    } catch (error) {
-      setFormErrors(error, form);
-    }
-  });
-
-  async function close() {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
 
   return (
-    <BottomSheet
-      isVisible
+    <FormSheet
+      form={form}
       title={t('table.rename')}
-      onClose={close}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }>
+      submitLabel={t('common:actions.save')}
+      onSubmit={values => onSave(values.label)}
+      onClose={onClose}>
       <TextField
         autoFocus
         control={form.control}
         name="label"
         label={t('table.label')}
         hint={t('table.labelHint')}
-        returnKeyType="done"
-        onSubmitEditing={() => submit()}
       />
-      <FormError control={form.control} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
