@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
+import {createPhoto} from './support/images';
 import {waitForStoredCache} from './support/offline';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 import type {TestApp} from './support/TestApp';
@@ -157,4 +158,47 @@ test('fifty writes are applied once and in order through every interruption', as
     ...expectedWrites,
   ]);
   expect(readAppliedWrites(server, 'owner@damga.test')).toEqual(setupWrites);
+});
+
+test('an offline edit with a photo meets a newer edit, and the owner keeps theirs', async ({
+  openApp,
+  server,
+}) => {
+  const profilePath = '/businesses/koprubasi0000000/profile';
+  const api = await server.signIn('owner');
+  const profile = await api.get(profilePath);
+  const app = await openApp({
+    path: '/console/koprubasi0000000/profile?section=photos',
+    account: 'owner',
+  });
+  const {page} = app;
+  await app.pickFiles(
+    page.getByRole('button', {name: 'Add photo'}),
+    await createPhoto(),
+  );
+  await page.getByText(`${profile.photos.length + 1}/10`).waitFor();
+  await app.goOffline();
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(page.getByRole('button', {name: 'Add photo'})).toBeHidden();
+  await app.restart('/pending-writes');
+  await page.getByText('Waiting', {exact: true}).waitFor();
+
+  await api.put(profilePath, {
+    ...profile,
+    photo_ids: [],
+    base_version: profile.version,
+  });
+  await app.goOnline();
+  await expect(page.getByText('Conflict', {exact: true})).toBeVisible();
+  expect((await api.get(profilePath)).photos).toEqual([]);
+
+  await page.getByRole('button', {name: 'Keep mine'}).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: 'Keep mine'})
+    .click();
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  expect((await api.get(profilePath)).photos).toHaveLength(
+    profile.photos.length + 1,
+  );
 });

@@ -1,4 +1,4 @@
-import {menu, TABLE_CODE, venueTarget} from './fixtures';
+import {menu, TABLE_CODE, venue, venueTarget} from './fixtures';
 import {ErrorResponse, handle, requireAccountId} from './handlers';
 
 export const cityHandlers = [
@@ -38,6 +38,10 @@ export const cityHandlers = [
       },
     ],
   })),
+  handle('get', '/api/v1/venues/{venue_id}', () => venue),
+  handle('post', '/api/v1/me/reviews/{target_type}/{target_id}', request => {
+    requireAccountId(request);
+  }),
   handle('get', '/api/v1/venues/{venue_id}/menu', () => menu),
   handle('get', '/api/v1/table-codes/{code}/menu', ({pathParameters}) => {
     if (pathParameters.code !== TABLE_CODE) {

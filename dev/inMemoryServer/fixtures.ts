@@ -22,13 +22,22 @@ export const venueTarget: Schemas['VenueTarget'] = {
   },
 };
 
+export const venue: Schemas['VenueDetail'] = {
+  ...venueTarget.summary,
+  description: 'Porsuk kıyısında küçük bir kahveci.',
+  address: 'Porsuk Bulvarı 12',
+  phone: '+902221234567',
+  messaging_number: '+905321234567',
+  photos: [],
+  meal_helper_on: false,
+  menus: [],
+  stamp_offers: [],
+  campaigns: [],
+  events: [],
+};
+
 export const menu: Schemas['PublicMenu'] = {
-  venue: {
-    ...venueReference,
-    phone: '+902221234567',
-    messaging_number: '+905321234567',
-    meal_helper_on: false,
-  },
+  venue,
   table_label: null,
   prices_updated_at: '2027-01-01T09:00:00Z',
   combos: [],

@@ -5,8 +5,7 @@ import type {FormPhoto} from '../api/uploads';
 import {useAppSelector} from '../store/hooks';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
-import {Icon} from './Icon';
-import {IconButton} from './IconButton';
+import {Icon, type IconName} from './Icon';
 import {Photo} from './Photo';
 import {Pressable} from './Pressable';
 import {ProgressBar} from './ProgressBar';
@@ -46,17 +45,15 @@ export function PhotoTile({
         radius={radii.button}
         style={styles.photo}
       />
-      <IconButton
+      <TileButton
         icon="close"
-        variant="floating"
         label={t('photos.remove', {position})}
         onPress={onRemove}
         style={styles.removeButton}
       />
       {onMoveToFront && (
-        <IconButton
+        <TileButton
           icon="arrow-collapse-left"
-          variant="floating"
           label={t('photos.moveToFront', {position})}
           onPress={onMoveToFront}
           style={styles.moveButton}
@@ -70,6 +67,29 @@ export function PhotoTile({
         />
       )}
     </View>
+  );
+}
+
+interface TileButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A full touch target around a small disc, which leaves the photo visible. */
+function TileButton({icon, label, onPress, style}: TileButtonProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, style]}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={16} color="onImage" />
+      </View>
+    </Pressable>
   );
 }
 
@@ -99,10 +119,22 @@ export function AddPhotoTile({onPress, style}: AddPhotoTileProps) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
   photo: {flex: 1},
-  removeButton: {position: 'absolute', top: 2, right: 2},
-  moveButton: {position: 'absolute', bottom: 2, left: 2},
+  button: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: {
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.imageScrim,
+  },
+  removeButton: {top: 0, right: 0},
+  moveButton: {bottom: 0, left: 0},
   progress: {
     position: 'absolute',
     left: spacing.sm,
