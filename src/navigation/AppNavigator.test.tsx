@@ -4,9 +4,12 @@ import {startTestServices} from '../../test/testServices';
 import {AppNavigator} from './AppNavigator';
 import {AppProviders} from './AppProviders';
 
-async function launchWithUrl(initialUrl: string) {
+async function launchWithUrl(
+  initialUrl: string,
+  {isOnboardingComplete = true} = {},
+) {
   const {platform} = await startTestServices({
-    preferences: {isOnboardingComplete: false},
+    preferences: {isOnboardingComplete},
   });
   jest.mocked(platform.links.getInitialUrl).mockResolvedValue(initialUrl);
   await render(
@@ -22,7 +25,7 @@ const findHeading = (name: string) => screen.findByRole('heading', {name});
 test.each(['damga://settings', 'https://damga.test/settings'])(
   'a cold start from %s opens the screen before onboarding',
   async url => {
-    await launchWithUrl(url);
+    await launchWithUrl(url, {isOnboardingComplete: false});
 
     expect(await findHeading('Settings')).toBeOnTheScreen();
   },
