@@ -159,7 +159,7 @@ export interface GradientProps {
 }
 
 export interface SharedFile {
-  /** An HTTP URL, or a base64 `data:` URL for content fetched with a token. */
+  /** An HTTP URL that needs no session token. */
   url: string;
   fileName: string;
   mimeType: string;

@@ -1,4 +1,5 @@
 const en = {
+  notificationChannel: 'Notifications',
   appName: 'Damga',
   actions: {
     add: 'Add',
@@ -133,6 +134,7 @@ const en = {
 };
 
 const tr: typeof en = {
+  notificationChannel: 'Bildirimler',
   appName: 'Damga',
   actions: {
     add: 'Ekle',

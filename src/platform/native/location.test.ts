@@ -1,0 +1,26 @@
+import Geolocation from 'react-native-geolocation-service';
+
+import {locationService} from './location';
+
+jest.mock('react-native-geolocation-service', () => ({
+  getCurrentPosition: jest.fn(),
+}));
+
+test('a fix gives its coordinates', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess({coords: {latitude: 39.77, longitude: 30.52}}),
+  );
+
+  expect(await locationService.getCurrentPosition()).toEqual({
+    lat: 39.77,
+    lng: 30.52,
+  });
+});
+
+test('a denied permission rejects', async () => {
+  Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) =>
+    onError({code: 1, message: 'Location permission denied'}),
+  );
+
+  await expect(locationService.getCurrentPosition()).rejects.toThrow('denied');
+});

@@ -1,0 +1,19 @@
+import Geolocation from 'react-native-geolocation-service';
+
+import type {LocationService} from '../types';
+
+export const locationService: LocationService = {
+  getCurrentPosition: () =>
+    new Promise((resolve, reject) => {
+      Geolocation.getCurrentPosition(
+        ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
+        ({code, message}) =>
+          reject(new Error(`Location error ${code}: ${message}`)),
+        {
+          accuracy: {android: 'balanced', ios: 'hundredMeters'},
+          maximumAge: 60_000,
+          timeout: 15_000,
+        },
+      );
+    }),
+};
