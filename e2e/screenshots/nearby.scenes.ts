@@ -12,15 +12,9 @@ defineScene('nearby', async ({openApp, selectText, capture}) => {
   await page.getByRole('button', {name: '3 km'}).click();
   await capture('radius');
   await page.getByRole('radio', {name: /^1 km/}).click();
-  await page
-    .getByRole('checkbox', {name: selectText('Cafés', 'Kafeler')})
-    .click();
-  await page.getByRole('button', {name: 'Köprübaşı Kahve'}).click();
+  await page.getByRole('button', {name: 'Köprübaşı Kahve'}).last().click();
   await capture('pin-card');
 
-  await page
-    .getByRole('checkbox', {name: selectText('Cafés', 'Kafeler')})
-    .click();
   await listButton.click();
   await page
     .getByRole('button', {name: /Tatar Evi/})
@@ -71,7 +65,7 @@ defineScene(
     await capture('denied');
 
     await listButton.click();
-    await page.getByText('Adalar Sahne').waitFor();
+    await page.getByRole('button', {name: 'Adalar Sahne'}).first().waitFor();
     await capture('denied-list');
   },
 );

@@ -6,7 +6,7 @@ defineScene('search', async ({openApp, selectText, capture}) => {
   const field = page.getByRole('searchbox');
 
   await field.fill('kahve');
-  await page.getByText('Köprübaşı Kahve').first().waitFor();
+  await page.getByRole('button', {name: 'Köprübaşı Kahve'}).first().waitFor();
   await field.press('Enter');
   await capture('venues');
 
@@ -14,7 +14,7 @@ defineScene('search', async ({openApp, selectText, capture}) => {
   await page
     .getByRole('tab', {name: selectText('Products', 'Ürünler')})
     .click();
-  await page.getByText('Hamamyolu Büfe').first().waitFor();
+  await page.getByRole('button', {name: 'Hamamyolu Büfe'}).first().waitFor();
   await field.press('Enter');
   await capture('products');
 

@@ -1,6 +1,7 @@
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 
 from apps.accounts.api import PublicView
@@ -68,6 +69,9 @@ class SearchView(PublicView):
     @extend_schema(parameters=[SearchQuerySerializer])
     def get(self, request: Request) -> Ok[SearchResults]:
         """The first page of every tab, or one page of `tab`."""
+        # Ignoring the parameter would return products that the caller believes are filtered.
+        if "excluded_allergens" in request.query_params:
+            raise ValidationError({"excluded_allergens": "Send it in a POST body."})
         return Ok(_run_search(validate_query(request, SearchQuerySerializer)))
 
     @extend_schema(request=SearchSerializer)

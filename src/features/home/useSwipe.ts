@@ -23,6 +23,7 @@ export function useSwipe({canFavourite, onDecide}: SwipeOptions) {
   const {width} = useWindowDimensions();
   const offset = useSharedValue(0);
   const isLeaving = useSharedValue(false);
+  const hasDragged = useSharedValue(false);
 
   function swipeCard(decision: DeckDecision) {
     'worklet';
@@ -46,6 +47,10 @@ export function useSwipe({canFavourite, onDecide}: SwipeOptions) {
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
     failOffsetY: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
+    onActivate: () => {
+      'worklet';
+      hasDragged.set(true);
+    },
     onUpdate: ({translationX}) => {
       'worklet';
       if (!isLeaving.get()) {
@@ -63,5 +68,5 @@ export function useSwipe({canFavourite, onDecide}: SwipeOptions) {
     },
   });
 
-  return {offset, gesture, swipeCard};
+  return {offset, hasDragged, gesture, swipeCard};
 }

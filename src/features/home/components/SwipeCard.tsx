@@ -38,7 +38,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
   const openTarget = useOpenTarget();
-  const {offset, gesture, swipeCard} = useSwipe({
+  const {offset, hasDragged, gesture, swipeCard} = useSwipe({
     canFavourite: useIsMember(),
     onDecide,
   });
@@ -52,8 +52,8 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
   const title = getTargetTitle(target);
 
   function openCard() {
-    const isAtRest = Math.abs(offset.get()) < 1;
-    if (isAtRest) {
+    // The finger stays on the card during a drag, so its release can also count as a press.
+    if (!hasDragged.get()) {
       openTarget(target.type, target.summary.id);
     }
   }
@@ -67,7 +67,10 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
           locations={[0.35, 0.9]}
           style={StyleSheet.absoluteFill}
         />
-        <Pressable onPress={openCard} style={styles.body}>
+        <Pressable
+          onPressIn={() => hasDragged.set(false)}
+          onPress={openCard}
+          style={styles.body}>
           <Badge
             tone="image"
             icon="creation"

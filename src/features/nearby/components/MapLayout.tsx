@@ -20,6 +20,7 @@ import {FilterBar} from './FilterBar';
 import {LocationBanner} from './LocationBanner';
 import {NearbyMap, type NearbyMapHandle} from './NearbyMap';
 import {PinCard} from './PinCard';
+import {PreviewStrip} from './PreviewStrip';
 
 const NO_PINS: Pin[] = [];
 
@@ -70,8 +71,18 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
         />
       );
     }
-    const isEmpty = pins?.length === 0 && !pinsQuery.isPlaceholderData;
-    return isEmpty ? <AdviceCard {...emptyAdvice} /> : null;
+    if (pins?.length === 0) {
+      return pinsQuery.isPlaceholderData ? null : (
+        <AdviceCard {...emptyAdvice} />
+      );
+    }
+    return (
+      <PreviewStrip
+        targets={listQuery.data ?? []}
+        position={position}
+        onSelectPin={setSelectedPinId}
+      />
+    );
   }
 
   return (
