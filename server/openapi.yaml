@@ -5104,6 +5104,11 @@ paths:
         required: true
       tags:
       - passport
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardRedemptionRequest'
       security:
       - bearer: []
       responses:
@@ -6606,6 +6611,13 @@ components:
       - photo_id
       - starts_at
       - title
+    CardRedemptionRequest:
+      type: object
+      properties:
+        voucher_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
     CardStatus:
       type: string
       enum:
@@ -10947,7 +10959,7 @@ components:
           anyOf:
           - type: integer
           - type: 'null'
-        can_choose_primary:
+        is_owner:
           type: boolean
         programs:
           type: array
@@ -10956,7 +10968,7 @@ components:
       required:
       - venue
       - active_program_limit
-      - can_choose_primary
+      - is_owner
       - programs
       additionalProperties: false
     StampReceipt:

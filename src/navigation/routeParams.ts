@@ -52,8 +52,10 @@ export type StackParamList = {
   Inbox: undefined;
   WeeklyPicks: undefined;
 
+  PassportHistory: undefined;
   Voucher: {voucherId: string};
   Contest: undefined;
+  ContestQuiz: undefined;
 
   SignIn: undefined;
   Profile: undefined;
@@ -72,6 +74,8 @@ export type StackParamList = {
 
   Cashier: BusinessParams;
   StampPrograms: BusinessParams;
+  StampProgramEditor: BusinessParams & {programId?: string};
+  StampHistory: BusinessParams;
 
   MenuSectionEditor: BusinessParams & {sectionId?: string};
   MenuItemEditor: BusinessParams & {itemId?: string; sectionId?: string};
@@ -100,6 +104,9 @@ export type StackParamList = {
   AdminEvents: undefined;
   AdminGuides: undefined;
   AdminContests: undefined;
+  AdminSeason: {seasonId: string};
+  AdminSeasonEditor: {seasonId?: string} | undefined;
+  AdminSeasonQuestion: {seasonId: string; questionNumber: string};
   AdminModeration: undefined;
   AdminWeeklyPicks: undefined;
   AdminAuditLog: undefined;

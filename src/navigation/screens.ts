@@ -9,6 +9,13 @@ import {mealHelperRoutes} from '../features/mealHelper/routes';
 import {menuEditorRoutes} from '../features/menuEditor/routes';
 import {menuRoutes} from '../features/menu/routes';
 import {scanRoutes} from '../features/scan/routes';
+import {adminContestRoutes} from '../features/adminContests/routes';
+import {contestRoutes} from '../features/contest/routes';
+import {contestPledgeRoutes} from '../features/contestPledges/routes';
+import {cashierRoutes} from '../features/cashier/routes';
+import {PassportSync} from '../features/passport/PassportSync';
+import {passportRoutes} from '../features/passport/routes';
+import {stampProgramRoutes} from '../features/stampPrograms/routes';
 import {profileRoutes} from '../features/profile/routes';
 import {SessionExpiryNotifier} from '../features/auth/SessionExpiryNotifier';
 import {adminConsoleRoutes} from '../features/adminConsole/routes';
@@ -44,6 +51,12 @@ export const featureRoutes: FeatureRoutes[] = [
   businessConsoleRoutes,
   businessProfileRoutes,
   teamRoutes,
+  passportRoutes,
+  cashierRoutes,
+  stampProgramRoutes,
+  contestRoutes,
+  contestPledgeRoutes,
+  adminContestRoutes,
   authRoutes,
   onboardingRoutes,
   homeRoutes,
@@ -62,6 +75,7 @@ export const featureRoutes: FeatureRoutes[] = [
 export const backgroundComponents: ComponentType[] = [
   WriteFailureNotifier,
   AccountLanguageSync,
+  PassportSync,
   SessionExpiryNotifier,
   FavouritesPreloader,
   // One line per component.

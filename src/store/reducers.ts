@@ -1,4 +1,5 @@
 import {deckProgressSlice} from './deckProgressSlice';
+import {cashierSlice} from './cashierSlice';
 import {followPromptsSlice} from './followPromptsSlice';
 import {orderListSlice} from './orderListSlice';
 import {preferencesSlice} from './preferencesSlice';
@@ -10,6 +11,7 @@ import {writeQueueSlice} from './writeQueueSlice';
 /** Slices that belong to the installation and survive a restart. */
 export const persistedReducers = {
   orderList: orderListSlice.reducer,
+  cashier: cashierSlice.reducer,
   preferences: preferencesSlice.reducer,
   deckProgress: deckProgressSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,

@@ -83,7 +83,7 @@ class StampProgramDetail(CashierProgram):
 class StampProgramList(TypedDict):
     venue: VenueReference
     active_program_limit: int | None
-    can_choose_primary: bool
+    is_owner: bool
     programs: list[StampProgramDetail]
 
 

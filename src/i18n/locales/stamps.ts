@@ -11,14 +11,17 @@ const en = {
     qrLabel: 'Reward QR code',
     code: 'Reward code',
     instruction: 'Show this at the till. It works once, at {{venue}}.',
+    pending: 'Not valid yet',
+    pendingMessage:
+      'Your code appears here as soon as your phone reaches Damga.',
     collected: 'Collected',
     collectedAt: 'You collected this reward on {{time}}. Enjoy!',
   },
   events: {
     stamp: 'Stamp',
-    undone: 'Undone',
-    undo: 'Stamp undone',
-    redemption: 'Reward redeemed',
+    undone: 'Void',
+    undo: 'Undo',
+    redemption: 'Reward',
   },
 };
 
@@ -35,14 +38,17 @@ const tr: typeof en = {
     qrLabel: 'Ödül karekodu',
     code: 'Ödül kodu',
     instruction: 'Kasada göster. Tek kullanımlık; geçtiği yer: {{venue}}.',
+    pending: 'Henüz geçerli değil',
+    pendingMessage:
+      'Telefonun Damga’ya bağlanır bağlanmaz kodun burada belirecek.',
     collected: 'Teslim alındı',
     collectedAt: 'Ödülünü {{time}} tarihinde aldın. Keyfini çıkar!',
   },
   events: {
     stamp: 'Damga',
-    undone: 'Geri alındı',
-    undo: 'Damga geri alındı',
-    redemption: 'Ödül alındı',
+    undone: 'İptal',
+    undo: 'Geri alma',
+    redemption: 'Ödül',
   },
 };
 

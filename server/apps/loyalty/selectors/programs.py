@@ -40,7 +40,7 @@ def get_program_list(*, business: Business, role: str) -> StampProgramList:
     return {
         "venue": build_venue_reference(business),
         "active_program_limit": get_plan_limits(business).active_stamp_programs,
-        "can_choose_primary": role == Role.OWNER,
+        "is_owner": role == Role.OWNER,
         "programs": get_program_details(business),
     }
 

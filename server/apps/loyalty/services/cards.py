@@ -28,7 +28,7 @@ def start_card(*, user: User, program: StampProgram, previous_stamp_count: int =
 
 
 @transaction.atomic
-def redeem_card(*, user: User, card_id: str) -> Voucher:
+def redeem_card(*, user: User, card_id: str, voucher_id: str | None = None) -> Voucher:
     """Exchange a full card for a voucher and a new card. A repeat returns the same voucher."""
     lock_member_cards(user.id)
     card = get_object_or_404(StampCard.objects.select_related("program"), id=card_id, user=user)
@@ -43,6 +43,7 @@ def redeem_card(*, user: User, card_id: str) -> Voucher:
         business_id=program.business_id,
         reward=card.reward,
         source=VoucherSource.STAMP_CARD,
+        voucher_id=voucher_id,
     )
     card.voucher = voucher
     card.status = CardStatus.REDEEMED

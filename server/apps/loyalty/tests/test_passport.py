@@ -49,6 +49,12 @@ def test_two_redeems_give_one_voucher(member_client, full_card):
     assert Voucher.objects.count() == 1
 
 
+def test_voucher_takes_the_clients_id(member_client, full_card):
+    path = f"/api/v1/passport/cards/{full_card.id}/redeem"
+
+    assert member_client.post(path, {"voucher_id": "a" * 16}).json()["id"] == "a" * 16
+
+
 def test_unfinished_card_cannot_be_redeemed(member_client, member):
     card = StampCardFactory(user=member, stamp_count=4)
 

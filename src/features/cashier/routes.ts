@@ -1,0 +1,6 @@
+export const cashierRoutes: FeatureRoutes = {
+  Cashier: {
+    path: 'console/:businessId/cashier',
+    getComponent: () => require('./CashierScreen').CashierScreen,
+  },
+};

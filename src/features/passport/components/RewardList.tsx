@@ -1,0 +1,117 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  type Passport,
+  type PassportCard,
+  useRedeemCard,
+  type Voucher,
+} from '../../../api/passport';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/Toast';
+import {VenuePhoto} from '../../../components/VenuePhoto';
+import {useApiErrors} from '../../../services/useApiErrors';
+import {createStyles} from '../../../theme/createStyles';
+import {createId} from '../../../utils/ids';
+
+/** Full cards to redeem, queued redemptions and vouchers to show at the till. */
+export function RewardList({passport}: {passport: Passport}) {
+  const navigation = useNavigation();
+  const redeemCard = useRedeemCard();
+  const showToast = useToast();
+  const {getErrorMessage} = useApiErrors();
+  const openVoucher = (voucherId: string) =>
+    navigation.navigate('Voucher', {voucherId});
+
+  async function handleRedeem(card: PassportCard) {
+    const voucherId = createId();
+    try {
+      await redeemCard({voucherId, card});
+      openVoucher(voucherId);
+    } catch (error) {
+      showToast({tone: 'warning', message: getErrorMessage(error)});
+    }
+  }
+
+  return (
+    <>
+      {passport.cards
+        .filter(card => card.status === 'full')
+        .map(card => (
+          <RewardRow
+            key={card.id}
+            item={card}
+            action="redeem"
+            onPress={() => handleRedeem(card)}
+          />
+        ))}
+      {passport.pendingRedemptions?.map(({voucherId, card}) => (
+        <RewardRow
+          key={voucherId}
+          item={card}
+          isPending
+          action="show"
+          onPress={() => openVoucher(voucherId)}
+        />
+      ))}
+      {passport.vouchers.map(voucher => (
+        <RewardRow
+          key={voucher.id}
+          item={voucher}
+          action="show"
+          onPress={() => openVoucher(voucher.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+interface RewardRowProps {
+  item: Pick<Voucher, 'reward' | 'venue'>;
+  action: 'redeem' | 'show';
+  isPending?: boolean;
+  onPress: () => void;
+}
+
+function RewardRow({
+  item: {reward, venue},
+  action,
+  isPending = false,
+  onPress,
+}: RewardRowProps) {
+  const {t} = useTranslation('passport');
+  const styles = useStyles();
+  return (
+    <Card variant="reward" padding="compact" style={styles.row}>
+      <VenuePhoto venue={venue} />
+      <View style={styles.texts}>
+        <Text variant="cardTitle">{reward}</Text>
+        <Text variant="caption" color={isPending ? 'warning' : 'textSecondary'}>
+          {t(isPending ? 'rewards.pending' : 'rewards.ready', {
+            venue: venue.name,
+          })}
+        </Text>
+      </View>
+      <Button
+        size="small"
+        variant={isPending ? 'secondary' : 'reward'}
+        icon={action === 'show' && !isPending ? 'qrcode' : undefined}
+        label={t(`rewards.${action}`)}
+        aria-label={t(`rewards.${action}Label`, {reward})}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+}));

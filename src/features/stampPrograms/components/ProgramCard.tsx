@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {StampProgram} from '../../../api/stampPrograms';
+import {Badge} from '../../../components/Badge';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {StampGrid} from '../../../components/StampGrid';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
+import type {BusinessCategory} from '../../../theme/visuals';
+
+interface ProgramCardProps {
+  program: StampProgram;
+  category: BusinessCategory;
+  onPress: () => void;
+}
+
+export function ProgramCard({program, category, onPress}: ProgramCardProps) {
+  const {t} = useTranslation(['stampPrograms', 'stamps']);
+  const styles = useStyles();
+  const {name, reward, status, stamps_needed: stampsNeeded} = program;
+  const isActive = status === 'active';
+
+  return (
+    <Card
+      variant={isActive ? 'reward' : 'default'}
+      onPress={onPress}
+      style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="section">{name}</Text>
+          <Text color="textSecondary">
+            {t('summary', {count: stampsNeeded, reward})}
+          </Text>
+        </View>
+        <Icon name="dots-horizontal" size={24} color="textSecondary" />
+      </View>
+      <View aria-hidden>
+        <StampGrid
+          stampCount={isActive ? stampsNeeded - 1 : 0}
+          stampsNeeded={stampsNeeded}
+          category={category}
+        />
+      </View>
+      <View style={styles.badges}>
+        <Badge
+          tone={isActive ? 'success' : 'warning'}
+          icon={isActive ? 'check' : 'pause'}
+          label={t(`stamps:status.${status}`)}
+        />
+        {program.is_primary && (
+          <Badge tone="accent" icon="star" label={t('primary')} />
+        )}
+        <Badge
+          icon="account-multiple"
+          label={t('openCards', {count: program.open_card_count})}
+        />
+        <Badge
+          icon="gift-outline"
+          label={t('redeemedCards', {count: program.redeemed_card_count})}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  card: {gap: spacing.md},
+  header: {flexDirection: 'row', gap: spacing.md},
+  titles: {flex: 1},
+  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+}));
