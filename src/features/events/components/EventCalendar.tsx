@@ -33,7 +33,7 @@ export function EventCalendar(state: CalendarState) {
   return (
     <View style={styles.calendar}>
       <View style={styles.toolbar}>
-        <Text role="heading" variant="cardTitle" style={styles.title}>
+        <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
         <CalendarFeedButton />
