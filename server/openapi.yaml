@@ -4586,6 +4586,61 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/me/deletion:
+    get:
+      operationId: get_me_deletion
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequirements'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    post:
+      operationId: post_me_deletion
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+  /api/v1/me/export:
+    get:
+      operationId: get_me_export
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DownloadLink'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/me/favourite-keys:
     get:
       operationId: get_me_favourite_keys
@@ -7201,6 +7256,16 @@ components:
       - this_week
       - landmark
       - explore
+    DeletionRequirements:
+      type: object
+      properties:
+        solely_owned_businesses:
+          type: array
+          items:
+            $ref: '#/components/schemas/VenueReference'
+      required:
+      - solely_owned_businesses
+      additionalProperties: false
     Diet:
       type: string
       enum:

@@ -30,4 +30,5 @@ urlpatterns = [
     path("", include("apps.operations.urls")),
     path("", include("apps.reviews.urls")),
     path("", include("apps.analytics.urls")),
+    path("", include("apps.privacy.urls")),
 ]

@@ -27,4 +27,5 @@ DOMAIN_APPS = [
     "apps.operations",
     "apps.reviews",
     "apps.analytics",
+    "apps.privacy",
 ]

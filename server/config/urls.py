@@ -5,6 +5,7 @@ from apps.common.views import UnknownRouteView
 urlpatterns = [
     path("api/v1/", include("config.api_urls")),
     re_path(r"^api/", UnknownRouteView.as_view()),
+    path("", include("apps.privacy.page_urls")),
     path("", include("apps.web_menu.urls")),
 ]
 

@@ -38,3 +38,4 @@ export {stampPrograms} from './locales/stampPrograms';
 export {contest} from './locales/contest';
 export {contestPledges} from './locales/contestPledges';
 export {adminContests} from './locales/adminContests';
+export {privacy} from './locales/privacy';

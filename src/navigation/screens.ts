@@ -24,6 +24,7 @@ import {businessConsoleRoutes} from '../features/businessConsole/routes';
 import {businessProfileRoutes} from '../features/businessProfile/routes';
 import {teamRoutes} from '../features/team/routes';
 import {authRoutes} from '../features/auth/routes';
+import {privacyRoutes} from '../features/privacy/routes';
 import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
 import {searchRoutes} from '../features/search/routes';
@@ -58,6 +59,7 @@ export const featureRoutes: FeatureRoutes[] = [
   contestPledgeRoutes,
   adminContestRoutes,
   authRoutes,
+  privacyRoutes,
   onboardingRoutes,
   homeRoutes,
   searchRoutes,

@@ -1,0 +1,42 @@
+from django.db import transaction
+
+from apps.accounts.models import SignInCode, User
+from apps.accounts.sessions import end_all_sessions
+from apps.businesses.models import Business, BusinessStatus, Invitation, Membership, Role
+from apps.businesses.plans import lock_business
+from apps.common.errors import ApiError
+from apps.mail.models import OutgoingEmail
+from apps.reviews.services.authoring import delete_member_reviews
+from apps.uploads.models import Upload
+from apps.uploads.services import delete_unattached_uploads
+
+
+def list_solely_owned_businesses(user: User) -> list[Business]:
+    """Return the listed businesses that would have no owner without `user`."""
+    other_owners = Membership.objects.filter(role=Role.OWNER).exclude(user=user)
+    businesses = Business.objects.filter(
+        status=BusinessStatus.APPROVED, memberships__user=user, memberships__role=Role.OWNER
+    )
+    return list(businesses.exclude(memberships__in=other_owners).order_by("sort_key"))
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete `user`. Stamps, vouchers and contest entries stay as statistics without a member."""
+    # The locks keep two owners of one business from both leaving at once.
+    for business_id in user.memberships.order_by("business").values_list("business", flat=True):
+        lock_business(business_id)
+    if businesses := list_solely_owned_businesses(user):
+        raise ApiError(
+            409,
+            "sole_owner",
+            "The member is the only owner of a listed business.",
+            business_names=", ".join(business.name for business in businesses),
+        )
+    delete_member_reviews(user=user)
+    end_all_sessions(user=user)
+    Invitation.objects.filter(email=user.email).delete()
+    SignInCode.objects.filter(email=user.email).delete()
+    OutgoingEmail.objects.filter(recipient=user.email).delete()
+    delete_unattached_uploads(Upload.objects.filter(owner=user))
+    user.delete()

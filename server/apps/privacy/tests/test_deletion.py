@@ -1,0 +1,72 @@
+from apps.accounts.models import User
+from apps.accounts.tests.factories import UserFactory
+from apps.businesses.models import BusinessStatus, Role
+from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
+from apps.loyalty.models import StampCard
+from apps.loyalty.tests.factories import StampCardFactory
+from apps.reviews.services.authoring import save_review
+from apps.uploads.models import Upload
+from apps.uploads.tests.factories import UploadFactory
+
+
+def delete_account(client):
+    return client.post("/api/v1/me/deletion")
+
+
+def test_account_is_deleted(member, member_client):
+    email = member.email
+
+    delete_account(member_client)
+
+    assert not User.objects.filter(email=email).exists()
+
+
+def test_rating_is_recomputed(member, member_client):
+    business = BusinessFactory()
+    save_review(user=member, target=business, stars=1, text="", photo_ids=[])
+    save_review(user=UserFactory(), target=business, stars=5, text="", photo_ids=[])
+
+    delete_account(member_client)
+
+    business.refresh_from_db()
+    assert (business.rating_average, business.rating_count) == (5, 1)
+
+
+def test_stamp_card_stays_without_its_member(member, member_client):
+    StampCardFactory(user=member, stamp_count=3)
+
+    delete_account(member_client)
+
+    assert list(StampCard.objects.values_list("user", "stamp_count")) == [(None, 3)]
+
+
+def test_only_photos_that_a_business_uses_stay(member, member_client):
+    cover, _ = UploadFactory.create_batch(2, owner=member)
+    BusinessFactory(cover=cover)
+
+    delete_account(member_client)
+
+    assert list(Upload.objects.all()) == [cover]
+
+
+def test_sole_owner_is_told_which_business_needs_an_owner(member, member_client):
+    business = MembershipFactory(user=member, role=Role.OWNER).business
+    MembershipFactory(business=business, role=Role.STAFF)
+
+    error = delete_account(member_client).json()
+
+    assert (error["code"], error["params"]) == ("sole_owner", {"business_names": business.name})
+
+
+def test_one_of_two_owners_can_delete_their_account(member, member_client):
+    business = MembershipFactory(user=member, role=Role.OWNER).business
+    MembershipFactory(business=business, role=Role.OWNER)
+
+    assert delete_account(member_client).status_code == 204
+
+
+def test_owner_of_an_unlisted_business_can_delete_their_account(member, member_client):
+    business = BusinessFactory(status=BusinessStatus.SUSPENDED)
+    MembershipFactory(user=member, business=business, role=Role.OWNER)
+
+    assert delete_account(member_client).status_code == 204

@@ -1,0 +1,6 @@
+export const privacyRoutes: FeatureRoutes = {
+  AccountPrivacy: {
+    path: 'settings/privacy',
+    getComponent: () => require('./AccountPrivacyScreen').AccountPrivacyScreen,
+  },
+};
