@@ -4,6 +4,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("apps.common.urls")),
+    path("", include("apps.menus.urls")),
     path("", include("apps.discovery.urls")),
     path("", include("apps.venue_pages.urls")),
     path("", include("apps.accounts.urls")),
@@ -14,7 +15,6 @@ urlpatterns = [
     path("", include("apps.vouchers.urls")),
     path("", include("apps.loyalty.urls")),
     path("", include("apps.contests.urls")),
-    path("", include("apps.menus.urls")),
     path("", include("apps.meal_helper.urls")),
     path("", include("apps.follows.urls")),
     path("", include("apps.events.urls")),

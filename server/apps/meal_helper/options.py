@@ -66,7 +66,7 @@ def _build_combo_option(combo: ComboDetail, sizes_by_id: Mapping[str, MealOption
         item_id=combo["id"],
         name=combo["name"],
         size_label="",
-        photo=next((part.photo for part in parts if part.photo), None),
+        photo=combo["photo"],
         price_kurus=combo["price_kurus"],
         serving_count=combo["serving_count"],
         courses=frozenset.union(*(part.courses for part in parts)),

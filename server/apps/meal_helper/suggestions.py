@@ -111,7 +111,8 @@ def _extend_bases(
         with_drink = [] if Course.DRINK in base.courses else _add_side(base, drinks, request)
         meals += with_drink
         if Course.DESSERT not in base.courses:
-            meals += _add_side(with_drink[0] if with_drink else base, desserts, request)
+            for meal in with_drink or [base]:
+                meals += _add_side(meal, desserts, request)
     return meals
 
 

@@ -55,6 +55,7 @@ class ComboDetail(TypedDict):
     id: str
     version: int
     name: str
+    photo: Image | None
     price_kurus: int
     serving_count: int
     savings_kurus: int

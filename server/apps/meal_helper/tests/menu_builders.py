@@ -42,6 +42,7 @@ def build_combo(name, price, *sizes, serving_count=1):
     return {
         "id": f"combo{next(_ids)}",
         "name": name,
+        "photo": None,
         "price_kurus": price,
         "serving_count": serving_count,
         "savings_kurus": max(sum(size["price_kurus"] for size in sizes) - price, 0),

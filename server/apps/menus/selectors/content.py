@@ -150,6 +150,7 @@ def _build_combo(combo: Combo, lines: list[ComboLine], size_index: SizeIndex) ->
         "id": combo.id,
         "version": combo.version,
         "name": combo.name,
+        "photo": next((item["photo"] for item, _, _ in parts if item["photo"]), None),
         "price_kurus": combo.price_kurus,
         "serving_count": combo.serving_count,
         "savings_kurus": max(separate_total_kurus - combo.price_kurus, 0) if is_complete else 0,

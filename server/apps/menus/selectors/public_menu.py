@@ -1,7 +1,10 @@
 """The diner's menu. A `MenuHeader` is read on every request and determines the whole response."""
 
-from datetime import datetime
+from datetime import UTC, datetime
+from functools import cache
 from typing import NamedTuple
+
+from django.db import connection
 
 from apps.businesses.models import Business, BusinessCategory, BusinessStatus
 from apps.common.codes import normalize_code
@@ -39,19 +42,14 @@ class MenuHeader(NamedTuple):
 
 
 def find_venue_menu_header(business_id: str) -> MenuHeader | None:
-    rows = Business.objects.filter(id=business_id).values_list(*BUSINESS_HEADER_FIELDS)
-    return next((MenuHeader(*row) for row in rows), None)
+    return _fetch_header(_compile_venue_header_sql(), business_id)
 
 
 def find_table_menu_header(code: str) -> MenuHeader | None:
     """Look up `code` as typed, in any letter case. Archived tables are included."""
     code = normalize_code(code)
-    if not code.isalnum():
-        return None
-    rows = TableCode.objects.filter(code=code).values_list(
-        *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
-    )
-    return next((MenuHeader(*row) for row in rows), None)
+    # PostgreSQL raises on a NUL character instead of finding no row.
+    return _fetch_header(_compile_table_header_sql(), code) if code.isalnum() else None
 
 
 def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
@@ -68,3 +66,31 @@ def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
         "prices_updated_at": header.prices_updated_at,
         **content,
     }
+
+
+# Building a queryset costs several times more than running it, so each is compiled once per worker.
+@cache
+def _compile_venue_header_sql() -> str:
+    rows = Business.objects.filter(id="placeholder").values_list(*BUSINESS_HEADER_FIELDS)
+    return rows.query.sql_with_params()[0]
+
+
+@cache
+def _compile_table_header_sql() -> str:
+    rows = TableCode.objects.filter(code="placeholder").values_list(
+        *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
+    )
+    return rows.query.sql_with_params()[0]
+
+
+def _fetch_header(sql: str, parameter: str) -> MenuHeader | None:
+    with connection.cursor() as cursor:
+        cursor.execute(sql, [parameter])
+        row = cursor.fetchone()
+    if row is None:
+        return None
+    header = MenuHeader(*row)
+    if header.prices_updated_at is None:
+        return header
+    # Both databases return UTC, but SQLite's cursor omits the time zone.
+    return header._replace(prices_updated_at=header.prices_updated_at.replace(tzinfo=UTC))

@@ -1,12 +1,7 @@
 import pytest
 
-from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
+from apps.businesses.tests.factories import MembershipFactory
 from apps.menus.tests.factories import MenuItemFactory, MenuSizeFactory, TableCodeFactory
-
-
-@pytest.fixture
-def business(db):
-    return BusinessFactory()
 
 
 @pytest.fixture

@@ -1,11 +1,13 @@
 import gzip
 import json
+from datetime import UTC, datetime
 
 import pytest
 from django.test import Client
 from django.utils import timezone
 
 from apps.businesses.models import Business
+from apps.menus.services.changes import mark_menu_changed
 from apps.menus.tests.bodies import build_item_body, build_size_body, list_sizes
 from apps.menus.tests.factories import (
     MenuItemFactory,
@@ -51,6 +53,14 @@ def test_same_code_shows_a_changed_price_and_allergen(scan_menu, staff_client, e
 
     [size] = list_sizes(scan_menu())
     assert (size["price_kurus"], size["allergens"]) == (6000, ["gluten", "soy"])
+
+
+def test_price_date_is_in_utc(scan_menu, business, time_machine):
+    time_machine.move_to(datetime(2027, 5, 10, 21, 30, tzinfo=UTC), tick=False)
+
+    mark_menu_changed(business_id=business.id, prices_changed=True)
+
+    assert scan_menu()["prices_updated_at"] == "2027-05-10T21:30:00Z"
 
 
 def test_cached_menu_shows_a_changed_venue_name(scan_menu, business, large):
