@@ -6798,6 +6798,10 @@ components:
           type: integer
         name:
           type: string
+        photo:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
         price_kurus:
           type: integer
         serving_count:
@@ -6828,6 +6832,7 @@ components:
       - id
       - version
       - name
+      - photo
       - price_kurus
       - serving_count
       - savings_kurus

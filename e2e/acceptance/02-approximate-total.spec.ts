@@ -1,7 +1,9 @@
 import {getButton, getOrderTotal, TABLE_MENU_PATH} from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
 
-test('two large drinks at 55 show an approximate total of 110', async ({openApp}) => {
+test('two large drinks at 55 show an approximate total of 110', async ({
+  openApp,
+}) => {
   const {page} = await openApp({path: TABLE_MENU_PATH, account: 'member'});
 
   await getButton(page, 'Add Latte (Büyük)').click();

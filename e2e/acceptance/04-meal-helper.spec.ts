@@ -1,7 +1,8 @@
 import {getButton, TABLE_MENU_PATH} from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
 
-const SIZES_WITH_NUTS = /Fındıklı kupa|Serpme kahvaltı|Fıstık ezmeli kurabiye|Şöbiyet/;
+const SIZES_WITH_NUTS =
+  /Fındıklı kupa|Serpme kahvaltı|Fıstık ezmeli kurabiye|Şöbiyet/;
 const SIZES_WITHOUT_DECLARATION = /Boza/;
 
 test('suggestions avoid nuts and give their reasons', async ({openApp}) => {

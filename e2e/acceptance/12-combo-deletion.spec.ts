@@ -1,7 +1,15 @@
-import {getButton, MENU_EDITOR_API_PATH, MENU_EDITOR_PATH, searchEditor} from '../support/demoMenu';
+import {
+  getButton,
+  MENU_EDITOR_API_PATH,
+  MENU_EDITOR_PATH,
+  searchEditor,
+} from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
 
-test('deleting a combo lists its items, and cancelling keeps it', async ({openApp, server}) => {
+test('deleting a combo lists its items, and cancelling keeps it', async ({
+  openApp,
+  server,
+}) => {
   const {page} = await openApp({path: MENU_EDITOR_PATH, account: 'owner'});
   await searchEditor(page, 'sabah');
   await page.getByRole('button', {name: 'Sabah molası'}).click();

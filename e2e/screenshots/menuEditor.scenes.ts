@@ -1,4 +1,9 @@
-import {getButton, getVisibleText, MENU_EDITOR_PATH} from '../support/demoMenu';
+import {
+  getButton,
+  getVisibleText,
+  MENU_EDITOR_PATH,
+  sendLargeLattePrice,
+} from '../support/demoMenu';
 import {defineScene} from '../support/scenes';
 
 defineScene('items', async ({openApp, selectText, capture}) => {
@@ -12,14 +17,24 @@ defineScene('items', async ({openApp, selectText, capture}) => {
 
   await getButton(page, selectText('Edit Çay', 'Çay: düzenle')).click();
   await capture('item-form');
-  await page.getByRole('button', {name: selectText('Allergens', 'Alerjenler')}).last().click();
+  await page
+    .getByRole('button', {name: selectText('Allergens', 'Alerjenler')})
+    .last()
+    .click();
   await capture('allergen-sheet');
   await getButton(page, selectText('Done', 'Tamam')).click();
-  await getButton(page, selectText('Delete item', 'Ürünü sil')).scrollIntoViewIfNeeded();
+  await getButton(
+    page,
+    selectText('Delete item', 'Ürünü sil'),
+  ).scrollIntoViewIfNeeded();
   await capture('item-details');
   await getButton(page, selectText('Back', 'Geri')).click();
 
-  await page.getByRole('button', {name: selectText('Edit the section Sıcak', 'Sıcak İçecekler bölümünü')}).click();
+  await page
+    .getByRole('button', {
+      name: selectText('Edit the section Sıcak', 'Sıcak İçecekler bölümünü'),
+    })
+    .click();
   await capture('section-form');
   await getButton(page, selectText('Delete section', 'Bölümü sil')).click();
   await capture('section-deletion');
@@ -50,7 +65,10 @@ defineScene('repricing', async ({openApp, selectText, capture}) => {
   await page.getByRole('textbox').fill('15');
   await capture('repricing-form');
   await getButton(page, selectText('Preview', 'Önizle')).click();
-  const applyButton = getButton(page, selectText('Apply new prices', 'Yeni fiyatları uygula'));
+  const applyButton = getButton(
+    page,
+    selectText('Apply new prices', 'Yeni fiyatları uygula'),
+  );
   await applyButton.waitFor();
   await capture('repricing-preview');
   await applyButton.click();
@@ -60,14 +78,49 @@ defineScene('repricing', async ({openApp, selectText, capture}) => {
 
 defineScene('empty menu', async ({openApp, server, selectText, capture}) => {
   const ownerApi = await server.signIn('new-owner@damga.test');
-  const business = await ownerApi.post('/businesses', {
+  const business = await ownerApi.post('/me/businesses', {
+    description: '',
+    district: '',
+    phone: '',
+    messaging_number: '',
+    photo_ids: [],
+    opening_hours: {weekly: [], overrides: []},
     name: 'Yeni Kahve',
     category: 'cafe',
     address: 'Porsuk Bulvarı 1',
     lat: 39.7767,
     lng: 30.5206,
   });
-  const {page} = await openApp({path: `/console/${business.id}/menu`, account: 'new-owner@damga.test'});
-  await getVisibleText(page, selectText('Start your menu', 'Menünü oluştur')).waitFor();
+  const {page} = await openApp({
+    path: `/console/${business.id}/menu`,
+    account: 'new-owner@damga.test',
+  });
+  await getVisibleText(
+    page,
+    selectText('Start your menu', 'Menünü oluştur'),
+  ).waitFor();
   await capture('empty');
+});
+
+defineScene('conflict', async ({openApp, server, selectText, capture}) => {
+  const app = await openApp({path: MENU_EDITOR_PATH, account: 'owner'});
+  const {page} = app;
+  const searchLabel = selectText('Search your items', 'Ürünlerinde ara');
+  await getButton(page, searchLabel).click();
+  await page.getByPlaceholder(searchLabel).fill('latte');
+  await getButton(page, selectText('Edit Latte', 'Latte: düzenle')).click();
+  await sendLargeLattePrice(server, 7000);
+  await page
+    .getByRole('textbox', {name: selectText('Price', 'Fiyat')})
+    .nth(1)
+    .fill('60');
+  await getButton(page, selectText('Save', 'Kaydet')).click();
+  await getButton(page, selectText('Close search', 'Aramayı kapat')).click();
+  await getVisibleText(
+    page,
+    selectText('wasn’t saved', 'kaydedilemedi'),
+  ).waitFor();
+  await capture('conflict');
+  await getButton(page, selectText('Review', 'İncele')).first().click();
+  await capture('conflict-review');
 });

@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+import type {TestServer} from './TestServer';
+
 export const CAFE_ID = 'koprubasi0000000';
 export const TABLE_MENU_PATH = '/t/DEM0CAFE';
 export const MENU_EDITOR_PATH = `/console/${CAFE_ID}/menu`;
@@ -29,4 +31,28 @@ export async function editLargeLattePrice(page: Page, price: string) {
 export async function searchEditor(page: Page, query: string) {
   await getButton(page, 'Search your items').click();
   await page.getByPlaceholder('Search your items').fill(query);
+}
+
+export async function fetchLatte(server: TestServer) {
+  const menu = await server.api.get('/table-codes/DEM0CAFE/menu');
+  const [hotDrinks] = menu.sections;
+  const latte = hotDrinks.items.find(
+    ({name}: {name: string}) => name === 'Latte',
+  );
+  return {...latte, section_id: hotDrinks.id};
+}
+
+/** Edits the large latte's price through the API, as a colleague's phone would. */
+export async function sendLargeLattePrice(
+  server: TestServer,
+  priceKurus: number,
+) {
+  const latte = await fetchLatte(server);
+  latte.sizes[1].price_kurus = priceKurus;
+  const ownerApi = await server.signIn('owner');
+  await ownerApi.put(`${MENU_EDITOR_API_PATH}/items/${latte.id}`, {
+    ...latte,
+    photo_id: latte.photo.id,
+    base_version: latte.version,
+  });
 }

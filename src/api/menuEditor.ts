@@ -38,6 +38,7 @@ type RepricingConfirmation = RepricingRule & {
 
 /** The server derives these from a combo's lines. They are replaced when the write is sent. */
 const UNDERIVED_COMBO_FIELDS = {
+  photo: null,
   is_available: true,
   savings_kurus: 0,
   allergens: null,

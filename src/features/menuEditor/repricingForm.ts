@@ -2,11 +2,11 @@ import {z} from 'zod';
 import type {RepricingRule} from '../../api/menuEditor';
 import {i18n} from '../../i18n/i18n';
 
-export const ROUNDING_STEPS_KURUS = [1, 50, 100, 500, 1000];
+export const ROUNDING_STEPS_KURUS = [1, 100, 500, 1000];
 const MAX_PERCENTS = {increase: 500, decrease: 90};
 
 /** Reads "15", "7,5", "7.5" and "%15". Returns null for anything else. */
-export function parsePercent(text: string): number | null {
+function parsePercent(text: string): number | null {
   const digits = text.replace('%', '').replace(',', '.').trim();
   return /^\d{1,3}(\.\d{1,2})?$/.test(digits) ? Number(digits) : null;
 }

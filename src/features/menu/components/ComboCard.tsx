@@ -27,6 +27,7 @@ export function ComboCard({venueId, combo}: ComboCardProps) {
       <ItemSummary
         name={combo.name}
         description={offer.detail}
+        photo={combo.photo}
         visual={comboVisual}
         facts={combo}
       />

@@ -80,7 +80,7 @@ export function MenuList({
 
   return (
     <>
-      {isBrowsing && (
+      {isBrowsing && (hasFood || headings.length > 1) && (
         <SectionChips
           headings={headings}
           selectedGroupId={pressedGroupId ?? visibleGroupId ?? rows[0]?.groupId}

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingBottom: 4,
   },
-  labels: {flexGrow: 1, flexShrink: 1, columnGap: 6, paddingTop: 4},
+  labels: {flexGrow: 1, flexBasis: 84, columnGap: 6, paddingTop: 4},
   purchase: {
     flexDirection: 'row',
     alignItems: 'center',

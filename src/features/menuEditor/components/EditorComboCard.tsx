@@ -28,7 +28,7 @@ export function EditorComboCard({businessId, combo}: EditorComboCardProps) {
         navigation.navigate('ComboEditor', {businessId, comboId: combo.id})
       }
       style={styles.card}>
-      <Photo visual={comboVisual} size={44} />
+      <Photo image={combo.photo} visual={comboVisual} size={44} />
       <View style={styles.texts}>
         <Text variant="cardTitle">{combo.name}</Text>
         <Text variant="caption" color="textSecondary">
