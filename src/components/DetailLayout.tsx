@@ -164,13 +164,20 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   topBarTitle: {flex: 1, paddingLeft: spacing.xs},
   photo: {flex: 1},
-  statusBarScrim: {position: 'absolute', top: 0, left: 0, right: 0},
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   fade: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: -1,
     height: FADE_HEIGHT,
+    pointerEvents: 'none',
   },
   content: {
     gap: spacing.lg,

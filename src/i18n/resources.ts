@@ -39,3 +39,7 @@ export {contest} from './locales/contest';
 export {contestPledges} from './locales/contestPledges';
 export {adminContests} from './locales/adminContests';
 export {privacy} from './locales/privacy';
+export {gallery} from './locales/gallery';
+export {venue} from './locales/venue';
+export {reviews} from './locales/reviews';
+export {businessReviews} from './locales/businessReviews';

@@ -27,7 +27,7 @@ export type StackParamList = {
 
   Venue: {venueId: string};
   Reviews: ReviewTargetParams;
-  ReviewComposer: ReviewTargetParams;
+  ReviewComposer: ReviewTargetParams & {stars?: number};
 
   Menu: {
     venueId: string;

@@ -36,6 +36,10 @@ import {guideRoutes} from '../features/guides/routes';
 import {placeRoutes} from '../features/places/routes';
 import {campaignRoutes} from '../features/campaigns/routes';
 import {eventRoutes} from '../features/events/routes';
+import {venueRoutes} from '../features/venue/routes';
+import {reviewRoutes} from '../features/reviews/routes';
+import {businessReviewRoutes} from '../features/businessReviews/routes';
+import {TapBatchSender} from '../features/reportCard/TapBatchSender';
 
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
@@ -70,6 +74,9 @@ export const featureRoutes: FeatureRoutes[] = [
   placeRoutes,
   campaignRoutes,
   eventRoutes,
+  venueRoutes,
+  reviewRoutes,
+  businessReviewRoutes,
   // Each feature exports its screens and link paths from its `routes.ts`.
 ];
 
@@ -80,5 +87,6 @@ export const backgroundComponents: ComponentType[] = [
   PassportSync,
   SessionExpiryNotifier,
   FavouritesPreloader,
+  TapBatchSender,
   // One line per component.
 ];

@@ -2,6 +2,7 @@ import {deckProgressSlice} from './deckProgressSlice';
 import {cashierSlice} from './cashierSlice';
 import {followPromptsSlice} from './followPromptsSlice';
 import {orderListSlice} from './orderListSlice';
+import {pendingTapsSlice} from './pendingTapsSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {recentSearchesSlice} from './recentSearchesSlice';
 import {sessionSlice} from './sessionSlice';
@@ -17,6 +18,7 @@ export const persistedReducers = {
   recentSearches: recentSearchesSlice.reducer,
   storyViews: storyViewsSlice.reducer,
   followPrompts: followPromptsSlice.reducer,
+  pendingTaps: pendingTapsSlice.reducer,
 };
 
 export const transientReducers = {

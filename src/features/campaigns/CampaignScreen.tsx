@@ -43,7 +43,7 @@ export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
                 label={t('common:actions.directions')}
                 icon="directions"
                 variant="secondary"
-                onPress={() => openDirections(campaign)}
+                onPress={() => openDirections(campaign, campaign.venue.id)}
               />
               <Button
                 label={t('openVenue')}
@@ -72,7 +72,7 @@ export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
             address={campaign.address}
             coordinates={campaign}
             visual={categoryVisuals[campaign.venue.category]}
-            onPress={() => openDirections(campaign)}
+            onPress={() => openDirections(campaign, campaign.venue.id)}
           />
         </DetailLayout>
       )}

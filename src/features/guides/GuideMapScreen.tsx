@@ -42,7 +42,12 @@ export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
                   <Button
                     label={t('common:actions.directions')}
                     icon="directions"
-                    onPress={() => openDirections(selectedStop.coordinates)}
+                    onPress={() =>
+                      openDirections(
+                        selectedStop.coordinates,
+                        selectedStop.target.summary.id,
+                      )
+                    }
                   />
                   {stops.length > 1 && (
                     <Button

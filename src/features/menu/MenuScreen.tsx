@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {type MenuKind, type MenuSource, useMenu} from '../../api/menus';
+import {useScreenTap} from '../../api/taps';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -35,6 +36,7 @@ function MenuLoader({source, kind, itemId}: MenuLoaderProps) {
   const query = useMenu(source);
   const isOnline = useIsOnline();
   const {data: menu, error} = query;
+  useScreenTap(menu?.venue.id, 'menu_open');
 
   if (error instanceof ApiError && error.status === 404) {
     return <MissingMenu error={error} />;

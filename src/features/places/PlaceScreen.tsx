@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {usePlace} from '../../api/places';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -8,15 +9,20 @@ import {DetailLayout} from '../../components/DetailLayout';
 import {LocationCard} from '../../components/LocationCard';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {OpenStatus} from '../../components/OpenStatus';
+import {PhotoGallery} from '../../components/PhotoGallery';
+import {RatingLabel} from '../../components/RatingLabel';
+import {ReviewsSection} from '../../components/reviews/ReviewsSection';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TargetActions} from '../../components/TargetActions';
 import {Text} from '../../components/Text';
 import {useDirections} from '../../components/useDirections';
 import {WeeklyHours} from '../../components/WeeklyHours';
+import {createStyles} from '../../theme/createStyles';
 import {placeKindVisuals} from '../../theme/visuals';
 
 export function PlaceScreen({route}: ScreenProps<'Place'>) {
   const {t} = useTranslation(['places', 'common', 'content']);
+  const styles = useStyles();
   const openDirections = useDirections();
   const query = usePlace(route.params.placeId);
 
@@ -28,9 +34,19 @@ export function PlaceScreen({route}: ScreenProps<'Place'>) {
           overline={[t(`common:placeKinds.${place.kind}`), place.district]
             .filter(Boolean)
             .join(' · ')}
-          summary={<OpenStatus hours={place.opening_hours} variant="large" />}
-          image={place.cover}
-          visual={placeKindVisuals[place.kind]}
+          summary={
+            <View style={styles.summary}>
+              <RatingLabel subject={place} />
+              <OpenStatus hours={place.opening_hours} variant="large" />
+            </View>
+          }
+          banner={
+            <PhotoGallery
+              title={place.name}
+              photos={place.photos}
+              visual={placeKindVisuals[place.kind]}
+            />
+          }
           actions={<TargetActions target={{type: 'place', summary: place}} />}
           onRefresh={query.refetch}
           footer={
@@ -64,8 +80,13 @@ export function PlaceScreen({route}: ScreenProps<'Place'>) {
             visual={placeKindVisuals[place.kind]}
             onPress={() => openDirections(place)}
           />
+          <ReviewsSection targetType="place" targetId={place.id} />
         </DetailLayout>
       )}
     </DetailBoundary>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  summary: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+}));

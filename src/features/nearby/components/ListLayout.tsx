@@ -76,7 +76,9 @@ export function ListLayout({city, nearby, onShowMap}: ListLayoutProps) {
                 variant="plain"
                 color="accent"
                 label={t('directionsTo', {name: target.summary.name})}
-                onPress={() => openDirections(target.summary)}
+                onPress={() =>
+                  openDirections(target.summary, target.summary.id)
+                }
               />
             }
           />

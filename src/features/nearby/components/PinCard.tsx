@@ -44,7 +44,7 @@ export function PinCard({pin, listedTarget, position}: PinCardProps) {
     <Button
       icon="directions"
       label={t('common:actions.directions')}
-      onPress={() => openDirections(pin)}
+      onPress={() => openDirections(pin, pin.id)}
       style={styles.action}
     />
   );

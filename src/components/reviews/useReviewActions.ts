@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {
+  getAuthorName,
+  type Review,
+  type ReviewAuthor,
+  type ReviewReportReason,
+  useReportReview,
+  useSetBlock,
+} from '../../api/reviews';
+import {useMemberAction} from '../../services/useMemberAction';
+import {useToast} from '../Toast';
+
+/** Returns the report and block actions, each confirmed by a toast. A guest signs in first. */
+export function useReviewActions() {
+  const {t} = useTranslation(['reviews', 'common']);
+  const showToast = useToast();
+  const queueReport = useReportReview();
+  const setBlock = useSetBlock();
+
+  const reportReview = useMemberAction(
+    async (review: Review, reason: ReviewReportReason) => {
+      await queueReport({reviewId: review.id, reason});
+      showToast({tone: 'success', message: t('report.sent')});
+    },
+  );
+
+  const blockAuthor = useMemberAction(async (member: ReviewAuthor) => {
+    await setBlock({member, isBlocked: true});
+    showToast({
+      message: t('blocks.blocked', {name: getAuthorName(member)}),
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => setBlock({member, isBlocked: false}),
+      },
+    });
+  });
+
+  return {reportReview, blockAuthor};
+}

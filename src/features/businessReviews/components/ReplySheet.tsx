@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useSetReply} from '../../../api/businessReviews';
+import {
+  getAuthorName,
+  MAX_REVIEW_LENGTH,
+  type Review,
+} from '../../../api/reviews';
+import {Card} from '../../../components/Card';
+import {FormSheet} from '../../../components/form/FormSheet';
+import {TextField} from '../../../components/form/TextField';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {RatingStars} from '../../../components/RatingStars';
+import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/Toast';
+import {getServerNow} from '../../../services/serverClock';
+
+const replySchema = z.object({
+  text: z.string().trim().min(1).max(MAX_REVIEW_LENGTH),
+});
+
+interface ReplySheetProps {
+  businessId: string;
+  review: Review;
+  onClose: () => void;
+}
+
+export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
+  const {t} = useTranslation('businessReviews');
+  const showToast = useToast();
+  const setReply = useSetReply();
+  const form = useZodForm(replySchema, {text: review.reply?.text ?? ''});
+
+  async function saveReply({text}: z.output<typeof replySchema>) {
+    const createdAt = review.reply?.created_at ?? getServerNow().toISOString();
+    await setReply({businessId, review, reply: {text, created_at: createdAt}});
+    showToast({tone: 'success', message: t('sheet.saved')});
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('sheet.title', {name: getAuthorName(review.author)})}
+      submitLabel={t('sheet.submit')}
+      onSubmit={saveReply}
+      onClose={onClose}>
+      <Card padding="compact">
+        <RatingStars rating={review.stars} />
+        {Boolean(review.text) && (
+          <Text color="textSecondary" numberOfLines={4}>
+            {review.text}
+          </Text>
+        )}
+      </Card>
+      <TextField
+        control={form.control}
+        name="text"
+        label={t('sheet.label')}
+        hint={t('sheet.hint')}
+        characterLimit={MAX_REVIEW_LENGTH}
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,7 @@
+export const businessReviewRoutes: FeatureRoutes = {
+  BusinessReviews: {
+    path: 'console/:businessId/reviews',
+    getComponent: () =>
+      require('./BusinessReviewsScreen').BusinessReviewsScreen,
+  },
+};

@@ -1,0 +1,6 @@
+export const venueRoutes: FeatureRoutes = {
+  Venue: {
+    path: 'venues/:venueId',
+    getComponent: () => require('./VenueScreen').VenueScreen,
+  },
+};
