@@ -57,6 +57,8 @@ def find_place_rows(sheets: list[Sheet]) -> tuple[dict[str, int], list[Row]]:
         if len(indexes) > 1:
             raise TableError("ambiguous_column", f"More than one column is the {field} column.")
     rows = header.list_data_rows(sheet)
+    if not rows:
+        raise TableError("empty_table", "The table has no rows below its header.")
     check_data_row_count(len(rows))
     return {field: indexes[0] for field, indexes in header.column_indexes_by_field.items()}, rows
 

@@ -87,3 +87,8 @@ def test_dry_run_saves_nothing(import_lines):
 def test_member_cannot_be_the_editor(import_lines, member):
     with pytest.raises(CommandError, match="No editor has the address"):
         import_lines(HEADER, MUSEUM, options=["--editor", member.email])
+
+
+def test_header_without_rows_is_an_error(import_lines):
+    with pytest.raises(CommandError, match="no rows below its header"):
+        import_lines(HEADER)
