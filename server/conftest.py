@@ -58,6 +58,11 @@ def owner_client(create_client, owner):
 
 
 @pytest.fixture
+def console_url(business):
+    return f"/api/v1/businesses/{business.id}"
+
+
+@pytest.fixture
 def run_commit_hooks(db):
     """Return a function that runs the pending on_commit callbacks: tasks, email and sockets."""
 

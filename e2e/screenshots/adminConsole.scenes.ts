@@ -10,10 +10,10 @@ defineScene('editor console', async ({openApp, selectText, capture}) => {
   await capture('01-home');
 
   await getButton('Businesses', 'İşletmeler').click();
-  await page.getByText(/^Zeytin/).waitFor();
+  await getButton('Zeytin', 'Zeytin').waitFor();
   await capture('02-applications');
   await page.getByRole('tab').nth(1).click();
-  await page.getByText('Adalar Sahne').waitFor();
+  await getButton('Adalar Sahne', 'Adalar Sahne').waitFor();
   await capture('03-listed');
   await page.getByRole('tab').nth(3).click();
   await page

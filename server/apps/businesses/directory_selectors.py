@@ -51,7 +51,6 @@ def build_admin_detail(business: Business) -> AdminBusinessDetail:
     return {
         **build_business_detail(business),
         "plan": get_effective_plan(business),
-        "paid_until": business.paid_until,
         "owners": [build_business_owner(owner) for owner in owners],
         "invited_owner_emails": list(invitations.values_list("email", flat=True)),
     }

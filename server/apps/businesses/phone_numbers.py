@@ -4,6 +4,14 @@ import phonenumbers
 from rest_framework import serializers
 
 DEFAULT_REGION = "TR"
+TURKISH_COUNTRY_CODE = 90
+TURKISH_NUMBER_LENGTH = 10
+
+
+def _is_complete_turkish_number(number: phonenumbers.PhoneNumber) -> bool:
+    """Accept a prefix that the library's data lacks, as the app's form does before it queues."""
+    digit_count = len(str(number.national_number))
+    return number.country_code == TURKISH_COUNTRY_CODE and digit_count == TURKISH_NUMBER_LENGTH
 
 
 class PhoneNumberField(serializers.CharField):
@@ -16,7 +24,6 @@ class PhoneNumberField(serializers.CharField):
             number = phonenumbers.parse(super().to_internal_value(data), DEFAULT_REGION)
         except phonenumbers.NumberParseException:
             self.fail("invalid_phone")
-        # Checks the length only, so that a prefix newer than the library's data is accepted.
-        if not phonenumbers.is_possible_number(number):
+        if not (phonenumbers.is_valid_number(number) or _is_complete_turkish_number(number)):
             self.fail("invalid_phone")
         return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)

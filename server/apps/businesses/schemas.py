@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Literal, TypedDict
 
 from apps.businesses.models import BusinessCategory, BusinessStatus, Plan, Role
@@ -110,6 +110,5 @@ class BusinessOwner(TypedDict):
 
 class AdminBusinessDetail(BusinessDetail):
     plan: Plan
-    paid_until: date | None
     owners: list[BusinessOwner]
     invited_owner_emails: list[str]

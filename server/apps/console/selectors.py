@@ -8,6 +8,8 @@ from apps.common.city_time import get_city_today, get_day_start
 from apps.console.schemas import AdminSummary, ConsoleSummary, SetupChecklist, TodayFigures
 from apps.loyalty.models import StampEvent, StampEventKind
 from apps.menus.models import MenuItem, TableCode
+from apps.reviews.selectors import get_queued_reviews
+from apps.stories.selectors import get_reported_stories
 from apps.vouchers.models import Voucher
 
 
@@ -25,6 +27,7 @@ def get_admin_summary() -> AdminSummary:
     return {
         "pending_business_count": pending_businesses.count(),
         "pending_upgrade_count": pending_upgrades.count(),
+        "pending_report_count": get_queued_reviews().count() + get_reported_stories().count(),
     }
 
 

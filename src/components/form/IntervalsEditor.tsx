@@ -135,6 +135,6 @@ const useStyles = createStyles(({spacing}) => ({
     alignItems: 'flex-end',
     gap: spacing.sm,
   },
-  time: {flexGrow: 1},
+  time: {flexGrow: 1, minWidth: 112},
   addButton: {alignSelf: 'flex-start'},
 }));

@@ -25,7 +25,11 @@ const LINK_GROUPS = [
         icon: 'crown-outline',
         countName: 'pending_upgrade_count',
       },
-      {route: 'AdminModeration', icon: 'flag-outline'},
+      {
+        route: 'AdminModeration',
+        icon: 'flag-outline',
+        countName: 'pending_report_count',
+      },
     ],
   },
   {

@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {businessKeys} from '../../api/businesses';
-import {useMyBusinesses} from '../../api/myBusinesses';
+import {type MyBusiness, useMyBusinesses} from '../../api/myBusinesses';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -13,6 +13,11 @@ import {ConsoleOverview} from './components/ConsoleOverview';
 import {LeaveTeamButton} from './components/LeaveTeamButton';
 import {ScannerCard} from './components/ScannerCard';
 import {StatusNotice} from './components/StatusNotice';
+
+/** A suspended business still hands over the rewards that members have earned. */
+function hasCustomers({status}: MyBusiness): boolean {
+  return status === 'approved' || status === 'suspended';
+}
 
 export function BusinessConsoleScreen({
   route,
@@ -69,9 +74,11 @@ export function BusinessConsoleScreen({
             <>
               <BusinessHeading business={business} />
               <StatusNotice business={business} />
-              <ScannerCard
-                onPress={() => navigation.navigate('Cashier', {businessId})}
-              />
+              {hasCustomers(business) && (
+                <ScannerCard
+                  onPress={() => navigation.navigate('Cashier', {businessId})}
+                />
+              )}
               {business.role !== 'cashier' && (
                 <ConsoleOverview business={business} />
               )}

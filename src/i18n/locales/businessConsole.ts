@@ -117,7 +117,7 @@ const tr: typeof en = {
   viewVenue: 'Sayfanı gör',
   scanner: {
     title: 'Damga bas',
-    subtitle: 'Üye kodunu ya da ödül kuponunu okut',
+    subtitle: 'Üye ya da ödül kodunu okut',
   },
   today: {
     title: 'Bugün',

@@ -2,7 +2,7 @@ const en = {
   editorTitle: 'Profile',
   registrationTitle: 'Add your business',
   signInMessage:
-    'Sign in to list your business. The free plan needs no card and takes no commission.',
+    'List your business on Damga. The free plan needs no card and takes no commission.',
   sections: {
     details: 'Details',
     location: 'Location',
@@ -81,7 +81,7 @@ const tr: typeof en = {
   editorTitle: 'İşletme profili',
   registrationTitle: 'İşletmeni ekle',
   signInMessage:
-    'İşletmeni eklemek için giriş yap. Ücretsiz pakette kart da komisyon da yok.',
+    'İşletmen Damga’da yerini alsın. Ücretsiz pakette kart da komisyon da yok.',
   sections: {
     details: 'Bilgiler',
     location: 'Konum',

@@ -10,9 +10,9 @@ const en = {
     cashier: 'Cashier',
   },
   roleDescriptions: {
-    owner: 'Everything, including the plan and the team',
-    staff: 'Everything except the plan and the team',
-    cashier: 'Only stamps cards and hands over rewards',
+    owner: 'Everything, with plan and team',
+    staff: 'Everything but plan and team',
+    cashier: 'Stamps and rewards only',
   },
   aloneTitle: 'Share the work',
   aloneMessage:

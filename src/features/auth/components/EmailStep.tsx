@@ -10,19 +10,12 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {isTransientError} from '../../../services/ApiError';
 import {useApiErrors} from '../../../services/useApiErrors';
+import {emailSchema} from '../../../utils/emailSchema';
 import {LegalLinks} from './LegalLinks';
 import {MemberBenefits} from '../../../components/MemberBenefits';
 import {StepHeading} from './StepHeading';
 
-const emailFormSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .min(1)
-    // A Turkish keyboard capitalises a leading i as İ.
-    .transform(address => address.replaceAll('İ', 'i').toLowerCase())
-    .pipe(z.email()),
-});
+const emailFormSchema = z.object({email: emailSchema});
 
 interface EmailStepProps {
   initialEmail: string;

@@ -27,7 +27,7 @@ export function CurrentPlanCard({status}: {status: PlanStatus}) {
 
   return (
     <Card variant={plan === 'free' ? 'default' : 'reward'} style={styles.card}>
-      <View>
+      <View style={styles.stack}>
         <Text variant="overline">{t('current')}</Text>
         <View style={styles.row}>
           <Text role="heading" variant="detailTitle">
@@ -64,7 +64,7 @@ function UsageRow({
   const {used_count: used, limit} = usage;
 
   return (
-    <View style={styles.usage}>
+    <View style={styles.stack}>
       <View accessible style={styles.row}>
         <Text>{label}</Text>
         <Text weight="bold">
@@ -93,5 +93,5 @@ const useStyles = createStyles(({spacing}) => ({
     columnGap: spacing.md,
   },
   badge: {alignSelf: 'center'},
-  usage: {gap: spacing.xs},
+  stack: {gap: spacing.xs},
 }));
