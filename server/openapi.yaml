@@ -6041,11 +6041,6 @@ components:
           type: string
         plan:
           $ref: '#/components/schemas/Plan'
-        paid_until:
-          anyOf:
-          - type: string
-            format: date
-          - type: 'null'
         owners:
           type: array
           items:
@@ -6075,7 +6070,6 @@ components:
       - status
       - status_reason
       - plan
-      - paid_until
       - owners
       - invited_owner_emails
       additionalProperties: false
@@ -6180,9 +6174,12 @@ components:
           type: integer
         pending_upgrade_count:
           type: integer
+        pending_report_count:
+          type: integer
       required:
       - pending_business_count
       - pending_upgrade_count
+      - pending_report_count
       additionalProperties: false
     AdminUpgrade:
       type: object

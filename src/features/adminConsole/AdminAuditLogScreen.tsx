@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDecisions} from '../../api/adminConsole';
-import {Card} from '../../components/Card';
-import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
+import {HistoryList} from '../../components/HistoryList';
 import {Screen} from '../../components/Screen';
 import {DecisionRow} from './components/DecisionRow';
 
@@ -12,15 +11,9 @@ export function AdminAuditLogScreen() {
 
   return (
     <Screen title={t('links.AdminAuditLog')} isScrollable={false}>
-      <CursorList
+      <HistoryList
         query={query}
-        items={query.data}
-        getKey={entry => entry.id}
-        renderItem={entry => (
-          <Card padding="none">
-            <DecisionRow entry={entry} />
-          </Card>
-        )}
+        renderEntry={entry => <DecisionRow entry={entry} />}
         emptyState={
           <EmptyState
             icon="history"

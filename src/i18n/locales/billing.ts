@@ -14,7 +14,6 @@ const en = {
     paid: 'Paid until {{date}}.',
   },
   usage: {
-    title: 'In use',
     campaigns: 'Active campaigns',
     stamp_programs: 'Stamp programs',
     limited: '{{used}} of {{limit}}',
@@ -68,7 +67,6 @@ const en = {
     emptyTitle: 'No requests here',
     emptyMessage:
       'When an owner asks for Pro, the request shows under Waiting.',
-    emailOwner: 'Email {{name}}',
     recordPayment: 'Record payment',
     changeDate: 'Change the end date',
     decline: 'Decline',
@@ -104,7 +102,6 @@ const tr: typeof en = {
     paid: '{{date}} tarihine kadar ödendi.',
   },
   usage: {
-    title: 'Kullanımın',
     campaigns: 'Aktif kampanya',
     stamp_programs: 'Damga programı',
     limited: '{{used}}/{{limit}}',
@@ -158,7 +155,6 @@ const tr: typeof en = {
     emptyTitle: 'Burada talep yok',
     emptyMessage:
       'Bir işletme Pro istediğinde talebi Bekleyen sekmesine düşer.',
-    emailOwner: '{{name}} kişisine e-posta yaz',
     recordPayment: 'Ödemeyi kaydet',
     changeDate: 'Bitiş tarihini değiştir',
     decline: 'Reddet',
