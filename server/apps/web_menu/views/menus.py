@@ -8,6 +8,7 @@ from django.views.decorators.gzip import gzip_page
 from django.views.decorators.http import require_safe
 
 from apps.common.codes import normalize_code
+from apps.common.web_pages import get_page_language
 from apps.menus.display import build_displayed_sections, has_allergen_labels
 from apps.menus.labels import format_prices_updated
 from apps.menus.selectors.content import build_menu_content
@@ -16,7 +17,7 @@ from apps.menus.selectors.public_menu import (
     find_table_menu_header,
     find_venue_menu_header,
 )
-from apps.web_menu.rendering import get_page_language, render_message_page, render_page
+from apps.web_menu.rendering import render_message_page, render_page
 
 CODE_PATTERN = re.compile(r"[0-9A-Z]{1,16}")
 
