@@ -1201,6 +1201,47 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/weekly-picks:
+    get:
+      operationId: get_admin_weekly_picks
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PinSchedule'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
+    put:
+      operationId: put_admin_weekly_picks
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PinListRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/auth/refresh:
     post:
       operationId: post_auth_refresh
@@ -5914,6 +5955,69 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/weekly-picks:
+    get:
+      operationId: get_weekly_picks
+      parameters:
+      - in: query
+        name: interests
+        schema:
+          type: array
+          items:
+            enum:
+            - coffee
+            - local_food
+            - breakfast
+            - desserts
+            - world_food
+            - nightlife
+            - music
+            - art
+            - history
+            - nature
+            - books
+            - shopping
+            - self_care
+            - workshops
+            - family
+            type: string
+            description: |-
+              * `coffee` - coffee
+              * `local_food` - local_food
+              * `breakfast` - breakfast
+              * `desserts` - desserts
+              * `world_food` - world_food
+              * `nightlife` - nightlife
+              * `music` - music
+              * `art` - art
+              * `history` - history
+              * `nature` - nature
+              * `books` - books
+              * `shopping` - shopping
+              * `self_care` - self_care
+              * `workshops` - workshops
+              * `family` - family
+            x-spec-enum-id: cbc465018e2ef55f
+          maxItems: 15
+        description: A guest's interests. A member's come from the account.
+      tags:
+      - weekly-picks
+      security:
+      - bearer: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeeklyPicks'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
 components:
   schemas:
     Account:
@@ -8730,6 +8834,43 @@ components:
       - version
       - is_published
       additionalProperties: false
+    ManagedPin:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetType'
+        target_id:
+          type: string
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+          - $ref: '#/components/schemas/CampaignTarget'
+          - $ref: '#/components/schemas/GuideTarget'
+          - type: 'null'
+      required:
+      - target_type
+      - target_id
+      - target
+      additionalProperties: false
+    ManagedPinList:
+      type: object
+      properties:
+        week_start:
+          type: string
+          format: date
+        version:
+          type: integer
+        pins:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedPin'
+      required:
+      - week_start
+      - version
+      - pins
+      additionalProperties: false
     ManagedStory:
       type: object
       properties:
@@ -9687,6 +9828,63 @@ components:
       - total
       - previous_total
       - daily_counts
+      additionalProperties: false
+    PinListRequest:
+      type: object
+      properties:
+        week_start:
+          type: string
+          format: date
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        pins:
+          type: array
+          items:
+            $ref: '#/components/schemas/PinRequest'
+          maxItems: 5
+      required:
+      - base_version
+      - pins
+      - week_start
+    PinRequest:
+      type: object
+      properties:
+        target_type:
+          enum:
+          - venue
+          - place
+          - event
+          - campaign
+          - guide
+          type: string
+          description: |-
+            * `venue` - venue
+            * `place` - place
+            * `event` - event
+            * `campaign` - campaign
+            * `guide` - guide
+          x-spec-enum-id: 2171c1d6ecfc9f27
+        target_id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
+      required:
+      - target_id
+      - target_type
+    PinSchedule:
+      type: object
+      properties:
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedPinList'
+        subscriber_count:
+          type: integer
+      required:
+      - weeks
+      - subscriber_count
       additionalProperties: false
     PlaceCreateRequest:
       type: object
@@ -11961,6 +12159,41 @@ components:
       - close
       - day
       - open
+    WeeklyPick:
+      type: object
+      properties:
+        is_pinned:
+          type: boolean
+        interest:
+          anyOf:
+          - $ref: '#/components/schemas/Interest'
+          - type: 'null'
+        target:
+          anyOf:
+          - $ref: '#/components/schemas/VenueTarget'
+          - $ref: '#/components/schemas/PlaceTarget'
+          - $ref: '#/components/schemas/EventTarget'
+          - $ref: '#/components/schemas/CampaignTarget'
+          - $ref: '#/components/schemas/GuideTarget'
+      required:
+      - is_pinned
+      - interest
+      - target
+      additionalProperties: false
+    WeeklyPicks:
+      type: object
+      properties:
+        week_start:
+          type: string
+          format: date
+        picks:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyPick'
+      required:
+      - week_start
+      - picks
+      additionalProperties: false
   securitySchemes:
     bearer:
       type: http

@@ -31,4 +31,5 @@ urlpatterns = [
     path("", include("apps.reviews.urls")),
     path("", include("apps.analytics.urls")),
     path("", include("apps.privacy.urls")),
+    path("", include("apps.weekly_picks.urls")),
 ]

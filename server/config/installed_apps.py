@@ -28,4 +28,5 @@ DOMAIN_APPS = [
     "apps.reviews",
     "apps.analytics",
     "apps.privacy",
+    "apps.weekly_picks",
 ]

@@ -58,6 +58,13 @@ def build_deck(
     return [_build_card(listing, interests) for listing in islice(candidates, DECK_SIZE)]
 
 
+def is_top_rated(listing: Listing) -> bool:
+    return (
+        listing.rating_average >= MIN_TOP_RATING_AVERAGE
+        and listing.rating_count >= MIN_TOP_RATING_COUNT
+    )
+
+
 def _draw_listings(
     rings: dict[str, Ring], seed: str, interests: Collection[str]
 ) -> Iterator[Listing]:
@@ -112,11 +119,7 @@ def _get_general_reason(listing: Listing) -> DeckReason:
         return DeckReason.THIS_WEEK
     if listing.type == TargetType.PLACE:
         return DeckReason.LANDMARK
-    is_top_rated = (
-        listing.rating_average >= MIN_TOP_RATING_AVERAGE
-        and listing.rating_count >= MIN_TOP_RATING_COUNT
-    )
-    return DeckReason.TOP_RATED if is_top_rated else DeckReason.EXPLORE
+    return DeckReason.TOP_RATED if is_top_rated(listing) else DeckReason.EXPLORE
 
 
 def _hash_text(text: str) -> bytes:
