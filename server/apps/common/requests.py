@@ -1,5 +1,6 @@
 """Reading a request's input."""
 
+from functools import cache
 from typing import Any
 
 from django.http import HttpRequest
@@ -13,11 +14,13 @@ MAX_INSTALLATION_ID_LENGTH = 64
 
 
 def validate_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.data))
+    serializer = serializer_class(data=request.data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
 
 
 def validate_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    return _validate(serializer_class(data=request.query_params))
+    return dict(_get_shared_serializer(serializer_class).run_validation(request.query_params))
 
 
 def get_request_language(request: HttpRequest) -> Language:
@@ -35,6 +38,7 @@ def get_client_address(request: Any) -> str:
     return str(BaseThrottle().get_ident(request))
 
 
-def _validate(serializer: Serializer) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+@cache
+def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+    """An instance copies its fields on first use, which costs more than validating a query."""
+    return serializer_class()

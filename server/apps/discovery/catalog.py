@@ -5,7 +5,7 @@ request reads the revision and reloads only what changed, so it never serves a s
 """
 
 import threading
-from collections.abc import Callable, Collection, Iterable, Mapping
+from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cached_property, lru_cache
@@ -13,6 +13,7 @@ from operator import attrgetter
 from typing import TypeVar
 
 from django.db.models import Q
+from django.utils import timezone
 
 from apps.common.city_time import get_city_now
 from apps.common.opening_hours import is_open_at
@@ -26,6 +27,8 @@ from apps.search_index.revisions import (
     get_changed_ids,
     get_index_revision,
 )
+from apps.stories.schemas import StoryGroup
+from apps.stories.selectors import load_story_groups, sort_by_latest_story
 
 CATALOG_TYPES = frozenset(DocumentType) - {DocumentType.PRODUCT}
 
@@ -41,6 +44,8 @@ class Catalog:
     events: dict[str, Listing] = field(default_factory=dict)
     campaigns: dict[str, Listing] = field(default_factory=dict)
     guides: dict[str, Listing] = field(default_factory=dict)
+    # Ordered by latest story.
+    story_groups: Sequence[StoryGroup] = ()
 
     @cached_property
     def locations(self) -> list[Location]:
@@ -96,6 +101,7 @@ def _load_catalog() -> Catalog:
         events=_index_by_id(listings.load_events(Q())),
         campaigns=_index_by_id(listings.load_campaigns(Q())),
         guides=_index_by_id(listings.load_guides(Q())),
+        story_groups=sort_by_latest_story(load_story_groups()),
     )
 
 
@@ -117,6 +123,7 @@ def _apply_changes(catalog: Catalog, *, after: IndexRevision) -> Catalog:
             venue_ids,
         ),
         guides=_reload(catalog.guides, listings.load_guides, changed_ids[DocumentType.GUIDE]),
+        story_groups=_reload_story_groups(catalog.story_groups, venue_ids),
     )
 
 
@@ -136,6 +143,20 @@ def _reload(
         if listing.id not in ids and listing.business_id not in business_ids
     )
     return _index_by_id([*unchanged, *load_listings(condition)])
+
+
+def _reload_story_groups(
+    current: Sequence[StoryGroup], venue_ids: Collection[str]
+) -> Sequence[StoryGroup]:
+    if not venue_ids:
+        return current
+    now = timezone.now()
+    unchanged = (
+        group
+        for group in current
+        if group["venue"]["id"] not in venue_ids and now < group["stories"][-1]["expires_at"]
+    )
+    return sort_by_latest_story([*unchanged, *load_story_groups(venue_ids)])
 
 
 def _index_by_id(loaded_listings: Iterable[ListingType]) -> dict[str, ListingType]:

@@ -1,8 +1,9 @@
 """The daily discovery deck.
 
-Each pool is a ring of candidates ordered by a hash of the date and their ID. A seed fixes where
-a reader enters each ring and the order in which the pools take turns. That sequence does not
-depend on favourites, so excluding one card changes no other.
+Each pool is a ring of candidates ordered by a hash of the date and their ID. A seed fixes the
+order in which the pools take turns and the point of the ring at which each draw lands, so a new
+venue rarely moves a card. The sequence does not depend on favourites, so excluding one card
+changes no other.
 """
 
 import hashlib
@@ -86,8 +87,14 @@ def _draw_listings(
 
 
 def _iterate_ring(ring: Ring, seed: str) -> Iterator[Listing]:
-    start_index = bisect_left(ring, _hash_text(seed), key=itemgetter(0))
-    for index in chain(range(start_index, len(ring)), range(start_index)):
+    """Yield every listing once. Each draw takes the first remaining one after a seeded point."""
+    drawn_indexes: set[int] = set()
+    for draw_number in range(len(ring)):
+        point = _hash_text(f"{seed}:{draw_number}")
+        index = bisect_left(ring, point, key=itemgetter(0)) % len(ring)
+        while index in drawn_indexes:
+            index = (index + 1) % len(ring)
+        drawn_indexes.add(index)
         yield ring[index][1]
 
 

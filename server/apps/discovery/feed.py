@@ -11,7 +11,7 @@ from apps.discovery.listings import Listing
 from apps.discovery.schemas import Feed
 from apps.discovery.sections import get_daily_sections
 from apps.favourites.selectors import get_favourite_keys
-from apps.stories.selectors import get_story_groups
+from apps.stories.selectors import build_story_ring
 
 SECTION_SIZE = 10
 
@@ -27,7 +27,7 @@ def build_feed(
     user_id = user.id if user else None
     return {
         "date": today,
-        "story_groups": get_story_groups(user_id),
+        "story_groups": build_story_ring(catalog.story_groups, user_id),
         "deck": build_deck(
             catalog,
             seed=user_id or installation_id,

@@ -73,8 +73,7 @@ def _build_results(
     catalog: Catalog, tab: SearchTab, page: SearchPage, filters: ProductFilters
 ) -> list[Target | ProductTarget]:
     if tab == SearchTab.PRODUCTS:
-        item_ids = [entry.target_id for entry in page.entries]
-        return [*build_product_targets(catalog, item_ids, filters.excluded_allergens)]
+        return [*build_product_targets(catalog, page.entries, filters.excluded_allergens)]
     # A match is missing from the catalog only if it was published during this request.
     return [
         listing.build_target()

@@ -12,6 +12,7 @@ class DocumentRow(NamedTuple):
 
     document_type: str
     target_id: str
+    revision: int
     is_removed: bool
     business_id: str
     title_words: str
@@ -43,6 +44,7 @@ class Entry(NamedTuple):
     allergens: frozenset[str] | None
     visible_from: float
     visible_until: float
+    revision: int
 
 
 MIN_TIMESTAMP = -math.inf
@@ -63,6 +65,7 @@ def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
             None if allergens is None else _build_allergen_set(*allergens),
             row.visible_from.timestamp() if row.visible_from else MIN_TIMESTAMP,
             row.visible_until.timestamp() if row.visible_until else MAX_TIMESTAMP,
+            row.revision,
         )
         for variant_index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
     )

@@ -16,6 +16,7 @@ from apps.common.rate_limits import RateLimit
 from apps.notifications.content import NotificationContent
 from apps.notifications.services import notify_users
 from apps.stories.models import Story, StoryStatus
+from apps.stories.services import mark_story_changed
 
 # A story lives for a day, so one report must not be enough to end a competitor's.
 HIDING_REPORT_COUNT = 3
@@ -50,6 +51,7 @@ def report_story(*, user: User, story_id: str, reason: str) -> None:
         if story.reports.count() >= HIDING_REPORT_COUNT:
             story.status = StoryStatus.HIDDEN
         story.save(update_fields=["needs_moderation", "status"])
+        mark_story_changed(story)
 
 
 @transaction.atomic
@@ -64,6 +66,7 @@ def decide_story(
     if decision == "remove":
         story.expires_at = min(story.expires_at, timezone.now())
     story.save(update_fields=["needs_moderation", "status", "expires_at"])
+    mark_story_changed(story)
 
     action = "story_kept" if decision == "keep" else "story_removed"
     business = story.business

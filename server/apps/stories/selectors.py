@@ -1,14 +1,14 @@
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from typing import Any
 
-from django.db.models import Max, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from apps.businesses.models import BusinessStatus
 from apps.businesses.selectors import build_venue_reference, get_venue_references
 from apps.follows.selectors import get_followed_venue_ids
-from apps.stories.models import Story, StoryReportReason, StoryStatus
+from apps.stories.models import Story, StoryReport, StoryReportReason, StoryStatus
 from apps.stories.schemas import ManagedStory, ReportedStory, StoryGroup, StorySummary
 from apps.uploads.selectors import build_image
 
@@ -25,40 +25,51 @@ def get_visible_stories() -> QuerySet[Story]:
 
 
 def get_story_groups(user_id: str | None, venue_ids: Collection[str] = ()) -> list[StoryGroup]:
-    """Return the story ring: followed venues first, then by latest story.
+    """Return the story ring. `venue_ids`, unless empty, limits the venues."""
+    return build_story_ring(sort_by_latest_story(load_story_groups(venue_ids)), user_id)
 
-    `venue_ids`, unless empty, limits the venues. Stories that the user reported are omitted.
-    """
+
+def load_story_groups(venue_ids: Collection[str] = ()) -> list[StoryGroup]:
+    """Return the visible stories by venue, for no reader in particular."""
     stories = get_visible_stories()
     if venue_ids:
         stories = stories.filter(business_id__in=venue_ids)
-    if user_id:
-        stories = stories.exclude(reports__user_id=user_id)
-    followed_ids = set(get_followed_venue_ids(user_id)) if user_id else set()
-
-    ids_by_recency = (
-        stories.values("business_id")
-        .annotate(latest_expiry=Max("expires_at"))
-        .order_by("-latest_expiry")
-        .values_list("business_id", flat=True)
-    )
-    ring_ids = sorted(ids_by_recency, key=lambda venue_id: venue_id not in followed_ids)
-    del ring_ids[MAX_GROUP_COUNT:]
-
     stories_by_venue: defaultdict[str, list[StorySummary]] = defaultdict(list)
-    ring_stories = stories.filter(business_id__in=ring_ids).order_by("expires_at")
-    for row in ring_stories.values(*SUMMARY_COLUMNS):
+    for row in stories.order_by("expires_at").values(*SUMMARY_COLUMNS):
         stories_by_venue[row["business_id"]].append(_build_story_summary(row))
-    venues = get_venue_references(stories_by_venue)
     return [
-        {
-            "venue": venues[venue_id],
-            "is_followed": venue_id in followed_ids,
-            "stories": stories_by_venue[venue_id],
-        }
-        for venue_id in ring_ids
-        if venue_id in venues
+        {"venue": venue, "is_followed": False, "stories": stories_by_venue[venue_id]}
+        for venue_id, venue in get_venue_references(stories_by_venue).items()
     ]
+
+
+def sort_by_latest_story(groups: Iterable[StoryGroup]) -> list[StoryGroup]:
+    return sorted(groups, key=lambda group: group["stories"][-1]["expires_at"], reverse=True)
+
+
+def build_story_ring(groups: Sequence[StoryGroup], user_id: str | None) -> list[StoryGroup]:
+    """Move followed venues first, and omit expired stories and those that the user reported."""
+    followed_ids: set[str] = set()
+    reported_ids: set[str] = set()
+    if user_id and groups:
+        followed_ids.update(get_followed_venue_ids(user_id))
+        reports = StoryReport.objects.filter(user_id=user_id)
+        reported_ids.update(reports.values_list("story_id", flat=True))
+    now = timezone.now()
+    ring: list[StoryGroup] = []
+    for group in sorted(groups, key=lambda group: group["venue"]["id"] not in followed_ids):
+        venue = group["venue"]
+        stories = [
+            story
+            for story in group["stories"]
+            if now < story["expires_at"] and story["id"] not in reported_ids
+        ]
+        if stories:
+            is_followed = venue["id"] in followed_ids
+            ring.append({"venue": venue, "is_followed": is_followed, "stories": stories})
+        if len(ring) == MAX_GROUP_COUNT:
+            break
+    return ring
 
 
 def get_reported_stories() -> QuerySet[Story]:

@@ -8,6 +8,8 @@ from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
 from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
+from apps.search_index.documents import DocumentType
+from apps.search_index.services import mark_document_changed
 from apps.stories.models import Story, StoryStatus
 from apps.uploads.models import Upload
 from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
@@ -40,7 +42,7 @@ def create_story(
         upload_ids=[photo_id],
         attached_ids=sibling_stories.values_list("photo_id", flat=True),
     )
-    return Story.objects.create(
+    story = Story.objects.create(
         id=claim_id(Story, story_id),
         business=business,
         photo_id=photo_id,
@@ -48,6 +50,8 @@ def create_story(
         created_at=now,
         expires_at=now + STORY_LIFETIME,
     )
+    mark_story_changed(story)
+    return story
 
 
 @transaction.atomic
@@ -60,13 +64,21 @@ def update_story_caption(*, story: Story, caption: str) -> Story:
         story.caption = caption
         story.status = StoryStatus.VISIBLE
         story.save(update_fields=["caption", "status"])
+        mark_story_changed(story)
     return story
 
 
+@transaction.atomic
 def end_story(*, story: Story) -> Story:
     story.expires_at = min(story.expires_at, timezone.now())
     story.save(update_fields=["expires_at"])
+    mark_story_changed(story)
     return story
+
+
+def mark_story_changed(story: Story) -> None:
+    """Make every process reload the venue's stories, which Home serves from memory."""
+    mark_document_changed(DocumentType.VENUE, story.business_id)
 
 
 @transaction.atomic

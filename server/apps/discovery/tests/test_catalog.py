@@ -1,5 +1,6 @@
 import pytest
 
+from apps.accounts.tests.factories import UserFactory
 from apps.businesses.indexing import update_search_index
 from apps.businesses.services.listing import approve_business, suspend_business
 from apps.discovery.catalog import get_catalog
@@ -9,6 +10,9 @@ from apps.discovery.tests.factories import (
     create_product,
     create_venue,
 )
+from apps.stories.moderation import HIDING_REPORT_COUNT, decide_story, report_story
+from apps.stories.services import create_story, end_story, update_story_caption
+from apps.uploads.tests.factories import UploadFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -66,6 +70,53 @@ def test_review_updates_the_rating(venue, member_client):
     [target] = member_client.get("/api/v1/venues").json()["results"]
 
     assert target["summary"]["rating_average"] == 4
+
+
+def list_captions():
+    return [story["caption"] for group in get_catalog().story_groups for story in group["stories"]]
+
+
+class TestStories:
+    @pytest.fixture
+    def story(self, venue, member):
+        """Posted after the catalog was loaded, and loaded into it."""
+        photo = UploadFactory(owner=member)
+        story = create_story(user=member, business=venue, photo_id=photo.id, caption="Salep")
+        get_catalog()
+        return story
+
+    @pytest.mark.usefixtures("story")
+    def test_new_story_is_added(self):
+        assert list_captions() == ["Salep"]
+
+    def test_edited_caption_is_replaced(self, story):
+        update_story_caption(story=story, caption="Boza")
+
+        assert list_captions() == ["Boza"]
+
+    def test_ended_story_is_removed(self, story):
+        end_story(story=story)
+
+        assert list_captions() == []
+
+    def test_story_hidden_by_reports_is_removed(self, story):
+        for user in UserFactory.create_batch(HIDING_REPORT_COUNT):
+            report_story(user=user, story_id=story.id, reason="spam")
+
+        assert list_captions() == []
+
+    def test_story_removed_by_an_editor_is_removed(self, story, member, editor):
+        report_story(user=member, story_id=story.id, reason="spam")
+        get_catalog()
+
+        decide_story(editor=editor, story_id=story.id, decision="remove")
+
+        assert list_captions() == []
+
+    def test_suspension_removes_the_story(self, story, editor):
+        suspend_business(business_id=story.business_id, editor=editor, reason="Closed down")
+
+        assert list_captions() == []
 
 
 def test_menu_change_keeps_the_snapshot(venue):
