@@ -6988,10 +6988,15 @@ components:
           anyOf:
           - type: integer
           - type: 'null'
+        campaign_limit:
+          anyOf:
+          - type: integer
+          - type: 'null'
       required:
       - checklist
       - today
       - plan_days_left
+      - campaign_limit
       additionalProperties: false
     Contest:
       type: object

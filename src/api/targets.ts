@@ -8,3 +8,8 @@ export type Target = Schemas['GuideEntry']['target'];
 export function getTargetTitle({summary}: Target): string {
   return 'name' in summary ? summary.name : summary.title;
 }
+
+/** IDs are unique within a type only. */
+export function getTargetKey(type: TargetType, id: string): string {
+  return `${type}:${id}`;
+}

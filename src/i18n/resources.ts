@@ -43,3 +43,4 @@ export {gallery} from './locales/gallery';
 export {venue} from './locales/venue';
 export {reviews} from './locales/reviews';
 export {businessReviews} from './locales/businessReviews';
+export {targetPicker} from './locales/targetPicker';

@@ -22,6 +22,8 @@ class ConsoleSummary(TypedDict):
     checklist: SetupChecklist
     today: TodayFigures
     plan_days_left: int | None
+    # Null means unlimited.
+    campaign_limit: int | None
 
 
 class AdminSummary(TypedDict):
@@ -29,4 +31,5 @@ class AdminSummary(TypedDict):
 
     pending_business_count: int
     pending_upgrade_count: int
+    pending_report_count: int
     pending_report_count: int

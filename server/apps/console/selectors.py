@@ -4,10 +4,13 @@ from apps.analytics.selectors import count_today_taps
 from apps.billing.models import UpgradeRequest, UpgradeStatus
 from apps.billing.selectors import count_plan_days_left
 from apps.businesses.models import Business, BusinessStatus
+from apps.businesses.plans import get_plan_limits
 from apps.common.city_time import get_city_today, get_day_start
 from apps.console.schemas import AdminSummary, ConsoleSummary, SetupChecklist, TodayFigures
 from apps.loyalty.models import StampEvent, StampEventKind
 from apps.menus.models import MenuItem, TableCode
+from apps.reviews.selectors import get_queued_reviews
+from apps.stories.selectors import get_reported_stories
 from apps.reviews.selectors import get_queued_reviews
 from apps.stories.selectors import get_reported_stories
 from apps.vouchers.models import Voucher
@@ -18,6 +21,7 @@ def get_console_summary(business: Business) -> ConsoleSummary:
         "checklist": _get_checklist(business),
         "today": _get_today_figures(business),
         "plan_days_left": count_plan_days_left(business),
+        "campaign_limit": get_plan_limits(business).active_campaigns,
     }
 
 
@@ -27,6 +31,7 @@ def get_admin_summary() -> AdminSummary:
     return {
         "pending_business_count": pending_businesses.count(),
         "pending_upgrade_count": pending_upgrades.count(),
+        "pending_report_count": get_queued_reviews().count() + get_reported_stories().count(),
         "pending_report_count": get_queued_reviews().count() + get_reported_stories().count(),
     }
 
