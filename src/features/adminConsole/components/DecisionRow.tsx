@@ -20,7 +20,7 @@ function getActionVisual(action: string): {icon: IconName; tone: Tone} {
 }
 
 export function DecisionRow({entry}: {entry: DecisionEntry}) {
-  const {t} = useTranslation('adminConsole');
+  const {t} = useTranslation(['adminConsole', 'billing']);
   const timeZone = useTimeZone();
   const actionLabels: Record<string, string> = t('actions', {
     returnObjects: true,
@@ -30,12 +30,16 @@ export function DecisionRow({entry}: {entry: DecisionEntry}) {
     entry.editor_name ?? t('log.formerEditor'),
     getCityTime(entry.created_at, timeZone),
   ].join(' · ');
+  const note =
+    entry.action === 'payment_recorded'
+      ? t('billing:summaries.paid', {date: entry.note})
+      : entry.note;
 
   return (
     <ListRow
       {...getActionVisual(entry.action)}
       title={entry.subject_label}
-      subtitle={entry.note ? `${summary}\n${entry.note}` : summary}
+      subtitle={note ? `${summary}\n${note}` : summary}
     />
   );
 }

@@ -1,13 +1,21 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {PlanStatus} from '../../../api/billing';
 import {ListGroup} from '../../../components/ListGroup';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
 
+/** Above this font scale, a row's label takes a line of its own. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
+
 export function PlanComparison({status}: {status: PlanStatus}) {
   const {t} = useTranslation('billing');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const labelStyle =
+    fontScale > MAX_SINGLE_LINE_FONT_SCALE
+      ? styles.fullWidthLabel
+      : styles.label;
   const included = t('comparison.included');
   const unlimited = t('comparison.unlimited');
   const rows = [
@@ -34,7 +42,7 @@ export function PlanComparison({status}: {status: PlanStatus}) {
   return (
     <ListGroup title={t('comparison.title')}>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+        <View style={labelStyle} />
         <Text variant="label" align="center" style={styles.cell}>
           {t('plans.free')}
         </Text>
@@ -49,7 +57,7 @@ export function PlanComparison({status}: {status: PlanStatus}) {
           role="group"
           aria-label={`${label}. ${t('plans.free')}: ${free}. ${t('plans.paid')}: ${paid}.`}
           style={styles.row}>
-          <Text variant="label" style={styles.label}>
+          <Text variant="label" style={labelStyle}>
             {label}
           </Text>
           <Text
@@ -76,11 +84,13 @@ export function PlanComparison({status}: {status: PlanStatus}) {
 const useStyles = createStyles(({spacing}) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
   label: {flex: 2},
+  fullWidthLabel: {width: '100%'},
   cell: {flex: 1},
 }));

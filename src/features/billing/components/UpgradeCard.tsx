@@ -4,6 +4,7 @@ import type {AdminUpgrade} from '../../../api/billing';
 import {useTimeZone} from '../../../api/useCityClock';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {ListRow} from '../../../components/ListRow';
@@ -77,21 +78,19 @@ export function UpgradeCard({
           />
         )}
         {status === 'pending' && (
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button
               label={t('admin.decline')}
               variant="secondary"
               disabled={!isOnline}
               onPress={onDecline}
-              style={styles.button}
             />
             <Button
               label={t('admin.recordPayment')}
               disabled={!isOnline}
               onPress={onRecordPayment}
-              style={styles.button}
             />
-          </View>
+          </ButtonRow>
         )}
       </View>
     </Card>
@@ -100,6 +99,4 @@ export function UpgradeCard({
 
 const useStyles = createStyles(({spacing}) => ({
   details: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
 }));

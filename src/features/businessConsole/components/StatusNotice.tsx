@@ -7,6 +7,7 @@ import type {MyBusiness} from '../../../api/myBusinesses';
 import {Banner} from '../../../components/Banner';
 import {businessStatusVisuals} from '../../../components/BusinessBadges';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
@@ -44,7 +45,7 @@ export function StatusNotice({business}: {business: MyBusiness}) {
       )}
       <Text color="textSecondary">{t(`notices.${status}.message`)}</Text>
       {status === 'rejected' && business.role !== 'cashier' && (
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={t('editProfile')}
             variant="secondary"
@@ -53,16 +54,14 @@ export function StatusNotice({business}: {business: MyBusiness}) {
                 businessId: business.id,
               })
             }
-            style={styles.button}
           />
           <Button
             label={t('resubmit')}
             onPress={() =>
               resubmitBusiness({id: business.id, name: business.name})
             }
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       )}
       {status === 'suspended' && Boolean(contactEmail) && (
         <Button
@@ -80,6 +79,4 @@ const useStyles = createStyles(({spacing}) => ({
   card: {gap: spacing.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   title: {flex: 1},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
 }));

@@ -1,19 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   type AdminBusiness,
   useDecideBusiness,
 } from '../../../api/adminBusinesses';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {ReasonSheet} from '../../../components/ReasonSheet';
 import {useToast} from '../../../components/Toast';
-import {createStyles} from '../../../theme/createStyles';
 
 /** The decisions that the business's current status allows. */
 export function DecisionActions({business}: {business: AdminBusiness}) {
   const {t} = useTranslation('adminBusinesses');
-  const styles = useStyles();
   const showToast = useToast();
   const decideBusiness = useDecideBusiness();
   const [adverseStatus, setAdverseStatus] = useState<
@@ -30,35 +28,34 @@ export function DecisionActions({business}: {business: AdminBusiness}) {
   }
 
   return (
-    <View style={styles.buttons}>
-      {business.status === 'pending' && (
-        <Button
-          label={t('actions.reject')}
-          variant="secondary"
-          onPress={() => setAdverseStatus('rejected')}
-          style={styles.button}
-        />
-      )}
-      {business.status === 'approved' ? (
-        <Button
-          label={t('actions.suspend')}
-          icon="pause-circle-outline"
-          variant="secondary"
-          onPress={() => setAdverseStatus('suspended')}
-          style={styles.button}
-        />
-      ) : (
-        <Button
-          label={t(
-            business.status === 'suspended'
-              ? 'actions.reinstate'
-              : 'actions.approve',
-          )}
-          icon="check"
-          onPress={() => applyDecision('approved')}
-          style={styles.button}
-        />
-      )}
+    <>
+      <ButtonRow>
+        {business.status === 'pending' && (
+          <Button
+            label={t('actions.reject')}
+            variant="secondary"
+            onPress={() => setAdverseStatus('rejected')}
+          />
+        )}
+        {business.status === 'approved' ? (
+          <Button
+            label={t('actions.suspend')}
+            icon="pause-circle-outline"
+            variant="secondary"
+            onPress={() => setAdverseStatus('suspended')}
+          />
+        ) : (
+          <Button
+            label={t(
+              business.status === 'suspended'
+                ? 'actions.reinstate'
+                : 'actions.approve',
+            )}
+            icon="check"
+            onPress={() => applyDecision('approved')}
+          />
+        )}
+      </ButtonRow>
       {adverseStatus && (
         <ReasonSheet
           title={t(`reasonTitles.${adverseStatus}`)}
@@ -70,11 +67,6 @@ export function DecisionActions({business}: {business: AdminBusiness}) {
           onClose={() => setAdverseStatus(null)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
-}));

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {
   BusinessDetail,
   BusinessProfile,
@@ -9,6 +8,7 @@ import type {
 } from '../../../api/businesses';
 import {BottomSheet} from '../../../components/BottomSheet';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {FormError} from '../../../components/form/FormError';
 import {useDiscardGuard} from '../../../components/form/useDiscardGuard';
 import {useZodForm} from '../../../components/form/useZodForm';
@@ -17,7 +17,6 @@ import {Screen} from '../../../components/Screen';
 import {TabStrip} from '../../../components/TabStrip';
 import {useToast} from '../../../components/Toast';
 import {useApiErrors} from '../../../services/useApiErrors';
-import {createStyles} from '../../../theme/createStyles';
 import {
   buildProfile,
   buildProfileValues,
@@ -41,7 +40,6 @@ export function ProfileEditor({
   onSave,
 }: ProfileEditorProps) {
   const {t} = useTranslation(['businessProfile', 'common']);
-  const styles = useStyles();
   const navigation = useNavigation();
   const showToast = useToast();
   const {setFormErrors} = useApiErrors();
@@ -101,22 +99,20 @@ export function ProfileEditor({
         />
       }
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={t('preview')}
             icon="eye-outline"
             variant="secondary"
             onPress={() => showPreview()}
-            style={styles.button}
           />
           <Button
             label={t('common:actions.save')}
             disabled={!isDirty}
             isLoading={isSubmitting}
             onPress={() => saveProfile()}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       }>
       <OfflineBanner />
       <FormError control={form.control} />
@@ -132,8 +128,3 @@ export function ProfileEditor({
     </Screen>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
-}));
