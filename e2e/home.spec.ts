@@ -1,5 +1,6 @@
 import {dragCard} from './support/deck';
 import {expect, test} from './support/fixtures';
+import {waitForStoredCache} from './support/offline';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 
 const NEW_MEMBER = 'swiper@example.test';
@@ -92,6 +93,7 @@ test('Home needs no request but the feed', async ({openApp}) => {
 test('a cached Home opens without a connection', async ({openApp}) => {
   const app = await openApp();
   await app.page.getByTestId('deck-card').waitFor();
+  await waitForStoredCache(app.page, 'story_groups');
 
   await app.goOffline();
   await app.restart();

@@ -1,4 +1,5 @@
 import {dragCard} from '../support/deck';
+import {waitForStoredCache} from '../support/offline';
 import {defineScene, expect} from '../support/scenes';
 
 defineScene('home', async ({openApp, selectText, capture}) => {
@@ -34,6 +35,7 @@ defineScene('home', async ({openApp, selectText, capture}) => {
     await capture(name);
   }
 
+  await waitForStoredCache(page, 'story_groups');
   await app.goOffline();
   await app.restart('/discover');
   await page

@@ -47,6 +47,10 @@ export function useSwipe({canFavourite, onDecide}: SwipeOptions) {
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
     failOffsetY: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
+    onBegin: () => {
+      'worklet';
+      hasDragged.set(false);
+    },
     onActivate: () => {
       'worklet';
       hasDragged.set(true);

@@ -35,7 +35,11 @@ const en = {
     cluster: '{{count}} places, zoom in',
     sameAddress: 'At this address',
   },
-  card: {menu: 'Menu', details: 'Details'},
+  card: {
+    menu: 'Menu',
+    details: 'Details',
+    stamps: '{{stampCount}} of {{stampsNeeded}} stamps · {{reward}}',
+  },
   location: {
     undetermined: {
       message:
@@ -102,7 +106,11 @@ const tr: typeof en = {
     cluster: '{{count}} yer, yakınlaştır',
     sameAddress: 'Bu adrestekiler',
   },
-  card: {menu: 'Menü', details: 'Ayrıntılar'},
+  card: {
+    menu: 'Menü',
+    details: 'Ayrıntılar',
+    stamps: '{{stampCount}}/{{stampsNeeded}} damga · {{reward}}',
+  },
   location: {
     undetermined: {
       message:

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Feed} from '../../../api/feed';
 import {CampaignCard} from '../../../components/CampaignCard';
+import {ContestBanner} from '../../../components/ContestBanner';
 import {EventCard} from '../../../components/EventCard';
 import {GuideCard} from '../../../components/GuideCard';
 import {ListGroup} from '../../../components/ListGroup';
@@ -39,6 +40,7 @@ export function FeedSections({feed}: {feed: Feed}) {
         onSeeAll={() => navigation.navigate('CampaignList')}
       />
       <View style={styles.entries}>
+        {feed.contest && <ContestBanner contest={feed.contest} />}
         <ListGroup>
           <ListRow
             icon="star-four-points-outline"

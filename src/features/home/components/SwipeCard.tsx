@@ -67,10 +67,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
           locations={[0.35, 0.9]}
           style={StyleSheet.absoluteFill}
         />
-        <Pressable
-          onPressIn={() => hasDragged.set(false)}
-          onPress={openCard}
-          style={styles.body}>
+        <Pressable onPress={openCard} style={styles.body}>
           <Badge
             tone="image"
             icon="creation"

@@ -13,6 +13,7 @@ import {useOpenTarget} from '../../../components/useOpenTarget';
 import type {Coordinates} from '../../../platform/types';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {createStyles} from '../../../theme/createStyles';
+import {StampProgressBadge} from './StampProgressBadge';
 
 const CATEGORIES_WITH_MENU = [
   'cafe',
@@ -69,6 +70,7 @@ export function PinCard({pin, listedTarget, position}: PinCardProps) {
       target={target}
       position={position}
       action={<FavouriteButton target={target} variant="plain" />}>
+      <StampProgressBadge venueId={pin.id} style={styles.stamps} />
       <View style={styles.actions}>
         {directionsButton}
         {CATEGORIES_WITH_MENU.includes(pin.category) ? (
@@ -94,6 +96,7 @@ export function PinCard({pin, listedTarget, position}: PinCardProps) {
 }
 
 const useStyles = createStyles(({spacing}) => ({
+  stamps: {marginBottom: spacing.md},
   pending: {gap: spacing.md},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   action: {flexGrow: 1},

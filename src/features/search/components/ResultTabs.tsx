@@ -46,7 +46,7 @@ export function ResultTabs({
   const styles = useStyles();
   const [results] = responses as [SearchResults];
   const hits = getTabPages(responses, tab).flatMap(page => page.results);
-  const {order, isOpenNow, excludedAllergens, position} = filters;
+  const {excludedAllergens, position} = filters;
   const isProductTab = tab === 'products';
   const isExcluding = isProductTab && excludedAllergens.length > 0;
   // Products that were fetched without the exclusions must not appear under their banner.
@@ -70,8 +70,8 @@ export function ResultTabs({
         </View>
       )}
       <FlashList
-        // Another search gives another list, which starts at its top.
-        key={[text, tab, order, isOpenNow].join()}
+        // Another first hit means another list, which starts at its top.
+        key={`${tab}:${hits[0]?.summary.id}`}
         data={isWaiting ? [] : hits}
         keyExtractor={({type, summary}) => `${type}:${summary.id}`}
         getItemType={({type}) => type}
