@@ -4,6 +4,8 @@ import {waitForStoredCache} from './support/offline';
 const CACHED_SCREENS = [
   {name: 'a menu', path: '/t/DEM0CAFE', text: 'Köprübaşı Kahve'},
   {name: 'the favourites', path: '/favourites', text: 'Çekirdek'},
+  {name: 'the passport', path: '/passport', text: 'Köprübaşı Kahve'},
+  {name: 'a venue', path: '/venues/lale000000000000', text: 'Lale Pastanesi'},
 ];
 
 for (const {name, path, text} of CACHED_SCREENS) {
@@ -33,10 +35,14 @@ test('a screen that was never opened loads once the connection returns', async (
 }) => {
   const app = await openApp({path: '/places', isOnline: false});
   await expect(
-    app.page.getByText(/needs a connection the first time/).filter({visible: true}),
+    app.page
+      .getByText(/needs a connection the first time/)
+      .filter({visible: true}),
   ).toBeVisible();
 
   await app.goOnline();
 
-  await expect(app.page.getByText('Devrim Arabası Müzesi')).toBeVisible();
+  await expect(
+    app.page.getByText('Devrim Arabası Müzesi').filter({visible: true}),
+  ).toBeVisible();
 });

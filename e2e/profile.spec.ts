@@ -6,15 +6,21 @@ test('a name edited offline survives a restart and reaches the server', async ({
 }) => {
   const app = await openApp({path: '/profile', account: 'member'});
   const {page} = app;
-  await expect(page.getByText('Deniz Aksoy')).toBeVisible();
+  await expect(
+    page.getByText('Deniz Aksoy').filter({visible: true}),
+  ).toBeVisible();
   await app.goOffline();
 
   await page.getByRole('button', {name: 'Your name'}).click();
   await page.getByRole('textbox', {name: 'Name'}).fill('Deniz Yıldız');
   await page.getByRole('button', {name: 'Save'}).click();
-  await expect(page.getByText('1 change is waiting')).toBeVisible();
+  await expect(
+    page.getByText('1 change is waiting').filter({visible: true}),
+  ).toBeVisible();
   await app.restart('/profile');
-  await expect(page.getByText('Deniz Yıldız')).toBeVisible();
+  await expect(
+    page.getByText('Deniz Yıldız').filter({visible: true}),
+  ).toBeVisible();
 
   await app.goOnline();
   const api = await server.signIn('member');

@@ -12,17 +12,18 @@ const TAB_NAMES: TabName[] = [
   'Passport',
 ];
 
-const notFoundRoute: FeatureRoute = {getComponent: () => NotFoundScreen};
-
 const routesByName: FeatureRoutes = Object.assign(
-  {NotFound: {...notFoundRoute, path: '*'}},
+  {NotFound: {path: '*', getComponent: () => NotFoundScreen}},
   ...featureRoutes,
 );
 
-export const tabRoutes = TAB_NAMES.map(name => ({
-  name,
-  ...(routesByName[name] ?? notFoundRoute),
-}));
+export const tabRoutes = TAB_NAMES.map(name => {
+  const route = routesByName[name];
+  if (!route) {
+    throw new Error(`No feature in featureRoutes registers the tab ${name}.`);
+  }
+  return {name, ...route};
+});
 
 export const stackRoutes = Object.entries(routesByName)
   .filter(([name]) => !TAB_NAMES.includes(name as TabName))
