@@ -1,4 +1,5 @@
-import {i18n} from '../i18n/i18n';
+import {getLanguage, i18n} from '../i18n/i18n';
+import {formatPrice} from '../utils/money';
 import {buildRequest} from './client';
 import {type Combo, type MenuItem, menuKeys, type MenuSection} from './menus';
 import {defineWrite} from './queuedWrites';
@@ -41,14 +42,22 @@ function buildCommonDetails(
   };
 }
 
+/** The description lists `prices`, so that a conflict shows what was entered. */
 function buildSaveDetails(
   businessId: string,
   {id, name}: {id: string; name: string},
+  prices: readonly {label?: string; price_kurus: number}[] = [],
 ) {
+  const priceList = prices
+    .map(({label = '', price_kurus: priceKurus}) =>
+      `${label} ${formatPrice(priceKurus, getLanguage())}`.trim(),
+    )
+    .join(', ');
+  const title = i18n.t('menuEditor:writes.save', {name});
   return buildCommonDetails(
     businessId,
     id,
-    i18n.t('menuEditor:writes.save', {name}),
+    priceList ? `${title} (${priceList})` : title,
   );
 }
 
@@ -122,7 +131,7 @@ export const saveItemWrite = defineWrite(
       photo_id: photo?.id ?? null,
     };
     return {
-      ...buildSaveDetails(businessId, item),
+      ...buildSaveDetails(businessId, item, item.sizes),
       dependsOn: [buildResourceKey(sectionId)],
       photos: photo ? [photo] : [],
       request: isNew
@@ -195,7 +204,7 @@ export const saveComboWrite = defineWrite(
       ),
     };
     return {
-      ...buildSaveDetails(businessId, combo),
+      ...buildSaveDetails(businessId, combo, [combo]),
       dependsOn: itemIds.map(buildResourceKey),
       request: isNew
         ? buildRequest('post', '/api/v1/businesses/{business_id}/menu/combos', {

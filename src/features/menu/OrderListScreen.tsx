@@ -78,7 +78,6 @@ function OrderList({menu}: {menu: PublicMenu}) {
             <Text
               variant="caption"
               color="textSecondary"
-              align="right"
               maxFontSizeMultiplier={1.3}
               style={styles.footnote}>
               {t('order.notAnOrder')}
@@ -112,6 +111,11 @@ function OrderList({menu}: {menu: PublicMenu}) {
 
 const styles = StyleSheet.create({
   content: {gap: 10},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: 16},
-  footnote: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 16,
+  },
+  footnote: {flexGrow: 1, flexBasis: 140},
 });

@@ -155,11 +155,11 @@ const en = {
     message: 'Someone on your team may have deleted it.',
   },
   writes: {
-    save: 'Menu: save “{{name}}”',
-    delete: 'Menu: delete “{{name}}”',
-    soldOut: 'Menu: availability of “{{name}}”',
-    reorder: 'Menu: new order',
-    helper: 'Menu: “What should I eat?” switch',
+    save: 'Menu edit of “{{name}}”',
+    delete: 'Removal of “{{name}}” from the menu',
+    soldOut: 'Availability of “{{name}}”',
+    reorder: 'New menu order',
+    helper: '“What should I eat?” switch',
   },
   errors: {
     section_name_taken: 'You already have a section named “{{name}}”.',
@@ -330,11 +330,11 @@ const tr: typeof en = {
     message: 'Ekibinden biri silmiş olabilir.',
   },
   writes: {
-    save: 'Menü: “{{name}}” kaydı',
-    delete: 'Menü: “{{name}}” silme',
-    soldOut: 'Menü: “{{name}}” stok durumu',
-    reorder: 'Menü: yeni sıralama',
-    helper: 'Menü: “Ne yesem?” ayarı',
+    save: '“{{name}}” menü kaydı',
+    delete: '“{{name}}” menüden kaldırma',
+    soldOut: '“{{name}}” stok durumu',
+    reorder: 'Menü sıralaması',
+    helper: '“Ne yesem?” ayarı',
   },
   errors: {
     section_name_taken: '“{{name}}” adında bir bölümün zaten var.',

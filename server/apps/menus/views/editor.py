@@ -139,8 +139,8 @@ def _build_saved_entry(row: VersionedModel) -> SavedMenuEntry:
 
 
 def _build_item_input(body: dict[str, Any]) -> items.ItemInput:
-    sizes = [items.SizeInput(**size) for size in body["sizes"]]
-    return items.ItemInput(**(body | {"sizes": sizes}))
+    fields = {name: value for name, value in body.items() if name != "sizes"}
+    return items.ItemInput(**fields, sizes=[items.SizeInput(**size) for size in body["sizes"]])
 
 
 def _build_combo_input(body: dict[str, Any]) -> combos.ComboInput:

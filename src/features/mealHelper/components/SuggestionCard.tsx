@@ -70,7 +70,7 @@ export function SuggestionCard({
         </Text>
         {lines.map(line => (
           <View key={line.id} style={styles.wrappingRow}>
-            <Text color="textSecondary">
+            <Text color="textSecondary" style={styles.shrinkingText}>
               {formatLine(line.quantity, line.name, line.size_label)}
             </Text>
             {line.allergens === null && <AllergenBadges allergens={null} />}
@@ -118,4 +118,5 @@ const useStyles = createStyles(({colors, radii}) => ({
     alignItems: 'center',
     gap: 6,
   },
+  shrinkingText: {flexShrink: 1},
 }));

@@ -16,7 +16,7 @@ interface MenuListRowProps {
   onOpenItem: (itemId: string) => void;
 }
 
-export const MenuListRow = memo(function MenuListRow({
+function RowContent({
   venue,
   row,
   highlightedItemId,
@@ -68,7 +68,9 @@ export const MenuListRow = memo(function MenuListRow({
       />
     </View>
   );
-});
+}
+
+export const MenuListRow = memo(RowContent);
 
 const useStyles = createStyles(({spacing}) => ({
   heading: {paddingTop: spacing.md, paddingBottom: 10},

@@ -34,7 +34,7 @@ export function OfferRow({
       <View style={styles.row}>
         <View style={[styles.badges, styles.labels]}>
           {Boolean(label) && (
-            <Text variant="label" color={color}>
+            <Text variant="label" color={color} style={styles.shrinkingText}>
               {label}
             </Text>
           )}
@@ -87,4 +87,5 @@ const styles = StyleSheet.create({
   control: {minWidth: 96, alignItems: 'flex-end', marginRight: -4},
   unavailable: {marginRight: 4},
   unavailablePrice: {textDecorationLine: 'line-through'},
+  shrinkingText: {flexShrink: 1},
 });

@@ -16,7 +16,10 @@ export function PriceList({sizes}: {sizes: readonly MenuSize[]}) {
       {sizes.map((size, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.labels}>
-            <Text variant="label" color="textSecondary">
+            <Text
+              variant="label"
+              color="textSecondary"
+              style={styles.shrinkingText}>
               {size.label || t('price')}
             </Text>
             {size.sold_out && <Badge label={t('unavailable')} />}
@@ -39,4 +42,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  shrinkingText: {flexShrink: 1},
 });

@@ -47,6 +47,7 @@ export function EditorItemCard({
         <View style={styles.labels}>
           <Text
             variant="cardTitle"
+            style={styles.shrinkingText}
             color={item.is_active ? 'text' : 'textSecondary'}>
             {item.name}
           </Text>
@@ -69,7 +70,11 @@ export function EditorItemCard({
             <View style={styles.labels}>
               <Text variant="button">{formatPrice(size.price_kurus)}</Text>
               {Boolean(size.label) && (
-                <Text variant="label" weight="regular" color="textSecondary">
+                <Text
+                  variant="label"
+                  weight="regular"
+                  style={styles.shrinkingText}
+                  color="textSecondary">
                   {size.label}
                 </Text>
               )}
@@ -128,4 +133,5 @@ const styles = StyleSheet.create({
   },
   hiddenPhoto: {opacity: 0.45},
   toggle: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 6},
+  shrinkingText: {flexShrink: 1},
 });

@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 10,
   },
-  column: {flexGrow: 1, flexBasis: 125},
+  column: {flexGrow: 1, flexBasis: 112},
   removeButton: {alignSelf: 'flex-start', marginLeft: -8, marginVertical: -8},
 });
