@@ -10502,8 +10502,6 @@ components:
     ReportCard:
       type: object
       properties:
-        venue_name:
-          type: string
         dates:
           type: array
           items:
@@ -10524,7 +10522,6 @@ components:
         follower_count:
           type: integer
       required:
-      - venue_name
       - dates
       - taps
       - visits
@@ -11641,13 +11638,15 @@ components:
           type: integer
         new_follower_count:
           type: integer
-        tap_count:
-          type: integer
+        tap_counts:
+          type: object
+          additionalProperties:
+            type: integer
       required:
       - stamp_count
       - collected_reward_count
       - new_follower_count
-      - tap_count
+      - tap_counts
       additionalProperties: false
     Tokens:
       type: object

@@ -44,3 +44,4 @@ export {venue} from './locales/venue';
 export {reviews} from './locales/reviews';
 export {businessReviews} from './locales/businessReviews';
 export {targetPicker} from './locales/targetPicker';
+export {reportCard} from './locales/reportCard';

@@ -39,6 +39,7 @@ import {eventRoutes} from '../features/events/routes';
 import {venueRoutes} from '../features/venue/routes';
 import {reviewRoutes} from '../features/reviews/routes';
 import {businessReviewRoutes} from '../features/businessReviews/routes';
+import {reportCardRoutes} from '../features/reportCard/routes';
 import {TapBatchSender} from '../features/reportCard/TapBatchSender';
 
 /** One line per feature. */
@@ -77,6 +78,7 @@ export const featureRoutes: FeatureRoutes[] = [
   venueRoutes,
   reviewRoutes,
   businessReviewRoutes,
+  reportCardRoutes,
   // Each feature exports its screens and link paths from its `routes.ts`.
 ];
 

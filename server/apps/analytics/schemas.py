@@ -34,7 +34,6 @@ class CustomerVisits(TypedDict):
 
 
 class ReportCard(TypedDict):
-    venue_name: str
     dates: list[date]
     taps: list[TapCounts]
     visits: CustomerVisits

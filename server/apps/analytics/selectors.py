@@ -2,7 +2,7 @@ from collections import Counter, defaultdict
 from datetime import date, timedelta
 from typing import Any
 
-from django.db.models import QuerySet, Sum
+from django.db.models import QuerySet
 
 from apps.analytics.models import TapMetric
 from apps.analytics.schemas import PeriodCounts, ReportCard
@@ -28,7 +28,6 @@ def get_report_card(business: Business, day_count: int) -> ReportCard:
         return _build_period_counts(_count_by_date(rows, time_field, previous_start_date), dates)
 
     return {
-        "venue_name": business.name,
         "dates": dates,
         "taps": [
             {"metric": metric, **_build_period_counts(tap_counts[metric], dates)}
@@ -42,9 +41,9 @@ def get_report_card(business: Business, day_count: int) -> ReportCard:
     }
 
 
-def count_today_taps(business: Business) -> int:
-    stats = business.tap_stats.filter(date=get_city_today())
-    return int(stats.aggregate(total=Sum("count", default=0))["total"])
+def get_today_tap_counts(business: Business) -> dict[str, int]:
+    """Map each `TapMetric` that has a tap today to its count."""
+    return dict(business.tap_stats.filter(date=get_city_today()).values_list("metric", "count"))
 
 
 def _get_tap_counts(business: Business, start_date: date) -> dict[str, Counter[date]]:

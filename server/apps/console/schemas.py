@@ -15,7 +15,7 @@ class TodayFigures(TypedDict):
     stamp_count: int
     collected_reward_count: int
     new_follower_count: int
-    tap_count: int
+    tap_counts: dict[str, int]
 
 
 class ConsoleSummary(TypedDict):

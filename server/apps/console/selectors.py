@@ -1,6 +1,6 @@
 """The home screens of the two consoles, which read across the other apps."""
 
-from apps.analytics.selectors import count_today_taps
+from apps.analytics.selectors import get_today_tap_counts
 from apps.billing.models import UpgradeRequest, UpgradeStatus
 from apps.billing.selectors import count_plan_days_left
 from apps.businesses.models import Business, BusinessStatus
@@ -58,5 +58,5 @@ def _get_today_figures(business: Business) -> TodayFigures:
         "stamp_count": stamps.count(),
         "collected_reward_count": collected_rewards.count(),
         "new_follower_count": business.follows.filter(created_at__gte=day_start).count(),
-        "tap_count": count_today_taps(business),
+        "tap_counts": get_today_tap_counts(business),
     }

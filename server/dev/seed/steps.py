@@ -15,4 +15,6 @@ SEED_STEPS = [
     "dev.seed.follows.seed_favourites",
     "dev.seed.loyalty.seed_loyalty",
     "dev.seed.contests.seed_contest",
+    "dev.seed.reviews.seed_reviews",
+    "dev.seed.taps.seed_taps",
 ]

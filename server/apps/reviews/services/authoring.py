@@ -42,13 +42,16 @@ def save_review(
     if is_team_member(target, user.id):
         raise ApiError(403, "own_venue_review", f"The user is in the team of venue {target.id}.")
     lock_target(target)
-    review, is_new = target.reviews.select_for_update().get_or_create(
-        user=user, defaults={"stars": stars, "text": text}
-    )
-    attached_ids = _get_photo_ids(review)
+    review = target.reviews.select_for_update().filter(user=user).first()
+    attached_ids = _get_photo_ids(review) if review else []
     check_attachable_uploads(user=user, upload_ids=photo_ids, attached_ids=attached_ids)
-    is_changed = (review.stars, review.text, attached_ids) != (stars, text, list(photo_ids))
-    if not is_new and (is_changed or review.status == ReviewStatus.WITHDRAWN):
+    if review is None:
+        review = target.reviews.create(user=user, stars=stars, text=text)
+    elif review.status == ReviewStatus.WITHDRAWN or (review.stars, review.text, attached_ids) != (
+        stars,
+        text,
+        list(photo_ids),
+    ):
         _apply_edit(review, stars=stars, text=text)
     if attached_ids != list(photo_ids):
         _replace_photos(review, photo_ids)

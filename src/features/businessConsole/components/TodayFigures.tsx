@@ -24,6 +24,11 @@ export function TodayFigures({figures, onOpenReportCard}: TodayFiguresProps) {
       />
       <View style={styles.tiles}>
         <StatTile
+          icon="eye-outline"
+          label={t('today.profileViews')}
+          value={formatNumber(figures.tap_counts.profile_view ?? 0)}
+        />
+        <StatTile
           icon="stamper"
           label={t('today.stamps')}
           value={formatNumber(figures.stamp_count)}

@@ -1,0 +1,43 @@
+"""Daily tap counts. They are inserted directly, since the service refuses old taps."""
+
+import random
+from datetime import timedelta
+
+from apps.analytics.models import TapMetric, TapStat
+from apps.common.city_time import get_city_today
+from dev.seed.businesses import DEMO_CAFE_KEY, get_demo_business
+
+# Twice the longest report, so that it has a previous period.
+HISTORY_DAY_COUNT = 180
+DAILY_VIEW_COUNTS = {DEMO_CAFE_KEY: 170, "tatarevi": 140, "lale": 90, "sahaf": 45, "usta": 30}
+SHARES_OF_VIEWS = {
+    TapMetric.PROFILE_VIEW: 1.0,
+    TapMetric.MENU_OPEN: 0.64,
+    TapMetric.DIRECTIONS: 0.15,
+    TapMetric.CALL: 0.03,
+    TapMetric.ASK: 0.016,
+}
+# From Monday to Sunday.
+WEEKDAY_FACTORS = (0.7, 0.78, 0.74, 0.9, 1.2, 1.5, 1.18)
+DAILY_GROWTH = 1.006
+
+
+def seed_taps() -> None:
+    generator = random.Random(7)
+    today = get_city_today()
+    stats: list[TapStat] = []
+    for key, view_count in DAILY_VIEW_COUNTS.items():
+        business = get_demo_business(key)
+        for age in range(HISTORY_DAY_COUNT):
+            day = today - timedelta(days=age)
+            day_view_count = view_count * WEEKDAY_FACTORS[day.weekday()] / DAILY_GROWTH**age
+            stats.extend(
+                TapStat(
+                    business=business,
+                    date=day,
+                    metric=metric,
+                    count=round(day_view_count * share * generator.uniform(0.8, 1.2)),
+                )
+                for metric, share in SHARES_OF_VIEWS.items()
+            )
+    TapStat.objects.bulk_create(stats)

@@ -1,0 +1,77 @@
+const en = {
+  title: 'Report card',
+  export: 'Export as CSV',
+  period: '{{count}} days',
+  previousTotal: '{{total}} in the {{count}} days before',
+  busiestDay: 'Busiest day: {{date}} ({{total}})',
+  noTaps:
+    'Nothing in this period yet. A campaign or a story brings people to your page.',
+  metrics: {
+    profile_view: 'Page views',
+    menu_open: 'Menu opens',
+    directions: 'Directions',
+    call: 'Calls',
+    ask: 'Questions',
+  },
+  visits: {
+    title: 'How often people come',
+    once: 'Once',
+    range: '{{min}}–{{max}} times',
+    atLeast: '{{min}} times or more',
+    people_one: '{{count}} person',
+    people_other: '{{count}} people',
+    new: 'New',
+    returning: 'Returning',
+    interval: 'Days between visits',
+    empty: 'Visits are counted from stamps, and none was given in this period.',
+    openPrograms: 'Stamp programs',
+  },
+  loyalty: {
+    stamps: 'Stamps',
+    collected_rewards: 'Rewards given',
+    new_followers: 'New followers',
+    followers: 'All followers',
+  },
+  footnote:
+    'The period includes today. Percentages compare it with the {{count}} days before. Each phone counts once a day per action, and your team isn’t counted.',
+};
+
+const tr: typeof en = {
+  title: 'Karne',
+  export: 'CSV olarak dışa aktar',
+  period: '{{count}} gün',
+  previousTotal: 'Önceki {{count}} günde {{total}}',
+  busiestDay: 'En yoğun gün: {{date}} ({{total}})',
+  noTaps:
+    'Bu dönemde henüz hareket yok. Bir kampanya ya da hikâye, sayfana ziyaretçi getirir.',
+  metrics: {
+    profile_view: 'Sayfa ziyareti',
+    menu_open: 'Menü açma',
+    directions: 'Yol tarifi',
+    call: 'Telefon',
+    ask: 'Soru',
+  },
+  visits: {
+    title: 'Müşteriler ne sıklıkla geliyor?',
+    once: 'Bir kez',
+    range: '{{min}}–{{max}} kez',
+    atLeast: '{{min}} kez ve üzeri',
+    people_one: '{{count}} kişi',
+    people_other: '{{count}} kişi',
+    new: 'Yeni',
+    returning: 'Geri gelen',
+    interval: 'Günde bir geliyor',
+    empty: 'Ziyaretler damgalardan sayılır. Bu dönemde hiç damga verilmedi.',
+    openPrograms: 'Damga kartları',
+  },
+  loyalty: {
+    stamps: 'Damga',
+    collected_rewards: 'Verilen ödül',
+    new_followers: 'Yeni takipçi',
+    followers: 'Tüm takipçiler',
+  },
+  footnote:
+    'Döneme bugün de dâhil. Yüzdeler önceki {{count}} günle karşılaştırır. Her telefon, bir işlem için günde bir kez sayılır; ekibin sayılmaz.',
+};
+
+export const reportCard = {en, tr};
