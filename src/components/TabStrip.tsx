@@ -1,7 +1,16 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {
+  ScrollView,
+  type ScrollViewInstance,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
+
+/** How much of the earlier tabs stays in view before the selected one. */
+const LEADING_SPACE = 160;
 
 interface TabStripProps<Value> {
   options: readonly {value: Value; label: string; count?: number | string}[];
@@ -16,8 +25,19 @@ export function TabStrip<Value extends string>({
   onChange,
 }: TabStripProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedOffset - LEADING_SPACE, 0),
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -32,6 +52,9 @@ export function TabStrip<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setOffsets(current => ({...current, [option.value]: layout.x}))
+            }
             style={styles.tab}>
             <Text
               variant="label"

@@ -26,7 +26,9 @@ def update_search_index(business: Business) -> None:
         type=DocumentType.VENUE,
         id=business.id,
         title=business.name,
-        keywords=f"{CATEGORY_KEYWORDS[business.category]} {business.district}",
+        keywords=" ".join(
+            (CATEGORY_KEYWORDS[business.category], business.district, business.description)
+        ),
         lat=business.lat,
         lng=business.lng,
     )

@@ -57,6 +57,14 @@ def test_results_are_split_into_five_tabs(guest_client):
     ]
 
 
+def test_venue_is_found_by_its_description(guest_client):
+    create_venue(name="Tatar Evi", description="Üç kuşaktır aynı çibörek.")
+
+    [page] = guest_client.get(URL, {"q": "ciborek", "tab": "venues"}).json()["pages"]
+
+    assert page["count"] == 1
+
+
 def test_product_has_its_cheapest_available_size(guest_client, venue):
     size = create_product(business=venue, name="ÇİBÖREK", label="5 adet", price_kurus=21000)
     MenuSizeFactory(item=size.item, label="3 adet", price_kurus=14000)

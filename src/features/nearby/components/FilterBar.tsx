@@ -27,6 +27,12 @@ export function FilterBar({filters, onChange}: FilterBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
+  // The row mounts scrolled to its start, where an active category must be visible.
+  const [categories] = useState(() =>
+    filters.category
+      ? [...new Set([filters.category, ...PIN_CATEGORIES])]
+      : PIN_CATEGORIES,
+  );
 
   return (
     <>
@@ -52,7 +58,7 @@ export function FilterBar({filters, onChange}: FilterBarProps) {
           isSelected={filters.isOpenNow}
           onPress={() => onChange({isOpenNow: !filters.isOpenNow})}
         />
-        {PIN_CATEGORIES.map(category => (
+        {categories.map(category => (
           <Chip
             key={category}
             icon={pinVisuals[category].icon}

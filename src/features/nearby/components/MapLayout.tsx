@@ -80,7 +80,10 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
       <PreviewStrip
         targets={listQuery.data ?? []}
         position={position}
-        onSelectPin={setSelectedPinId}
+        onSelect={({summary}) => {
+          setSelectedPinId(summary.id);
+          mapRef.current?.showPosition(summary);
+        }}
       />
     );
   }

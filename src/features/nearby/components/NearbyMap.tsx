@@ -33,9 +33,11 @@ import {pinVisuals} from '../filters';
 import {ClusterBubble} from './ClusterBubble';
 
 const SELECTED_PIN_SIZE = 50;
+const CLOSE_RADIUS_KM = 0.3;
 
 export interface NearbyMapHandle {
   showRadius(): void;
+  showPosition(position: Coordinates): void;
 }
 
 interface NearbyMapProps {
@@ -75,6 +77,10 @@ export function NearbyMap({
   }, [radiusRegion]);
   useImperativeHandle(ref, () => ({
     showRadius: () => mapRef.current?.animateToRegion(radiusRegion),
+    showPosition: position =>
+      mapRef.current?.animateToRegion(
+        getRadiusRegion(position, CLOSE_RADIUS_KM),
+      ),
   }));
 
   function expandCluster(cluster: Cluster) {

@@ -11,15 +11,11 @@ const CARD_WIDTH_FRACTION = 0.8;
 interface PreviewStripProps {
   targets: readonly LocationTarget[];
   position: Coordinates | null;
-  onSelectPin: (pinId: string) => void;
+  onSelect: (target: LocationTarget) => void;
 }
 
 /** The head of the list, shown over the map while no pin is selected. */
-export function PreviewStrip({
-  targets,
-  position,
-  onSelectPin,
-}: PreviewStripProps) {
+export function PreviewStrip({targets, position, onSelect}: PreviewStripProps) {
   const styles = useStyles();
   const {spacing} = useTheme();
   const width = useWindowDimensions().width * CARD_WIDTH_FRACTION;
@@ -33,7 +29,7 @@ export function PreviewStrip({
         <LocationRow
           target={item}
           position={position}
-          onPress={() => onSelectPin(item.summary.id)}
+          onPress={() => onSelect(item)}
           style={[styles.card, {width}]}
         />
       )}

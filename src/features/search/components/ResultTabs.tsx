@@ -87,7 +87,7 @@ export function ResultTabs({
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
-            {results.is_typo_corrected && !isOutdated && (
+            {results.is_typo_corrected && !isOutdated && hits.length > 0 && (
               <Banner
                 icon="spellcheck"
                 tone="neutral"

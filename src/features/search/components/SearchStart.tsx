@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {ListGroup} from '../../../components/ListGroup';
@@ -20,6 +20,8 @@ import {
   placeKindVisuals,
 } from '../../../theme/visuals';
 
+const MIN_SUGGESTION_WIDTH = 140;
+
 /** Their labels are words that the server indexes for these categories in both languages. */
 const SUGGESTIONS = [
   {name: 'coffee', visual: categoryVisuals.cafe},
@@ -34,6 +36,7 @@ const SUGGESTIONS = [
 export function SearchStart({onSearch}: {onSearch: (text: string) => void}) {
   const {t} = useTranslation(['search', 'common']);
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const queries = useAppSelector(state => state.recentSearches.queries);
 
@@ -81,7 +84,10 @@ export function SearchStart({onSearch}: {onSearch: (text: string) => void}) {
               key={name}
               padding="compact"
               onPress={() => onSearch(t(`suggestions.${name}`))}
-              style={styles.suggestion}>
+              style={[
+                styles.suggestion,
+                {flexBasis: MIN_SUGGESTION_WIDTH * fontScale},
+              ]}>
               <Photo visual={visual} size={40} />
               <Text variant="label">{t(`suggestions.${name}`)}</Text>
             </Card>
@@ -101,7 +107,6 @@ const useStyles = createStyles(({spacing}) => ({
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
   suggestion: {
     flexGrow: 1,
-    minWidth: '46%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
