@@ -90,7 +90,7 @@ body > [style*='safe-area-inset-top'] {
 
 .camera-code {
   position: absolute;
-  top: 38%;
+  top: 54%;
   left: 50%;
   display: flex;
   padding: 12px;

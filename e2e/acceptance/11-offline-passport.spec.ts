@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {waitForStoredCache} from '../support/offline';
 
 test('the cached passport opens offline with its cards, its code and a banner', async ({
   openApp,
@@ -7,9 +8,7 @@ test('the cached passport opens offline with its cards, its code and a banner', 
   const card = app.page.getByRole('button', {name: /Köprübaşı Kahve.*stamps/});
   await card.waitFor();
   await app.readQrCode();
-  await app.page.waitForFunction(() =>
-    JSON.stringify({...localStorage}).includes('stamps_needed'),
-  );
+  await waitForStoredCache(app.page, 'stamps_needed');
 
   await app.goOffline();
   await app.restart('/passport');

@@ -67,3 +67,20 @@ defineScene('cashier-denied', async ({openApp, selectText, capture}) => {
     .waitFor();
   await capture('camera-denied');
 });
+
+defineScene(
+  'cashier-full-card',
+  async ({openApp, server, selectText, capture}) => {
+    const app = await openApp({
+      path: '/console/lale000000000000/cashier',
+      account: 'lale@owners.damga.test',
+    });
+    await app.scanCode(await getMemberQr(await server.signIn('member')));
+    await app.page
+      .getByRole('heading', {
+        name: selectText('This card is full', 'Bu kart dolu'),
+      })
+      .waitFor();
+    await capture('card-full');
+  },
+);

@@ -43,7 +43,10 @@ defineScene('passport', async ({openApp, server, selectText, capture}) => {
   await capture('voucher');
 
   await app.openLink('/passport/history');
-  await page.getByRole('button', {name: /Bir kahve bizden/}).waitFor();
+  await page
+    .getByRole('button', {name: /Bir kahve bizden/})
+    .first()
+    .waitFor();
   await capture('history');
 });
 

@@ -5,6 +5,7 @@ import {api, type Schemas} from './client';
 export type VenueDetail = Schemas['VenueDetail'];
 
 export const venueKeys = {
+  details: ['venues', 'detail'] as const,
   detail: (venueId: string) => ['venues', 'detail', venueId] as const,
 };
 

@@ -3,8 +3,8 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.businesses.models import Business
-from apps.common.codes import generate_code, generate_id
-from apps.common.errors import ApiError
+from apps.common.client_ids import claim_id
+from apps.common.codes import generate_code
 from apps.common.sockets import send_socket_message
 from apps.vouchers.models import VOUCHER_CODE_LENGTH, Voucher, VoucherSource
 from apps.vouchers.selectors import get_collectable_voucher
@@ -18,10 +18,8 @@ def issue_voucher(
     source: VoucherSource,
     voucher_id: str | None = None,
 ) -> Voucher:
-    if voucher_id and Voucher.objects.filter(id=voucher_id).exists():
-        raise ApiError(409, "already_exists", f"A voucher with id {voucher_id} exists.")
     return Voucher.objects.create(
-        id=voucher_id or generate_id(),
+        id=claim_id(Voucher, voucher_id),
         user=user,
         business_id=business_id,
         reward=reward,

@@ -5,6 +5,7 @@ import {
   useMemberCredential,
 } from '../../api/memberCredential';
 import {passportKeys, passportQueryOptions} from '../../api/passport';
+import {venueKeys} from '../../api/venues';
 import {useSocketMessage} from '../../services/useSocket';
 import {useIsMember} from '../../store/sessionSlice';
 
@@ -17,7 +18,11 @@ export function PassportSync() {
 
   const refetchPassport = () =>
     queryClient.invalidateQueries({queryKey: passportKeys.all});
-  useSocketMessage('passport_changed', refetchPassport);
+  useSocketMessage('passport_changed', () => {
+    refetchPassport();
+    // A venue's page shows the member's progress on its cards.
+    queryClient.invalidateQueries({queryKey: venueKeys.details});
+  });
   useSocketMessage('ready', refetchPassport);
 
   useEffect(() => {

@@ -37,7 +37,7 @@ const tr: typeof en = {
     source: {stamp_card: 'Damga ödülü', contest: 'Yarışma ödülü'},
     qrLabel: 'Ödül karekodu',
     code: 'Ödül kodu',
-    instruction: 'Kasada göster. Tek kullanımlık; geçtiği yer: {{venue}}.',
+    instruction: '{{venue}} kasasında göster. Tek kullanımlıktır.',
     pending: 'Henüz geçerli değil',
     pendingMessage:
       'Telefonun Damga’ya bağlanır bağlanmaz kodun burada belirecek.',

@@ -6,6 +6,7 @@ from apps.accounts.models import User
 from apps.audit.services import record_decision
 from apps.businesses.models import Business, Role
 from apps.businesses.selectors import get_team_user_ids
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.localization import LocalizedText
 from apps.contests.models import ContestPledge, ContestSeason
@@ -27,11 +28,11 @@ def create_pledge(
     season = _lock_open_season(season_id)
     if not business.is_listed:
         raise ApiError(409, "pledge_business_unlisted", "Only a listed business can pledge.")
-    if ContestPledge.objects.filter(id=pledge_id).exists():
-        raise ApiError(409, "already_exists", f"A pledge with id {pledge_id} exists.")
     if season.pledges.filter(business=business, is_withdrawn=False).exists():
         raise ApiError(409, "already_pledged", "The business has a pledge in this season.")
-    return season.pledges.create(id=pledge_id, business=business, reward=reward)
+    return season.pledges.create(
+        id=claim_id(ContestPledge, pledge_id), business=business, reward=reward
+    )
 
 
 @transaction.atomic

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.audit.services import record_decision
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
 from apps.contests.models import QUESTION_COUNT, ContestSeason
@@ -27,10 +28,7 @@ class SeasonFields(TypedDict):
 
 
 def create_season(*, season_id: str, **fields: Unpack[SeasonFields]) -> ContestSeason:
-    season, is_new = ContestSeason.objects.get_or_create(id=season_id, defaults=dict(fields))
-    if not is_new:
-        raise ApiError(409, "already_exists", f"A season with id {season_id} exists.")
-    return season
+    return ContestSeason.objects.create(id=claim_id(ContestSeason, season_id), **fields)
 
 
 @transaction.atomic

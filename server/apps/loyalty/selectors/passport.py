@@ -1,34 +1,53 @@
 from django.db.models import QuerySet
 
-from apps.businesses.models import Business
+from apps.businesses.plans import get_effective_plan
 from apps.businesses.selectors import build_venue_reference
-from apps.loyalty.models import CardStatus, ProgramStatus, StampCard, StampEvent, StampEventKind
+from apps.loyalty.models import (
+    CardStatus,
+    ProgramStatus,
+    StampCard,
+    StampEvent,
+    StampEventKind,
+    StampProgram,
+)
 from apps.loyalty.schemas import CardProgress, Passport, PassportCard, PassportHistoryEntry
-from apps.loyalty.selectors.programs import get_effective_status, get_running_program_ids
+from apps.loyalty.selectors.programs import get_effective_status, get_running_programs
 from apps.vouchers.models import Voucher
 from apps.vouchers.selectors import build_voucher_detail
 
+_VENUE_FIELDS = ("name", "category", "cover")
+_PLAN_FIELDS = ("status", "plan", "trial_ends_at", "paid_until")
+
+# Built once, because composing a queryset costs more than running these indexed queries.
+_OPEN_CARDS = StampCard.objects.exclude(status=CardStatus.REDEEMED)
+_PASSPORT_CARDS = _OPEN_CARDS.select_related("program__business").only(
+    *("reward", "stamps_needed", "stamp_count", "status", "last_stamped_at", "created_at"),
+    *("program__name", "program__status"),
+    *(f"program__business__{name}" for name in (*_VENUE_FIELDS, *_PLAN_FIELDS)),
+)
+_PASSPORT_VOUCHERS = (
+    Voucher.objects.filter(collected_at=None)
+    .select_related("business")
+    .only(
+        *("code", "reward", "source", "created_at", "collected_at"),
+        *(f"business__{name}" for name in _VENUE_FIELDS),
+    )
+    .order_by("-created_at")
+)
+
 
 def get_open_cards(user_id: str) -> QuerySet[StampCard]:
-    return StampCard.objects.filter(user_id=user_id).exclude(status=CardStatus.REDEEMED)
+    return _OPEN_CARDS.filter(user_id=user_id)
 
 
 def get_passport(user_id: str) -> Passport:
     """Return the open cards, most recently used first, and the uncollected vouchers."""
-    cards = list(get_open_cards(user_id).select_related("program"))
+    cards = list(_PASSPORT_CARDS.filter(user_id=user_id))
     cards.sort(key=lambda card: card.last_stamped_at or card.created_at, reverse=True)
-    vouchers = list(
-        Voucher.objects.filter(user_id=user_id, collected_at=None).order_by("-created_at")
-    )
-    businesses = Business.objects.defer("description", "search_text", "opening_hours").in_bulk(
-        {card.program.business_id for card in cards} | {item.business_id for item in vouchers}
-    )
-    running_ids = get_running_program_ids([item for item in businesses.values() if item.is_listed])
-    for voucher in vouchers:
-        voucher.business = businesses[voucher.business_id]
+    vouchers = _PASSPORT_VOUCHERS.filter(user_id=user_id)
     return {
         "cards": [
-            _build_passport_card(card, businesses[card.program.business_id], running_ids)
+            _build_passport_card(card)
             for card in cards
             if card.stamp_count or card.program.status != ProgramStatus.ARCHIVED
         ],
@@ -60,15 +79,23 @@ def build_card_progress(card: StampCard) -> CardProgress:
     }
 
 
-def _build_passport_card(
-    card: StampCard, business: Business, running_ids: set[str]
-) -> PassportCard:
+def _get_program_status(program: StampProgram) -> ProgramStatus:
+    business = program.business
+    if not business.is_listed:
+        return get_effective_status(program, running_programs=[])
+    if business.plan != get_effective_plan(business):
+        # The plan has expired, and billing has not yet paused the programs past its limit.
+        return get_effective_status(program, get_running_programs(business))
+    return ProgramStatus(program.status)
+
+
+def _build_passport_card(card: StampCard) -> PassportCard:
     return {
         **build_card_progress(card),
         "id": card.id,
         "program_name": card.program.name,
-        "program_status": get_effective_status(card.program, running_ids),
+        "program_status": _get_program_status(card.program),
         "status": CardStatus(card.status),
         "last_stamped_at": card.last_stamped_at,
-        "venue": build_venue_reference(business),
+        "venue": build_venue_reference(card.program.business),
     }

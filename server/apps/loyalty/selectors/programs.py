@@ -1,6 +1,3 @@
-from collections import defaultdict
-from collections.abc import Collection
-
 from django.db.models import Count, Q
 
 from apps.businesses.models import Business, Role
@@ -12,26 +9,14 @@ from apps.loyalty.schemas import CashierProgram, StampProgramDetail, StampProgra
 
 def get_running_programs(business: Business) -> list[StampProgram]:
     """Return the active programs that the business's plan covers now, oldest first."""
-    programs = StampProgram.objects.filter(business=business, status=ProgramStatus.ACTIVE)
+    programs = StampProgram.objects.filter(business_id=business.id, status=ProgramStatus.ACTIVE)
     return _apply_plan_limit(business, list(programs.order_by("created_at")))
 
 
-def get_running_program_ids(businesses: Collection[Business]) -> set[str]:
-    """The bulk form of `get_running_programs`."""
-    programs_by_business_id = defaultdict(list)
-    for program in StampProgram.objects.filter(
-        business__in=businesses, status=ProgramStatus.ACTIVE
-    ):
-        programs_by_business_id[program.business_id].append(program)
-    return {
-        program.id
-        for business in businesses
-        for program in _apply_plan_limit(business, programs_by_business_id[business.id])
-    }
-
-
-def get_effective_status(program: StampProgram, running_ids: Collection[str]) -> ProgramStatus:
-    if program.status == ProgramStatus.ACTIVE and program.id not in running_ids:
+def get_effective_status(
+    program: StampProgram, running_programs: list[StampProgram]
+) -> ProgramStatus:
+    if program.status == ProgramStatus.ACTIVE and program not in running_programs:
         return ProgramStatus.PAUSED
     return ProgramStatus(program.status)
 
@@ -46,7 +31,7 @@ def get_program_list(*, business: Business, role: str) -> StampProgramList:
 
 
 def get_program_details(business: Business) -> list[StampProgramDetail]:
-    running_ids = get_running_program_ids([business])
+    running_programs = get_running_programs(business)
     is_redeemed = Q(cards__status=CardStatus.REDEEMED)
     programs = business.stamp_programs.annotate(
         card_count=Count("cards"), redeemed_card_count=Count("cards", filter=is_redeemed)
@@ -55,7 +40,7 @@ def get_program_details(business: Business) -> list[StampProgramDetail]:
         {
             **build_cashier_program(program),
             "version": program.version,
-            "status": get_effective_status(program, running_ids),
+            "status": get_effective_status(program, running_programs),
             "is_primary": program.is_primary,
             "open_card_count": program.card_count - program.redeemed_card_count,
             "redeemed_card_count": program.redeemed_card_count,

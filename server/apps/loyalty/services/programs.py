@@ -2,6 +2,7 @@ from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import check_plan_limit, get_plan_limits, lock_business
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
 from apps.loyalty.models import ProgramStatus, StampProgram
@@ -15,8 +16,6 @@ def create_program(
     *, business: Business, program_id: str, name: str, reward: str, stamps_needed: int
 ) -> StampProgram:
     business = lock_business(business.id)
-    if StampProgram.objects.filter(id=program_id).exists():
-        raise ApiError(409, "already_exists", f"A stamp program with id {program_id} exists.")
     if business.stamp_programs.count() >= MAX_PROGRAMS_PER_BUSINESS:
         raise ApiError(
             409,
@@ -26,7 +25,7 @@ def create_program(
         )
     check_plan_limit(business, "active_stamp_programs", len(get_running_programs(business)))
     return business.stamp_programs.create(
-        id=program_id, name=name, reward=reward, stamps_needed=stamps_needed
+        id=claim_id(StampProgram, program_id), name=name, reward=reward, stamps_needed=stamps_needed
     )
 
 

@@ -34,7 +34,7 @@ def add_stamp(
 
     # Read the clock under the member's lock, so that it never precedes a concurrent stamp.
     now = timezone.now()
-    card = get_open_cards(member.id).filter(program=program).first()
+    card = get_open_cards(member.id).filter(program_id=program.id).first()
     if card is None:
         card = start_card(user=member, program=program)
     _check_card_accepts_stamp(card, member, now)

@@ -1,7 +1,7 @@
 import pytest
 from django.utils import timezone
 
-from apps.businesses.models import BusinessStatus
+from apps.businesses.models import BusinessStatus, Plan
 from apps.loyalty.models import CardStatus, ProgramStatus, StampEvent
 from apps.loyalty.selectors.venue import get_venue_stamp_offers
 from apps.loyalty.tests.factories import StampCardFactory
@@ -81,6 +81,17 @@ def test_card_of_a_suspended_business_shows_as_paused(member_client, member):
     assert get_passport(member_client)["cards"][0]["program_status"] == "paused"
 
 
+def test_card_past_an_expired_trials_limit_shows_as_paused(member_client, member):
+    card = StampCardFactory(
+        user=member,
+        program__business__plan=Plan.TRIAL,
+        program__business__trial_ends_at=timezone.now(),
+    )
+    StampCardFactory(program__business=card.program.business, program__is_primary=True)
+
+    assert get_passport(member_client)["cards"][0]["program_status"] == "paused"
+
+
 def test_collected_voucher_leaves_the_passport(member_client, member):
     VoucherFactory(user=member, collected_at=timezone.now())
 
@@ -91,7 +102,7 @@ def test_passport_query_count_is_fixed(member_client, member, django_assert_num_
     StampCardFactory.create_batch(6, user=member)
     VoucherFactory.create_batch(3, user=member)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(2):
         assert len(get_passport(member_client)["cards"]) == 6
 
 
