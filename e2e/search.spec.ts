@@ -31,7 +31,7 @@ test('the first tab with results opens', async ({openApp}) => {
 
 test('Nearest lists the closest venue first', async ({openApp}) => {
   const {page} = await openApp({path: '/search'});
-  await searchProducts(page, 'kahve');
+  await searchProducts(page, 'ciborek');
 
   await page.getByRole('checkbox', {name: 'Nearest'}).click();
 

@@ -17,7 +17,7 @@ defineScene('nearby', async ({openApp, selectText, capture}) => {
 
   await listButton.click();
   await page
-    .getByRole('button', {name: /Tatar Evi/})
+    .getByRole('button', {name: selectText('Directions to', 'Yol tarifi:')})
     .first()
     .waitFor();
   await capture('list');

@@ -14,7 +14,10 @@ defineScene('search', async ({openApp, selectText, capture}) => {
   await page
     .getByRole('tab', {name: selectText('Products', 'Ürünler')})
     .click();
-  await page.getByRole('button', {name: 'Hamamyolu Büfe'}).first().waitFor();
+  await page
+    .getByRole('button', {name: /Çibörek.*₺/i})
+    .first()
+    .waitFor();
   await field.press('Enter');
   await capture('products');
 

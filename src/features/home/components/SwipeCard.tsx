@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {DeckCard} from '../../../api/feed';
@@ -22,6 +22,7 @@ import {DeckPhoto} from './DeckPhoto';
 import {SwipeLabel} from './SwipeLabel';
 
 export const CARD_HEIGHT = 300;
+const SHADE_HEIGHT = 96;
 const DEGREES_PER_POINT = 0.04;
 
 interface SwipeCardProps {
@@ -62,11 +63,6 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View testID="deck-card" style={[styles.card, dragStyle]}>
         <DeckPhoto card={card} />
-        <Gradient
-          colors={gradients.imageOverlay}
-          locations={[0.35, 0.9]}
-          style={StyleSheet.absoluteFill}
-        />
         <Pressable onPress={openCard} style={styles.body}>
           <Badge
             tone="image"
@@ -79,6 +75,11 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
             style={styles.reason}
           />
           <View style={styles.texts}>
+            <Gradient
+              colors={gradients.imageOverlay}
+              locations={[0, 0.7]}
+              style={styles.shade}
+            />
             <Text variant="figure" color="onImage" numberOfLines={3}>
               {title}
             </Text>
@@ -125,11 +126,19 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
   body: {
     minHeight: CARD_HEIGHT,
     justifyContent: 'space-between',
-    gap: 96,
+    gap: SHADE_HEIGHT,
     padding: spacing.lg,
   },
   reason: {marginRight: sizes.touchTarget + spacing.xs},
   texts: {gap: spacing.xs},
+  // Sized by the text, so that it still covers the title at a large font scale.
+  shade: {
+    position: 'absolute',
+    top: -SHADE_HEIGHT,
+    left: -spacing.lg,
+    right: -spacing.lg,
+    bottom: -spacing.lg,
+  },
   // Leaves the corner to the two buttons.
   facts: {
     minHeight: sizes.touchTarget,

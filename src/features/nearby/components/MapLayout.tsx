@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {City} from '../../../api/city';
 import type {Pin} from '../../../api/nearby';
@@ -37,6 +37,7 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
   const {colors, spacing} = useTheme();
   const {Gradient} = usePlatform();
   const insets = useSafeAreaInsets();
+  const screenHeight = useWindowDimensions().height;
   const {getErrorMessage} = useApiErrors();
   const emptyAdvice = useEmptyAdvice(city, nearby);
   const mapRef = useRef<NearbyMapHandle>(null);
@@ -49,13 +50,17 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
     if (selectedPin) {
       return (
         <SlideIn distance={spacing.xl}>
-          <PinCard
-            pin={selectedPin}
-            listedTarget={listQuery.data?.find(
-              ({summary}) => summary.id === selectedPin.id,
-            )}
-            position={position}
-          />
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{maxHeight: screenHeight / 2}}>
+            <PinCard
+              pin={selectedPin}
+              listedTarget={listQuery.data?.find(
+                ({summary}) => summary.id === selectedPin.id,
+              )}
+              position={position}
+            />
+          </ScrollView>
         </SlideIn>
       );
     }

@@ -7,6 +7,8 @@ import {useTheme} from '../../../theme/ThemeProvider';
 
 const MAX_CARD_COUNT = 10;
 const CARD_WIDTH_FRACTION = 0.8;
+/** With larger text the cards would cover the map. */
+const MAX_FONT_SCALE = 1.3;
 
 interface PreviewStripProps {
   targets: readonly LocationTarget[];
@@ -18,8 +20,12 @@ interface PreviewStripProps {
 export function PreviewStrip({targets, position, onSelect}: PreviewStripProps) {
   const styles = useStyles();
   const {spacing} = useTheme();
-  const width = useWindowDimensions().width * CARD_WIDTH_FRACTION;
+  const screen = useWindowDimensions();
+  const width = screen.width * CARD_WIDTH_FRACTION;
 
+  if (screen.fontScale > MAX_FONT_SCALE) {
+    return null;
+  }
   return (
     <FlatList
       horizontal

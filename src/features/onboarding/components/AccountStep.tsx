@@ -28,7 +28,9 @@ export function AccountStep({
       illustration={
         <View aria-hidden style={styles.illustration}>
           <Card variant="reward" style={styles.card}>
-            <Text variant="cardTitle">{t('account.sampleCard')}</Text>
+            <Text variant="cardTitle" allowFontScaling={false}>
+              {t('account.sampleCard')}
+            </Text>
             <StampGrid stampCount={4} stampsNeeded={5} category="cafe" />
           </Card>
         </View>
