@@ -87,7 +87,7 @@ test('an owner replaces their pledge', async ({openApp, server}) => {
 
   await expect
     .poll(async () => {
-      const contest = await server.api.get<Schemas['Contest']>('/contest');
+      const contest: Schemas['Contest'] = await server.api.get('/contest');
       return contest.live_season?.rewards.filter(
         ({venue}) => venue.id === DEMO_CAFE_ID,
       );

@@ -21,9 +21,8 @@ export async function getMemberCode(
   member: ApiClient,
   ageSeconds = 0,
 ): Promise<string> {
-  const {member_number, secret} = await member.get<
-    Schemas['MemberCredentialDetail']
-  >('/passport/credential');
+  const {member_number, secret}: Schemas['MemberCredentialDetail'] =
+    await member.get('/passport/credential');
   const timestamp = Date.now() - ageSeconds * 1000;
   return member_number + new TOTP({secret}).generate({timestamp});
 }

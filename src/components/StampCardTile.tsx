@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../api/client';
 import {createStyles} from '../theme/createStyles';
 import type {BusinessCategory} from '../theme/visuals';
@@ -8,6 +8,9 @@ import {Badge} from './Badge';
 import {Card} from './Card';
 import {StampGrid} from './StampGrid';
 import {Text} from './Text';
+
+/** With less room than this, the row wraps. */
+const MIN_TEXT_WIDTH = 90;
 
 interface StampCardTileProps {
   title: string;
@@ -36,6 +39,7 @@ export function StampCardTile({
 }: StampCardTileProps) {
   const {t} = useTranslation('stamps');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const {reward, stamp_count: stampCount, stamps_needed: stampsNeeded} = card;
   const count = stampsNeeded - stampCount;
   const progressKey = stampCount === 0 ? 'notStarted' : 'remaining';
@@ -44,7 +48,7 @@ export function StampCardTile({
     <Card variant={variant} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         {leading}
-        <View style={styles.titles}>
+        <View style={[styles.titles, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {count === 0
@@ -76,6 +80,6 @@ const useStyles = createStyles(({spacing}) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  titles: {flex: 1, minWidth: 110},
+  titles: {flex: 1},
   badge: {alignSelf: 'center'},
 }));

@@ -12,6 +12,7 @@ import {selectProgram} from '../../store/cashierSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {colorsByScheme} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
+import {useTheme} from '../../theme/ThemeProvider';
 import {CashierCamera} from './components/CashierCamera';
 import {CodeEntrySheet} from './components/CodeEntrySheet';
 import {OutcomePanel} from './components/OutcomePanel';
@@ -37,6 +38,7 @@ export function CashierScreen({route}: ScreenProps<'Cashier'>) {
 function Scanner({session}: {session: CashierSession}) {
   const {t} = useTranslation('cashier');
   const styles = useStyles();
+  const {spacing} = useTheme();
   const bottomInset = useBottomInset();
   const dispatch = useAppDispatch();
   const businessId = session.venue.id;
@@ -67,8 +69,11 @@ function Scanner({session}: {session: CashierSession}) {
         onTypeCode={() => setIsTyping(true)}
       />
       <ScrollView
-        style={[styles.panel, {paddingBottom: bottomInset}]}
-        contentContainerStyle={styles.panelContent}>
+        style={styles.panel}
+        contentContainerStyle={[
+          styles.panelContent,
+          {paddingBottom: bottomInset + spacing.gutter},
+        ]}>
         {cashier.outcome ? (
           <OutcomePanel
             outcome={cashier.outcome}

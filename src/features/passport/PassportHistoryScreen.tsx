@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {
   type PassportHistoryEntry,
   usePassportHistory,
@@ -11,11 +12,15 @@ import {Screen} from '../../components/Screen';
 import {StampEventBadge} from '../../components/StampEventBadge';
 import {VenuePhoto} from '../../components/VenuePhoto';
 
+const MAX_FONT_SCALE_WITH_PHOTO = 1.3;
+
 export function PassportHistoryScreen({
   navigation,
 }: ScreenProps<'PassportHistory'>) {
   const {t} = useTranslation('passport');
   const {formatTime} = useCityDates();
+  const hasRoomForPhoto =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_PHOTO;
   const historyQuery = usePassportHistory();
 
   function renderEntry(entry: PassportHistoryEntry) {
@@ -23,7 +28,9 @@ export function PassportHistoryScreen({
     const time = formatTime(entry.created_at);
     return (
       <ListRow
-        leading={<VenuePhoto venue={entry.venue} size={40} />}
+        leading={
+          hasRoomForPhoto && <VenuePhoto venue={entry.venue} size={40} />
+        }
         title={entry.venue.name}
         subtitle={voucherId ? `${time} · ${entry.reward}` : time}
         trailing={<StampEventBadge event={entry} />}

@@ -82,7 +82,11 @@ export function CashierCamera({
             numberOfLines={1}>
             {t('title')}
           </Text>
-          <Text variant="caption" color="onImage" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="onImage"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   type Passport,
   type PassportCard,
@@ -15,6 +15,9 @@ import {VenuePhoto} from '../../../components/VenuePhoto';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {createStyles} from '../../../theme/createStyles';
 import {createId} from '../../../utils/ids';
+
+/** With less room than this, the row wraps. */
+const MIN_TEXT_WIDTH = 90;
 
 /** Full cards to redeem, queued redemptions and vouchers to show at the till. */
 export function RewardList({passport}: {passport: Passport}) {
@@ -83,10 +86,11 @@ function RewardRow({
 }: RewardRowProps) {
   const {t} = useTranslation('passport');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   return (
     <Card variant="reward" padding="compact" style={styles.row}>
       <VenuePhoto venue={venue} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
         <Text variant="cardTitle">{reward}</Text>
         <Text variant="caption" color={isPending ? 'warning' : 'textSecondary'}>
           {t(isPending ? 'rewards.pending' : 'rewards.ready', {
@@ -113,5 +117,5 @@ const useStyles = createStyles(({spacing}) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  texts: {flex: 1},
 }));
