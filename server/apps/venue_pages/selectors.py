@@ -5,11 +5,11 @@ from functools import lru_cache
 from django.db.models import Count, F
 
 from apps.businesses.selectors import build_venue_profile, get_listed_businesses
-from apps.campaigns.selectors import get_venue_campaigns
-from apps.events.selectors import get_upcoming_events
+from apps.discovery.catalog import get_catalog
 from apps.loyalty.selectors.venue import get_venue_stamp_offers
 from apps.menus.choices import MenuKind
 from apps.menus.models import MenuItem
+from apps.venue_pages.publications import list_venue_campaigns, list_venue_events
 from apps.venue_pages.schemas import MenuOverview, VenueDetail
 
 MAX_CACHED_MENU_OVERVIEWS = 10_000
@@ -18,12 +18,13 @@ MAX_CACHED_MENU_OVERVIEWS = 10_000
 def get_venue_detail(venue_id: str, viewer_id: str | None) -> VenueDetail:
     """Raise `DoesNotExist` if the venue is unknown or not listed."""
     business = get_listed_businesses().annotate(menu_revision=F("menu__revision")).get(id=venue_id)
+    catalog = get_catalog()
     return {
         **build_venue_profile(business),
         "menus": _get_menu_overviews(business.id, business.menu_revision),
         "stamp_offers": get_venue_stamp_offers(business, viewer_id),
-        "campaigns": get_venue_campaigns(business.id),
-        "events": get_upcoming_events(business.id),
+        "campaigns": list_venue_campaigns(catalog, business.id),
+        "events": list_venue_events(catalog, business.id),
     }
 
 

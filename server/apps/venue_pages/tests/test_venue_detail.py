@@ -1,16 +1,25 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from apps.businesses.tests.factories import BusinessFactory
 from apps.campaigns.tests.factories import CampaignFactory
+from apps.events.services import build_search_document
 from apps.events.tests.factories import EventFactory
 from apps.loyalty.tests.factories import StampCardFactory
 from apps.menus.services.changes import mark_menu_changed
 from apps.menus.tests.factories import MenuItemFactory, MenuSectionFactory
+from apps.search_index.services import index_documents
 
 
 @pytest.fixture
 def venue_url(business):
     return f"/api/v1/venues/{business.id}"
+
+
+def add_event(business):
+    index_documents([build_search_document(EventFactory(business=business))])
 
 
 def add_menu_item(business, kind, is_active=True):
@@ -65,12 +74,37 @@ def test_menu_change_shows_on_the_next_request(guest_client, business, venue_url
     assert guest_client.get(venue_url).json()["menus"] == [{"kind": "product", "item_count": 1}]
 
 
-@pytest.mark.parametrize("row_count", [1, 8])
-def test_query_count_is_constant(
-    guest_client, business, venue_url, django_assert_max_num_queries, row_count
-):
-    EventFactory.create_batch(row_count, business=business)
-    CampaignFactory.create_batch(row_count, business=business)
+def test_campaign_that_starts_later_is_shown(guest_client, business, venue_url):
+    CampaignFactory(business=business, starts_at=timezone.now() + timedelta(days=2))
 
-    with django_assert_max_num_queries(6):
+    assert len(guest_client.get(venue_url).json()["campaigns"]) == 1
+
+
+def test_new_event_shows_on_the_next_request(guest_client, business, venue_url):
+    add_event(business)
+    guest_client.get(venue_url)
+
+    add_event(business)
+
+    assert len(guest_client.get(venue_url).json()["events"]) == 2
+
+
+def test_event_drops_out_when_it_ends(guest_client, business, venue_url, time_machine):
+    add_event(business)
+    guest_client.get(venue_url)
+
+    time_machine.move_to(timezone.now() + timedelta(days=2))
+
+    assert guest_client.get(venue_url).json()["events"] == []
+
+
+@pytest.mark.parametrize("event_count", [1, 8])
+def test_query_count_is_constant(
+    guest_client, business, venue_url, django_assert_num_queries, event_count
+):
+    for _ in range(event_count):
+        add_event(business)
+    guest_client.get(venue_url)
+
+    with django_assert_num_queries(4):
         guest_client.get(venue_url)
