@@ -1,7 +1,7 @@
+import {DEMO_CAFE_ID} from './support/businesses';
 import {expect, test} from './support/fixtures';
 
-const CAFE_ID = 'koprubasi0000000';
-const REPORT_PATH = `/console/${CAFE_ID}/report-card`;
+const REPORT_PATH = `/console/${DEMO_CAFE_ID}/report-card`;
 
 test('charts the chosen metric for the chosen period', async ({
   openApp,
@@ -9,7 +9,7 @@ test('charts the chosen metric for the chosen period', async ({
 }) => {
   const owner = await server.signIn('owner');
   const {taps} = await owner.get(
-    `/businesses/${CAFE_ID}/report-card?day_count=30`,
+    `/businesses/${DEMO_CAFE_ID}/report-card?day_count=30`,
   );
   const calls = taps.find(({metric}: {metric: string}) => metric === 'call');
   const {page} = await openApp({path: REPORT_PATH, account: 'owner'});

@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
 
+import {DEMO_CAFE_ID} from './support/businesses';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 
-const CAFE_ID = 'koprubasi0000000';
-const CAFE_PATH = `/venues/${CAFE_ID}`;
-const CAFE_OVERVIEW_PATH = `/review-targets/venue/${CAFE_ID}`;
+const CAFE_PATH = `/venues/${DEMO_CAFE_ID}`;
+const CAFE_OVERVIEW_PATH = `/review-targets/venue/${DEMO_CAFE_ID}`;
 const REVIEW_TEXT = 'Salep & tarçın <b>harika</b>';
 const NEWEST_REVIEW_TEXT = 'Sabah dokuzda gittim';
 const UPLOAD_RETRY_TIMEOUT_MS = 45_000;
@@ -176,7 +176,7 @@ test('a blocked author is hidden until unblocked in settings', async ({
 
 test('an owner’s reply shows on the venue page', async ({openApp}) => {
   const app = await openApp({
-    path: `/console/${CAFE_ID}/reviews`,
+    path: `/console/${DEMO_CAFE_ID}/reviews`,
     account: 'owner',
   });
   const {page} = app;

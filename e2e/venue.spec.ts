@@ -1,12 +1,12 @@
 import type {ApiClient} from './support/ApiClient';
+import {DEMO_CAFE_ID} from './support/businesses';
 import {expect, test} from './support/fixtures';
 
-const CAFE_ID = 'koprubasi0000000';
-const CAFE_PATH = `/venues/${CAFE_ID}`;
+const CAFE_PATH = `/venues/${DEMO_CAFE_ID}`;
 const TAP_BATCH_TIMEOUT_MS = 30_000;
 
 async function getTodayTapCounts(owner: ApiClient) {
-  const summary = await owner.get(`/businesses/${CAFE_ID}/summary`);
+  const summary = await owner.get(`/businesses/${DEMO_CAFE_ID}/summary`);
   return summary.today.tap_counts as Record<string, number>;
 }
 

@@ -1,3 +1,4 @@
+import {registerBusiness} from '../support/businesses';
 import {defineScene} from '../support/scenes';
 
 defineScene('report-card', async ({openApp, server, selectText, capture}) => {
@@ -18,19 +19,12 @@ defineScene('report-card', async ({openApp, server, selectText, capture}) => {
     .evaluate(element => element.scrollIntoView());
   await capture('visits');
 
-  const owner = await server.signIn('owner');
-  const business = await owner.post('/businesses', {
-    name: 'Yeni Fırın',
-    category: 'bakery',
-    address: 'Hamamyolu Caddesi 3',
-    lat: 39.77,
-    lng: 30.52,
-  });
-  await app.restart(`/console/${business.id}/report-card`);
+  const businessId = await registerBusiness(await server.signIn('owner'));
+  await app.restart(`/console/${businessId}/report-card`);
   await page.getByTestId('tap-chart').waitFor();
   await capture('empty');
 
-  await app.restart(`/console/${business.id}/reviews`);
+  await app.restart(`/console/${businessId}/reviews`);
   await page
     .getByText(selectText('No reviews yet', 'Henüz yorum yok'))
     .waitFor();

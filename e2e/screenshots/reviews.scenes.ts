@@ -39,10 +39,14 @@ defineScene('reviews', async ({openApp, selectText, capture}) => {
 defineScene(
   'review-composer',
   async ({openApp, server, selectText, capture}) => {
-    const app = await openApp({path: REVIEWS_PATH, account: 'member'});
+    const app = await openApp({
+      path: '/venues/koprubasi0000000',
+      account: 'member',
+    });
     const {page} = app;
-    await page.getByRole('radiogroup').waitFor();
-    await app.openLink(`${REVIEWS_PATH}/write`);
+    await page
+      .getByRole('button', {name: selectText('Review', 'Yorumla'), exact: true})
+      .click();
     const submitButton = page.getByRole('button', {
       name: selectText('Post review', 'Yorumu paylaş'),
     });
@@ -63,8 +67,7 @@ defineScene(
     await submitButton.click();
     await page
       .getByText(selectText('Waiting for a connection', 'Bağlantı bekleniyor'))
-      .first()
-      .waitFor();
+      .scrollIntoViewIfNeeded();
     await capture('pending');
 
     await app.goOnline();
@@ -94,7 +97,7 @@ defineScene('business-reviews', async ({openApp, selectText, capture}) => {
     .getByRole('button', {name: selectText('Reply', 'Yanıtla'), exact: true})
     .first();
   await replyButton.waitFor();
-  await capture('list');
+  await capture('console');
 
   await replyButton.click();
   await page.getByRole('textbox').fill('Çok teşekkür ederiz, yine bekleriz!');

@@ -47,11 +47,6 @@ def count_current_campaigns(business_id: str) -> int:
     return Campaign.objects.filter(business_id=business_id, ends_at__gt=timezone.now()).count()
 
 
-def get_venue_campaigns(business_id: str) -> list[CampaignSummary]:
-    campaigns = get_public_campaigns().filter(business_id=business_id).order_by("starts_at", "id")
-    return [build_campaign_summary(row) for row in campaigns.values(*SUMMARY_COLUMNS)]
-
-
 def get_campaign_summaries(campaign_ids: Iterable[str]) -> dict[str, CampaignSummary]:
     """Map IDs to summaries of public campaigns in one query."""
     rows = get_public_campaigns().filter(id__in=campaign_ids).values(*SUMMARY_COLUMNS)

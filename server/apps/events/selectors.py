@@ -73,15 +73,6 @@ def get_event_days(start_date: date, end_date: date, event_type: str | None = No
     return [day for index, day in enumerate(days) if index in day_indexes]
 
 
-def get_upcoming_events(business_id: str, limit: int = 10) -> list[EventSummary]:
-    """The next events of one business. The caller has checked that it is listed."""
-    events = Event.objects.filter(
-        business_id=business_id, is_cancelled=False, ends_at__gt=timezone.now()
-    )
-    rows = events.order_by("starts_at", "id").values(*SUMMARY_COLUMNS)[:limit]
-    return [build_event_summary(row) for row in rows]
-
-
 def get_event_summaries(event_ids: Iterable[str]) -> dict[str, EventSummary]:
     """Map IDs to summaries of public events in one query, cancelled and past ones included."""
     rows = get_public_events().filter(id__in=event_ids).values(*SUMMARY_COLUMNS)

@@ -19,7 +19,9 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
   const styles = useStyles();
   const [starFilter, setStarFilter] = useState<string>();
   const {data: overview, refetch} = useReviewOverview(target);
-  const query = useReviews(target, starFilter ? Number(starFilter) : undefined);
+  const stars = starFilter ? Number(starFilter) : undefined;
+  const query = useReviews(target, stars);
+  const isOwnReviewShown = !stars || stars === overview?.own_review?.stars;
 
   return (
     <Screen
@@ -45,9 +47,9 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
         onRefresh={refetch}
         header={
           overview &&
-          !starFilter && (
+          isOwnReviewShown && (
             <View style={styles.header}>
-              <RatingBreakdown starCounts={overview.star_counts} />
+              {!stars && <RatingBreakdown starCounts={overview.star_counts} />}
               <OwnReview target={target} overview={overview} />
             </View>
           )
@@ -56,7 +58,9 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
           starFilter ? (
             <EmptyState
               icon="star-outline"
-              title={t('empty.filteredTitle')}
+              title={t(
+                `empty.${isOwnReviewShown ? 'noOthers' : 'filteredTitle'}`,
+              )}
               action={{
                 label: t('content:showAll'),
                 onPress: () => setStarFilter(undefined),

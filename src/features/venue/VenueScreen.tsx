@@ -15,7 +15,7 @@ import {Text} from '../../components/Text';
 import {useDirections} from '../../components/useDirections';
 import {categoryVisuals} from '../../theme/visuals';
 import {HoursSheet} from './components/HoursSheet';
-import {MenuLinks, menuIcons} from './components/MenuLinks';
+import {menuIcons} from './components/MenuLinks';
 import {QuickActions} from './components/QuickActions';
 import {VenueHighlights} from './components/VenueHighlights';
 import {VenueInformation} from './components/VenueInformation';
@@ -85,7 +85,6 @@ export function VenueScreen({route, navigation}: ScreenProps<'Venue'>) {
             <Text selectable>{venue.description}</Text>
           )}
           <VenueHighlights venue={venue} />
-          <MenuLinks venue={venue} />
           <ReviewsSection {...reviewTarget} />
           <VenueInformation venue={venue} />
           <HoursSheet

@@ -4,7 +4,6 @@ import pytest
 from django.utils import timezone
 
 from apps.businesses.models import BusinessStatus
-from apps.campaigns.selectors import get_venue_campaigns
 from apps.campaigns.tasks import announce_started_campaigns
 from apps.campaigns.tests.factories import CampaignFactory, build_campaign_body
 from apps.follows.services import follow_venue
@@ -75,7 +74,8 @@ def test_scheduled_campaign_shows_only_on_its_venue_page(owner_client, campaigns
     campaign = owner_client.post(campaigns_url, build_scheduled_body()).json()
 
     assert list_campaign_ids(owner_client) == []
-    assert [item["id"] for item in get_venue_campaigns(business.id)] == [campaign["id"]]
+    venue = owner_client.get(f"/api/v1/venues/{business.id}").json()
+    assert [item["id"] for item in venue["campaigns"]] == [campaign["id"]]
 
 
 def test_scheduled_campaign_is_announced_once_after_its_start(

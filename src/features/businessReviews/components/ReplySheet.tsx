@@ -14,6 +14,7 @@ import {RatingStars} from '../../../components/RatingStars';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/Toast';
 import {getServerNow} from '../../../services/serverClock';
+import {createStyles} from '../../../theme/createStyles';
 
 const replySchema = z.object({
   text: z.string().trim().min(1).max(MAX_REVIEW_LENGTH),
@@ -27,6 +28,7 @@ interface ReplySheetProps {
 
 export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
   const {t} = useTranslation('businessReviews');
+  const styles = useStyles();
   const showToast = useToast();
   const setReply = useSetReply();
   const form = useZodForm(replySchema, {text: review.reply?.text ?? ''});
@@ -44,7 +46,7 @@ export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
       submitLabel={t('sheet.submit')}
       onSubmit={saveReply}
       onClose={onClose}>
-      <Card padding="compact">
+      <Card padding="compact" style={styles.quote}>
         <RatingStars rating={review.stars} />
         {Boolean(review.text) && (
           <Text color="textSecondary" numberOfLines={4}>
@@ -63,3 +65,7 @@ export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
     </FormSheet>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  quote: {gap: spacing.xs},
+}));

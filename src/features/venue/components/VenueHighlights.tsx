@@ -7,8 +7,9 @@ import {EventRow} from '../../../components/EventRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {StampCardTile} from '../../../components/StampCardTile';
 import {createStyles} from '../../../theme/createStyles';
+import {MenuLinks} from './MenuLinks';
 
-/** The venue's stamp cards, campaigns and upcoming events. */
+/** The venue's stamp cards, further menus, campaigns and upcoming events. */
 export function VenueHighlights({venue}: {venue: VenueDetail}) {
   const {t} = useTranslation('venue');
   const styles = useStyles();
@@ -28,6 +29,7 @@ export function VenueHighlights({venue}: {venue: VenueDetail}) {
           }
         />
       ))}
+      <MenuLinks venue={venue} />
       {venue.campaigns.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title={t('campaigns')} />
