@@ -23,6 +23,13 @@ export const cityHandlers = [
     guides: [],
     places: [],
   })),
+  handle('get', '/api/v1/me/notifications', () => ({
+    results: [],
+    next_cursor: null,
+  })),
+  handle('get', '/api/v1/me/notifications/unread-count', () => ({
+    unread_count: 0,
+  })),
   handle('get', '/api/v1/venues', () => ({
     results: [venueTarget],
     next_cursor: null,

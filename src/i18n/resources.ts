@@ -45,3 +45,5 @@ export {reviews} from './locales/reviews';
 export {businessReviews} from './locales/businessReviews';
 export {targetPicker} from './locales/targetPicker';
 export {reportCard} from './locales/reportCard';
+export {notifications} from './locales/notifications';
+export {weeklyPicks} from './locales/weeklyPicks';

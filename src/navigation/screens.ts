@@ -25,6 +25,8 @@ import {businessProfileRoutes} from '../features/businessProfile/routes';
 import {teamRoutes} from '../features/team/routes';
 import {authRoutes} from '../features/auth/routes';
 import {privacyRoutes} from '../features/privacy/routes';
+import {PushListener} from '../features/notifications/PushListener';
+import {notificationRoutes} from '../features/notifications/routes';
 import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
 import {searchRoutes} from '../features/search/routes';
@@ -65,6 +67,7 @@ export const featureRoutes: FeatureRoutes[] = [
   adminContestRoutes,
   authRoutes,
   privacyRoutes,
+  notificationRoutes,
   onboardingRoutes,
   homeRoutes,
   searchRoutes,
@@ -87,6 +90,7 @@ export const backgroundComponents: ComponentType[] = [
   WriteFailureNotifier,
   AccountLanguageSync,
   PassportSync,
+  PushListener,
   SessionExpiryNotifier,
   FavouritesPreloader,
   TapBatchSender,

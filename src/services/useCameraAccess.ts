@@ -1,42 +1,24 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {AppState} from 'react-native';
-import {usePlatform} from '../platform/PlatformContext';
-import type {PermissionStatus} from '../platform/types';
+import {usePermission, type Permission} from './usePermission';
 
-export interface CameraAccess {
+export interface CameraAccess extends Omit<Permission, 'status'> {
   status: 'checking' | 'undetermined' | 'denied' | 'unavailable' | 'ready';
-  requestAccess: () => Promise<void>;
-  openSettings: () => Promise<void>;
   /** Pass it to the scanner's `onUnavailable`. */
   markUnavailable: () => void;
 }
 
-/** Reads the permission again whenever the screen or the app returns to the foreground. */
+/** An unavailable camera is tried again when the screen regains focus. */
 export function useCameraAccess(): CameraAccess {
-  const {permissions} = usePlatform();
-  const [permission, setPermission] = useState<PermissionStatus>();
+  const permission = usePermission('camera');
   const [isUnavailable, setIsUnavailable] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      const readPermission = () =>
-        permissions.getStatus('camera').then(setPermission);
-      readPermission();
-      const subscription = AppState.addEventListener('change', readPermission);
-      return () => {
-        subscription.remove();
-        setIsUnavailable(false);
-      };
-    }, [permissions]),
-  );
+  useFocusEffect(useCallback(() => () => setIsUnavailable(false), []));
 
   const grantedStatus = isUnavailable ? 'unavailable' : 'ready';
   return {
-    status:
-      permission === 'granted' ? grantedStatus : (permission ?? 'checking'),
-    requestAccess: () => permissions.request('camera').then(setPermission),
-    openSettings: () => permissions.openSettings(),
+    ...permission,
+    status: permission.status === 'granted' ? grantedStatus : permission.status,
     markUnavailable: useCallback(() => setIsUnavailable(true), []),
   };
 }

@@ -1,6 +1,7 @@
 import {deckProgressSlice} from './deckProgressSlice';
 import {cashierSlice} from './cashierSlice';
 import {followPromptsSlice} from './followPromptsSlice';
+import {notificationsSlice} from './notificationsSlice';
 import {orderListSlice} from './orderListSlice';
 import {pendingTapsSlice} from './pendingTapsSlice';
 import {preferencesSlice} from './preferencesSlice';
@@ -18,6 +19,7 @@ export const persistedReducers = {
   recentSearches: recentSearchesSlice.reducer,
   storyViews: storyViewsSlice.reducer,
   followPrompts: followPromptsSlice.reducer,
+  notifications: notificationsSlice.reducer,
   pendingTaps: pendingTapsSlice.reducer,
 };
 
