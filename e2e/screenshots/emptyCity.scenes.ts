@@ -10,3 +10,9 @@ defineScene('empty city', async ({openApp, selectText, capture}) => {
     .waitFor();
   await capture('home');
 });
+
+defineScene('empty weekly picks', async ({openApp, capture}) => {
+  const {page} = await openApp({path: '/weekly-picks'});
+  await page.getByRole('switch').waitFor();
+  await capture('weekly-picks');
+});

@@ -22,9 +22,12 @@ export interface DjangoProcess {
 }
 
 /** Starts `server/dev/e2e` on a free port with a data directory of its own. */
-export async function startDjangoProcess(): Promise<DjangoProcess> {
+export async function startDjangoProcess(
+  variables: NodeJS.ProcessEnv = {},
+): Promise<DjangoProcess> {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'damga-e2e-'));
   const environment = buildDjangoEnvironment({
+    ...variables,
     DATA_DIRECTORY: dataDirectory,
     // Without cached bytecode, compiling Django is most of each start.
     PYTHONDONTWRITEBYTECODE: '',

@@ -12,9 +12,9 @@ import {
   useQueuedWrite,
 } from './queuedWrites';
 
-export type WeeklyPicks = Schemas['WeeklyPicks'];
+type WeeklyPicks = Schemas['WeeklyPicks'];
 export type WeeklyPick = Schemas['WeeklyPick'];
-export type PinSchedule = Schemas['PinSchedule'];
+type PinSchedule = Schemas['PinSchedule'];
 export type PinList = Schemas['ManagedPinList'];
 export type Pin = Schemas['ManagedPin'];
 

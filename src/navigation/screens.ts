@@ -26,6 +26,7 @@ import {teamRoutes} from '../features/team/routes';
 import {authRoutes} from '../features/auth/routes';
 import {privacyRoutes} from '../features/privacy/routes';
 import {PushListener} from '../features/notifications/PushListener';
+import {weeklyPickRoutes} from '../features/weeklyPicks/routes';
 import {notificationRoutes} from '../features/notifications/routes';
 import {onboardingRoutes} from '../features/onboarding/routes';
 import {homeRoutes} from '../features/home/routes';
@@ -68,6 +69,7 @@ export const featureRoutes: FeatureRoutes[] = [
   authRoutes,
   privacyRoutes,
   notificationRoutes,
+  weeklyPickRoutes,
   onboardingRoutes,
   homeRoutes,
   searchRoutes,

@@ -9,3 +9,4 @@ class PinList(VersionedModel):
     week_start = models.DateField(unique=True)
     # Ordered objects with `target_type` and `target_id`.
     pins = models.JSONField(default=list)
+    is_announced = models.BooleanField(default=False)

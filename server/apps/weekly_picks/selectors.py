@@ -17,6 +17,7 @@ from apps.weekly_picks.models import PinList
 from apps.weekly_picks.schemas import ManagedPinList, PinSchedule, WeeklyPick, WeeklyPicks
 
 PICK_COUNT_PER_TYPE = 3
+HEADLINE_COUNT = 3
 
 
 def get_week_start() -> date:
@@ -31,6 +32,10 @@ def list_editable_week_starts() -> list[date]:
 
 def list_subscribers() -> QuerySet[User]:
     return User.objects.exclude(weekly_digest_consent_at=None)
+
+
+def list_subscribers_by_id(user_ids: list[str]) -> QuerySet[User]:
+    return list_subscribers().filter(id__in=user_ids)
 
 
 def build_weekly_picks(interests: Collection[str]) -> WeeklyPicks:
@@ -70,6 +75,16 @@ def choose_listings(
         *choose_best(campaign for campaign in sections.campaigns if campaign.starts_at <= now),
         *choose_best(top_venues),
     ]
+
+
+def choose_headline_listings(catalog: Catalog, interests: Collection[str]) -> list[Listing]:
+    """Return the picks that a notification names: the first pin, then the closest matches."""
+    pinned, chosen = choose_listings(catalog, interests)
+    others = sorted(
+        (*pinned[1:], *chosen),
+        key=lambda row: not _list_matching_interests(catalog, row, interests),
+    )
+    return [*pinned[:1], *others][:HEADLINE_COUNT]
 
 
 def get_pin_schedule() -> PinSchedule:

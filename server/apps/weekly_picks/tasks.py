@@ -1,7 +1,7 @@
 from celery.schedules import crontab
 
 from apps.common.background import periodic_task
-from apps.weekly_picks.services import announce_weekly_picks
+from apps.weekly_picks.announcements import announce_weekly_picks
 
 
 @periodic_task(crontab(minute="0"))

@@ -17,4 +17,6 @@ SEED_STEPS = [
     "dev.seed.contests.seed_contest",
     "dev.seed.reviews.seed_reviews",
     "dev.seed.taps.seed_taps",
+    "dev.seed.notifications.seed_weekly_pins",
+    "dev.seed.notifications.seed_inbox",
 ]

@@ -99,6 +99,19 @@ def test_subscriber_gets_one_notification_and_one_email_a_week(
     assert [message.to for message in mailoutbox] == [[subscriber.email]]
 
 
+def test_notification_names_the_subscribers_own_picks(subscriber, run_commit_hooks):
+    for _ in range(3):
+        create_event(type="concert")
+    create_event(type="workshop", title="Torna", starts_at=timezone.now() + timedelta(days=5))
+    potter = UserFactory(interests=["workshops"], weekly_digest_consent_at=timezone.now())
+
+    send_weekly_picks()
+    run_commit_hooks()
+
+    assert potter.notifications.get().message.body["en"].startswith("Torna")
+    assert "Torna" not in subscriber.notifications.get().message.body["en"]
+
+
 def test_week_without_picks_sends_nothing(subscriber, run_commit_hooks):
     send_weekly_picks()
     run_commit_hooks()

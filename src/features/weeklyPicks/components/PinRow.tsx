@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Pin} from '../../../api/weeklyPicks';
+import {IconButton} from '../../../components/IconButton';
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
+import {TargetPhoto} from './TargetPhoto';
+
+const THUMBNAIL_SIZE = 44;
+
+interface PinRowProps {
+  pin: Pin;
+  title: string;
+  onRemove: () => void;
+}
+
+export function PinRow({pin, title, onRemove}: PinRowProps) {
+  const {t} = useTranslation('weeklyPicks');
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {pin.target ? (
+        <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
+      ) : (
+        <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {pin.target
+            ? t(`admin.types.${pin.target_type}`)
+            : t('admin.unavailableHint')}
+        </Text>
+      </View>
+      <IconButton
+        icon="pin-off-outline"
+        variant="plain"
+        label={t('admin.removePin', {name: title})}
+        onPress={onRemove}
+        style={styles.removeButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  texts: {flex: 1, minWidth: 96, paddingLeft: spacing.md},
+  removeButton: {marginLeft: 'auto'},
+}));

@@ -1,0 +1,11 @@
+import {useCityDates} from '../../api/useCityDates';
+import {addCalendarDays} from '../../utils/cityTime';
+
+const LAST_DAY_OFFSET = 6;
+
+/** Returns a function that formats the week from the Monday `weekStart`. */
+export function useWeekFormatter(): (weekStart: string) => string {
+  const {formatDayMonth} = useCityDates();
+  return weekStart =>
+    `${formatDayMonth(weekStart)} – ${formatDayMonth(addCalendarDays(weekStart, LAST_DAY_OFFSET))}`;
+}
