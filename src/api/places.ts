@@ -20,8 +20,9 @@ export function usePlaces(kind?: PlaceKind) {
   });
 }
 
-export function usePlace(placeId: string) {
+export function usePlace(placeId: string, options?: {staleTime: number}) {
   return useQuery({
+    ...options,
     queryKey: placeKeys.detail(placeId),
     queryFn: ({signal}) =>
       api.get('/api/v1/places/{place_id}', {path: {place_id: placeId}, signal}),

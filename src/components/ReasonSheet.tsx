@@ -13,13 +13,15 @@ const reasonSchema = z.object({
 interface ReasonSheetProps {
   title: string;
   subtitle: string;
+  /** Says who reads the reason. Default: the business's owner. */
+  hint?: string;
   submitLabel: string;
   onSubmit: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-/** Asks an editor for the reason of a decision against a business. */
-export function ReasonSheet({onSubmit, ...sheetProps}: ReasonSheetProps) {
+/** Asks an editor for the reason of an adverse decision. */
+export function ReasonSheet({hint, onSubmit, ...sheetProps}: ReasonSheetProps) {
   const {t} = useTranslation('adminConsole');
   const form = useZodForm(reasonSchema, {reason: ''});
   return (
@@ -32,7 +34,7 @@ export function ReasonSheet({onSubmit, ...sheetProps}: ReasonSheetProps) {
         control={form.control}
         name="reason"
         label={t('reason')}
-        hint={t('reasonHint')}
+        hint={hint ?? t('reasonHint')}
         characterLimit={MAX_REASON_LENGTH}
         multiline
       />

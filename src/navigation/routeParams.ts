@@ -10,6 +10,12 @@ import type {
 import type {ComponentType} from 'react';
 
 type BusinessParams = {businessId: string};
+/** A form edits `editId`, or starts as a copy of `copyId` from the `period` list, or starts empty. */
+type FormSourceParams = {
+  editId?: string;
+  copyId?: string;
+  period?: 'current' | 'past';
+};
 type ReviewTargetParams = {targetType: 'venue' | 'place'; targetId: string};
 
 export type TabParamList = {
@@ -87,8 +93,11 @@ export type StackParamList = {
   TableCodes: BusinessParams;
 
   CampaignManager: BusinessParams;
+  CampaignEditor: BusinessParams & FormSourceParams;
   EventManager: BusinessParams;
+  EventEditor: BusinessParams & FormSourceParams;
   StoryManager: BusinessParams;
+  StoryEditor: BusinessParams & FormSourceParams;
 
   BusinessReviews: BusinessParams;
   ReportCard: BusinessParams;
@@ -101,8 +110,11 @@ export type StackParamList = {
   AdminVenueEditor: BusinessParams;
   AdminUpgrades: undefined;
   AdminPlaces: undefined;
+  AdminPlaceEditor: {placeId?: string} | undefined;
   AdminEvents: undefined;
+  AdminEventEditor: FormSourceParams | undefined;
   AdminGuides: undefined;
+  AdminGuideEditor: {guideId?: string} | undefined;
   AdminContests: undefined;
   AdminSeason: {seasonId: string};
   AdminSeasonEditor: {seasonId?: string} | undefined;

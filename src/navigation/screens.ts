@@ -44,6 +44,8 @@ import {reviewRoutes} from '../features/reviews/routes';
 import {businessReviewRoutes} from '../features/businessReviews/routes';
 import {reportCardRoutes} from '../features/reportCard/routes';
 import {TapBatchSender} from '../features/reportCard/TapBatchSender';
+import {publishingRoutes} from '../features/publishing/routes';
+import {moderationRoutes} from '../features/moderation/routes';
 
 /** One line per feature. */
 export const featureRoutes: FeatureRoutes[] = [
@@ -60,6 +62,8 @@ export const featureRoutes: FeatureRoutes[] = [
   businessConsoleRoutes,
   businessProfileRoutes,
   teamRoutes,
+  publishingRoutes,
+  moderationRoutes,
   passportRoutes,
   cashierRoutes,
   stampProgramRoutes,

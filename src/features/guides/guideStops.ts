@@ -22,7 +22,7 @@ export interface GuideStop {
 
 export type MappedStop = GuideStop & {coordinates: Coordinates};
 
-function getTargetVisual(target: Target): Visual {
+export function getTargetVisual(target: Target): Visual {
   switch (target.type) {
     case 'venue':
       return categoryVisuals[target.summary.category];
@@ -35,7 +35,9 @@ function getTargetVisual(target: Target): Visual {
   }
 }
 
-export function buildStops(guide: Schemas['GuideDetail']): GuideStop[] {
+export function buildStops(
+  guide: Pick<Schemas['GuideDetail'], 'kind' | 'items'>,
+): GuideStop[] {
   return guide.items.map(({target, note}, index) => ({
     key: `${target.type}:${target.summary.id}`,
     target,

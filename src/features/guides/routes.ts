@@ -11,4 +11,13 @@ export const guideRoutes: FeatureRoutes = {
     path: 'guides/:guideId/map',
     getComponent: () => require('./GuideMapScreen').GuideMapScreen,
   },
+  AdminGuides: {
+    path: 'admin/guides',
+    getComponent: () => require('./AdminGuidesScreen').AdminGuidesScreen,
+  },
+  AdminGuideEditor: {
+    path: 'admin/guide-editor',
+    getComponent: () =>
+      require('./AdminGuideEditorScreen').AdminGuideEditorScreen,
+  },
 };

@@ -19,8 +19,8 @@ import {ComboLinesField} from './components/ComboLinesField';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 import {formatComboLines, listProductSizes} from './editorMenu';
 import {MAX_SERVING_COUNT} from './fieldSchemas';
-import {useBaseVersion} from './useBaseVersion';
-import {useFormExit} from './useFormExit';
+import {useBaseVersion} from '../../components/form/useBaseVersion';
+import {useFormExit} from '../../components/form/useFormExit';
 
 export function ComboEditorScreen({route}: ScreenProps<'ComboEditor'>) {
   const {t} = useTranslation('menuEditor');

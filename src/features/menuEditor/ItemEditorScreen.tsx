@@ -24,9 +24,9 @@ import {
   buildItemValues,
   MAX_TEXT_LENGTH,
 } from './itemForm';
-import {useBaseVersion} from './useBaseVersion';
+import {useBaseVersion} from '../../components/form/useBaseVersion';
 import {useConfirmDeletion} from './useConfirmDeletion';
-import {useFormExit} from './useFormExit';
+import {useFormExit} from '../../components/form/useFormExit';
 
 type ItemParams = ScreenProps<'MenuItemEditor'>['route']['params'];
 

@@ -17,9 +17,9 @@ import {createId} from '../../utils/ids';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 import {listAffectedComboNames} from './editorMenu';
 import {buildNameSchema} from './fieldSchemas';
-import {useBaseVersion} from './useBaseVersion';
+import {useBaseVersion} from '../../components/form/useBaseVersion';
 import {useConfirmDeletion} from './useConfirmDeletion';
-import {useFormExit} from './useFormExit';
+import {useFormExit} from '../../components/form/useFormExit';
 
 const KINDS = ['product', 'service', 'catalog'] as const;
 const COURSES = ['main', 'snack', 'drink', 'dessert', 'other'] as const;

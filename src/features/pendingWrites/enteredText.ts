@@ -4,6 +4,8 @@ const TEXT_FIELD_NAMES = [
   'name',
   'title',
   'text',
+  'subtitle',
+  'caption',
   'body',
   'description',
   'ingredients',

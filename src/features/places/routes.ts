@@ -7,4 +7,13 @@ export const placeRoutes: FeatureRoutes = {
     path: 'places/:placeId',
     getComponent: () => require('./PlaceScreen').PlaceScreen,
   },
+  AdminPlaces: {
+    path: 'admin/places',
+    getComponent: () => require('./AdminPlacesScreen').AdminPlacesScreen,
+  },
+  AdminPlaceEditor: {
+    path: 'admin/place-editor',
+    getComponent: () =>
+      require('./AdminPlaceEditorScreen').AdminPlaceEditorScreen,
+  },
 };

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDiscardGuard} from '../../components/form/useDiscardGuard';
-import {useToast} from '../../components/Toast';
+import {useDiscardGuard} from './useDiscardGuard';
+import {useToast} from '../Toast';
 import {useApiErrors} from '../../services/useApiErrors';
 
 /**

@@ -1,0 +1,7 @@
+export const moderationRoutes: FeatureRoutes = {
+  AdminModeration: {
+    path: 'admin/moderation',
+    getComponent: () =>
+      require('./AdminModerationScreen').AdminModerationScreen,
+  },
+};

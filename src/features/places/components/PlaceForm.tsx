@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type PlaceDetail, useSavePlace} from '../../../api/adminPlaces';
+import {Banner} from '../../../components/Banner';
+import {SectionedForm} from '../../../components/form/SectionedForm';
+import {useBaseVersion} from '../../../components/form/useBaseVersion';
+import {useFormExit} from '../../../components/form/useFormExit';
+import {useZodForm} from '../../../components/form/useZodForm';
+import {PlaceCard} from '../../../components/PlaceCard';
+import {Text} from '../../../components/Text';
+import {createId} from '../../../utils/ids';
+import {
+  buildPlaceValues,
+  placeSchema,
+  type ValidPlaceValues,
+} from '../placeForm';
+import {
+  PlaceDetailFields,
+  PlaceLocationFields,
+  PlaceVisitFields,
+} from './PlaceFields';
+
+/** Edits `place`, or adds a place if there is none. */
+export function PlaceForm({place}: {place?: PlaceDetail}) {
+  const {t} = useTranslation(['adminPlaces', 'places', 'common']);
+  const savePlace = useSavePlace();
+  const [id] = useState(place?.id ?? createId);
+  const savedValues = buildPlaceValues(place);
+  const version = useBaseVersion(place?.version, {
+    ...savedValues,
+    photos: place?.photos.map(photo => photo.id),
+  });
+  const form = useZodForm(placeSchema, savedValues);
+  const {control} = form;
+  const leaveAfter = useFormExit(form.formState.isDirty);
+
+  function buildPlace({location, ...fields}: ValidPlaceValues): PlaceDetail {
+    return {
+      ...fields,
+      ...location,
+      id,
+      version,
+      cover: fields.photos[0] ?? null,
+      rating_average: place?.rating_average ?? null,
+      rating_count: place?.rating_count ?? 0,
+    };
+  }
+
+  return (
+    <SectionedForm
+      form={form}
+      title={t(place ? 'edit' : 'create')}
+      layout={place ? 'tabs' : 'steps'}
+      sections={[
+        {
+          label: t('sections.details'),
+          fieldNames: ['name', 'kind', 'description', 'photos'],
+          content: <PlaceDetailFields control={control} />,
+        },
+        {
+          label: t('sections.location'),
+          fieldNames: ['location', 'address', 'district'],
+          content: <PlaceLocationFields control={control} />,
+        },
+        {
+          label: t('sections.visit'),
+          fieldNames: ['visit_info', 'opening_hours'],
+          content: <PlaceVisitFields control={control} />,
+        },
+      ]}
+      renderPreview={(values, showFirstSection) => (
+        <>
+          <PlaceCard place={buildPlace(values)} onPress={showFirstSection} />
+          {Boolean(values.description) && <Text>{values.description}</Text>}
+          {Boolean(values.visit_info) && (
+            <Banner
+              tone="neutral"
+              title={t('places:visitInfo')}
+              message={values.visit_info}
+            />
+          )}
+        </>
+      )}
+      action={{
+        label: t(place ? 'common:actions.save' : 'common:actions.publish'),
+        onSubmit: values =>
+          leaveAfter(savePlace({place: buildPlace(values), isNew: !place})),
+      }}
+    />
+  );
+}

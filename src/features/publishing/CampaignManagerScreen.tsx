@@ -1,0 +1,126 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBusinessName, useConsoleSummary} from '../../api/businesses';
+import type {ListPeriod} from '../../api/listUpdates';
+import {
+  type ManagedCampaign,
+  useEndCampaign,
+  useManagedCampaigns,
+} from '../../api/managedCampaigns';
+import type {SheetAction} from '../../components/ActionSheet';
+import {useConfirm} from '../../components/ConfirmDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {ManagedList} from '../../components/ManagedList';
+import {CampaignLimitNotice} from './components/CampaignLimitNotice';
+import {ManagedCampaignRow} from './components/ManagedCampaignRow';
+import {PeriodScreen} from './components/PeriodScreen';
+import {UnlistedNotice} from './components/UnlistedNotice';
+
+export function CampaignManagerScreen({
+  route,
+  navigation,
+}: ScreenProps<'CampaignManager'>) {
+  const {t} = useTranslation(['campaignManager', 'managedList', 'common']);
+  const {businessId} = route.params;
+  const confirm = useConfirm();
+  const endCampaign = useEndCampaign();
+  const [period, setPeriod] = useState<ListPeriod>('current');
+  const query = useManagedCampaigns(businessId, period);
+  const currentCampaigns = useManagedCampaigns(businessId, 'current').data;
+  const limit =
+    useConsoleSummary(businessId, useIsFocused()).data?.campaign_limit ?? null;
+  const isAtLimit = limit !== null && (currentCampaigns?.length ?? 0) >= limit;
+
+  function openEditor(
+    source?: {editId: string} | {copyId: string; period: ListPeriod},
+  ) {
+    setPeriod('current');
+    navigation.navigate('CampaignEditor', {businessId, ...source});
+  }
+
+  async function confirmEnd(campaign: ManagedCampaign) {
+    const isConfirmed = await confirm({
+      title: t('end.title', {title: campaign.title}),
+      message: t('end.message'),
+      confirmLabel: t('end.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await endCampaign({businessId, campaign});
+    }
+  }
+
+  function getActions(campaign: ManagedCampaign): SheetAction[] {
+    const duplicateAction: SheetAction = {
+      icon: 'content-copy',
+      title: t('managedList:duplicate'),
+      subtitle: isAtLimit ? t('limit.title', {limit}) : t('duplicateHint'),
+      disabled: isAtLimit,
+      onPress: () => openEditor({copyId: campaign.id, period}),
+    };
+    if (period === 'past') {
+      return [duplicateAction];
+    }
+    return [
+      {
+        icon: 'pencil-outline',
+        title: t('common:actions.edit'),
+        onPress: () => openEditor({editId: campaign.id}),
+      },
+      duplicateAction,
+      {
+        icon: 'stop-circle-outline',
+        title: t('end.action'),
+        isDestructive: true,
+        onPress: () => confirmEnd(campaign),
+      },
+    ];
+  }
+
+  return (
+    <PeriodScreen
+      title={t('title')}
+      subtitle={useBusinessName(businessId)}
+      period={period}
+      onPeriodChange={setPeriod}
+      createAction={
+        currentCampaigns && {
+          label: t('create'),
+          disabled: isAtLimit,
+          onPress: () => openEditor(),
+        }
+      }>
+      <ManagedList
+        query={query}
+        writeTypePrefix="campaigns."
+        notices={
+          <>
+            <UnlistedNotice businessId={businessId} />
+            {limit !== null &&
+              currentCampaigns &&
+              currentCampaigns.length > 0 && (
+                <CampaignLimitNotice
+                  businessId={businessId}
+                  usedCount={currentCampaigns.length}
+                  limit={limit}
+                />
+              )}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="tag-outline"
+            title={t(`empty.${period}.title`)}
+            message={t(`empty.${period}.message`)}
+          />
+        }
+        getTitle={campaign => campaign.title}
+        getActions={getActions}
+        renderRow={(campaign, options) => (
+          <ManagedCampaignRow campaign={campaign} {...options} />
+        )}
+      />
+    </PeriodScreen>
+  );
+}

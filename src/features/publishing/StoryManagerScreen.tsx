@@ -1,0 +1,135 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBusinessName} from '../../api/businesses';
+import type {ListPeriod} from '../../api/listUpdates';
+import {
+  type ManagedStory,
+  useEndStory,
+  useManagedStories,
+} from '../../api/managedStories';
+import type {SheetAction} from '../../components/ActionSheet';
+import {Banner} from '../../components/Banner';
+import {useConfirm} from '../../components/ConfirmDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {ManagedList} from '../../components/ManagedList';
+import {PeriodScreen} from './components/PeriodScreen';
+import {StoryRow} from './components/StoryRow';
+import {UnlistedNotice} from './components/UnlistedNotice';
+import {isModerated, MAX_CURRENT_STORY_COUNT} from './storyForm';
+
+export function StoryManagerScreen({
+  route,
+  navigation,
+}: ScreenProps<'StoryManager'>) {
+  const {t} = useTranslation(['storyManager', 'stories']);
+  const {businessId} = route.params;
+  const confirm = useConfirm();
+  const endStory = useEndStory();
+  const [period, setPeriod] = useState<ListPeriod>('current');
+  const query = useManagedStories(businessId, period);
+  const currentStories = useManagedStories(businessId, 'current').data;
+  const isAtLimit = (currentStories?.length ?? 0) >= MAX_CURRENT_STORY_COUNT;
+  const limitMessage = t('stories:errors.story_limit_reached', {
+    limit: MAX_CURRENT_STORY_COUNT,
+  });
+
+  function openEditor(
+    source?: {editId: string} | {copyId: string; period: ListPeriod},
+  ) {
+    setPeriod('current');
+    navigation.navigate('StoryEditor', {businessId, ...source});
+  }
+
+  async function confirmEnd(story: ManagedStory) {
+    const isConfirmed = await confirm({
+      title: t('end.title'),
+      message: t('end.message'),
+      confirmLabel: t('end.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await endStory({businessId, story});
+    }
+  }
+
+  function findRepostRefusal(story: ManagedStory): string | undefined {
+    if (isModerated(story)) {
+      return t('stories:errors.story_moderated');
+    }
+    if (!story.photo) {
+      return t('photoExpired');
+    }
+    return isAtLimit ? limitMessage : undefined;
+  }
+
+  function getActions(story: ManagedStory): SheetAction[] {
+    const repostRefusal = findRepostRefusal(story);
+    const repostAction: SheetAction = {
+      icon: 'content-copy',
+      title: t('repost'),
+      subtitle: repostRefusal ?? t('repostHint'),
+      disabled: Boolean(repostRefusal),
+      onPress: () => openEditor({copyId: story.id, period}),
+    };
+    if (period === 'past') {
+      return [repostAction];
+    }
+    return [
+      {
+        icon: 'pencil-outline',
+        title: t('edit'),
+        disabled: isModerated(story),
+        onPress: () => openEditor({editId: story.id}),
+      },
+      repostAction,
+      {
+        icon: 'stop-circle-outline',
+        title: t('end.action'),
+        isDestructive: true,
+        onPress: () => confirmEnd(story),
+      },
+    ];
+  }
+
+  return (
+    <PeriodScreen
+      title={t('title')}
+      subtitle={useBusinessName(businessId)}
+      period={period}
+      onPeriodChange={setPeriod}
+      createAction={
+        currentStories && {
+          label: t('create'),
+          disabled: isAtLimit,
+          onPress: () => openEditor(),
+        }
+      }>
+      <ManagedList
+        query={query}
+        writeTypePrefix="stories."
+        notices={
+          <>
+            <UnlistedNotice businessId={businessId} />
+            {isAtLimit && <Banner tone="neutral" message={limitMessage} />}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="camera-outline"
+            title={t(`empty.${period}.title`)}
+            message={t(`empty.${period}.message`)}
+          />
+        }
+        getTitle={story => story.caption || t('untitled')}
+        getActions={getActions}
+        renderRow={(story, options) => (
+          <StoryRow
+            story={story}
+            isCurrent={period === 'current'}
+            {...options}
+          />
+        )}
+      />
+    </PeriodScreen>
+  );
+}

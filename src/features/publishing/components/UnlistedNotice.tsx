@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {useMyBusiness} from '../useMyBusiness';
+
+export function UnlistedNotice({businessId}: {businessId: string}) {
+  const {t} = useTranslation('managedList');
+  const business = useMyBusiness(businessId);
+  if (!business || business.status === 'approved') {
+    return null;
+  }
+  return (
+    <Banner tone="neutral" icon="eye-off-outline" message={t('unlisted')} />
+  );
+}

@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import type {ManagedStory} from '../../api/managedStories';
+import {type FormPhoto, formPhotoSchema} from '../../api/uploads';
+import {i18n} from '../../i18n/i18n';
+import {getServerNow} from '../../services/serverClock';
+import {createId} from '../../utils/ids';
+
+export const MAX_CAPTION_LENGTH = 160;
+export const MAX_CURRENT_STORY_COUNT = 10;
+const STORY_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export const storySchema = z.object({
+  photo: formPhotoSchema
+    .nullable()
+    .pipe(
+      z.custom<FormPhoto>(Boolean, {
+        error: () => i18n.t('storyManager:photoRequired'),
+      }),
+    ),
+  caption: z.string().trim().max(MAX_CAPTION_LENGTH),
+});
+
+export function createEmptyStory(): ManagedStory {
+  const now = getServerNow();
+  return {
+    id: createId(),
+    photo: null,
+    caption: '',
+    status: 'visible',
+    created_at: now.toISOString(),
+    expires_at: new Date(now.getTime() + STORY_LIFETIME_MS).toISOString(),
+  };
+}
+
+export function isModerated({status}: ManagedStory): boolean {
+  return status === 'hidden' || status === 'removed';
+}

@@ -1,0 +1,65 @@
+const en = {
+  create: 'New place',
+  edit: 'Edit place',
+  sections: {details: 'Details', location: 'Location', visit: 'Visiting'},
+  fields: {
+    name: 'Name',
+    kind: 'Type',
+    description: 'Description',
+    photos: 'Photos',
+    photosHint: 'The first one is the cover.',
+    location: 'Location on the map',
+    address: 'Address',
+    district: 'District',
+    visitInfoHint: 'Tickets, access and how to get there.',
+  },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message:
+      'Its reviews are deleted too, and it drops out of guides. This can’t be undone.',
+  },
+  empty: {
+    title: 'Add the city’s first place',
+    message:
+      'Museums, parks and historic sites appear on the map and on Discover at once.',
+  },
+  editorsOnly: {
+    title: 'For city editors only',
+    message: 'Sign in with an editor’s account to manage places.',
+  },
+  writes: {save: 'Save place “{{name}}”', delete: 'Delete place “{{name}}”'},
+};
+
+const tr: typeof en = {
+  create: 'Yeni yer',
+  edit: 'Yeri düzenle',
+  sections: {details: 'Bilgiler', location: 'Konum', visit: 'Ziyaret'},
+  fields: {
+    name: 'Adı',
+    kind: 'Tür',
+    description: 'Tanıtım',
+    photos: 'Fotoğraflar',
+    photosHint: 'İlk fotoğraf kapak olur.',
+    location: 'Haritadaki yeri',
+    address: 'Adres',
+    district: 'Semt',
+    visitInfoHint: 'Bilet, erişim ve ulaşım bilgileri.',
+  },
+  delete: {
+    title: '“{{name}}” silinsin mi?',
+    message:
+      'Yorumları da silinir ve rehberlerden çıkar. Bu işlem geri alınamaz.',
+  },
+  empty: {
+    title: 'Şehrin ilk yerini ekle',
+    message:
+      'Müzeler, parklar ve tarihî yerler haritada ve Keşfet’te hemen görünür.',
+  },
+  editorsOnly: {
+    title: 'Yalnızca şehir editörleri için',
+    message: 'Yerleri yönetmek için bir editör hesabıyla giriş yap.',
+  },
+  writes: {save: 'Yeri kaydet: {{name}}', delete: 'Yeri sil: {{name}}'},
+};
+
+export const adminPlaces = {en, tr};
