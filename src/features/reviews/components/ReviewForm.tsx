@@ -100,11 +100,14 @@ export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
       title={t(review ? 'own.edit' : 'composer.title')}
       subtitle={targetName}
       footer={
-        <Button
-          label={t(review ? 'common:actions.save' : 'composer.submit')}
-          isLoading={isSubmitting}
-          onPress={() => submitForm()}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={t(review ? 'common:actions.save' : 'composer.submit')}
+            isLoading={isSubmitting}
+            onPress={() => submitForm()}
+          />
+        </>
       }>
       {review && <ModerationNotice status={review.status} />}
       <Controller
@@ -144,7 +147,6 @@ export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
       <Text variant="caption" color="textSecondary">
         {t('composer.visibility')}
       </Text>
-      <FormError control={form.control} />
       {review && (
         <Button
           variant="plainDestructive"
