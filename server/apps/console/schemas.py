@@ -32,4 +32,3 @@ class AdminSummary(TypedDict):
     pending_business_count: int
     pending_upgrade_count: int
     pending_report_count: int
-    pending_report_count: int

@@ -11,8 +11,6 @@ from apps.loyalty.models import StampEvent, StampEventKind
 from apps.menus.models import MenuItem, TableCode
 from apps.reviews.selectors import get_queued_reviews
 from apps.stories.selectors import get_reported_stories
-from apps.reviews.selectors import get_queued_reviews
-from apps.stories.selectors import get_reported_stories
 from apps.vouchers.models import Voucher
 
 
@@ -31,7 +29,6 @@ def get_admin_summary() -> AdminSummary:
     return {
         "pending_business_count": pending_businesses.count(),
         "pending_upgrade_count": pending_upgrades.count(),
-        "pending_report_count": get_queued_reviews().count() + get_reported_stories().count(),
         "pending_report_count": get_queued_reviews().count() + get_reported_stories().count(),
     }
 

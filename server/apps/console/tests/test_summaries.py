@@ -43,3 +43,9 @@ def test_admin_summary_counts_the_queues(editor_client, business):
     summary = editor_client.get("/api/v1/admin/summary").json()
 
     assert (summary["pending_business_count"], summary["pending_upgrade_count"]) == (2, 1)
+
+
+def test_staff_read_the_free_plans_campaign_limit(member_client, member, console_url, business):
+    MembershipFactory(business=business, user=member, role=Role.STAFF)
+
+    assert member_client.get(f"{console_url}/summary").json()["campaign_limit"] == 3
