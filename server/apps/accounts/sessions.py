@@ -13,7 +13,7 @@ from apps.common.sockets import close_session_sockets
 
 
 def start_session(*, user: User) -> Tokens:
-    return _issue_tokens(Session.objects.create(user=user))
+    return issue_tokens(Session.objects.create(user=user))
 
 
 def refresh_session(*, refresh_token: str) -> Tokens:
@@ -29,7 +29,7 @@ def refresh_session(*, refresh_token: str) -> Tokens:
             refresh_generation=successor_generation, refreshed_at=timezone.now()
         )
         if session := sessions.filter(refresh_generation=successor_generation).first():
-            return _issue_tokens(session)
+            return issue_tokens(session)
     raise ApiError(401, "session_expired", "refresh_token is expired, replaced or signed out.")
 
 
@@ -55,13 +55,7 @@ def find_session_user(access_token: str) -> tuple[User, str] | None:
         return None
 
 
-def _delete_session(session: Session) -> None:
-    session_id = session.id
-    session.delete()
-    close_session_sockets(user_id=session.user_id, session_id=session_id)
-
-
-def _issue_tokens(session: Session) -> Tokens:
+def issue_tokens(session: Session) -> Tokens:
     refresh_token = RefreshToken()
     refresh_token["session_id"] = session.id
     access_token = refresh_token.access_token
@@ -71,6 +65,12 @@ def _issue_tokens(session: Session) -> Tokens:
         "refresh_token": str(refresh_token),
         "expires_in_seconds": int(access_token.lifetime.total_seconds()),
     }
+
+
+def _delete_session(session: Session) -> None:
+    session_id = session.id
+    session.delete()
+    close_session_sockets(user_id=session.user_id, session_id=session_id)
 
 
 def _decode_token(token_class: type[Token], encoded_token: Any) -> Token | None:

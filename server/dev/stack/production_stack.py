@@ -86,10 +86,10 @@ class ProductionStack:
         options = ["--bind", LOOPBACK_HOST, "--port", str(self.redis_port), "--save", ""]
         wait_for_port(self.redis_port, self.start_process("redis", ["redis-server", *options]))
 
-    def start_web_server(self, name: str, worker_count: int = 1) -> None:
-        """Start the web server `name`. A restart keeps its port."""
+    def start_web_server(self, name: str, worker_count: int = 1, **variables: str) -> None:
+        """Start the web server `name`. A restart keeps its port; `variables` are added."""
         port = self.web_ports.setdefault(name, find_free_port())
-        variables = {"BIND_PORT": str(port), "WORKER_COUNT": str(worker_count)}
+        variables |= {"BIND_PORT": str(port), "WORKER_COUNT": str(worker_count)}
         wait_for_port(port, self.start_process(name, [START_SCRIPT, "web"], **variables))
 
     def start_process(self, name: str, command: list[str | Path], **variables: str) -> ProcessGroup:
