@@ -2375,6 +2375,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/menu/preview:
+    get:
+      operationId: get_businesses_business_id_menu_preview
+      description: The diner's menu, also while the business is not listed.
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicMenu'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/businesses/{business_id}/menu/repricing-preview:
     post:
       operationId: post_businesses_business_id_menu_repricing_preview
@@ -8212,7 +8240,9 @@ components:
           - name
           - size
           - price
+          - size_price
           - allergens
+          - trace_allergens
           - description
           - ingredients
           - calories
@@ -8226,7 +8256,9 @@ components:
             * `name` - Name
             * `size` - Size
             * `price` - Price
+            * `size_price` - Size Price
             * `allergens` - Allergens
+            * `trace_allergens` - Trace Allergens
             * `description` - Description
             * `ingredients` - Ingredients
             * `calories` - Calories
@@ -8234,7 +8266,7 @@ components:
             * `duration_minutes` - Duration Minutes
             * `contains_alcohol` - Contains Alcohol
             * `contains_pork` - Contains Pork
-          x-spec-enum-id: 882155f0592a0596
+          x-spec-enum-id: 61c909158c7ea998
       required:
       - field
       - index
@@ -8265,7 +8297,9 @@ components:
       - name
       - size
       - price
+      - size_price
       - allergens
+      - trace_allergens
       - description
       - ingredients
       - calories
@@ -8287,7 +8321,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ImportColumnChoiceRequest'
-          maxItems: 12
+          maxItems: 64
         sections:
           type: array
           items:
@@ -8366,6 +8400,8 @@ components:
             items:
               $ref: '#/components/schemas/Allergen'
           - type: 'null'
+        contains_alcohol:
+          type: boolean
         changed_fields:
           type: array
           items:
@@ -8378,6 +8414,7 @@ components:
       - price_kurus
       - previous_price_kurus
       - allergens
+      - contains_alcohol
       - changed_fields
       additionalProperties: false
     ImportSection:

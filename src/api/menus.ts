@@ -9,7 +9,9 @@ export type MenuItem = Schemas['MenuItemDetail'];
 export type MenuSize = Schemas['MenuSizeDetail'];
 export type Combo = Schemas['ComboDetail'];
 
-export type MenuSource = {venueId: string} | {tableCode: string};
+/** `businessId` is the team's preview, which works while the venue is not listed. */
+export type MenuSource =
+  {venueId: string} | {tableCode: string} | {businessId: string};
 
 export const menuKeys = {
   /** Covers the diner's menus and the editor's. */
@@ -20,6 +22,12 @@ export const menuKeys = {
 };
 
 function fetchMenu(source: MenuSource, signal: AbortSignal) {
+  if ('businessId' in source) {
+    return api.get('/api/v1/businesses/{business_id}/menu/preview', {
+      path: {business_id: source.businessId},
+      signal,
+    });
+  }
   return 'tableCode' in source
     ? api.get('/api/v1/table-codes/{code}/menu', {
         path: {code: source.tableCode},

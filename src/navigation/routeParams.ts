@@ -41,7 +41,7 @@ export type StackParamList = {
     itemId?: string;
   };
   TableMenu: {tableCode: string};
-  OrderList: {venueId: string} | {tableCode: string};
+  OrderList: {venueId: string} | {tableCode: string} | BusinessParams;
   MealHelper: {venueId: string};
 
   Place: {placeId: string};
@@ -86,6 +86,7 @@ export type StackParamList = {
   MenuSectionEditor: BusinessParams & {sectionId?: string};
   MenuItemEditor: BusinessParams & {itemId?: string; sectionId?: string};
   ComboEditor: BusinessParams & {comboId?: string};
+  MenuPreview: BusinessParams;
   MenuReorder: BusinessParams;
   Repricing: BusinessParams;
   MenuEditor: BusinessParams;

@@ -53,6 +53,7 @@ class MealOption:
     allergens: frozenset[str] | None
     diets: frozenset[str]
     interests: frozenset[str]
+    is_hot_drink: bool = False
     is_combo: bool = False
     savings_kurus: int = 0
 

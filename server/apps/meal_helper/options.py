@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Mapping
 
 from apps.common.interests import Interest
-from apps.common.text import fold_text
+from apps.common.text import fold_text, split_folded_words
 from apps.meal_helper.meals import Diet, MealOption
 from apps.menus.choices import Course, DietTag, MenuKind
 from apps.menus.schemas import ComboDetail, MenuContent, MenuItemDetail, MenuSectionDetail
@@ -14,6 +14,10 @@ INTEREST_KEYWORDS = {
     Interest.BREAKFAST: ("kahvalti", "breakfast", "menemen", "omlet", "simit"),
     Interest.WORLD_FOOD: ("pizza", "burger", "sushi", "taco", "ramen", "noodle", "falafel"),
 }
+# Folded words that mark an add-on when a name starts with one, or consists of one.
+ADD_ON_FIRST_WORDS = {"ekstra", "extra", "ilave"}
+ADD_ON_NAMES = {"ekmek", "lavas", "sos", "ketcap", "mayonez", "tursu", "kuver", "bread", "sauce"}
+HOT_DRINK_KEYWORDS = ("sicak", "cay", "salep", "hot ", " tea", *INTEREST_KEYWORDS[Interest.COFFEE])
 
 
 def build_meal_options(content: MenuContent) -> list[MealOption]:
@@ -36,10 +40,12 @@ def _build_size_options(content: MenuContent) -> Iterator[MealOption]:
     for section in content["sections"]:
         if section["kind"] != MenuKind.PRODUCT:
             continue
-        courses = frozenset({section["course"]} - {Course.OTHER})
+        section_courses = frozenset({section["course"]} - {Course.OTHER})
         for item in section["items"]:
             if item["contains_alcohol"]:
                 continue
+            # Like a section without a course, an add-on is suggested only as part of a combo.
+            courses = frozenset() if _is_add_on(item["name"]) else section_courses
             diets, interests = _get_diets(item), _get_interests(section, item)
             for size in item["sizes"]:
                 if size["sold_out"]:
@@ -56,6 +62,7 @@ def _build_size_options(content: MenuContent) -> Iterator[MealOption]:
                     allergens=None if size["allergens"] is None else frozenset(size["allergens"]),
                     diets=diets,
                     interests=interests,
+                    is_hot_drink=_is_hot_drink(section, item),
                 )
 
 
@@ -76,6 +83,16 @@ def _build_combo_option(combo: ComboDetail, sizes_by_id: Mapping[str, MealOption
         is_combo=True,
         savings_kurus=combo["savings_kurus"],
     )
+
+
+def _is_add_on(item_name: str) -> bool:
+    words = split_folded_words(item_name)
+    return " ".join(words) in ADD_ON_NAMES or not ADD_ON_FIRST_WORDS.isdisjoint(words[:1])
+
+
+def _is_hot_drink(section: MenuSectionDetail, item: MenuItemDetail) -> bool:
+    text = fold_text(f"{section['name']} {item['name']}")
+    return section["course"] == Course.DRINK and any(word in text for word in HOT_DRINK_KEYWORDS)
 
 
 def _get_diets(item: MenuItemDetail) -> frozenset[str]:

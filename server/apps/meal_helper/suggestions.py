@@ -6,21 +6,23 @@ is food whenever any food fits the budget, and drinks otherwise.
 
 import heapq
 from collections.abc import Sequence
+from statistics import median
 from typing import NamedTuple
 
 from apps.meal_helper.covers import find_cheapest_covers, find_lowest_total, get_cover_quantity
 from apps.meal_helper.meals import Meal, MealOption, MealRequest, Suggestion, SuggestionKind
-from apps.meal_helper.scoring import score_meal, score_option
+from apps.meal_helper.scoring import score_lead_course, score_meal, score_option, score_pairing
 from apps.menus.allergens import passes_exclusions
 from apps.menus.choices import Course
 
 SUGGESTION_COUNT = 3
 EXTENDED_BASE_COUNT = 12
-SAVOURY_COURSES = frozenset({Course.MAIN, Course.SNACK})
 # Among equally scored drinks or desserts, prefer a total near this share of the meal so far.
 SIDE_PRICE_SHARE = 0.3
 # The top bases tend to use the whole budget, so those under this share of it are extended too.
 MODERATE_BASE_SHARE = 0.65
+# A dish under this share of its course's median price is a side, not a meal.
+MIN_LOW_PRICE_SHARE = 0.35
 
 
 class Side(NamedTuple):
@@ -66,7 +68,7 @@ def suggest_meals(options: Sequence[MealOption], request: MealRequest) -> list[S
 
     suggestions = [Suggestion(SuggestionKind.BEST_MATCH, ranked_meals[0])]
     combo_meals = [meal for meal in ranked_meals if meal.lead_option.is_combo]
-    _append_suggestion(suggestions, SuggestionKind.LOW_PRICE, [_get_low_price_base(bases)])
+    _append_suggestion(suggestions, SuggestionKind.LOW_PRICE, [_get_low_price_base(bases, request)])
     _append_suggestion(suggestions, SuggestionKind.HOUSE_COMBO, combo_meals)
     for _ in range(SUGGESTION_COUNT - len(suggestions)):
         _append_suggestion(suggestions, SuggestionKind.ALTERNATIVE, ranked_meals)
@@ -133,23 +135,38 @@ def _add_side(meal: Meal, sides: Sequence[Side], request: MealRequest) -> list[M
     best_sides = heapq.nsmallest(
         SUGGESTION_COUNT,
         (side for side in sides if side.total_kurus <= remaining_kurus),
-        key=lambda side: (-side.score, abs(side.total_kurus - target_kurus)),
+        key=lambda side: (
+            -side.score - score_pairing(meal.lead_option, side.option),
+            abs(side.total_kurus - target_kurus),
+        ),
     )
     return [meal.add_option(side.option, side.quantity) for side in best_sides]
 
 
-def _get_low_price_base(bases: Sequence[Meal]) -> Meal:
-    savoury_bases = [base for base in bases if base.lead_option.courses & SAVOURY_COURSES]
-    return min(savoury_bases or bases, key=lambda base: base.total_kurus)
+def _get_low_price_base(bases: Sequence[Meal], request: MealRequest) -> Meal:
+    """Return the cheapest full dish of the course that suits the craving best."""
+    best_score = max(score_lead_course(base, request) for base in bases)
+    course_bases = [base for base in bases if score_lead_course(base, request) == best_score]
+    min_total_kurus = median(base.total_kurus for base in course_bases) * MIN_LOW_PRICE_SHARE
+    return min(
+        (base for base in course_bases if base.total_kurus >= min_total_kurus),
+        key=lambda base: base.total_kurus,
+    )
 
 
 def _append_suggestion(
     suggestions: list[Suggestion], kind: SuggestionKind, ranked_meals: Sequence[Meal]
 ) -> None:
-    """Append the first unused meal, preferring one whose lead item is not suggested yet."""
+    """Append the first unused meal, preferring a new lead item and then new sides."""
     used_meals = {suggestion.meal.quantities for suggestion in suggestions}
-    used_item_ids = {suggestion.meal.lead_option.item_id for suggestion in suggestions}
+    used_item_ids = {
+        line.option.item_id for suggestion in suggestions for line in suggestion.meal.lines
+    }
+
+    def get_repetition_key(meal: Meal) -> tuple[bool, int]:
+        repetitions = [line.option.item_id in used_item_ids for line in meal.lines]
+        return repetitions[0], sum(repetitions)
+
     unused_meals = [meal for meal in ranked_meals if meal.quantities not in used_meals]
     if unused_meals:
-        meal = min(unused_meals, key=lambda meal: meal.lead_option.item_id in used_item_ids)
-        suggestions.append(Suggestion(kind, meal))
+        suggestions.append(Suggestion(kind, min(unused_meals, key=get_repetition_key)))

@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field, replace
 
 from apps.menu_import.menu_tree import ItemNode, NameIndex, SectionNode
+from apps.menu_import.name_inference import infer_serving_count, is_alcoholic_name
 from apps.menu_import.parsing.layout import Layout
 from apps.menu_import.parsing.rows import MenuRow, parse_menu_rows
 from apps.menu_import.section_settings import SectionSettings, suggest_section_settings
@@ -105,7 +106,7 @@ class _Planner:
         size = size or self._add_size(item_node, row)
         self._rows_by_size_id[size.id] = row
 
-        if planned_section.settings.is_alcoholic and row.contains_alcohol is None:
+        if row.contains_alcohol is None and _is_alcoholic(item_node.item, planned_section.settings):
             row = replace(row, contains_alcohol=True)
         previous_values = _assign_attributes(size, row, SIZE_ATTRIBUTES)
         previous_values |= self._merge_item_attributes(item_node.item, row)
@@ -176,7 +177,12 @@ class _Planner:
             message = f"{row.name!r} has more than {MAX_SIZE_COUNT} sizes."
             raise TableError("too_many_sizes", message, max_count=MAX_SIZE_COUNT)
         position = self._allocate_position(item_node.item.id)
-        size = MenuSize(item_id=item_node.item.id, label=row.size, position=position)
+        size = MenuSize(
+            item_id=item_node.item.id,
+            label=row.size,
+            position=position,
+            serving_count=infer_serving_count(f"{row.size} {row.name}"),
+        )
         item_node.sizes.add_value(row.size, size)
         return size
 
@@ -205,6 +211,12 @@ class _Planner:
         ]
         self._assigned_item_attributes.update((item.id, name) for name in names)
         return _assign_attributes(item, row, tuple(names))
+
+
+def _is_alcoholic(item: MenuItem, settings: SectionSettings) -> bool:
+    """A new drink is judged by its name too, since beer is often listed beside soft drinks."""
+    is_new_drink = item._state.adding and settings.course == Course.DRINK
+    return settings.is_alcoholic or (is_new_drink and is_alcoholic_name(item.name))
 
 
 def _get_stored_settings(node: SectionNode) -> SectionSettings:

@@ -45,6 +45,7 @@ def build_table(
 def _build_columns(layout: Layout) -> list[ImportColumn]:
     """Return the columns that have a title or a value, each with its first values."""
     fields_by_index = {index: field for field, index in layout.column_indexes.items()}
+    fields_by_index |= dict.fromkeys(layout.size_price_indexes, ImportField.SIZE_PRICE)
     rows = [layout.header_row, *layout.data_rows] if layout.header_row else layout.data_rows
     columns: list[ImportColumn] = []
     for index in range(max(len(row.cells) for row in rows)):
@@ -123,5 +124,6 @@ def _build_row(row: PlannedRow) -> ImportRow:
             previous_price_kurus if isinstance(previous_price_kurus, int) else None
         ),
         "allergens": row.size.allergens,
+        "contains_alcohol": row.item.contains_alcohol,
         "changed_fields": [ImportField(name.removesuffix("_kurus")) for name in previous_values],
     }

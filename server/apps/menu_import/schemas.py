@@ -44,6 +44,7 @@ class ImportRow(TypedDict):
     price_kurus: int
     previous_price_kurus: int | None
     allergens: list[Allergen] | None
+    contains_alcohol: bool
     changed_fields: list[ImportField]
 
 

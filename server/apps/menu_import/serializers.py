@@ -37,15 +37,21 @@ class ImportSectionChoiceSerializer(serializers.Serializer):
 
 class ImportOptionsSerializer(ImportSheetSerializer):
     columns = serializers.ListField(
-        child=ImportColumnChoiceSerializer(), max_length=len(ImportField)
+        child=ImportColumnChoiceSerializer(), max_length=MAX_COLUMN_COUNT
     )
     sections = serializers.ListField(
         child=ImportSectionChoiceSerializer(), max_length=MAX_DATA_ROW_COUNT
     )
 
     def validate_columns(self, columns: list[dict[str, Any]]) -> list[dict[str, Any]]:
-        for key in ("index", "field"):
-            if len({column[key] for column in columns}) < len(columns):
+        values_by_key = {
+            "index": [column["index"] for column in columns],
+            "field": [
+                column["field"] for column in columns if column["field"] != ImportField.SIZE_PRICE
+            ],
+        }
+        for key, values in values_by_key.items():
+            if len(set(values)) < len(values):
                 raise serializers.ValidationError(f"Each {key} may occur once.", code="duplicate")
         return columns
 

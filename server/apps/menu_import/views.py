@@ -17,7 +17,7 @@ from apps.common.schemas import DownloadLink
 from apps.menu_import.drafts import create_draft, get_draft
 from apps.menu_import.export import render_menu_export
 from apps.menu_import.models import ImportDraft
-from apps.menu_import.parsing.columns import ImportField
+from apps.menu_import.parsing.columns import ColumnCandidates, ImportField
 from apps.menu_import.parsing.layout import detect_layout, get_sheet, list_menu_sheet_indexes
 from apps.menu_import.previews import build_preview, build_table, count_rows
 from apps.menu_import.schemas import ImportCounts, ImportPreview, ImportTable
@@ -109,11 +109,11 @@ class MenuExportView(BusinessView):
 def _read_import_arguments(request: Request, draft: ImportDraft) -> dict[str, Any]:
     options = validate_body(request, ImportOptionsSerializer)
     sheet = get_sheet(read_sheets(bytes(draft.content)), options["sheet_index"])
-    column_indexes = {
-        ImportField(column["field"]): column["index"] for column in options["columns"]
-    }
+    chosen_columns: ColumnCandidates = {}
+    for column in options["columns"]:
+        chosen_columns.setdefault(ImportField(column["field"]), []).append(column["index"])
     return {
-        "layout": detect_layout(sheet, column_indexes, has_header=options.get("has_header")),
+        "layout": detect_layout(sheet, chosen_columns, has_header=options.get("has_header")),
         "settings_by_section_name": {
             section["name"]: SectionSettings(
                 section["kind"], section["course"], section["is_alcoholic"]

@@ -30,7 +30,7 @@ DIET_TAG_LABELS: dict[str, LocalizedText] = {
     DietTag.SUGAR_FREE: LocalizedText("Şekersiz", "Sugar-free"),
     DietTag.LOCAL: LocalizedText("Yöresel", "Local"),
 }
-ALLERGENS_UNDECLARED = LocalizedText("Alerjen bilgisi yok", "Allergens not declared")
+ALLERGENS_UNDECLARED = LocalizedText("Alerjen belirtilmemiş", "Allergens not declared")
 OTHER_ALLERGENS_UNDECLARED = LocalizedText(
     "Diğer alerjenler belirtilmemiş", "Other allergens not declared"
 )

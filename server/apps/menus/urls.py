@@ -4,6 +4,7 @@ from apps.menus.views import editor, public, repricing
 
 editor_patterns = [
     path("menu", editor.EditorMenuView.as_view()),
+    path("menu/preview", editor.MenuPreviewView.as_view()),
     path("menu/meal-helper", editor.MealHelperSwitchView.as_view()),
     path("menu/section-order", editor.SectionOrderView.as_view()),
     path("menu/sections", editor.SectionListView.as_view()),

@@ -17,6 +17,8 @@ import {MealResults} from './components/MealResults';
 import {RequestChips} from './components/RequestChips';
 import {mealFormSchema, type MealFormValues} from './mealForm';
 
+const MENU_ROUTE_NAMES = ['Menu', 'TableMenu', 'MenuPreview'];
+
 export function MealHelperScreen({
   route,
   navigation,
@@ -64,7 +66,7 @@ export function MealHelperScreen({
     showToast({tone: 'success', message: t('added')});
 
     const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.name === 'Menu' || previousRoute?.name === 'TableMenu') {
+    if (previousRoute && MENU_ROUTE_NAMES.includes(previousRoute.name)) {
       navigation.goBack();
     } else {
       navigation.replace('Menu', {venueId});

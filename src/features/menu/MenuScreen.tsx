@@ -25,6 +25,10 @@ export function TableMenuScreen({route}: ScreenProps<'TableMenu'>) {
   );
 }
 
+export function MenuPreviewScreen({route}: ScreenProps<'MenuPreview'>) {
+  return <MenuLoader source={{businessId: route.params.businessId}} />;
+}
+
 interface MenuLoaderProps {
   source: MenuSource;
   kind?: MenuKind;
@@ -36,7 +40,10 @@ function MenuLoader({source, kind, itemId}: MenuLoaderProps) {
   const query = useMenu(source);
   const isOnline = useIsOnline();
   const {data: menu, error} = query;
-  useScreenTap(menu?.venue.id, 'menu_open');
+  useScreenTap(
+    'businessId' in source ? undefined : menu?.venue.id,
+    'menu_open',
+  );
 
   if (error instanceof ApiError && error.status === 404) {
     return <MissingMenu error={error} />;

@@ -7,6 +7,10 @@ export const menuRoutes: FeatureRoutes = {
     path: 't/:tableCode',
     getComponent: () => require('./MenuScreen').TableMenuScreen,
   },
+  MenuPreview: {
+    path: 'console/:businessId/menu/preview',
+    getComponent: () => require('./MenuScreen').MenuPreviewScreen,
+  },
   OrderList: {
     path: 'order-list',
     getComponent: () => require('./OrderListScreen').OrderListScreen,

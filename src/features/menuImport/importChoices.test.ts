@@ -38,6 +38,21 @@ test('assigning a field takes it from the column that had it', () => {
   ]);
 });
 
+test('several columns can hold size prices', () => {
+  const table = buildTable({S: 'size_price', L: null});
+
+  expect(listFields(assignField(table, 1, 'size_price'))).toEqual([
+    'size_price',
+    'size_price',
+  ]);
+});
+
+test('a size price column satisfies the required price', () => {
+  const table = buildTable({Ürün: 'name', Küçük: 'size_price'});
+
+  expect(findMissingField(table)).toBeUndefined();
+});
+
 test('a table without a price column reports it as missing', () => {
   expect(findMissingField(buildTable({Ürün: 'name'}))).toBe('price');
 });

@@ -8,7 +8,7 @@ export type SectionChoice = ImportOptions['sections'][number];
 
 export const REQUIRED_FIELDS: readonly ImportField[] = ['name', 'price'];
 
-/** Gives `field` to one column and takes it from the column that had it. */
+/** Gives `field` to a column. Only `size_price` can belong to several columns. */
 export function assignField(
   table: ImportTable,
   columnIndex: number,
@@ -18,15 +18,17 @@ export function assignField(
     if (column.index === columnIndex) {
       return {...column, field};
     }
-    return column.field === field ? {...column, field: null} : column;
+    const isReplaced = column.field === field && field !== 'size_price';
+    return isReplaced ? {...column, field: null} : column;
   });
   return {...table, columns, column_problem: null};
 }
 
 export function findMissingField(table: ImportTable): ImportField | undefined {
-  return REQUIRED_FIELDS.find(
-    field => !table.columns.some(column => column.field === field),
+  const fields = table.columns.map(({field}) =>
+    field === 'size_price' ? 'price' : field,
   );
+  return REQUIRED_FIELDS.find(field => !fields.includes(field));
 }
 
 /** A corrected file with the same column titles keeps the owner's column choices. */

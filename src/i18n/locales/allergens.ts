@@ -47,7 +47,7 @@ const tr: typeof en = {
   },
   nuts: 'Kuruyemiş',
   contains: '{{name}} içerir',
-  undeclared: 'Alerjen bilgisi yok',
+  undeclared: 'Alerjen belirtilmemiş',
   partlyDeclared: 'Alerjen bilgisi eksik',
   none: 'Alerjen içermez',
   disclaimer: 'Alerjenler mekânın beyanıdır. Personele de söylemeyi unutma.',

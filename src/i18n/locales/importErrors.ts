@@ -21,6 +21,10 @@ const en = {
       'We couldn’t tell which column has the item names. Tap it to choose.',
     missing_price_column:
       'We couldn’t tell which column has the prices. Tap it to choose.',
+    untitled_size_column:
+      'A size price column needs a title with the size’s name, such as Small.',
+    traces_without_allergens:
+      'It may contain “{{value}}”, but its allergens are empty. List them, or write “none”.',
     missing_name: 'The item has no name.',
     missing_price: 'The item has no price.',
     missing_size: 'This item has several sizes. Write which one you mean.',
@@ -53,9 +57,9 @@ const tr: typeof en = {
     table_too_large:
       'Dosya {{max_megabytes}} MB’tan büyük. Görselleri ve fazla sayfaları çıkar ya da CSV olarak kaydet.',
     workbook_too_large:
-      'Dosyada {{max_megabytes}} MB’tan fazla veri var. Yalnızca menü sayfasını ya da CSV olarak kaydet.',
+      'Dosyada {{max_megabytes}} MB’tan fazla veri var. Diğer sayfaları sil ya da menüyü CSV olarak kaydet.',
     too_many_rows:
-      'Tabloda {{max_row_count}} satırdan fazlası var. Bölüp parça parça yükle.',
+      'Tablo {{max_row_count}} satırdan uzun. Bölüp parça parça yükle.',
     unsupported_table_format:
       'Bu dosyayı okuyamadık. Parolasız, XLSX ya da CSV olarak kaydet.',
     empty_table: 'Bu tabloda hiç ürün yok.',
@@ -71,6 +75,10 @@ const tr: typeof en = {
       'Ürün adlarının hangi sütunda olduğunu anlayamadık. Dokunup seç.',
     missing_price_column:
       'Fiyatların hangi sütunda olduğunu anlayamadık. Dokunup seç.',
+    untitled_size_column:
+      'Boy fiyatı sütununun başlığına boyun adını yaz: Küçük, Büyük gibi.',
+    traces_without_allergens:
+      '“{{value}}” içerebilir yazıyor ama alerjen hücresi boş. Alerjenleri ya da “yok” yaz.',
     missing_name: 'Ürün adı boş.',
     missing_price: 'Fiyat boş.',
     missing_size: 'Bu ürünün birden fazla boyu var. Hangisi olduğunu yaz.',

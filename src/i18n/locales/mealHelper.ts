@@ -99,11 +99,11 @@ const tr: typeof en = {
   kinds: {
     best_match: 'Sana en uygunu',
     low_price: 'Hesaplı seçim',
-    house_combo: 'Mekânın menüsü',
+    house_combo: 'Mekânın set menüsü',
     alternative: 'Başka bir fikir',
   },
   reasons: {
-    under_budget: 'Bütçenden {{amount}} artar',
+    under_budget: '{{amount}} cebinde kalır',
     on_budget: 'Tam bütçene göre',
     avoids_allergens: '{{name}} içermez',
     matches_interest: 'İlgi alanın: {{name}}',

@@ -14,7 +14,9 @@ const en = {
     name: 'Item name',
     size: 'Size',
     price: 'Price',
+    size_price: 'Size price',
     allergens: 'Allergens',
+    trace_allergens: 'May contain',
     description: 'Description',
     ingredients: 'Ingredients',
     calories: 'Calories',
@@ -22,6 +24,10 @@ const en = {
     duration_minutes: 'Duration',
     contains_alcohol: 'Alcohol',
     contains_pork: 'Pork',
+  },
+  fieldHints: {
+    size_price: 'The column’s title becomes the size, such as Small or Large',
+    trace_allergens: 'Traces are added to the allergens',
   },
   source: {
     title: 'Bring your price list',
@@ -62,6 +68,7 @@ const en = {
     description:
       'Tap a section to change its course or to mark it as alcoholic.',
     alcoholic: 'Alcoholic',
+    notSuggested: 'Not in meal ideas',
     alcoholicHint:
       'Its items are labelled and kept out of suggestions and search.',
   },
@@ -102,16 +109,18 @@ const tr: typeof en = {
   rowCount_other: '{{count}} satır',
   showMore: 'Daha fazla göster ({{count}} kaldı)',
   undeclared_one:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjen bilgisi yok” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar müşterilerin “Alerjen belirtilmemiş” yazısını görür.',
   undeclared_other:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar misafirler “Alerjen bilgisi yok” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar müşterilerin “Alerjen belirtilmemiş” yazısını görür.',
   fields: {
     none: 'Atla',
     section: 'Bölüm',
     name: 'Ürün adı',
     size: 'Boy',
     price: 'Fiyat',
+    size_price: 'Boy fiyatı',
     allergens: 'Alerjenler',
+    trace_allergens: 'İçerebilir',
     description: 'Açıklama',
     ingredients: 'İçindekiler',
     calories: 'Kalori',
@@ -119,6 +128,10 @@ const tr: typeof en = {
     duration_minutes: 'Süre',
     contains_alcohol: 'Alkol',
     contains_pork: 'Domuz ürünü',
+  },
+  fieldHints: {
+    size_price: 'Sütunun başlığı boyun adı olur: Küçük, Büyük gibi',
+    trace_allergens: 'Eser miktarlar da alerjenlere eklenir',
   },
   source: {
     title: 'Fiyat listeni yükle',
@@ -159,6 +172,7 @@ const tr: typeof en = {
     description:
       'Türünü değiştirmek ya da alkollü olarak işaretlemek için bölüme dokun.',
     alcoholic: 'Alkollü',
+    notSuggested: 'Önerilerde çıkmaz',
     alcoholicHint: 'Ürünleri etiketlenir; önerilerde ve aramada çıkmaz.',
   },
   preview: {

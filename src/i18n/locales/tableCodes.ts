@@ -73,7 +73,7 @@ const tr: typeof en = {
   empty: {
     title: 'Menün her masada olsun',
     message:
-      'Masalarını ekle, kartlarını yazdır. Misafirlerin uygulaması olmasa da kodu okutup menünü görür.',
+      'Masalarını ekle, kartlarını yazdır. Müşterilerin, uygulaması olmasa da kodu okutup menünü görür.',
   },
   print: {
     title: 'Yazdır ya da paylaş',
@@ -82,7 +82,7 @@ const tr: typeof en = {
     cardsDetail_other: 'PDF · {{count}} sayfa A4, sayfada 4 kart',
     cardsPending: 'Değişikliklerin gönderilince hazır',
     priceList: 'Fiyat listesi',
-    priceListDetail: 'Misafire vermek için, alerjen bilgili PDF',
+    priceListDetail: 'Müşteriye vermek için, alerjenleri de gösteren PDF',
   },
   add: {
     title: 'Masa ekle',
@@ -93,7 +93,7 @@ const tr: typeof en = {
     submit: 'Kodları oluştur',
   },
   table: {
-    qrLabel: '{{label}} için karekod',
+    qrLabel: '{{label}} için QR kod',
     print: 'Bu kartı yazdır',
     shareLink: 'Bağlantıyı paylaş',
     rename: 'Adını değiştir',

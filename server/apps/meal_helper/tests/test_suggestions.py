@@ -1,3 +1,5 @@
+import pytest
+
 from apps.meal_helper.meals import MealRequest
 from apps.meal_helper.selectors import build_meal_suggestions
 from apps.meal_helper.tests.menu_builders import build_combo, build_item, build_menu, build_size
@@ -138,3 +140,35 @@ def test_sections_without_a_course_are_not_suggested():
     menu = build_menu(other=[build_item("Ketchup", build_size(500))])
 
     assert build_meal_suggestions(menu, MealRequest(50000, 1))["outcome"] == "menu_empty"
+
+
+@pytest.mark.parametrize("name", ["Ekstra reçel", "İlave peynir", "Ekmek"])
+def test_add_on_is_not_a_meal(name):
+    menu = build_menu(
+        main=[build_item("Menemen", build_size(18000)), build_item(name, build_size(1500))]
+    )
+
+    assert get_orders(build_meal_suggestions(menu, MealRequest(50000, 1))) == [{"Menemen": 1}]
+
+
+def test_low_price_suggestion_follows_the_craving():
+    menu = build_menu(
+        snack=[build_item("Simit", build_size(3000))],
+        dessert=[build_item("Künefe", build_size(22000)), build_item("Sütlaç", build_size(13000))],
+    )
+
+    result = build_meal_suggestions(menu, MealRequest(50000, 1, craving="sweet"))
+
+    assert get_orders(result)[1] == {"Sütlaç": 1}
+
+
+@pytest.mark.parametrize(("main", "expected_drink"), [("Adana", "Ayran"), ("Menemen", "Çay")])
+def test_drink_suits_the_main(main, expected_drink):
+    menu = build_menu(
+        main=[build_item(main, build_size(30000))],
+        drink=[build_item(name, build_size(4000)) for name in ("Çay", "Ayran")],
+    )
+
+    result = build_meal_suggestions(menu, MealRequest(50000, 1))
+
+    assert get_orders(result)[0] == {main: 1, expected_drink: 1}

@@ -1,6 +1,7 @@
 """Parses an allergen cell. A word that is not understood is an error, never a guess."""
 
 import re
+import unicodedata
 from functools import lru_cache
 
 from apps.common.text import split_folded_words
@@ -10,16 +11,18 @@ from apps.spreadsheets.tables import TableError
 # All phrases are folded: lowercase, without Turkish letters or punctuation.
 PHRASES_BY_ALLERGEN = {
     Allergen.GLUTEN: "gluten, gluten iceren tahillar, cereals containing gluten, bugday, "
-    "bugday unu, arpa, cavdar, yulaf, bulgur, irmik, wheat, barley, rye, oat, oats, spelt",
+    "bugday unu, un, galeta unu, yulaf sutu, oat milk, flour, "
+    "arpa, cavdar, yulaf, bulgur, irmik, wheat, barley, rye, oat, oats, spelt",
     Allergen.CRUSTACEANS: "kabuklular, karides, yengec, istakoz, kerevit, crustacean, "
     "crustaceans, shrimp, prawn, prawns, crab, lobster, shellfish, kabuklu deniz urunleri",
     Allergen.EGGS: "yumurta, egg, eggs",
     Allergen.FISH: "balik, hamsi, somon, ton baligi, ancuez, fish, anchovy, salmon, tuna",
     Allergen.PEANUTS: "yer fistigi, yerfistigi, yer fistik, fistik yer, peanut, peanuts, "
     "groundnut, groundnuts, nut, nuts, kuruyemis, kuru yemis, kuruyemisler",
-    Allergen.SOY: "soya, soya fasulyesi, soya sosu, soya lesitini, soy, soybean, soybeans",
+    Allergen.SOY: "soya, soya fasulyesi, soya sosu, soya sutu, soya lesitini, soy, soy milk, "
+    "soy sauce, soybean, soybeans",
     Allergen.MILK: "sut, inek sutu, laktoz, peynir, yogurt, tereyagi, tereyag, krema, kaymak, "
-    "milk, dairy, lactose, cheese, butter, cream, yoghurt",
+    "kasar, milk, dairy, lactose, cheese, butter, cream, yoghurt",
     Allergen.TREE_NUTS: "sert kabuklu meyveler, sert kabuklu meyve, sert kabuklu yemisler, "
     "sert kabuklu yemis, sert kabuklular, kabuklu yemis, kabuklu yemisler, agac yemisleri, "
     "findik, ceviz, badem, kaju, antep fistigi, antepfistigi, antep fistik, fistik antep, "
@@ -53,12 +56,22 @@ FILLER_WORDS = {
     *("and", "contains", "contain", "may", "products", "traces", "of"),
 }
 NONE_PHRASES = {
-    *("yok", "yoktur", "hicbiri", "icermez", "alerjen yok", "alerjen icermez", "alerjensiz"),
+    *(
+        "yok",
+        "yoktur",
+        "hayir",
+        "hicbiri",
+        "icermez",
+        "alerjen yok",
+        "alerjen icermez",
+        "alerjensiz",
+    ),
     *("none", "no allergens", "allergen free"),
 }
 # A cell without words, such as "-" or "?", is undeclared too.
 UNDECLARED_PHRASES = {
     *("", "bilinmiyor", "belirtilmedi", "belirtilmemis", "bilgi yok", "alerjen bilgisi yok"),
+    *("alerjen belirtilmemis", "allergens not declared"),
     *("unknown", "not declared", "n a", "na", "null"),
 }
 LIST_SEPARATOR_PATTERN = re.compile(r"[,;/|+&\n]")
@@ -78,6 +91,9 @@ ALLERGENS_BY_PHRASE = _index_allergens_by_phrase()
 
 def parse_allergens(text: str) -> list[str] | None:
     """Return the allergen codes in `text`: [] if it declares none, None if it declares nothing."""
+    # Folding drops symbols, which would turn "süt 🥜" into milk alone.
+    if any(unicodedata.category(character) == "So" for character in text):
+        raise _build_unknown_allergen_error(text)
     phrase = " ".join(split_folded_words(text))
     if phrase in UNDECLARED_PHRASES:
         return None
@@ -89,6 +105,17 @@ def parse_allergens(text: str) -> list[str] | None:
     if not allergens:
         raise _build_unknown_allergen_error(text)
     return [allergen.value for allergen in Allergen if allergen in allergens]
+
+
+def parse_allergens_with_traces(text: str, trace_text: str) -> list[str] | None:
+    """Return the allergens of both cells. A trace excludes a size just as an ingredient does."""
+    allergens, traces = parse_allergens(text), parse_allergens(trace_text)
+    if not traces:
+        return allergens
+    if allergens is None:
+        message = f"The row lists the traces {trace_text!r} but does not declare its allergens."
+        raise TableError("traces_without_allergens", message, value=trace_text)
+    return [allergen.value for allergen in Allergen if allergen in allergens + traces]
 
 
 @lru_cache(maxsize=256)

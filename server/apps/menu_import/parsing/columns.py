@@ -2,6 +2,7 @@
 
 from django.db import models
 
+from apps.menu_import.parsing.size_columns import SIZE_PRICE_TITLES
 from apps.spreadsheets.headers import HeaderVocabulary
 
 
@@ -10,7 +11,10 @@ class ImportField(models.TextChoices):
     NAME = "name"
     SIZE = "size"
     PRICE = "price"
+    # The price of the size that the column's title names. Any number of columns may have it.
+    SIZE_PRICE = "size_price"
     ALLERGENS = "allergens"
+    TRACE_ALLERGENS = "trace_allergens"
     DESCRIPTION = "description"
     INGREDIENTS = "ingredients"
     CALORIES = "calories"
@@ -20,10 +24,8 @@ class ImportField(models.TextChoices):
     CONTAINS_PORK = "contains_pork"
 
 
-# The zero-based column index of each field that the table has.
-ColumnIndexes = dict[ImportField, int]
-
-REQUIRED_FIELDS = (ImportField.NAME, ImportField.PRICE)
+# The zero-based indexes of the columns that hold, or could hold, each field.
+ColumnCandidates = dict[ImportField, list[int]]
 
 # Titles match whole, so "Alış fiyatı", "Cost price" and "Ürün kodu" name no field.
 MENU_VOCABULARY = HeaderVocabulary(
@@ -51,10 +53,16 @@ MENU_VOCABULARY = HeaderVocabulary(
             "birim fiyati, urun fiyati, menu fiyati, ucret, ucreti",
             "tutar, amount",
         ],
+        ImportField.SIZE_PRICE: [", ".join(SIZE_PRICE_TITLES)],
         ImportField.ALLERGENS: [
             "allergens, allergen, allergen info, allergen information, allergies, allergy, "
             "alerjen, alerjenler, alerjenleri, allerjen, allerjenler, alerjen bilgisi, "
             "alerjen bilgileri, alerjen maddeler, alerjen madde, alerjen uyarisi, alerji"
+        ],
+        ImportField.TRACE_ALLERGENS: [
+            "may contain, traces, trace allergens, may contain traces of, cross contamination, "
+            "icerebilir, eser miktarda, eser miktarda icerebilir, iz miktarda, eser alerjenler, "
+            "icerebilecegi alerjenler, olasi alerjenler, capraz bulasma, capraz bulas"
         ],
         ImportField.DESCRIPTION: [
             "description, item description, product description, desc, details, aciklama, "

@@ -2,12 +2,9 @@
 
 from dataclasses import dataclass
 
-from apps.menu_import.parsing.columns import (
-    MENU_VOCABULARY,
-    REQUIRED_FIELDS,
-    ColumnIndexes,
-    ImportField,
-)
+from apps.menu_import.parsing.columns import MENU_VOCABULARY, ColumnCandidates, ImportField
+from apps.menu_import.parsing.size_columns import is_size_title
+from apps.spreadsheets.headers import Header
 from apps.spreadsheets.tables import Row, Sheet, TableError, check_data_row_count
 
 
@@ -15,7 +12,9 @@ from apps.spreadsheets.tables import Row, Sheet, TableError, check_data_row_coun
 class Layout:
     header_row: Row | None
     data_rows: list[Row]
-    column_indexes: ColumnIndexes
+    # The column of each field that has exactly one. `SIZE_PRICE` is in `size_price_indexes`.
+    column_indexes: dict[ImportField, int]
+    size_price_indexes: list[int]
     # Set while the columns cannot be imported: a required one is missing, or one is ambiguous.
     column_error: TableError | None
 
@@ -32,15 +31,12 @@ def list_menu_sheet_indexes(sheets: list[Sheet]) -> list[int]:
     return [
         index
         for index, header in enumerate(headers)
-        if header and all(field in header.column_indexes_by_field for field in REQUIRED_FIELDS)
+        if header and _find_missing_field(header.column_indexes_by_field) is None
     ]
 
 
 def detect_layout(
-    sheet: Sheet,
-    chosen_column_indexes: ColumnIndexes | None = None,
-    *,
-    has_header: bool | None = None,
+    sheet: Sheet, chosen_columns: ColumnCandidates | None = None, *, has_header: bool | None = None
 ) -> Layout:
     """Return the layout of `sheet`. The optional parameters override what is detected."""
     header = MENU_VOCABULARY.find_header(sheet)
@@ -52,16 +48,16 @@ def detect_layout(
     data_rows = header.list_data_rows(sheet) if header else sheet.rows
     check_data_row_count(len(data_rows))
 
-    if chosen_column_indexes is None:
-        candidates = header.column_indexes_by_field if header else {}
-    else:
-        candidates = {field: [index] for field, index in chosen_column_indexes.items()}
+    candidates = _detect_columns(header) if chosen_columns is None else chosen_columns
     return Layout(
         header_row=header.row if header else None,
         data_rows=data_rows,
         column_indexes={
-            field: indexes[0] for field, indexes in candidates.items() if len(indexes) == 1
+            field: indexes[0]
+            for field, indexes in candidates.items()
+            if len(indexes) == 1 and field != ImportField.SIZE_PRICE
         },
+        size_price_indexes=sorted(candidates.get(ImportField.SIZE_PRICE, [])),
         column_error=_find_column_error(candidates, header.row if header else None),
     )
 
@@ -70,16 +66,36 @@ def _count_values(row: Row) -> int:
     return len(row.list_values())
 
 
-def _find_column_error(
-    candidates: dict[ImportField, list[int]], header_row: Row | None
-) -> TableError | None:
+def _detect_columns(header: Header[ImportField] | None) -> ColumnCandidates:
+    if header is None:
+        return {}
+    candidates = {field: [*indexes] for field, indexes in header.column_indexes_by_field.items()}
+    # The vocabulary ignores parentheses, so it reads "Fiyat (Küçük)" as a plain price column.
+    for index in candidates.pop(ImportField.PRICE, []):
+        is_size_price = is_size_title(header.row.get_text(index))
+        field = ImportField.SIZE_PRICE if is_size_price else ImportField.PRICE
+        candidates.setdefault(field, []).append(index)
+    return candidates
+
+
+def _find_missing_field(candidates: ColumnCandidates) -> ImportField | None:
+    if ImportField.NAME not in candidates:
+        return ImportField.NAME
+    has_price = ImportField.PRICE in candidates or ImportField.SIZE_PRICE in candidates
+    return None if has_price else ImportField.PRICE
+
+
+def _find_column_error(candidates: ColumnCandidates, header_row: Row | None) -> TableError | None:
     for field, indexes in candidates.items():
-        if header_row and len(indexes) > 1:
+        if field == ImportField.SIZE_PRICE:
+            if not header_row or not all(header_row.get_text(index) for index in indexes):
+                message = "A size_price column needs a title that names its size."
+                return TableError("untitled_size_column", message)
+        elif header_row and len(indexes) > 1:
             titles = ", ".join(header_row.get_text(index) for index in indexes)
             message = f"More than one column could be the {field.value} column: {titles}."
             return TableError("ambiguous_column", message, titles=titles)
-    for field in REQUIRED_FIELDS:
-        if field not in candidates:
-            message = f"No {field.value} column was found. The header needs a name and a price."
-            return TableError(f"missing_{field.value}_column", message)
+    if missing_field := _find_missing_field(candidates):
+        message = f"No {missing_field.value} column was found. The header needs a name and a price."
+        return TableError(f"missing_{missing_field.value}_column", message)
     return None

@@ -3,11 +3,13 @@
 from dataclasses import dataclass
 
 from apps.common.text import split_folded_words
-from apps.menu_import.parsing.allergens import parse_allergens
+from apps.menu_import.parsing.allergens import parse_allergens_with_traces
 from apps.menu_import.parsing.columns import ImportField
 from apps.menu_import.parsing.layout import Layout
 from apps.menu_import.parsing.prices import parse_price_kurus
+from apps.menu_import.parsing.size_columns import get_size_label
 from apps.menu_import.parsing.values import (
+    EMPTY_MARKS,
     check_text_length,
     parse_flag,
     parse_integer,
@@ -22,7 +24,7 @@ from apps.menus.models import (
     SIZE_LABEL_MAX_LENGTH,
 )
 from apps.menus.serializers import MAX_CALORIES, MAX_DURATION_MINUTES
-from apps.spreadsheets.tables import Row, RowError, TableError
+from apps.spreadsheets.tables import Cell, Row, RowError, TableError, check_data_row_count
 
 TOTAL_ROW_LABELS = {"toplam", "genel toplam", "ara toplam", "total", "grand total", "subtotal"}
 
@@ -72,9 +74,11 @@ def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:
         name = row.get_text(name_index) or (continued_name if has_size else "")
         continued_name = name if has_size else ""
         try:
-            menu_rows.append(_parse_row(row, layout, section=section, name=name))
+            menu_rows += _parse_row(row, layout, section=section, name=name)
         except TableError as error:
             row_errors.append(RowError(row.line_number, name[:ITEM_NAME_MAX_LENGTH], error))
+        # A row with size columns counts once per size.
+        check_data_row_count(len(menu_rows))
     return menu_rows, row_errors
 
 
@@ -94,7 +98,21 @@ def _is_total_row(row: Row) -> bool:
     )
 
 
-def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> MenuRow:
+def _list_price_cells(row: Row, layout: Layout) -> list[tuple[str, Cell]]:
+    """Return the size label and the price cell of each size that `row` offers."""
+    size_price_cells = [
+        (get_size_label(layout.header_row.get_text(index)), row.get_cell(index))
+        for index in layout.size_price_indexes
+        if layout.header_row and row.get_text(index) not in EMPTY_MARKS
+    ]
+    price_index = layout.column_indexes.get(ImportField.PRICE)
+    if size_price_cells and row.get_text(price_index) in EMPTY_MARKS:
+        return size_price_cells
+    size = row.get_text(layout.column_indexes.get(ImportField.SIZE))
+    return [(size, row.get_cell(price_index)), *size_price_cells]
+
+
+def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> list[MenuRow]:
     def get_text(field: ImportField) -> str:
         return row.get_text(layout.column_indexes.get(field))
 
@@ -104,22 +122,26 @@ def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> MenuRow:
         raise TableError("too_many_cells", message)
     if not name:
         raise TableError("missing_name", "The name is empty.")
-    return MenuRow(
-        line_number=row.line_number,
-        section=parse_label(section, SECTION_NAME_MAX_LENGTH),
-        name=parse_label(name, ITEM_NAME_MAX_LENGTH),
-        size=parse_label(get_text(ImportField.SIZE), SIZE_LABEL_MAX_LENGTH),
-        price_kurus=parse_price_kurus(row.get_cell(layout.column_indexes[ImportField.PRICE])),
-        allergens=parse_allergens(
-            check_text_length(get_text(ImportField.ALLERGENS), DESCRIPTION_MAX_LENGTH)
-        ),
-        serving_count=parse_integer(get_text(ImportField.SERVING_COUNT), 1, MAX_SERVING_COUNT),
-        description=parse_paragraph(get_text(ImportField.DESCRIPTION), DESCRIPTION_MAX_LENGTH),
-        ingredients=parse_paragraph(get_text(ImportField.INGREDIENTS), DESCRIPTION_MAX_LENGTH),
-        calories=parse_integer(get_text(ImportField.CALORIES), 0, MAX_CALORIES),
-        duration_minutes=parse_integer(
-            get_text(ImportField.DURATION_MINUTES), 1, MAX_DURATION_MINUTES
-        ),
-        contains_alcohol=parse_flag(get_text(ImportField.CONTAINS_ALCOHOL)),
-        contains_pork=parse_flag(get_text(ImportField.CONTAINS_PORK)),
-    )
+    return [
+        MenuRow(
+            line_number=row.line_number,
+            section=parse_label(section, SECTION_NAME_MAX_LENGTH),
+            name=parse_label(name, ITEM_NAME_MAX_LENGTH),
+            size=parse_label(size, SIZE_LABEL_MAX_LENGTH),
+            price_kurus=parse_price_kurus(price_cell),
+            allergens=parse_allergens_with_traces(
+                check_text_length(get_text(ImportField.ALLERGENS), DESCRIPTION_MAX_LENGTH),
+                check_text_length(get_text(ImportField.TRACE_ALLERGENS), DESCRIPTION_MAX_LENGTH),
+            ),
+            serving_count=parse_integer(get_text(ImportField.SERVING_COUNT), 1, MAX_SERVING_COUNT),
+            description=parse_paragraph(get_text(ImportField.DESCRIPTION), DESCRIPTION_MAX_LENGTH),
+            ingredients=parse_paragraph(get_text(ImportField.INGREDIENTS), DESCRIPTION_MAX_LENGTH),
+            calories=parse_integer(get_text(ImportField.CALORIES), 0, MAX_CALORIES),
+            duration_minutes=parse_integer(
+                get_text(ImportField.DURATION_MINUTES), 1, MAX_DURATION_MINUTES
+            ),
+            contains_alcohol=parse_flag(get_text(ImportField.CONTAINS_ALCOHOL)),
+            contains_pork=parse_flag(get_text(ImportField.CONTAINS_PORK)),
+        )
+        for size, price_cell in _list_price_cells(row, layout)
+    ]

@@ -16,6 +16,8 @@ from apps.spreadsheets.tables import TableError
         ("Fıstık (Antep)", ["tree_nuts"]),
         ("Wheat, eggs and dairy", ["gluten", "eggs", "milk"]),
         ("may contain traces of peanuts", ["peanuts"]),
+        ("un, kaşar", ["gluten", "milk"]),
+        ("soya sütü", ["soy"]),
         ("tree_nuts", ["tree_nuts"]),
         ("nuts", ["peanuts", "tree_nuts"]),
         ("sert kabuklular", ["tree_nuts"]),
@@ -51,6 +53,7 @@ def test_placeholder_is_undeclared(text):
         ("gluten free", "unknown_allergen"),
         ("süt yok", "unknown_allergen"),
         ("içerir", "unknown_allergen"),
+        ("süt 🥜", "unknown_allergen"),
         ("1, 7", "unknown_allergen"),
     ],
 )

@@ -77,3 +77,42 @@ def test_accepts_5000_rows():
 def test_refuses_5001_rows():
     with pytest.raises(TableError, match="more than 5000 rows"):
         read_layout("name,price", *["Çay,20"] * 5001)
+
+
+@pytest.mark.parametrize(
+    "header",
+    ["Ürün;Küçük;Büyük", "Ürün;Fiyat (Küçük);Fiyat (Büyük)", "Ürün;Küçük fiyatı;Büyük (TL)"],
+)
+def test_each_size_column_gives_a_size(header):
+    rows, _ = parse_menu_rows(read_layout(header, "Latte;90;120"))
+
+    assert [(row.size, row.price_kurus) for row in rows] == [("Küçük", 9000), ("Büyük", 12000)]
+
+
+def test_empty_size_cells_give_no_size():
+    names = list_names("Ürün;Fiyat;Küçük;Büyük", "Çay;20;;", "Latte;;-;120")
+
+    assert names == [("", "Çay", ""), ("", "Latte", "Büyük")]
+
+
+def test_row_with_only_empty_size_cells_is_an_error():
+    assert list_error_codes("Ürün;Küçük;Büyük", "Latte;90;120", "Çay;-;-") == ["missing_price"]
+
+
+def test_each_size_column_counts_towards_the_row_limit():
+    layout = read_layout("Ürün;Küçük;Büyük", *["Latte;90;120"] * 2501)
+
+    with pytest.raises(TableError, match="more than 5000 rows"):
+        parse_menu_rows(layout)
+
+
+def test_traces_are_added_to_the_allergens():
+    rows, _ = parse_menu_rows(read_layout("Ürün;Fiyat;Alerjen;İçerebilir", "Kek;90;yok;fındık"))
+
+    assert rows[0].allergens == ["tree_nuts"]
+
+
+def test_traces_without_declared_allergens_are_an_error():
+    error_codes = list_error_codes("Ürün;Fiyat;Alerjen;İçerebilir", "Kek;90;;fındık")
+
+    assert error_codes == ["traces_without_allergens"]

@@ -130,6 +130,15 @@ def test_alcoholic_section_flags_items_unless_their_row_says_no(business):
         ("Tatlılarımız", Course.DESSERT, False),
         ("Şaraplar", Course.DRINK, True),
         ("Alkolsüz Kokteyller", Course.DRINK, False),
+        ("İÇKİLER", Course.DRINK, True),
+        ("Çin Mutfağı", Course.OTHER, False),
+        ("Rakı Mezeleri", Course.SNACK, False),
+        ("Kokteyller", Course.DRINK, True),
+        ("Cin & Rom", Course.DRINK, True),
+        ("Kahvaltı & Çay Saati", Course.MAIN, False),
+        ("Kahvaltı İçecekleri", Course.DRINK, False),
+        ("Fırın Yemekleri", Course.MAIN, False),
+        ("Pasta & Pizza", Course.MAIN, False),
         ("Şefin Önerisi", Course.OTHER, False),
     ],
 )
@@ -137,3 +146,25 @@ def test_suggests_section_settings(name, expected_course, expected_is_alcoholic)
     expected_settings = SectionSettings(MenuKind.PRODUCT, expected_course, expected_is_alcoholic)
 
     assert suggest_section_settings(name, BusinessCategory.RESTAURANT) == expected_settings
+
+
+def test_new_drink_with_an_alcoholic_name_is_flagged(business):
+    import_lines(business, HEADER, "İçecekler,Yeni Rakı,,320,", "İçecekler,Alkolsüz bira,,90,")
+
+    assert [item.name for item in MenuItem.objects.filter(contains_alcohol=True)] == ["Yeni Rakı"]
+
+
+def test_reimport_keeps_an_alcohol_flag_that_the_owner_cleared(business):
+    import_lines(business, HEADER, "İçecekler,Root beer,,90,")
+    MenuItem.objects.update(contains_alcohol=False)
+
+    import_lines(business, HEADER, "İçecekler,Root beer,,95,")
+
+    assert not MenuItem.objects.get(name="Root beer").contains_alcohol
+
+
+@pytest.mark.parametrize("name_and_size", ["Izgara,4 Kişilik", "Izgara (4 kişilik),"])
+def test_new_size_takes_its_serving_count_from_its_name(business, name_and_size):
+    import_lines(business, HEADER, f"Kebaplar,{name_and_size},1900,")
+
+    assert MenuSize.objects.get(price_kurus=190000).serving_count == 4

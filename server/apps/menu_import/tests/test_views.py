@@ -160,3 +160,31 @@ def test_export_link_serves_the_menu_without_a_session(client, guest_client, mem
     rows = read_sheets(guest_client.get(link["url"]).content)[0].rows
 
     assert (link["file_name"], rows[1].get_text(1)) == ("koprubasi-kahve-menu.xlsx", "Çay")
+
+
+SIZE_PRICE_OPTIONS = OPTIONS | {
+    "has_header": True,
+    "columns": [
+        {"index": 0, "field": "name"},
+        {"index": 1, "field": "size_price"},
+        {"index": 2, "field": "size_price"},
+    ],
+}
+
+
+def test_chosen_size_price_columns_are_named_by_their_titles(client, url, paste_cells):
+    table = paste_cells("Ürün\tS\tL\nLatte\t90\t120")
+
+    preview = client.post(f"{url}/{table['id']}/preview", SIZE_PRICE_OPTIONS).json()
+
+    assert [row["size"] for row in preview["new_rows"]] == ["S", "L"]
+
+
+def test_size_price_column_without_a_title_is_refused(client, url, paste_cells):
+    table = paste_cells("Latte\t90\t120")
+
+    response = client.post(
+        f"{url}/{table['id']}/preview", SIZE_PRICE_OPTIONS | {"has_header": False}
+    )
+
+    assert response.json()["code"] == "untitled_size_column"

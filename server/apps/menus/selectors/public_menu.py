@@ -10,6 +10,7 @@ from apps.businesses.models import Business, BusinessCategory, BusinessStatus
 from apps.common.codes import normalize_code
 from apps.menus.models import TableCode
 from apps.menus.schemas import MenuContent, PublicMenu
+from apps.menus.selectors.content import build_menu_content
 
 BUSINESS_HEADER_FIELDS = (
     "id",
@@ -66,6 +67,14 @@ def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
         "prices_updated_at": header.prices_updated_at,
         **content,
     }
+
+
+def build_menu_preview(business: Business) -> PublicMenu:
+    """The meal helper serves listed venues only, so an unlisted venue's preview omits it."""
+    row = Business.objects.values_list(*BUSINESS_HEADER_FIELDS).get(id=business.id)
+    header = MenuHeader(*row)
+    header = header._replace(meal_helper_on=header.meal_helper_on and header.is_listed)
+    return build_public_menu(header, build_menu_content(business.id))
 
 
 # Building a queryset costs several times more than running it, so each is compiled once per worker.

@@ -8,8 +8,9 @@ from apps.common.models import VersionedModel
 from apps.common.requests import validate_body
 from apps.common.responses import Created, NoContent, Ok
 from apps.menus import serializers
-from apps.menus.schemas import EditorMenu, SavedMenuEntry
+from apps.menus.schemas import EditorMenu, PublicMenu, SavedMenuEntry
 from apps.menus.selectors.editor_menu import build_editor_menu, get_item
+from apps.menus.selectors.public_menu import build_menu_preview
 from apps.menus.services import combos, items, sections
 from apps.menus.services.settings import set_meal_helper
 from apps.uploads.services import check_attachable_uploads
@@ -18,6 +19,13 @@ from apps.uploads.services import check_attachable_uploads
 class EditorMenuView(BusinessView):
     def get(self, request: Request, business_id: str) -> Ok[EditorMenu]:
         return Ok(build_editor_menu(self.business))
+
+
+class MenuPreviewView(BusinessView):
+    """The diner's menu, also while the business is not listed."""
+
+    def get(self, request: Request, business_id: str) -> Ok[PublicMenu]:
+        return Ok(build_menu_preview(self.business))
 
 
 class MealHelperSwitchView(BusinessView):

@@ -93,7 +93,7 @@ def test_price_list_shows_prices_allergens_and_flags(business, download_pdf):
 def test_price_list_marks_undeclared_allergens(business, download_pdf):
     MenuSizeFactory(item__business=business, allergens=None)
 
-    assert "Alerjen bilgisi yok" in read_text(download_pdf("price-list"))
+    assert "Alerjen belirtilmemiş" in read_text(download_pdf("price-list"))
 
 
 @pytest.mark.parametrize("name", ["<script>alert(1)</script>", "=1+1", "<b>Saç & Fön"])

@@ -68,7 +68,7 @@ def test_shows_alcohol_and_pork_flags(client, business):
 def test_marks_undeclared_allergens_on_food_only(client, business, kind, is_shown):
     MenuSizeFactory(item__business=business, item__section__kind=kind, allergens=None)
 
-    assert ("Alerjen bilgisi yok" in client.get("/t/DEM0CAFE").text) is is_shown
+    assert ("Alerjen belirtilmemiş" in client.get("/t/DEM0CAFE").text) is is_shown
 
 
 def test_combo_with_an_undeclared_line_says_that_its_list_is_incomplete(client, business):

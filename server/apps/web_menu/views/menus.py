@@ -17,6 +17,7 @@ from apps.menus.selectors.public_menu import (
     find_table_menu_header,
     find_venue_menu_header,
 )
+from apps.web_menu.menu_opens import record_menu_open
 from apps.web_menu.rendering import render_message_page, render_page
 
 CODE_PATTERN = re.compile(r"[0-9A-Z]{1,16}")
@@ -57,6 +58,7 @@ def _render_unknown_code(request: HttpRequest, typed_code: str) -> HttpResponse:
 
 
 def _render_menu(request: HttpRequest, header: MenuHeader) -> HttpResponse:
+    record_menu_open(request, header.business_id)
     language = get_page_language(request)
     sections = build_displayed_sections(build_menu_content(header.business_id), language)
     updated_at = header.prices_updated_at

@@ -4,6 +4,7 @@ import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {MenuKind, MenuVenue} from '../../../api/menus';
+import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {OfflineBanner} from '../../../components/OfflineBanner';
@@ -23,6 +24,7 @@ interface MenuListProps {
   venue: MenuVenue;
   kind: MenuKind;
   rows: MenuRow[];
+  isPreview: boolean;
   /** Null while the diner is not searching. */
   query: string | null;
   highlightedItemId?: string;
@@ -34,6 +36,7 @@ export function MenuList({
   venue,
   kind,
   rows,
+  isPreview,
   query,
   highlightedItemId,
   onOpenItem,
@@ -108,6 +111,7 @@ export function MenuList({
         ListHeaderComponent={
           <View style={styles.header}>
             <OfflineBanner message={t('offline')} />
+            {isPreview && <Banner icon="eye-outline" message={t('preview')} />}
             {hasFood && venue.meal_helper_on && (
               <MealHelperBanner venueId={venue.id} />
             )}
@@ -136,7 +140,7 @@ export function MenuList({
                 {t('allergens:disclaimer')}
               </Text>
             )}
-            {query === null && (
+            {query === null && !isPreview && (
               <Button
                 variant="plain"
                 icon="storefront-outline"

@@ -94,6 +94,7 @@ export function MenuView({
         venue={menu.venue}
         kind={kind}
         rows={rows}
+        isPreview={'businessId' in source}
         query={query}
         highlightedItemId={query === null ? highlightedItemId : undefined}
         onOpenItem={setOpenItemId}

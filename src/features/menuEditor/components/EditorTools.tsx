@@ -32,7 +32,7 @@ export function EditorTools({businessId}: {businessId: string}) {
       <Chip
         icon="eye-outline"
         label={t('tools.preview')}
-        onPress={() => navigation.navigate('Menu', {venueId: businessId})}
+        onPress={() => navigation.navigate('MenuPreview', {businessId})}
       />
     </ChipRow>
   );

@@ -10,9 +10,11 @@ const FIELD_CHOICES: readonly (ImportField | null)[] = [
   null,
   'name',
   'price',
+  'size_price',
   'section',
   'size',
   'allergens',
+  'trace_allergens',
   'description',
   'ingredients',
   'calories',
@@ -43,6 +45,11 @@ export function FieldSheet({title, value, onChange, onClose}: FieldSheetProps) {
           <ListRow
             key={field ?? 'none'}
             title={t(`fields.${field ?? 'none'}`)}
+            subtitle={
+              field === 'size_price' || field === 'trace_allergens'
+                ? t(`fieldHints.${field}`)
+                : undefined
+            }
             value={
               field && REQUIRED_FIELDS.includes(field)
                 ? t('columns.required')

@@ -7,13 +7,14 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 
 export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
-  const {t} = useTranslation(['menuImport', 'allergens']);
+  const {t} = useTranslation(['menuImport', 'allergens', 'menu']);
   const {formatPrice} = useFormatters();
   const styles = useStyles();
   const allergens =
     row.allergens &&
     (row.allergens.map(code => t(`allergens:names.${code}`)).join(', ') ||
       t('preview.noAllergens'));
+  const alcohol = row.contains_alcohol && t('menu:containsAlcohol');
   const changedFields = row.changed_fields.map(field => t(`fields.${field}`));
 
   return (
@@ -23,7 +24,7 @@ export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
           {[row.name, row.size].filter(Boolean).join(' · ')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {[row.section, allergens].filter(Boolean).join(' · ')}
+          {[row.section, allergens, alcohol].filter(Boolean).join(' · ')}
         </Text>
         {changedFields.length > 0 && (
           <Text variant="caption" weight="semibold" color="accent">

@@ -63,7 +63,9 @@ export function PreviewStep({preview}: {preview: ImportPreview}) {
         <PagedListGroup
           key={selectedGroup}
           items={preview[`${selectedGroup}_rows`]}
-          renderItem={row => <PreviewRow key={row.line_number} row={row} />}
+          renderItem={row => (
+            <PreviewRow key={`${row.line_number}:${row.size}`} row={row} />
+          )}
         />
       )}
       {counts.unchanged > 0 && (

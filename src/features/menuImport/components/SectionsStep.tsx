@@ -46,12 +46,13 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
         ? t(`menuEditor:courses.${course}`)
         : t(`menuEditor:kinds.${kind}`),
       t('rowCount', {count: section.row_count}),
+      isFood && course === 'other' && t('sections.notSuggested'),
     ];
     return (
       <ListRow
         key={section.name}
         title={section.name}
-        subtitle={details.join(' · ')}
+        subtitle={details.filter(Boolean).join(' · ')}
         icon={iconsByRole[isFood ? course : kind]}
         trailing={
           isAlcoholic && (
