@@ -1,4 +1,5 @@
 import {
+  CAFE_ID,
   getButton,
   getVisibleText,
   MEAL_HELPER_PATH,
@@ -166,3 +167,26 @@ defineScene('changed menu', async ({openApp, server, selectText, capture}) => {
   await page.getByRole('alert').waitFor();
   await capture('price-change-and-sold-out');
 });
+
+defineScene(
+  'suspended venue',
+  async ({openApp, server, selectText, capture}) => {
+    const editorApi = await server.signIn('editor');
+    await editorApi.post(`/admin/businesses/${CAFE_ID}/suspend`, {
+      reason: 'İşletmenin kapandığı bildirildi.',
+    });
+    const {page} = await openApp({
+      path: TABLE_MENU_PATH,
+      allowedConsoleMessages: [/404/],
+    });
+    await getButton(
+      page,
+      selectText('Scan another code', 'Başka bir kod okut'),
+    ).waitFor();
+    await capture('suspended');
+    await page.goto(
+      `${server.baseUrl}${TABLE_MENU_PATH}?lang=${selectText('en', 'tr')}`,
+    );
+    await capture('suspended-web');
+  },
+);

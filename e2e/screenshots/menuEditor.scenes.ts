@@ -1,3 +1,4 @@
+import {registerBusiness} from '../support/businesses';
 import {
   getButton,
   getVisibleText,
@@ -40,8 +41,15 @@ defineScene('items', async ({openApp, selectText, capture}) => {
   await capture('section-deletion');
   await getButton(page, selectText('Cancel', 'Vazgeç')).click();
   await getButton(page, selectText('Back', 'Geri')).click();
-  await getButton(page, selectText('Reorder', 'Sırala')).click();
+  await getButton(page, selectText('Reorder', 'Sırayı değiştir')).click();
   await capture('reorder');
+  await getButton(page, selectText('Back', 'Geri')).click();
+  await getButton(
+    page,
+    selectText('See as a guest', 'Müşteri gözüyle bak'),
+  ).click();
+  await getVisibleText(page, selectText('Preview:', 'Önizleme:')).waitFor();
+  await capture('guest-preview');
 });
 
 defineScene('combos', async ({openApp, selectText, capture}) => {
@@ -61,7 +69,10 @@ defineScene('combos', async ({openApp, selectText, capture}) => {
 
 defineScene('repricing', async ({openApp, selectText, capture}) => {
   const {page} = await openApp({path: MENU_EDITOR_PATH, account: 'owner'});
-  await getButton(page, selectText('Change prices', 'Toplu fiyat')).click();
+  await getButton(
+    page,
+    selectText('Change prices', 'Fiyatları güncelle'),
+  ).click();
   await page.getByRole('textbox').fill('15');
   await capture('repricing-form');
   await getButton(page, selectText('Preview', 'Önizle')).click();
@@ -72,27 +83,15 @@ defineScene('repricing', async ({openApp, selectText, capture}) => {
   await applyButton.waitFor();
   await capture('repricing-preview');
   await applyButton.click();
-  await getButton(page, selectText('Reorder', 'Sırala')).waitFor();
+  await getButton(page, selectText('Reorder', 'Sırayı değiştir')).waitFor();
   await capture('repricing-applied');
 });
 
 defineScene('empty menu', async ({openApp, server, selectText, capture}) => {
   const ownerApi = await server.signIn('new-owner@damga.test');
-  const business = await ownerApi.post('/me/businesses', {
-    description: '',
-    district: '',
-    phone: '',
-    messaging_number: '',
-    photo_ids: [],
-    opening_hours: {weekly: [], overrides: []},
-    name: 'Yeni Kahve',
-    category: 'cafe',
-    address: 'Porsuk Bulvarı 1',
-    lat: 39.7767,
-    lng: 30.5206,
-  });
+  const businessId = await registerBusiness(ownerApi);
   const {page} = await openApp({
-    path: `/console/${business.id}/menu`,
+    path: `/console/${businessId}/menu`,
     account: 'new-owner@damga.test',
   });
   await getVisibleText(
@@ -116,10 +115,7 @@ defineScene('conflict', async ({openApp, server, selectText, capture}) => {
     .fill('60');
   await getButton(page, selectText('Save', 'Kaydet')).click();
   await getButton(page, selectText('Close search', 'Aramayı kapat')).click();
-  await getVisibleText(
-    page,
-    selectText('wasn’t saved', 'kaydedilemedi'),
-  ).waitFor();
+  await getButton(page, selectText('Review', 'İncele')).first().waitFor();
   await capture('conflict');
   await getButton(page, selectText('Review', 'İncele')).first().click();
   await capture('conflict-review');

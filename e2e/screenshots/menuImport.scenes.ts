@@ -1,3 +1,4 @@
+import {getButton} from '../support/demoMenu';
 import {defineScene} from '../support/scenes';
 
 const IMPORT_PATH = '/console/koprubasi0000000/menu-import';
@@ -14,14 +15,15 @@ const PASTED_CELLS = [
 
 defineScene('import', async ({openApp, selectText, capture}) => {
   const {page} = await openApp({path: IMPORT_PATH, account: 'owner'});
-  const getButton = (english: string, turkish: string) =>
-    page.getByRole('button', {name: selectText(english, turkish), exact: true});
-  const continueButton = getButton('Continue', 'Devam');
+  const continueButton = getButton(page, selectText('Continue', 'Devam'));
   const pasteInput = page.getByRole('textbox');
 
   await pasteInput.waitFor();
   await capture('source');
-  await getButton('Export as CSV', 'CSV dosyası al').scrollIntoViewIfNeeded();
+  await getButton(
+    page,
+    selectText('Export as CSV', 'CSV dosyası al'),
+  ).scrollIntoViewIfNeeded();
   await pasteInput.fill(PASTED_CELLS);
   await capture('export');
 
@@ -45,7 +47,7 @@ defineScene('import', async ({openApp, selectText, capture}) => {
   await page.getByRole('radio').last().click();
   await capture('preview-changed');
 
-  await getButton('Import', 'İçe aktar').click();
+  await getButton(page, selectText('Import', 'İçe aktar')).click();
   await page.getByText(selectText('is up to date', 'Menün güncel')).waitFor();
   await capture('result');
 });
@@ -53,9 +55,7 @@ defineScene('import', async ({openApp, selectText, capture}) => {
 defineScene('import problems', async ({openApp, selectText, capture}) => {
   const app = await openApp({path: IMPORT_PATH, account: 'owner'});
   const {page} = app;
-  const getButton = (english: string, turkish: string) =>
-    page.getByRole('button', {name: selectText(english, turkish), exact: true});
-  const continueButton = getButton('Continue', 'Devam');
+  const continueButton = getButton(page, selectText('Continue', 'Devam'));
 
   await page.getByRole('textbox').fill('Ürün;Fiyat;Yeni fiyat\nÇay;20;25');
   await continueButton.click();
@@ -66,7 +66,7 @@ defineScene('import problems', async ({openApp, selectText, capture}) => {
     .getByRole('button', {name: selectText('Previous', 'Önceki')})
     .click();
   await app.pickFiles(
-    getButton('Choose a file', 'Dosya seç'),
+    getButton(page, selectText('Choose a file', 'Dosya seç')),
     'server/apps/menu_import/tests/samples/invalid-rows.csv',
   );
   await page.getByRole('button', {name: /allergens/}).waitFor();
@@ -76,13 +76,28 @@ defineScene('import problems', async ({openApp, selectText, capture}) => {
   await page.getByText(/günlük/).waitFor();
   await capture('invalid-rows');
 
-  await getButton('Fix and retry', 'Düzeltip yükle').click();
-  await app.pickFiles(getButton('Choose a file', 'Dosya seç'), {
-    name: 'menu.xlsx',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from('PK\x03\x04'),
-  });
+  await getButton(page, selectText('Fix and retry', 'Düzeltip yükle')).click();
+  await app.pickFiles(
+    getButton(page, selectText('Choose a file', 'Dosya seç')),
+    {
+      name: 'menu.xlsx',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from('PK\x03\x04'),
+    },
+  );
   await page.getByRole('alert').waitFor();
   await app.goOffline();
   await capture('unreadable-file-offline');
+});
+
+defineScene('several sheets', async ({openApp, selectText, capture}) => {
+  const app = await openApp({path: IMPORT_PATH, account: 'owner'});
+  const {page} = app;
+  await app.pickFiles(
+    getButton(page, selectText('Choose a file', 'Dosya seç')),
+    'server/apps/menu_import/tests/samples/several-sheets.xlsx',
+  );
+  await page.getByRole('radio', {name: 'Kahveler'}).click();
+  await page.getByRole('button', {name: /Küçük/}).waitFor();
+  await capture('sheets-and-size-prices');
 });

@@ -5,11 +5,11 @@ export function formatSizeName(itemName: string, sizeLabel: string): string {
   return sizeLabel ? `${itemName} (${sizeLabel})` : itemName;
 }
 
-/** Returns "2 × Latte (Large)". */
+/** Returns "2 × Latte (Large)". Its first two spaces do not break. */
 export function formatLine(
   quantity: number,
   itemName: string,
   sizeLabel: string,
 ): string {
-  return `${quantity} × ${formatSizeName(itemName, sizeLabel)}`;
+  return `${quantity}\u00a0×\u00a0${formatSizeName(itemName, sizeLabel)}`;
 }

@@ -68,7 +68,9 @@ def suggest_meals(options: Sequence[MealOption], request: MealRequest) -> list[S
 
     suggestions = [Suggestion(SuggestionKind.BEST_MATCH, ranked_meals[0])]
     combo_meals = [meal for meal in ranked_meals if meal.lead_option.is_combo]
-    _append_suggestion(suggestions, SuggestionKind.LOW_PRICE, [_get_low_price_base(bases, request)])
+    low_price_base = _get_low_price_base(bases, request)
+    if low_price_base.total_kurus < ranked_meals[0].total_kurus:
+        _append_suggestion(suggestions, SuggestionKind.LOW_PRICE, [low_price_base])
     _append_suggestion(suggestions, SuggestionKind.HOUSE_COMBO, combo_meals)
     for _ in range(SUGGESTION_COUNT - len(suggestions)):
         _append_suggestion(suggestions, SuggestionKind.ALTERNATIVE, ranked_meals)

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {type PublicMenu, useMenu} from '../../api/menus';
 import {Banner} from '../../components/Banner';
 import {useConfirm} from '../../components/ConfirmDialog';
@@ -71,20 +71,7 @@ function OrderList({menu}: {menu: PublicMenu}) {
           />
         )
       }
-      footer={
-        hasLines && (
-          <View style={styles.footer}>
-            <OrderTotal totalKurus={estimate.totalKurus} />
-            <Text
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.3}
-              style={styles.footnote}>
-              {t('order.notAnOrder')}
-            </Text>
-          </View>
-        )
-      }>
+      footer={hasLines && <OrderTotal totalKurus={estimate.totalKurus} />}>
       <OrderChangeNotice venueId={venueId} estimate={estimate} />
       {hasLines && exclusionNames.length > 0 && (
         <Banner
@@ -97,7 +84,11 @@ function OrderList({menu}: {menu: PublicMenu}) {
       {estimate.lines.map(line => (
         <OrderLineCard key={line.offer.id} venueId={venueId} line={line} />
       ))}
-      {!hasLines && (
+      {hasLines ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('order.notAnOrder')}
+        </Text>
+      ) : (
         <EmptyState
           icon="playlist-plus"
           title={t('order.emptyTitle')}
@@ -109,13 +100,4 @@ function OrderList({menu}: {menu: PublicMenu}) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: {gap: 10},
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 16,
-  },
-  footnote: {flexGrow: 1, flexBasis: 140},
-});
+const styles = StyleSheet.create({content: {gap: 10}});

@@ -12,6 +12,9 @@ export interface Offer {
   fullName: string;
   priceKurus: number;
   isAvailable: boolean;
+  allergens: MenuSize['allergens'];
+  /** The known part of a combo whose `allergens` is null. */
+  declaredAllergens?: Combo['declared_allergens'];
 }
 
 export interface EstimatedLine {
@@ -37,6 +40,7 @@ export function buildSizeOffer(item: MenuItem, size: MenuSize): Offer {
     fullName: formatSizeName(item.name, size.label),
     priceKurus: size.price_kurus,
     isAvailable: !size.sold_out,
+    allergens: size.allergens,
   };
 }
 
@@ -50,6 +54,8 @@ export function buildComboOffer(combo: Combo): Offer {
     fullName: combo.name,
     priceKurus: combo.price_kurus,
     isAvailable: combo.is_available,
+    allergens: combo.allergens,
+    declaredAllergens: combo.declared_allergens,
   };
 }
 

@@ -15,7 +15,6 @@ import {createStyles} from '../../theme/createStyles';
 import {EditorListRow} from './components/EditorListRow';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 import {EditorOverview} from './components/EditorOverview';
-import {EditorTools} from './components/EditorTools';
 import {buildEditorRows, countUndeclaredSizes} from './editorMenu';
 
 export function MenuEditorScreen({route}: ScreenProps<'MenuEditor'>) {
@@ -85,16 +84,23 @@ function MenuEditor({businessId, menu, onRefresh}: MenuEditorProps) {
       subtitle={t('itemCount', {count: itemCount})}
       isScrollable={false}
       actions={
-        <IconButton
-          icon={query === null ? 'magnify' : 'close'}
-          label={t(query === null ? 'search' : 'menu:closeSearch')}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
+        <>
+          {query === null && (
+            <IconButton
+              icon="eye-outline"
+              label={t('tools.preview')}
+              onPress={() => navigation.navigate('MenuPreview', {businessId})}
+            />
+          )}
+          <IconButton
+            icon={query === null ? 'magnify' : 'close'}
+            label={t(query === null ? 'search' : 'menu:closeSearch')}
+            onPress={() => setQuery(query === null ? '' : null)}
+          />
+        </>
       }
       toolbar={
-        query === null ? (
-          <EditorTools businessId={businessId} />
-        ) : (
+        query !== null && (
           <SearchField
             autoFocus
             value={query}

@@ -9,24 +9,22 @@ import {
   usePreviewRepricing,
 } from '../../api/menuEditor';
 import {Button} from '../../components/Button';
-import {ChipSelectField} from '../../components/form/ChipSelectField';
 import {FormError} from '../../components/form/FormError';
 import {MultiChipSelectField} from '../../components/form/MultiChipSelectField';
 import {SwitchField} from '../../components/form/SwitchField';
-import {TextField} from '../../components/form/TextField';
 import {useZodForm} from '../../components/form/useZodForm';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
-import {useFormatters} from '../../i18n/useFormatters';
 import {hasErrorStatus} from '../../services/ApiError';
 import {useIsOnline} from '../../services/connectivity';
 import {useApiErrors} from '../../services/useApiErrors';
 import {createId} from '../../utils/ids';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 import {RepricingPreviewView} from './components/RepricingPreviewView';
+import {RepricingRuleCard} from './components/RepricingRuleCard';
 import {UndoRepricingBanner} from './components/UndoRepricingBanner';
-import {repricingSchema, ROUNDING_STEPS_KURUS} from './repricingForm';
+import {repricingSchema} from './repricingForm';
 
 interface PreviewedRule {
   rule: RepricingRule;
@@ -55,7 +53,6 @@ function RepricingFlow({
   const navigation = useNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const {formatPrice} = useFormatters();
   const {getErrorMessage, setFormErrors} = useApiErrors();
   const previewRepricing = usePreviewRepricing(businessId);
   const applyRepricing = useApplyRepricing(businessId);
@@ -111,6 +108,7 @@ function RepricingFlow({
   return (
     <Screen
       title={t('repricing.title')}
+      subtitle={t('repricing.subtitle')}
       footer={
         <Button
           label={t('repricing.preview')}
@@ -127,39 +125,7 @@ function RepricingFlow({
           repricing={menu.undoable_repricing}
         />
       )}
-      <ChipSelectField
-        control={control}
-        name="direction"
-        label={t('repricing.direction')}
-        options={[
-          {
-            value: 'increase',
-            label: t('repricing.increase'),
-            icon: 'trending-up',
-          },
-          {
-            value: 'decrease',
-            label: t('repricing.decrease'),
-            icon: 'trending-down',
-          },
-        ]}
-      />
-      <TextField
-        control={control}
-        name="percentText"
-        label={t('repricing.percent')}
-        prefix="%"
-        inputMode="decimal"
-      />
-      <ChipSelectField
-        control={control}
-        name="step_kurus"
-        label={t('repricing.rounding')}
-        options={ROUNDING_STEPS_KURUS.map(value => ({
-          value,
-          label: value === 1 ? t('repricing.noRounding') : formatPrice(value),
-        }))}
-      />
+      <RepricingRuleCard form={form} />
       <MultiChipSelectField
         control={control}
         name="section_ids"

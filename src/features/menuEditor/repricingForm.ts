@@ -1,8 +1,8 @@
+import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 import type {RepricingRule} from '../../api/menuEditor';
 import {i18n} from '../../i18n/i18n';
 
-export const ROUNDING_STEPS_KURUS = [1, 100, 500, 1000];
 const MAX_PERCENTS = {increase: 500, decrease: 90};
 
 /** Reads "15", "7,5", "7.5" and "%15". Returns null for anything else. */
@@ -32,3 +32,9 @@ export const repricingSchema = z
     }
     return {...rule, percent: direction === 'increase' ? percent : -percent};
   });
+
+export type RepricingForm = UseFormReturn<
+  z.input<typeof repricingSchema>,
+  unknown,
+  RepricingRule
+>;

@@ -5,6 +5,7 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {SteppedScreen} from '../../components/SteppedScreen';
+import {useBackKey} from '../../components/useBackKey';
 import {useIsMember} from '../../store/sessionSlice';
 import {ColumnsStep} from './components/ColumnsStep';
 import {ExportGroup} from './components/ExportGroup';
@@ -21,6 +22,11 @@ export function MenuImportScreen({route}: ScreenProps<'MenuImport'>) {
   const flow = useImportFlow(businessId);
   const {step, table, preview, appliedCounts} = flow;
   useDiscardGuard(!appliedCounts && (table !== null || flow.pastedText !== ''));
+  useBackKey(
+    step === 'source' || appliedCounts || flow.isBusy
+      ? undefined
+      : flow.showPreviousStep,
+  );
 
   if (!isMember || appliedCounts) {
     return (

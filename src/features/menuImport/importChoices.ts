@@ -25,7 +25,7 @@ export function assignField(
 }
 
 export function findMissingField(table: ImportTable): ImportField | undefined {
-  const fields = table.columns.map(({field}) =>
+  const fields: (ImportField | null)[] = table.columns.map(({field}) =>
     field === 'size_price' ? 'price' : field,
   );
   return REQUIRED_FIELDS.find(field => !fields.includes(field));

@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useState} from 'react';
+import {useBackKey} from '../../components/useBackKey';
 
 import {useAppDispatch} from '../../store/hooks';
 import {updatePreferences} from '../../store/preferencesSlice';
@@ -11,19 +11,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
   const dispatch = useAppDispatch();
   const [stepIndex, setStepIndex] = useState(0);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        const hasPreviousStep = stepIndex > 0 && navigation.isFocused();
-        if (hasPreviousStep) {
-          setStepIndex(stepIndex - 1);
-        }
-        return hasPreviousStep;
-      },
-    );
-    return () => subscription.remove();
-  }, [navigation, stepIndex]);
+  useBackKey(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined);
 
   function finishOnboarding(routeNames: ('Tabs' | 'SignIn')[]) {
     dispatch(updatePreferences({isOnboardingComplete: true}));

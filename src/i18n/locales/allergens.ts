@@ -31,7 +31,7 @@ const en = {
 const tr: typeof en = {
   names: {
     gluten: 'Gluten',
-    crustaceans: 'Kabuklu deniz ürünleri',
+    crustaceans: 'Kabuklular',
     eggs: 'Yumurta',
     fish: 'Balık',
     peanuts: 'Yer fıstığı',

@@ -78,7 +78,7 @@ const en = {
 const tr: typeof en = {
   kinds: {product: 'Menü', service: 'Hizmetler', catalog: 'Katalog'},
   pricesUpdated: 'Fiyat tarihi {{date}}',
-  offline: 'Çevrimdışısın. Menünün en son gördüğün hâli bu.',
+  offline: 'Çevrimdışısın. Menünün son gördüğün hâline bakıyorsun.',
   preview: 'Önizleme: müşterilerin menünü böyle görür.',
   openVenue: 'Mekâna göz at',
   search: 'Menüde ara',
@@ -128,7 +128,7 @@ const tr: typeof en = {
     showToStaff: 'Garsona göster · {{count}}',
     title: 'Listem',
     notAnOrder: 'Sipariş gönderilmez. Sipariş için bu listeyi garsona göster.',
-    allergyNote: 'Tüketemediklerim',
+    allergyNote: 'Bunları tüketemiyorum',
     clear: 'Listeyi temizle',
     clearTitle: 'Listen temizlensin mi?',
     clearMessage: 'Buraya eklediğin her şey silinecek.',
@@ -148,7 +148,7 @@ const tr: typeof en = {
     failed: 'Mesaj uygulaması açılamadı. Mekânın numarası: {{number}}',
   },
   errors: {
-    unknown_table_code: 'Bu kod, bu uygulamadaki bir menüye ait değil.',
+    unknown_table_code: 'Bu kod Damga’daki bir menüye ait değil.',
     menu_unavailable: 'Bu mekânın menüsü şu anda yayında değil.',
   },
 };

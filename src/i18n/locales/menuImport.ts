@@ -109,9 +109,9 @@ const tr: typeof en = {
   rowCount_other: '{{count}} satır',
   showMore: 'Daha fazla göster ({{count}} kaldı)',
   undeclared_one:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar müşterilerin “Alerjen belirtilmemiş” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi eksik. Sen ekleyene kadar menüde “Alerjen belirtilmemiş” yazar.',
   undeclared_other:
-    '{{count}} satırda alerjen bilgisi yok. Menü düzenleyiciden ekleyene kadar müşterilerin “Alerjen belirtilmemiş” yazısını görür.',
+    '{{count}} satırda alerjen bilgisi eksik. Sen ekleyene kadar menüde “Alerjen belirtilmemiş” yazar.',
   fields: {
     none: 'Atla',
     section: 'Bölüm',
@@ -199,9 +199,9 @@ const tr: typeof en = {
   result: {
     title: 'Menün güncel',
     message:
-      '{{newCount}} eklendi, {{changedCount}} değişti, {{unchangedCount}} aynı kaldı. Basılı kodlar yeni fiyatları hemen gösterir.',
+      '{{newCount}} satır eklendi, {{changedCount}} satır değişti, {{unchangedCount}} satır aynı kaldı. Basılı kodlar yeni fiyatları hemen gösterir.',
     tableCodes: 'Masa kodlarına git',
-    editor: 'Menü düzenleyiciyi aç',
+    editor: 'Menüyü düzenle',
   },
 };
 

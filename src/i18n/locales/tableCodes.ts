@@ -82,7 +82,7 @@ const tr: typeof en = {
     cardsDetail_other: 'PDF · {{count}} sayfa A4, sayfada 4 kart',
     cardsPending: 'Değişikliklerin gönderilince hazır',
     priceList: 'Fiyat listesi',
-    priceListDetail: 'Müşteriye vermek için, alerjenleri de gösteren PDF',
+    priceListDetail: 'PDF · fiyatlar ve alerjenler',
   },
   add: {
     title: 'Masa ekle',

@@ -76,7 +76,7 @@ export function SuggestionCard({
             {line.allergens === null && <AllergenBadges allergens={null} />}
             {line.contains_pork && (
               <Badge
-                tone="reward"
+                tone="accent"
                 icon="pig-variant"
                 label={t('menu:containsPork')}
               />

@@ -8,7 +8,7 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 import {getSectionVisual} from '../../../theme/menuVisuals';
 import {ItemBadges} from './ItemBadges';
-import type {ItemCardProps} from './ProductCard';
+import type {ItemCardProps} from './ItemCardFrame';
 
 export function CatalogCard({
   section,

@@ -22,7 +22,7 @@ export function ItemBadges({facts}: {facts: ItemFacts}) {
     facts.contains_alcohol && (
       <Badge
         key="alcohol"
-        tone="reward"
+        tone="accent"
         icon="glass-wine"
         label={t('containsAlcohol')}
       />
@@ -30,7 +30,7 @@ export function ItemBadges({facts}: {facts: ItemFacts}) {
     facts.contains_pork && (
       <Badge
         key="pork"
-        tone="reward"
+        tone="accent"
         icon="pig-variant"
         label={t('containsPork')}
       />

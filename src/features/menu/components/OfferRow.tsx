@@ -1,10 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import type {Offer} from '../orderEstimate';
 import {OfferStepper} from './OfferStepper';
+
+/** Below this width in text units, a label and a price do not share a line. */
+const MIN_SINGLE_LINE_WIDTH = 280;
 
 interface OfferRowProps {
   venueId: string;
@@ -27,33 +30,58 @@ export function OfferRow({
   badges,
 }: OfferRowProps) {
   const {formatPrice} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const color = offer.isAvailable ? 'text' : 'textSecondary';
 
+  const labelText = Boolean(label) && (
+    <Text variant="label" color={color} style={styles.shrinkingText}>
+      {label}
+    </Text>
+  );
+  const price = (
+    <Text
+      variant="button"
+      color={color}
+      style={!offer.isAvailable && styles.unavailablePrice}>
+      {formatPrice(offer.priceKurus)}
+    </Text>
+  );
+  const control = (
+    <View style={styles.control}>
+      {offer.isAvailable ? (
+        <OfferStepper venueId={venueId} offer={offer} />
+      ) : (
+        <Badge label={unavailableLabel} style={styles.unavailable} />
+      )}
+    </View>
+  );
+
+  if (isStacked) {
+    return (
+      <View style={styles.stack}>
+        <View style={styles.badges}>
+          {labelText}
+          {inlineBadges}
+          {badges}
+        </View>
+        <View style={styles.row}>
+          {price}
+          {control}
+        </View>
+      </View>
+    );
+  }
   return (
     <View>
       <View style={styles.row}>
         <View style={[styles.badges, styles.labels]}>
-          {Boolean(label) && (
-            <Text variant="label" color={color} style={styles.shrinkingText}>
-              {label}
-            </Text>
-          )}
+          {labelText}
           {inlineBadges}
         </View>
         <View style={styles.purchase}>
-          <Text
-            variant="button"
-            color={color}
-            style={!offer.isAvailable && styles.unavailablePrice}>
-            {formatPrice(offer.priceKurus)}
-          </Text>
-          <View style={styles.control}>
-            {offer.isAvailable ? (
-              <OfferStepper venueId={venueId} offer={offer} />
-            ) : (
-              <Badge label={unavailableLabel} style={styles.unavailable} />
-            )}
-          </View>
+          {price}
+          {control}
         </View>
       </View>
       {badges ? <View style={styles.badges}>{badges}</View> : null}
@@ -62,7 +90,9 @@ export function OfferRow({
 }
 
 const styles = StyleSheet.create({
+  stack: {paddingTop: 8},
   row: {
+    justifyContent: 'space-between',
     minHeight: 44,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
+import {AllergenBadges} from '../../../components/AllergenBadges';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {useAppSelector} from '../../../store/hooks';
 import type {EstimatedLine} from '../orderEstimate';
 import {OfferStepper} from './OfferStepper';
 
@@ -14,6 +16,9 @@ interface OrderLineCardProps {
 export function OrderLineCard({venueId, line}: OrderLineCardProps) {
   const {formatPrice} = useFormatters();
   const {offer, quantity} = line;
+  const hasExclusions = useAppSelector(
+    state => state.preferences.allergenExclusions.length > 0,
+  );
 
   return (
     <Card style={styles.card}>
@@ -30,6 +35,14 @@ export function OrderLineCard({venueId, line}: OrderLineCardProps) {
           )}
         </View>
       </View>
+      {hasExclusions && offer.allergens?.length !== 0 && (
+        <View style={styles.allergens}>
+          <AllergenBadges
+            allergens={offer.allergens}
+            declaredAllergens={offer.declaredAllergens}
+          />
+        </View>
+      )}
       <View style={styles.controls}>
         <Text variant="cardTitle" color="textSecondary" style={styles.fill}>
           {formatPrice(offer.priceKurus * quantity)}
@@ -43,6 +56,7 @@ export function OrderLineCard({venueId, line}: OrderLineCardProps) {
 const styles = StyleSheet.create({
   card: {paddingBottom: 6},
   names: {flexDirection: 'row', gap: 12},
+  allergens: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 8},
   controls: {flexDirection: 'row', alignItems: 'center', marginRight: -6},
   fill: {flex: 1},
 });

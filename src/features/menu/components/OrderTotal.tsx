@@ -8,7 +8,7 @@ export function OrderTotal({totalKurus}: {totalKurus: number}) {
   const {formatPrice} = useFormatters();
   return (
     <View accessible role="status" aria-live="polite" testID="order-total">
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
         {t('order.approximateTotal')}
       </Text>
       <Text variant="figure">{formatPrice(totalKurus)}</Text>

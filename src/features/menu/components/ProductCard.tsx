@@ -1,45 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {MenuItem, MenuSection, MenuVenue} from '../../../api/menus';
-import {Card} from '../../../components/Card';
-import {Pressable} from '../../../components/Pressable';
-import {getSectionVisual} from '../../../theme/menuVisuals';
-import {ItemSummary} from './ItemSummary';
+import {ItemCardFrame, type ItemCardProps} from './ItemCardFrame';
 import {ProductSizes} from './ProductSizes';
 
-export interface ItemCardProps {
-  venue: MenuVenue;
-  section: MenuSection;
-  item: MenuItem;
-  isHighlighted: boolean;
-  onOpen: () => void;
-}
-
-export function ProductCard({
-  venue,
-  section,
-  item,
-  isHighlighted,
-  onOpen,
-}: ItemCardProps) {
-  const {t} = useTranslation('menu');
+export function ProductCard({venue, ...props}: ItemCardProps) {
   return (
-    <Card
-      padding="compact"
-      variant={isHighlighted ? 'highlighted' : 'default'}
-      style={styles.card}>
-      <Pressable accessibilityHint={t('showDetails')} onPress={onOpen}>
-        <ItemSummary
-          name={item.name}
-          description={item.description}
-          descriptionLineCount={2}
-          photo={item.photo}
-          visual={getSectionVisual(section)}
-          facts={item}
-        />
-      </Pressable>
-      <ProductSizes venueId={venue.id} item={item} />
-    </Card>
+    <ItemCardFrame {...props} style={styles.card}>
+      <ProductSizes venueId={venue.id} item={props.item} />
+    </ItemCardFrame>
   );
 }
 

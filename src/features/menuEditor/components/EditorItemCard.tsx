@@ -55,10 +55,10 @@ export function EditorItemCard({
             <Badge icon="eye-off-outline" label={t('hidden')} />
           )}
           {item.contains_alcohol && (
-            <Badge tone="reward" label={t('menu:containsAlcohol')} />
+            <Badge icon="glass-wine" label={t('menu:containsAlcohol')} />
           )}
           {item.contains_pork && (
-            <Badge tone="reward" label={t('menu:containsPork')} />
+            <Badge icon="pig-variant" label={t('menu:containsPork')} />
           )}
         </View>
         <Icon name="chevron-right" color="textSecondary" />
@@ -80,7 +80,7 @@ export function EditorItemCard({
               )}
               {section.kind === 'product' && size.allergens === null && (
                 <Badge
-                  tone="reward"
+                  tone="warning"
                   icon="help-circle-outline"
                   label={t('allergens:undeclared')}
                 />

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {EditorMenu} from '../../../api/menuEditor';
 import {setMealHelperWrite} from '../../../api/menuEditorWrites';
 import {useQueuedWrite} from '../../../api/queuedWrites';
 import {Banner} from '../../../components/Banner';
+import {FailedWritesBanner} from '../../../components/FailedWritesBanner';
 import {ListGroup} from '../../../components/ListGroup';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {getServerNow} from '../../../services/serverClock';
-import {useAppSelector} from '../../../store/hooks';
+import {EditorTools} from './EditorTools';
 import {UndoRepricingBanner} from './UndoRepricingBanner';
 
 /** After this, the undo is offered on the repricing screen only. */
@@ -23,7 +23,7 @@ interface EditorOverviewProps {
   onUndeclaredOnlyChange: (isUndeclaredOnly: boolean) => void;
 }
 
-/** What needs the owner's attention, and the meal helper's switch. */
+/** The tools, what needs the owner's attention, and the meal helper's switch. */
 export function EditorOverview({
   businessId,
   menu,
@@ -32,31 +32,14 @@ export function EditorOverview({
   onUndeclaredOnlyChange,
 }: EditorOverviewProps) {
   const {t} = useTranslation('menuEditor');
-  const navigation = useNavigation();
   const setMealHelper = useQueuedWrite(setMealHelperWrite);
-  const failedWriteCount = useAppSelector(
-    state =>
-      state.writeQueue.writes.filter(
-        ({status, request}) =>
-          status === 'failed' && request.url.includes(`/${businessId}/menu/`),
-      ).length,
-  );
   const repricing = menu.undoable_repricing;
 
   return (
     <View style={styles.overview}>
       <OfflineBanner />
-      {failedWriteCount > 0 && (
-        <Banner
-          tone="warning"
-          title={t('failedWrites.title', {count: failedWriteCount})}
-          message={t('failedWrites.message')}
-          action={{
-            label: t('failedWrites.review'),
-            onPress: () => navigation.navigate('PendingWrites'),
-          }}
-        />
-      )}
+      <FailedWritesBanner typePrefix="menus." />
+      {!isUndeclaredOnly && <EditorTools businessId={businessId} />}
       {repricing &&
         Date.parse(repricing.created_at) >
           getServerNow().getTime() - UNDO_BANNER_LIFETIME_MS && (
@@ -64,7 +47,7 @@ export function EditorOverview({
         )}
       {undeclaredCount > 0 && (
         <Banner
-          tone="reward"
+          tone="warning"
           icon="help-circle-outline"
           title={t('undeclared.title', {count: undeclaredCount})}
           message={t('undeclared.message')}

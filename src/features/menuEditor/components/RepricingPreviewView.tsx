@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {RepricingPreview} from '../../../api/menuEditor';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -9,9 +9,13 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Icon} from '../../../components/Icon';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {useBackKey} from '../../../components/useBackKey';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 import {usePercentChangeFormatter} from '../usePercentChangeFormatter';
+
+/** Fits four digits, so that the old and the new prices form two columns. */
+const PRICE_COLUMN_WIDTH = 56;
 
 type PriceChange = RepricingPreview['changes'][number];
 
@@ -33,6 +37,7 @@ export function RepricingPreviewView({
   const {t} = useTranslation('menuEditor');
   const styles = useStyles();
   const formatChange = usePercentChangeFormatter();
+  useBackKey(onAdjust);
 
   if (changes.length === 0) {
     return (
@@ -82,6 +87,8 @@ function PriceChangeRow({change}: {change: PriceChange}) {
   const {t} = useTranslation('menu');
   const styles = useStyles();
   const {formatPrice} = useFormatters();
+  const {fontScale} = useWindowDimensions();
+  const priceColumn = {minWidth: PRICE_COLUMN_WIDTH * fontScale};
   const detail = change.is_combo ? t('combos') : change.size_label;
 
   return (
@@ -95,11 +102,16 @@ function PriceChangeRow({change}: {change: PriceChange}) {
         )}
       </View>
       <View style={styles.prices}>
-        <Text color="textSecondary" style={styles.oldPrice}>
+        <Text
+          color="textSecondary"
+          align="right"
+          style={[styles.oldPrice, priceColumn]}>
           {formatPrice(change.old_price_kurus)}
         </Text>
         <Icon name="arrow-right" size={16} color="textSecondary" />
-        <Text variant="cardTitle">{formatPrice(change.new_price_kurus)}</Text>
+        <Text variant="cardTitle" align="right" style={priceColumn}>
+          {formatPrice(change.new_price_kurus)}
+        </Text>
       </View>
     </View>
   );
@@ -117,6 +129,11 @@ const useStyles = createStyles(({spacing}) => ({
     paddingVertical: spacing.sm,
   },
   names: {flexGrow: 1, flexBasis: 120},
-  prices: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  prices: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginLeft: 'auto',
+  },
   oldPrice: {textDecorationLine: 'line-through'},
 }));

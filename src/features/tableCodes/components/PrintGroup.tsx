@@ -47,7 +47,6 @@ export function PrintGroup({businessId, tableCount}: PrintGroupProps) {
         title={t('print.priceList')}
         subtitle={t('print.priceListDetail')}
         icon="file-document-outline"
-        tone="reward"
         trailing={priceList.isPending && spinner}
         disabled={priceList.isPending}
         onPress={() => priceList.mutate()}

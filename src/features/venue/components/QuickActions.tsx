@@ -1,15 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
 import type {VenueDetail} from '../../../api/venues';
-import {Card} from '../../../components/Card';
-import {Icon, type IconName} from '../../../components/Icon';
+import {ActionTile, ActionTileRow} from '../../../components/ActionTile';
 import {useOpenReviewComposer} from '../../../components/reviews/useOpenReviewComposer';
-import {Text} from '../../../components/Text';
 import {useDirections} from '../../../components/useDirections';
-import {createStyles} from '../../../theme/createStyles';
 import {useVenueContact} from '../useVenueContact';
-
-const LARGE_FONT_SCALE = 1.2;
 
 interface QuickActionsProps {
   venue: VenueDetail;
@@ -18,7 +12,6 @@ interface QuickActionsProps {
 
 export function QuickActions({venue, canReview}: QuickActionsProps) {
   const {t} = useTranslation(['venue', 'common']);
-  const styles = useStyles();
   const openDirections = useDirections();
   const {callVenue, messageVenue} = useVenueContact(venue);
   const openComposer = useOpenReviewComposer({
@@ -27,7 +20,7 @@ export function QuickActions({venue, canReview}: QuickActionsProps) {
   });
 
   return (
-    <View style={styles.row}>
+    <ActionTileRow>
       <ActionTile
         icon="directions"
         label={t('common:actions.directions')}
@@ -54,42 +47,6 @@ export function QuickActions({venue, canReview}: QuickActionsProps) {
           onPress={() => openComposer()}
         />
       )}
-    </View>
+    </ActionTileRow>
   );
 }
-
-interface ActionTileProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-function ActionTile({icon, label, onPress}: ActionTileProps) {
-  const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
-  return (
-    <Card
-      padding="none"
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.tile, fontScale > LARGE_FONT_SCALE && styles.wideTile]}>
-      <Icon name={icon} size={22} color="accent" />
-      <Text variant="badge" align="center">
-        {label}
-      </Text>
-    </Card>
-  );
-}
-
-const useStyles = createStyles(({radii, spacing}) => ({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  tile: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: 10,
-    borderRadius: radii.button,
-  },
-  wideTile: {flexBasis: '40%'},
-}));
