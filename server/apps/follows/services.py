@@ -8,7 +8,6 @@ from apps.follows.models import Follow
 from apps.notifications.content import NotificationContent
 from apps.notifications.models import Topic
 from apps.notifications.services import broadcast_notification
-from apps.uploads.selectors import build_image
 
 
 def follow_venue(*, user: User, venue_id: str) -> None:
@@ -42,7 +41,7 @@ def announce_to_followers(
             body=body,
             link=link,
             topic=Topic.NOTIFY_EMAIL,
-            image_url=build_image(photo_id)["medium_url"] if photo_id else "",
+            image_id=photo_id or "",
         ),
         deduplication_key=f"announcement:{link}",
     )

@@ -13,4 +13,4 @@ class NotificationContent:
     body: LocalizedText
     link: str
     topic: Topic = Topic.SERVICE
-    image_url: str = ""
+    image_id: str = ""

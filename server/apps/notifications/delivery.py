@@ -13,6 +13,7 @@ from apps.mail.services import queue_emails
 from apps.notifications.models import Message, Notification, PendingBroadcast, Topic
 from apps.notifications.selectors import build_inbox_entry
 from apps.notifications.unsubscribe import build_unsubscribe_url
+from apps.uploads.selectors import build_image
 
 BATCH_SIZE = 500
 BUTTON_LABEL = LocalizedText(tr="Damga'da aç", en="Open in Damga")
@@ -64,7 +65,7 @@ def _build_email_content(message: Message, user: User) -> EmailContent:
         subject=message.title[user.language],
         heading=message.title[user.language],
         body=message.body[user.language],
-        image_url=message.image_url,
+        image_url=build_image(message.image_id)["medium_url"] if message.image_id else "",
         button_label=BUTTON_LABEL.get_text(user.language),
         button_url=settings.PUBLIC_BASE_URL + message.link,
         unsubscribe_url=build_unsubscribe_url(user, message.topic) if is_promotional else "",

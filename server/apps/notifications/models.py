@@ -21,7 +21,8 @@ class Message(BaseModel):
     title = models.JSONField()
     body = models.JSONField()
     link = models.CharField(max_length=200)
-    image_url = models.TextField(blank=True)
+    # Not a foreign key: a message must not keep a replaced or removed photo stored.
+    image_id = models.CharField(max_length=16, blank=True)
     deduplication_key = models.CharField(max_length=200, unique=True)
 
 

@@ -1,6 +1,8 @@
 from datetime import datetime
 from typing import TypedDict
 
+from apps.uploads.schemas import Image
+
 
 class InboxEntry(TypedDict):
     id: str
@@ -8,7 +10,7 @@ class InboxEntry(TypedDict):
     title: str
     body: str
     link: str
-    image_url: str | None
+    image: Image | None
     is_read: bool
     created_at: datetime
 

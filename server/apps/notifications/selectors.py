@@ -2,6 +2,7 @@ from apps.accounts.models import User
 from apps.common.pagination import Page, paginate
 from apps.notifications.models import Notification
 from apps.notifications.schemas import InboxEntry
+from apps.uploads.selectors import build_image
 
 
 def list_inbox(*, user: User, language: str, cursor: str | None) -> Page[InboxEntry]:
@@ -25,7 +26,7 @@ def build_inbox_entry(notification: Notification, language: str) -> InboxEntry:
         "title": message.title[language],
         "body": message.body[language],
         "link": message.link,
-        "image_url": message.image_url or None,
+        "image": build_image(message.image_id or None),
         "is_read": notification.read_at is not None,
         "created_at": notification.created_at,
     }

@@ -17,7 +17,7 @@ function buildEntry(id: string, changes?: Partial<InboxEntry>): InboxEntry {
     title: 'A new season has started',
     body: 'Five questions.',
     link: '/contest',
-    image_url: null,
+    image: null,
     is_read: false,
     created_at: '2027-01-11T09:00:00Z',
     ...changes,

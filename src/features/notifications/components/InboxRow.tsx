@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import type {InboxEntry} from '../../../api/notifications';
 import {useCityDates} from '../../../api/useCityDates';
+import {IconLabel} from '../../../components/IconLabel';
 import {IconTile} from '../../../components/IconTile';
 import {Photo} from '../../../components/Photo';
 import {Pressable} from '../../../components/Pressable';
@@ -19,7 +20,6 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
   const {t} = useTranslation('notifications');
   const styles = useStyles();
   const {formatTime} = useCityDates();
-  const url = entry.image_url;
 
   return (
     <Pressable
@@ -32,7 +32,7 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
         <Text
           variant="caption"
           color="textSecondary"
-          numberOfLines={url ? 2 : undefined}>
+          numberOfLines={entry.image ? 2 : undefined}>
           {entry.body}
         </Text>
         <View style={styles.status}>
@@ -44,29 +44,25 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
               </Text>
             </>
           )}
-          <Text variant="badge" weight="regular" color="textSecondary">
-            {formatTime(entry.created_at)}
-          </Text>
+          <IconLabel
+            icon="clock-outline"
+            label={formatTime(entry.created_at)}
+          />
         </View>
       </View>
-      {url ? (
-        <Photo
-          image={{small_url: url, medium_url: url, large_url: url}}
-          size={52}
-        />
-      ) : null}
+      {entry.image && <Photo image={entry.image} size={52} />}
     </Pressable>
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const useStyles = createStyles(({colors, radii, spacing, tones}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.md,
   },
-  unreadRow: {backgroundColor: colors.surfaceRaised},
+  unreadRow: {backgroundColor: tones.accent.background},
   texts: {flex: 1, gap: 2},
   status: {flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2},
   unreadDot: {
