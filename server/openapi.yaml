@@ -8533,9 +8533,9 @@ components:
           type: string
         link:
           type: string
-        image_url:
+        image:
           anyOf:
-          - type: string
+          - $ref: '#/components/schemas/Image'
           - type: 'null'
         is_read:
           type: boolean
@@ -8548,7 +8548,7 @@ components:
       - title
       - body
       - link
-      - image_url
+      - image
       - is_read
       - created_at
       additionalProperties: false
