@@ -11,7 +11,8 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 wsgi_application: Any = get_wsgi_application()
 
 from channels.routing import URLRouter  # noqa: E402
-from django.urls import path  # noqa: E402
+from channels.security.websocket import WebsocketDenier  # noqa: E402
+from django.urls import path, re_path  # noqa: E402
 
 from apps.accounts.consumers import MemberConsumer  # noqa: E402
 from apps.common.sockets import set_server_loop  # noqa: E402
@@ -19,7 +20,10 @@ from apps.common.sockets import set_server_loop  # noqa: E402
 HTTP_THREAD_COUNT = 4
 
 http_application = WSGIMiddleware(wsgi_application, workers=HTTP_THREAD_COUNT)
-socket_routes: list[Any] = [path("ws", MemberConsumer.as_asgi())]  # type: ignore[arg-type]
+socket_routes: list[Any] = [
+    path("ws", MemberConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
+]
 socket_application = URLRouter(socket_routes)
 
 

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 from config.installed_apps import DOMAIN_APPS
 
@@ -72,11 +73,15 @@ if DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3":
         "timeout": 20,
         "init_command": "PRAGMA journal_mode=WAL",
     }
+else:
+    # Without the check, each thread's first request after a PostgreSQL restart fails.
+    DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+    DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 if env.str("SOURCE_DATABASE_URL", ""):
     DATABASES["source"] = env.db_url("SOURCE_DATABASE_URL")
 
 MEDIA_ROOT = DATA_DIRECTORY / "media"
-MEDIA_URL: str = env.str("MEDIA_URL", f"{PUBLIC_BASE_URL}/media/")
+MEDIA_URL: str = env.str("MEDIA_URL", f"{PUBLIC_BASE_URL}/media").rstrip("/") + "/"
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.files.storage.FileSystemStorage",
@@ -91,9 +96,15 @@ if s3_bucket_name := env.str("S3_BUCKET_NAME", ""):
             "endpoint_url": env.str("S3_ENDPOINT_URL"),
             "access_key": env.str("S3_ACCESS_KEY"),
             "secret_key": env.str("S3_SECRET_KEY"),
+            # Python 3.11 does not know WebP's media type, and a stored image never changes.
+            "object_parameters": {
+                "ContentType": "image/webp",
+                "CacheControl": "public, max-age=31536000, immutable",
+            },
         },
     }
-    MEDIA_URL = env.str("MEDIA_URL")
+    if not env.str("MEDIA_URL", ""):
+        raise ImproperlyConfigured("S3_BUCKET_NAME needs MEDIA_URL, the bucket's public address.")
 
 DEFAULT_FROM_EMAIL = env.str("FROM_EMAIL")
 EMAIL_TIMEOUT = 15

@@ -4,10 +4,12 @@ from collections.abc import Iterator
 from typing import Any
 
 from django.core.exceptions import ObjectDoesNotExist, SuspiciousOperation
+from django.db import IntegrityError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 
+from apps.common.client_ids import IdConflictError, is_primary_key_violation
 from apps.common.errors import ApiError
 from apps.common.schemas import ErrorBody, FieldError
 
@@ -51,6 +53,8 @@ def _convert_exception(exception: Exception) -> ApiError | None:
             return ApiError(404, "not_found", "The resource does not exist.")
         case SuspiciousOperation():
             return ApiError(400, "parse_error", "The request is malformed or past a limit.")
+        case IntegrityError() if is_primary_key_violation(exception):
+            return IdConflictError()
         case APIException():
             return ApiError(exception.status_code, exception.default_code, str(exception.detail))
     return None

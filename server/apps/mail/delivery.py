@@ -2,7 +2,7 @@
 
 import logging
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from django.core import mail
 from django.core.mail.backends.base import BaseEmailBackend
@@ -54,9 +54,14 @@ def _send_email(email: OutgoingEmail, connection: BaseEmailBackend) -> None:
     else:
         try:
             connection.send_messages([build_message(email)])
-        except SMTPRecipientsRefused as error:
-            is_temporary = any(status < 500 for status, _ in error.recipients.values())
-            if is_temporary:
+        except (SMTPRecipientsRefused, SMTPDataError) as error:
+            if _is_temporary_refusal(error):
                 return
             logger.warning("The SMTP server permanently refused email %s.", email.id)
     email.delete()
+
+
+def _is_temporary_refusal(error: SMTPRecipientsRefused | SMTPDataError) -> bool:
+    if isinstance(error, SMTPDataError):
+        return error.smtp_code < 500
+    return any(status < 500 for status, _ in error.recipients.values())

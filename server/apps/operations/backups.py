@@ -11,6 +11,7 @@ from django.core.files import File
 from django.core.files.storage import default_storage
 from django.core.management.base import CommandError
 from django.db import connection
+from psycopg.conninfo import make_conninfo
 
 DATABASE_FILE_NAMES = {"sqlite": "database.sqlite3", "postgresql": "database.pgdump"}
 IMAGE_DIRECTORY_NAME = "images"
@@ -22,13 +23,14 @@ def create_backup(output_directory: Path) -> None:
         raise CommandError(f"{output_directory} already exists.")
     # The rename at the end keeps an interrupted backup from looking complete.
     partial_directory = output_directory.with_name(f"{output_directory.name}.partial")
-    image_directory = partial_directory / IMAGE_DIRECTORY_NAME
+    if partial_directory.exists():
+        raise CommandError(f"{partial_directory} is a running or killed backup. Wait or remove it.")
     partial_directory.mkdir(mode=0o700, parents=True)
-    image_directory.mkdir()
-    # The first pass saves images deleted after the snapshot, the second those added before it.
-    _download_new_images(image_directory)
-    _dump_database(partial_directory / DATABASE_FILE_NAMES[connection.vendor])
-    _download_new_images(image_directory)
+    try:
+        _write_backup(partial_directory)
+    except BaseException:
+        shutil.rmtree(partial_directory)
+        raise
     partial_directory.rename(output_directory)
 
 
@@ -43,6 +45,15 @@ def restore_backup(backup_directory: Path) -> None:
         with image_path.open("rb") as file:
             default_storage.save(f"{IMAGE_DIRECTORY_NAME}/{image_path.name}", File(file))
     _load_database(database_path)
+
+
+def _write_backup(directory: Path) -> None:
+    image_directory = directory / IMAGE_DIRECTORY_NAME
+    image_directory.mkdir()
+    # The first pass saves images deleted after the snapshot, the second those added before it.
+    _download_new_images(image_directory)
+    _dump_database(directory / DATABASE_FILE_NAMES[connection.vendor])
+    _download_new_images(image_directory)
 
 
 def _download_new_images(image_directory: Path) -> None:
@@ -86,8 +97,10 @@ def _run_postgresql_tool(tool_name: str, *arguments: str) -> None:
         raise CommandError(f"{tool_name} is not on PATH. Install the PostgreSQL client tools.")
     database = connection.settings_dict
     variables = {f"PG{name}": database[name] for name in ("HOST", "PORT", "USER", "PASSWORD")}
+    # OPTIONS holds the query of DATABASE_URL, such as sslmode.
+    connection_string = make_conninfo(dbname=database["NAME"], **database["OPTIONS"])
     result = subprocess.run(
-        [tool_name, f"--dbname={database['NAME']}", *arguments],
+        [tool_name, f"--dbname={connection_string}", *arguments],
         env={**os.environ, **{name: str(value) for name, value in variables.items() if value}},
         capture_output=True,
         text=True,

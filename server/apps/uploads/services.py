@@ -10,6 +10,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.client_ids import IdConflictError
 from apps.common.codes import generate_id
 from apps.common.errors import ApiError
 from apps.uploads.encoding import SIZES, encode_image_sizes
@@ -28,7 +29,7 @@ def create_upload(*, owner: User, file: IO[bytes], upload_id: str | None = None)
             default_storage.save(get_file_name(upload_id, size_name), ContentFile(content))
     upload, _ = Upload.objects.get_or_create(id=upload_id, defaults={"owner": owner})
     if upload.owner_id != owner.id:
-        raise ApiError(409, "id_conflict", f"id {upload_id} is already in use.")
+        raise IdConflictError
     return upload
 
 

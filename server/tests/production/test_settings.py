@@ -39,3 +39,13 @@ def test_server_imports_no_development_module(idle_stack):
     )
 
     assert idle_stack.run_command("shell", "--verbosity", "0", "--command", script).strip() == "[]"
+
+
+def test_media_url_gets_its_final_slash(idle_stack):
+    script = "from django.conf import settings; print(settings.MEDIA_URL)"
+
+    output = idle_stack.run_command(
+        "shell", "--verbosity", "0", "--command", script, MEDIA_URL="https://damga.test/photos"
+    )
+
+    assert output.strip() == "https://damga.test/photos/"

@@ -9,7 +9,7 @@ from apps.accounts.models import User
 from apps.businesses.indexing import update_search_index
 from apps.businesses.models import Business, BusinessPhoto, BusinessStatus, Membership, Role
 from apps.businesses.plans import lock_business
-from apps.common.codes import generate_id
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.opening_hours import OpeningHours, build_empty_opening_hours
 from apps.common.text import get_sort_key, split_folded_words
@@ -66,10 +66,8 @@ def create_business(
     *, user: User, profile: BusinessProfile, status: BusinessStatus, business_id: str | None
 ) -> Business:
     """Create a business without a team. `user` uploaded its photos."""
-    if business_id and Business.objects.filter(id=business_id).exists():
-        raise ApiError(409, "id_conflict", f"A business with id {business_id} already exists.")
+    business = Business(id=claim_id(Business, business_id), status=status)
     check_attachable_uploads(user=user, upload_ids=profile.photo_ids)
-    business = Business(id=business_id or generate_id(), status=status)
     _assign_profile(business, profile)
     business.save(force_insert=True)
     _create_gallery(business, profile.photo_ids)

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from smtplib import SMTPDataError, SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import patch
 
 import pytest
@@ -46,6 +46,17 @@ def test_permanently_refused_recipient_is_not_retried():
         send_email_batch()
 
     assert not OutgoingEmail.objects.exists()
+
+
+@pytest.mark.parametrize(("smtp_code", "expected_queued_count"), [(451, 1), (554, 0)])
+def test_refused_message_does_not_hold_up_the_batch(smtp_code, expected_queued_count):
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+    queue_email(recipient="ece@example.com", content=CONTENT)
+
+    with fail_sending([SMTPDataError(smtp_code, b"Refused"), 1]):
+        send_email_batch()
+
+    assert OutgoingEmail.objects.count() == expected_queued_count
 
 
 def test_service_email_is_sent_before_older_bulk_email(mailoutbox):

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
+from apps.common.client_ids import check_unused_ids
 from apps.common.codes import generate_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
@@ -12,7 +13,6 @@ from apps.menus.choices import MenuKind
 from apps.menus.models import Combo, ComboLine, MenuSize
 from apps.menus.selectors.editor_menu import get_combo
 from apps.menus.services.changes import mark_menu_changed
-from apps.menus.services.ids import check_unused_ids
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -6,6 +6,7 @@ from django.db.models import F
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
+from apps.common.client_ids import check_unused_ids
 from apps.common.codes import generate_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
@@ -14,7 +15,6 @@ from apps.menus.choices import DietTag
 from apps.menus.models import MenuItem, MenuSize
 from apps.menus.selectors.editor_menu import get_item, get_section, get_size
 from apps.menus.services.changes import mark_menu_changed
-from apps.menus.services.ids import check_unused_ids
 from apps.menus.services.positions import apply_order, get_next_position
 
 

@@ -4,6 +4,7 @@ from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
+from apps.common.client_ids import check_unused_ids
 from apps.common.codes import generate_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
@@ -11,7 +12,6 @@ from apps.menus.choices import Course, MenuKind
 from apps.menus.models import MenuSection
 from apps.menus.selectors.editor_menu import get_section
 from apps.menus.services.changes import mark_menu_changed
-from apps.menus.services.ids import check_unused_ids
 from apps.menus.services.positions import apply_order, get_next_position
 
 
