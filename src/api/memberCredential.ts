@@ -1,5 +1,6 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {getPlatformServices} from '../services/platformServices';
+import {readKeychainValue} from '../services/readKeychainValue';
 import {useAccountId} from '../store/sessionSlice';
 import {api, type Schemas} from './client';
 
@@ -17,8 +18,7 @@ async function loadCredential(
   signal: AbortSignal,
 ): Promise<MemberCredential> {
   const {keychain} = getPlatformServices();
-  const json = await keychain.getItem(KEYCHAIN_KEY);
-  const stored = json === null ? null : (JSON.parse(json) as StoredCredential);
+  const stored = await readKeychainValue<StoredCredential>(KEYCHAIN_KEY);
   if (stored?.accountId === accountId) {
     return stored.credential;
   }

@@ -1,21 +1,27 @@
 import {ApiError, hasErrorStatus} from './ApiError';
 import {sendHttpRequest, type HttpRequest} from './httpClient';
-import {getAccessToken, getAccountId, replaceAccessToken} from './session';
+import {
+  getAccessToken,
+  getAccountId,
+  getAuthenticatedAccountId,
+  replaceAccessToken,
+} from './session';
 
 /**
  * Sends `request` as `accountId`, and once more with a new token after a 401.
- * It is never sent with the token of an account that signed in meanwhile.
+ * Once that account's session has ended, it is not sent at all: neither as the
+ * next account, nor as a guest, whose response would replace the member's data.
  */
 export async function sendApiRequest<Result>(
   request: HttpRequest,
   accountId: string | null = getAccountId(),
 ): Promise<Result> {
   const sendWithToken = (token: string | undefined) => {
-    if (token && getAccountId() !== accountId) {
+    if (accountId && getAuthenticatedAccountId() !== accountId) {
       throw new ApiError({
         status: 401,
         code: 'not_authenticated',
-        message: `The account changed before ${request.url} was sent.`,
+        message: `The session ended before ${request.url} was sent.`,
       });
     }
     return sendHttpRequest<Result>(request, token);

@@ -1,9 +1,14 @@
 import type {components} from '../api/schema.generated';
-import {setSession} from '../store/sessionSlice';
+import {
+  selectAuthenticatedAccountId,
+  setAccountId,
+  setIsExpired,
+} from '../store/sessionSlice';
 import {store} from '../store/store';
 import {hasErrorStatus} from './ApiError';
 import {sendHttpRequest} from './httpClient';
 import {getPlatformServices} from './platformServices';
+import {readKeychainValue} from './readKeychainValue';
 import {removeStoredWrites} from './writeQueue/writeStorage';
 
 type Tokens = components['schemas']['Tokens'];
@@ -27,19 +32,18 @@ export function getAccountId(): string | null {
   return store.getState().session.accountId;
 }
 
+export function getAuthenticatedAccountId(): string | null {
+  return selectAuthenticatedAccountId(store.getState());
+}
+
+export function isSessionExpired(): boolean {
+  return store.getState().session.isExpired;
+}
+
 export async function restoreSession(): Promise<void> {
-  // Android can lose its keystore key. The member then signs in again.
-  const json = await getPlatformServices()
-    .keychain.getItem(KEYCHAIN_KEY)
-    .catch(error => {
-      console.warn('Failed to read the session from the keychain.', error);
-      return null;
-    });
-  credentials = json === null ? null : (JSON.parse(json) as Credentials);
+  credentials = await readKeychainValue<Credentials>(KEYCHAIN_KEY);
   activeRefresh = null;
-  store.dispatch(
-    setSession({accountId: credentials?.accountId ?? null, isExpired: false}),
-  );
+  store.dispatch(setAccountId(credentials?.accountId ?? null));
 }
 
 export async function startSession(
@@ -47,7 +51,11 @@ export async function startSession(
   tokens: Tokens,
 ): Promise<void> {
   await saveCredentials(accountId, tokens);
-  store.dispatch(setSession({accountId, isExpired: false}));
+  store.dispatch(
+    accountId === getAccountId()
+      ? setIsExpired(false)
+      : setAccountId(accountId),
+  );
 }
 
 /**
@@ -55,21 +63,28 @@ export async function startSession(
  * stay in storage for its next sign-in unless `isAccountDeleted`.
  */
 export async function signOut({isAccountDeleted = false} = {}): Promise<void> {
-  if (!credentials) {
+  const accountId = getAccountId();
+  const refreshToken = credentials?.refreshToken;
+  if (!accountId) {
     return;
   }
-  const {accountId, refreshToken} = credentials;
-  await endSession({isExpired: false});
+  credentials = null;
+  store.dispatch(setAccountId(null));
   if (isAccountDeleted) {
     await removeStoredWrites(accountId);
-    return;
+  } else if (refreshToken) {
+    revokeSession(refreshToken);
   }
+  await getPlatformServices().keychain.removeItem(KEYCHAIN_KEY);
+}
+
+function revokeSession(refreshToken: string) {
   sendHttpRequest({
     method: 'post',
     url: '/api/v1/auth/sign-out',
     body: {refresh_token: refreshToken},
   }).catch(() => {
-    // The tokens are already erased, and the server's session row expires.
+    // The phone erases the tokens, and the server's session row expires.
   });
 }
 
@@ -118,7 +133,7 @@ async function refreshCredentials(staleCredentials: Credentials) {
       throw error;
     }
     if (isSameSession()) {
-      await endSession({isExpired: true});
+      await expireSession();
     }
   }
 }
@@ -141,8 +156,8 @@ async function saveCredentials(accountId: string, tokens: Tokens) {
   }
 }
 
-async function endSession({isExpired}: {isExpired: boolean}) {
+async function expireSession() {
   credentials = null;
-  store.dispatch(setSession({accountId: null, isExpired}));
+  store.dispatch(setIsExpired(true));
   await getPlatformServices().keychain.removeItem(KEYCHAIN_KEY);
 }

@@ -1,9 +1,14 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
+import {selectAuthenticatedAccountId} from '../store/sessionSlice';
 import {subscribeToState} from '../store/store';
 import {getBackoffDelayMs} from './backoff';
 import {buildApiUrl, REQUEST_TIMEOUT_MS} from './httpClient';
-import {getAccessToken, getAccountId, replaceAccessToken} from './session';
+import {
+  getAccessToken,
+  getAuthenticatedAccountId,
+  replaceAccessToken,
+} from './session';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
@@ -75,7 +80,7 @@ export function startSocketClient(): () => void {
   function reconnect() {
     disconnect();
     if (
-      getAccountId() &&
+      getAuthenticatedAccountId() &&
       onlineManager.isOnline() &&
       focusManager.isFocused()
     ) {
@@ -115,7 +120,7 @@ export function startSocketClient(): () => void {
   }
 
   const stopFunctions = [
-    subscribeToState(state => state.session.accountId, reconnect),
+    subscribeToState(selectAuthenticatedAccountId, reconnect),
     onlineManager.subscribe(reconnect),
     focusManager.subscribe(reconnect),
     disconnect,

@@ -44,6 +44,14 @@ export async function startServices(
     startSocketClient(),
     subscribeToState(state => state.session.accountId, loadWriteQueue),
     subscribeToState(
+      state => state.session.isExpired,
+      isExpired => {
+        if (!isExpired) {
+          queryClient.invalidateQueries();
+        }
+      },
+    ),
+    subscribeToState(
       state => state.preferences.language,
       // Responses contain text in the language of the request.
       () =>

@@ -4,7 +4,10 @@ import {useSelector} from 'react-redux';
 interface SessionState {
   /** `null` for a guest. */
   accountId: string | null;
-  /** The server ended the session; the member did not sign out. */
+  /**
+   * The server ended the session. The account stays on screen, with its open
+   * forms, until the member signs in again or continues as a guest.
+   */
   isExpired: boolean;
 }
 
@@ -14,11 +17,26 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    setSession: (_state, action: PayloadAction<SessionState>) => action.payload,
+    setAccountId: (_state, action: PayloadAction<string | null>) => ({
+      accountId: action.payload,
+      isExpired: false,
+    }),
+    setIsExpired: (state, action: PayloadAction<boolean>) => {
+      state.isExpired = action.payload;
+    },
   },
 });
 
-export const {setSession} = sessionSlice.actions;
+export const {setAccountId, setIsExpired} = sessionSlice.actions;
+
+/** Returns the account that requests can be sent as. */
+export function selectAuthenticatedAccountId({
+  session,
+}: {
+  session: SessionState;
+}): string | null {
+  return session.isExpired ? null : session.accountId;
+}
 
 export function useAccountId(): string | null {
   return useSelector(

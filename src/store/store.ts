@@ -26,6 +26,12 @@ export const store = configureStore({
     replaceState.match(action)
       ? action.payload
       : combinedReducer(state, action),
+  // The development checks stay on, without their warning on a busy machine.
+  middleware: getDefaultMiddleware =>
+    getDefaultMiddleware({
+      immutableCheck: {warnAfter: Infinity},
+      serializableCheck: {warnAfter: Infinity},
+    }),
 });
 
 /** Calls `listener` whenever `selector` returns a new value. */

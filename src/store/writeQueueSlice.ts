@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {PickedFile} from '../platform/types';
-import {setSession} from './sessionSlice';
+import {setAccountId} from './sessionSlice';
 
 export interface SerializedRequest {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -14,6 +14,8 @@ export interface SerializedRequest {
 export interface PendingUpload {
   id: string;
   file: PickedFile;
+  /** The file stays listed, because the server deletes a photo that is never attached. */
+  isUploaded?: boolean;
 }
 
 export interface SerializedApiError {
@@ -92,7 +94,7 @@ export const writeQueueSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(setSession, () => initialState);
+    builder.addCase(setAccountId, () => initialState);
   },
 });
 

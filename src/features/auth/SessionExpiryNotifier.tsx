@@ -1,33 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useEffect} from 'react';
 
-import {useToast} from '../../components/Toast';
 import {useAppSelector} from '../../store/hooks';
 
-/** Tells the member when the server has ended their session. */
+/** Opens sign-in above the current screen, which keeps its input, when the server ends the session. */
 export function SessionExpiryNotifier() {
-  const {t} = useTranslation(['app', 'common']);
   const navigation = useNavigation();
-  const showToast = useToast();
   const isExpired = useAppSelector(state => state.session.isExpired);
-
-  const showExpiryToast = useEffectEvent(() =>
-    showToast({
-      tone: 'warning',
-      message: t('errors.session_expired'),
-      action: {
-        label: t('common:actions.signIn'),
-        onPress: () => navigation.navigate('SignIn'),
-      },
-    }),
-  );
 
   useEffect(() => {
     if (isExpired) {
-      showExpiryToast();
+      navigation.navigate('SignIn');
     }
-  }, [isExpired]);
+  }, [isExpired, navigation]);
 
   return null;
 }

@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 
-import {useUpdateAccount, type Account} from '../../api/account';
+import {useAccount, useUpdateAccount, type Account} from '../../api/account';
 import {getLanguage} from '../../i18n/i18n';
+import {isSessionExpired, signOut} from '../../services/session';
 import {settleDeferredAction} from '../../services/useMemberAction';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {updatePreferences} from '../../store/preferencesSlice';
@@ -9,9 +10,18 @@ import {CodeStep} from './components/CodeStep';
 import {EmailStep} from './components/EmailStep';
 import {WelcomeStep} from './components/WelcomeStep';
 
+/** Leaving without signing in turns an expired session into a guest's. */
+function handleScreenClose() {
+  if (isSessionExpired()) {
+    signOut();
+  }
+  settleDeferredAction();
+}
+
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const [step, setStep] = useState<'email' | 'code' | 'welcome'>('email');
-  const [email, setEmail] = useState('');
+  const previousAccount = useAccount().data;
+  const [email, setEmail] = useState(previousAccount?.email ?? '');
   const dispatch = useAppDispatch();
   const updateAccount = useUpdateAccount();
   const guestInterests = useAppSelector(
@@ -19,7 +29,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   );
   const close = () => navigation.goBack();
 
-  useEffect(() => settleDeferredAction, []);
+  useEffect(() => handleScreenClose, []);
 
   async function adoptGuestPreferences(account: Account) {
     if (account.interests.length === 0 && guestInterests.length > 0) {

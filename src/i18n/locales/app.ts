@@ -56,6 +56,7 @@ const en = {
     validation_failed: 'Some of the details need correcting.',
     rate_limited: 'That was too many tries. Wait a little and try again.',
     version_conflict: 'Someone else changed this after you started editing.',
+    id_conflict: 'This has already been saved.',
     upload_failed: 'The photo couldn’t be uploaded.',
     upload_not_found: 'The photo is missing. Add it again.',
     image_unreadable:
@@ -124,6 +125,7 @@ const tr: typeof en = {
     validation_failed: 'Bazı bilgileri düzeltmen gerekiyor.',
     rate_limited: 'Çok sık denedin. Biraz bekleyip tekrar dene.',
     version_conflict: 'Sen düzenlerken başka biri bunu değiştirdi.',
+    id_conflict: 'Bu zaten kaydedilmiş.',
     upload_failed: 'Fotoğraf yüklenemedi.',
     upload_not_found: 'Fotoğraf bulunamadı. Yeniden ekle.',
     image_unreadable:

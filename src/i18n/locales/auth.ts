@@ -24,6 +24,11 @@ const en = {
     resent: 'A new code is on its way',
     changeEmail: 'Use another address',
   },
+  expired: {
+    title: 'Your session has ended',
+    message:
+      'Sign in again to carry on where you left off. What you typed is still there.',
+  },
   welcome: {
     title: 'Welcome!',
     intro:
@@ -75,6 +80,11 @@ const tr: typeof en = {
     resendIn: 'Yeni kod için {{seconds}} sn',
     resent: 'Yeni kodun yolda',
     changeEmail: 'Başka adres kullan',
+  },
+  expired: {
+    title: 'Oturumun sona erdi',
+    message:
+      'Yeniden giriş yap, kaldığın yerden devam et. Yazdıkların duruyor.',
   },
   welcome: {
     title: 'Hoş geldin!',

@@ -12,7 +12,7 @@ import {documentPicker, imagePicker} from './filePickers';
 import {Gradient} from './Gradient';
 import {haptics} from './haptics';
 import {keychain} from './keychain';
-import {links} from './links';
+import {createLinks} from './links';
 import {locationService} from './location';
 import {MapView} from './MapView';
 import {createNetwork} from './network';
@@ -40,7 +40,7 @@ export function createNativeServices({
     imagePicker,
     documentPicker,
     sharing,
-    links,
+    links: createLinks(),
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetwork(configuration.apiBaseUrl),
     directionsPlatform: Platform.OS === 'ios' ? 'apple' : 'google',

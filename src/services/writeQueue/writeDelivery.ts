@@ -19,16 +19,18 @@ export async function deliverWrite(
   accountId: string,
   write: QueuedWrite,
 ): Promise<DeliveryResult> {
-  let remainingUploads = write.uploads;
+  let {uploads} = write;
   try {
-    for (const upload of write.uploads) {
+    for (const upload of uploads.filter(({isUploaded}) => !isUploaded)) {
       await uploadFile(upload, accountId);
-      remainingUploads = remainingUploads.slice(1);
-      await updateStoredWrite(accountId, write.id, {uploads: remainingUploads});
+      uploads = uploads.map(other =>
+        other === upload ? {...upload, isUploaded: true} : other,
+      );
+      await updateStoredWrite(accountId, write.id, {uploads});
     }
     await sendWriteRequest(accountId, write);
   } catch (error) {
-    const isUploadFailure = remainingUploads.length > 0;
+    const isUploadFailure = uploads.some(({isUploaded}) => !isUploaded);
     const changes = getFailureChanges(write, error, isUploadFailure);
     await updateStoredWrite(accountId, write.id, changes);
     return changes.status === 'failed' || changes.retryAt

@@ -87,6 +87,19 @@ export function enqueueWrite(newWrite: NewWrite): Promise<void> {
   ]);
 }
 
+function resetFailedWrite(write: QueuedWrite): QueuedWrite {
+  const arePhotosPurged = write.error?.code === 'upload_not_found';
+  return {
+    ...write,
+    status: 'pending',
+    error: undefined,
+    serverErrorCount: 0,
+    uploads: arePhotosPurged
+      ? write.uploads.map(upload => ({...upload, isUploaded: false}))
+      : write.uploads,
+  };
+}
+
 /** Queues a failed write again. After a version conflict it overwrites the newer edit. */
 export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
   const version = getConflictingVersion(failedWrite);
@@ -96,12 +109,7 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
       : rebaseWrites(writes, failedWrite, version)
     ).map(write =>
       write.id === failedWrite.id && write.status === 'failed'
-        ? {
-            ...write,
-            status: 'pending',
-            error: undefined,
-            serverErrorCount: 0,
-          }
+        ? resetFailedWrite(write)
         : write,
     ),
   );

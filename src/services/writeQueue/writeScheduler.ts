@@ -1,9 +1,10 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
+import {selectAuthenticatedAccountId} from '../../store/sessionSlice';
 import {store, subscribeToState} from '../../store/store';
 import {setActiveWriteId} from '../../store/writeQueueSlice';
 import {getBackoffDelayMs} from '../backoff';
-import {getAccountId} from '../session';
+import {getAuthenticatedAccountId} from '../session';
 import {deliverWrite, type DeliveryResult} from './writeDelivery';
 import {getNextWrite, isRateLimited} from './writeOrdering';
 
@@ -18,7 +19,7 @@ export function startWriteScheduler(): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function sendNextWrite() {
-    const accountId = getAccountId();
+    const accountId = getAuthenticatedAccountId();
     if (isStopped || isSending || !accountId || !onlineManager.isOnline()) {
       return;
     }
@@ -62,6 +63,7 @@ export function startWriteScheduler(): () => void {
 
   const stopFunctions = [
     subscribeToState(state => state.writeQueue.writes, sendNextWrite),
+    subscribeToState(selectAuthenticatedAccountId, sendNextWrite),
     onlineManager.subscribe(sendNextWrite),
     focusManager.subscribe(sendNextWrite),
   ];

@@ -2,17 +2,19 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {useRequestCode} from '../../../api/auth';
+import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormError} from '../../../components/form/FormError';
 import {TextField} from '../../../components/form/TextField';
 import {useZodForm} from '../../../components/form/useZodForm';
+import {MemberBenefits} from '../../../components/MemberBenefits';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
 import {isTransientError} from '../../../services/ApiError';
 import {useApiErrors} from '../../../services/useApiErrors';
+import {useAppSelector} from '../../../store/hooks';
 import {emailSchema} from '../../../utils/emailSchema';
 import {LegalLinks} from './LegalLinks';
-import {MemberBenefits} from '../../../components/MemberBenefits';
 import {StepHeading} from './StepHeading';
 
 const emailFormSchema = z.object({email: emailSchema});
@@ -32,6 +34,7 @@ export function EmailStep({
   const {setFormErrors} = useApiErrors();
   const requestCode = useRequestCode();
   const form = useZodForm(emailFormSchema, {email: initialEmail});
+  const isExpired = useAppSelector(state => state.session.isExpired);
   const isUnreachable = isTransientError(requestCode.error);
 
   const submit = form.handleSubmit(({email}) =>
@@ -51,7 +54,7 @@ export function EmailStep({
             isLoading={requestCode.isPending}
             onPress={submit}
           />
-          {isUnreachable && (
+          {(isUnreachable || isExpired) && (
             <Button
               variant="secondary"
               label={t('email.continueAsGuest')}
@@ -66,6 +69,14 @@ export function EmailStep({
         title={t('email.title')}
         intro={t('email.intro')}
       />
+      {isExpired && (
+        <Banner
+          tone="accent"
+          icon="account-clock-outline"
+          title={t('expired.title')}
+          message={t('expired.message')}
+        />
+      )}
       <TextField
         control={form.control}
         name="email"
@@ -81,7 +92,7 @@ export function EmailStep({
       />
       <FormError control={form.control} />
       {!isUnreachable && <OfflineBanner message={t('email.offline')} />}
-      <MemberBenefits />
+      {!isExpired && <MemberBenefits />}
       <LegalLinks />
     </Screen>
   );

@@ -12,13 +12,17 @@ import {getConflictingVersion} from '../../../services/writeQueue/writeVersions'
 import {useAppSelector} from '../../../store/hooks';
 import type {QueuedWrite} from '../../../store/writeQueueSlice';
 import {createStyles} from '../../../theme/createStyles';
-import {getEnteredText} from '../enteredText';
+import {EnteredInput} from './EnteredInput';
 import {WriteActions} from './WriteActions';
 import {WriteStatusBadge, type DisplayStatus} from './WriteStatusBadge';
 
 interface WriteCardProps {
   write: QueuedWrite;
   isBlocked: boolean;
+}
+
+function getNextUpload(write: QueuedWrite) {
+  return write.uploads.find(upload => !upload.isUploaded);
 }
 
 function getDisplayStatus(
@@ -29,7 +33,7 @@ function getDisplayStatus(
     return getConflictingVersion(write) === undefined ? 'failed' : 'conflict';
   }
   if (isActive) {
-    return write.uploads.length > 0 ? 'uploading' : 'sending';
+    return getNextUpload(write) ? 'uploading' : 'sending';
   }
   return isBlocked ? 'blocked' : 'waiting';
 }
@@ -42,10 +46,9 @@ export function WriteCard({write, isBlocked}: WriteCardProps) {
     state => state.writeQueue.activeWriteId === write.id,
   );
   const uploadProgress = useAppSelector(
-    state => state.writeQueue.uploadProgress[write.uploads[0]?.id ?? ''],
+    state => state.writeQueue.uploadProgress[getNextUpload(write)?.id ?? ''],
   );
   const status = getDisplayStatus({write, isBlocked}, isActive);
-  const enteredText = getEnteredText(write.request.body);
 
   return (
     <Card style={styles.card}>
@@ -59,12 +62,7 @@ export function WriteCard({write, isBlocked}: WriteCardProps) {
         </Text>
       )}
       {isBlocked && <Text color="textSecondary">{t('blockedHint')}</Text>}
-      {write.error && enteredText !== '' && (
-        <View style={styles.input}>
-          <Text variant="overline">{t('yourInput')}</Text>
-          <Text selectable>{enteredText}</Text>
-        </View>
-      )}
+      <EnteredInput body={write.request.body} />
       {write.uploads.length > 0 && (
         <View style={styles.row}>
           {write.uploads.map(({id, file}) => (
@@ -83,13 +81,7 @@ export function WriteCard({write, isBlocked}: WriteCardProps) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const useStyles = createStyles(({spacing}) => ({
   card: {gap: spacing.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  input: {
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.background,
-  },
 }));
