@@ -1,46 +1,38 @@
 import type {Page} from '@playwright/test';
 
+import {fetchLatte} from './support/demoMenu';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
+import {
+  editLattePrice,
+  editName,
+  followAndUnfollow,
+  saveReview,
+  toggleFavourites,
+  type Place,
+} from './support/mixedWrites';
 import {waitForStoredCache} from './support/offline';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 import type {TestApp} from './support/TestApp';
 import type {Account, TestServer} from './support/TestServer';
 
-const PLACE_COUNT = 3;
-const TOGGLES_PER_BATCH = 9;
+const PLACE_COUNT = 4;
 
-interface Place {
-  id: string;
-  name: string;
-}
-
-/** Makes ten writes and returns their request lines in order. */
-async function makeWrites(app: TestApp, places: Place[], displayName: string) {
-  const {page} = app;
-  const requestLines: string[] = [];
-  await app.openLink('/places');
-  for (let index = 0; index < TOGGLES_PER_BATCH; index += 1) {
-    const {id, name} = places[index % places.length]!;
-    const addButton = page.getByRole('button', {name: `Add ${name} to`});
-    const removeButton = page.getByRole('button', {
-      name: `Remove ${name} from`,
-    });
-    await addButton.or(removeButton).waitFor();
-    const isFavourite = await removeButton.isVisible();
-    await (isFavourite ? removeButton : addButton).click();
-    await expect(isFavourite ? addButton : removeButton).toBeVisible();
-    requestLines.push(
-      `${isFavourite ? 'DELETE' : 'PUT'} /api/v1/me/favourites/place/${id}`,
-    );
-  }
-
-  await app.openLink('/profile');
-  await page.getByRole('button', {name: 'Your name'}).click();
-  await page.getByRole('textbox', {name: 'Name'}).fill(displayName);
-  await page.getByRole('button', {name: 'Save'}).click();
-  await expect(page.getByRole('textbox')).toBeHidden();
-  return [...requestLines, 'PATCH /api/v1/me'];
+/** Makes ten writes of five kinds and returns their request lines in order. */
+async function makeWrites(
+  app: TestApp,
+  places: Place[],
+  latteId: string,
+  batchNumber: number,
+) {
+  return [
+    ...(await toggleFavourites(app, places)),
+    ...(await editLattePrice(app, latteId, 700 + batchNumber)),
+    ...(await followAndUnfollow(app)),
+    ...(await saveReview(app, `Ziyaret ${batchNumber}`)),
+    ...(await editLattePrice(app, latteId, 800 + batchNumber)),
+    ...(await editName(app, `Elif ${batchNumber}`)),
+  ];
 }
 
 /** Reads the idempotency records, which commit in the transaction of their write. */
@@ -56,7 +48,7 @@ print(json.dumps([record.request_line for record in records]))`;
 /** Lets the server apply every fifth write, then drops its response. */
 async function dropResponses(page: Page) {
   let writeCount = 0;
-  await page.route(/\/api\/v1\/me/, async route => {
+  await page.route(/\/api\/v1\//, async route => {
     const isWrite = 'idempotency-key' in route.request().headers();
     if (isWrite && ++writeCount % 5 === 0) {
       await route.fetch();
@@ -105,59 +97,65 @@ async function waitForEmptyQueue(app: TestApp) {
   });
 }
 
-test('fifty writes are applied once and in order through every interruption', async ({
+test('fifty mixed writes are applied once and in order through every interruption', async ({
   openApp,
   server,
 }) => {
   test.slow();
   const {results} = await server.api.get('/places');
   const places = results.slice(0, PLACE_COUNT);
-  // Sign-in would otherwise queue a write that changes the account's language.
+  const latte = await fetchLatte(server);
+  // Otherwise sign-in queues a change of language, and the first follow offers email.
   for (const account of ['member', 'owner'] as const) {
-    await (await server.signIn(account)).patch('/me', {language: 'en'});
+    await (
+      await server.signIn(account)
+    ).patch('/me', {language: 'en', notify_email: true});
   }
   const setupWrites = ['PATCH /api/v1/me'];
   const app = await openApp({
     path: '/places',
-    account: 'member',
+    account: 'owner',
     allowedConsoleMessages: [/ERR_FAILED/],
   });
   const expectedWrites: string[] = [];
-  const makeBatch = async (displayName: string) =>
-    expectedWrites.push(...(await makeWrites(app, places, displayName)));
+  const makeBatch = async (batchNumber: number) =>
+    expectedWrites.push(
+      ...(await makeWrites(app, places, latte.id, batchNumber)),
+    );
   await waitForStoredCache(app.page, places[0].name);
   await waitForStoredCache(app.page, '"favourites","keys"');
   await dropResponses(app.page);
-  await makeBatch('Deniz Bir');
-  await waitForStoredCache(app.page, 'member@damga.test');
+  await makeBatch(1);
+  await waitForStoredCache(app.page, 'owner@damga.test');
 
   await app.goOffline();
-  await makeBatch('Deniz İki');
+  await makeBatch(2);
   await restartOnProfile(app);
-  await makeBatch('Deniz Üç');
+  await makeBatch(3);
 
   await invalidateAccessToken(app.page);
   await restartOnProfile(app);
   await app.goOnline();
-  await makeBatch('Deniz Dört');
+  await makeBatch(4);
 
   await app.goOffline();
-  await makeBatch('Deniz Beş');
+  await makeBatch(5);
   await signOut(app);
   await app.goOnline();
-  await signIn(app, server, 'owner@damga.test');
+  await signIn(app, server, 'member@damga.test');
   await waitForEmptyQueue(app);
   await app.openLink('/profile');
   await signOut(app);
-  await signIn(app, server, 'member@damga.test');
+  await signIn(app, server, 'owner@damga.test');
   await waitForEmptyQueue(app);
 
   expect(expectedWrites).toHaveLength(50);
-  expect(readAppliedWrites(server, 'member@damga.test')).toEqual([
+  expect(readAppliedWrites(server, 'owner@damga.test')).toEqual([
     ...setupWrites,
     ...expectedWrites,
   ]);
-  expect(readAppliedWrites(server, 'owner@damga.test')).toEqual(setupWrites);
+  expect(readAppliedWrites(server, 'member@damga.test')).toEqual(setupWrites);
+  expect((await fetchLatte(server)).sizes[1].price_kurus).toBe(80_500);
 });
 
 test('an offline edit with a photo meets a newer edit, and the owner keeps theirs', async ({

@@ -1,4 +1,6 @@
 import {defineScene} from '../support/scenes';
+import {getWrongCode} from '../support/signIn';
+import {getUnsubscribePath} from '../support/unsubscribe';
 
 defineScene('privacy', async ({openApp, selectText, capture}) => {
   const path = '/settings/privacy';
@@ -20,4 +22,28 @@ defineScene('privacy', async ({openApp, selectText, capture}) => {
     .getByText(selectText('Open the team', 'Ekibi aç'))
     .waitFor();
   await capture('sole-owner');
+});
+
+defineScene('privacy pages', async ({openApp, server, selectText, capture}) => {
+  const {page} = await openApp({allowedConsoleMessages: [/400/]});
+  const query = `?lang=${selectText('en', 'tr')}`;
+  const submitForm = () => page.getByRole('button').click();
+
+  await page.goto(server.baseUrl + getUnsubscribePath(server) + query);
+  await capture('unsubscribe');
+  await submitForm();
+  await capture('unsubscribed');
+
+  await page.goto(`${server.baseUrl}/delete-account${query}`);
+  await capture('delete-account');
+  await page.getByRole('textbox').fill('member@damga.test');
+  await submitForm();
+  const code = await server.readSignInCode('member');
+  await page.getByRole('textbox').last().fill(getWrongCode(code));
+  await submitForm();
+  await page.getByRole('alert').waitFor();
+  await capture('delete-account-wrong-code');
+  await page.getByRole('textbox').last().fill(code);
+  await submitForm();
+  await capture('account-deleted');
 });
