@@ -16,6 +16,7 @@ def create_program(
     *, business: Business, program_id: str, name: str, reward: str, stamps_needed: int
 ) -> StampProgram:
     business = lock_business(business.id)
+    program_id = claim_id(StampProgram, program_id)
     if business.stamp_programs.count() >= MAX_PROGRAMS_PER_BUSINESS:
         raise ApiError(
             409,
@@ -25,7 +26,7 @@ def create_program(
         )
     check_plan_limit(business, "active_stamp_programs", len(get_running_programs(business)))
     return business.stamp_programs.create(
-        id=claim_id(StampProgram, program_id), name=name, reward=reward, stamps_needed=stamps_needed
+        id=program_id, name=name, reward=reward, stamps_needed=stamps_needed
     )
 
 
