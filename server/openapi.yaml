@@ -202,6 +202,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/admin/businesses/{business_id}/invitations/{invitation_id}:
+    delete:
+      operationId: delete_admin_businesses_business_id_invitations_invitation_id
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      - in: path
+        name: invitation_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - admin
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/admin/businesses/{business_id}/owners:
     post:
       operationId: post_admin_businesses_business_id_owners
@@ -3861,6 +3890,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
+  /api/v1/businesses/{business_id}/withdraw:
+    post:
+      operationId: post_businesses_business_id_withdraw
+      parameters:
+      - in: path
+        name: business_id
+        schema:
+          type: string
+          pattern: ^[0-9a-z]{16}$
+        required: true
+      tags:
+      - businesses
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: ''
   /api/v1/calendar.ics:
     get:
       operationId: get_calendar_ics
@@ -6173,14 +6225,19 @@ components:
           type: string
         plan:
           $ref: '#/components/schemas/Plan'
+        paid_until:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
         owners:
           type: array
           items:
             $ref: '#/components/schemas/BusinessOwner'
-        invited_owner_emails:
+        owner_invitations:
           type: array
           items:
-            type: string
+            $ref: '#/components/schemas/SentInvitation'
       required:
       - id
       - name
@@ -6202,8 +6259,9 @@ components:
       - status
       - status_reason
       - plan
+      - paid_until
       - owners
-      - invited_owner_emails
+      - owner_invitations
       additionalProperties: false
     AdminBusinessSummary:
       type: object
@@ -7012,6 +7070,8 @@ components:
           $ref: '#/components/schemas/SetupChecklist'
         today:
           $ref: '#/components/schemas/TodayFigures'
+        unanswered_review_count:
+          type: integer
         plan_days_left:
           anyOf:
           - type: integer
@@ -7023,6 +7083,7 @@ components:
       required:
       - checklist
       - today
+      - unanswered_review_count
       - plan_days_left
       - campaign_limit
       additionalProperties: false

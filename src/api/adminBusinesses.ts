@@ -16,9 +16,13 @@ import {
   useOptimisticQuery,
   useQueuedWrite,
 } from './queuedWrites';
+import {omitInvitation, type SentInvitation, type Team} from './team';
 import {useCursorQuery} from './useCursorQuery';
 
-export type AdminBusiness = Schemas['AdminBusinessDetail'];
+export type AdminBusiness = Omit<
+  Schemas['AdminBusinessDetail'],
+  'owner_invitations'
+> & {owner_invitations: Team['invitations']};
 export type AdminBusinessSummary = Schemas['AdminBusinessSummary'];
 
 interface StatusDecision {
@@ -28,7 +32,8 @@ interface StatusDecision {
   reason: string;
 }
 
-const adminBusinessKeys = {
+export const adminBusinessKeys = {
+  all: ['adminBusinesses'] as const,
   lists: ['adminBusinesses', 'list'] as const,
   detail: (businessId: string) => ['adminBusinesses', businessId] as const,
 };
@@ -120,6 +125,20 @@ const assignOwnerWrite = defineWrite(
   }),
 );
 
+const revokeOwnerInvitationWrite = defineWrite(
+  'adminBusinesses.revokeInvitation',
+  ({businessId, id, email}: SentInvitation & {businessId: string}) => ({
+    request: buildRequest(
+      'delete',
+      '/api/v1/admin/businesses/{business_id}/invitations/{invitation_id}',
+      {path: {business_id: businessId, invitation_id: id}},
+    ),
+    description: i18n.t('team:writes.revoke', {email}),
+    resourceKey: `invitation:${businessId}:${email}`,
+    invalidates: [adminBusinessKeys.detail(businessId)],
+  }),
+);
+
 const detailUpdates = [
   onWrite(editVenueWrite, applyProfileEdit<AdminBusiness>),
   onWrite(decideWrite, (business: AdminBusiness, {status, reason}) => ({
@@ -129,9 +148,14 @@ const detailUpdates = [
   })),
   onWrite(assignOwnerWrite, (business: AdminBusiness, {email}) => ({
     ...business,
-    invited_owner_emails: [
-      ...new Set([...business.invited_owner_emails, email]),
+    owner_invitations: [
+      ...omitInvitation(business.owner_invitations, email),
+      {email, role: 'owner' as const},
     ],
+  })),
+  onWrite(revokeOwnerInvitationWrite, (business: AdminBusiness, {email}) => ({
+    ...business,
+    owner_invitations: omitInvitation(business.owner_invitations, email),
   })),
 ];
 
@@ -163,7 +187,7 @@ export function useAdminBusinesses(status: BusinessStatus, query: string) {
 }
 
 export function useAdminBusiness(businessId: string) {
-  return useOptimisticQuery(
+  return useOptimisticQuery<AdminBusiness>(
     {
       queryKey: adminBusinessKeys.detail(businessId),
       queryFn: ({signal}) =>
@@ -182,3 +206,5 @@ export const useDecideBusiness = () => useQueuedWrite(decideWrite);
 export const useAddVenue = () => useQueuedWrite(addVenueWrite);
 export const useEditVenue = () => useQueuedWrite(editVenueWrite);
 export const useAssignOwner = () => useQueuedWrite(assignOwnerWrite);
+export const useRevokeOwnerInvitation = () =>
+  useQueuedWrite(revokeOwnerInvitationWrite);

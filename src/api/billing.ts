@@ -2,6 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {usePlatform} from '../platform/PlatformContext';
 import type {BillingTransport} from '../platform/types';
 import {useIsMember} from '../store/sessionSlice';
+import {adminBusinessKeys} from './adminBusinesses';
 import {adminConsoleKeys} from './adminConsole';
 import {api, type Schemas} from './client';
 import {useCursorQuery} from './useCursorQuery';
@@ -74,6 +75,7 @@ function useInvalidateUpgrades(): () => void {
   return () => {
     queryClient.invalidateQueries({queryKey: billingKeys.upgrades});
     queryClient.invalidateQueries({queryKey: adminConsoleKeys.summary});
+    queryClient.invalidateQueries({queryKey: adminBusinessKeys.all});
   };
 }
 

@@ -93,18 +93,21 @@ const removeWrite = defineWrite(
   }),
 );
 
-function omitInvitation(team: Team, email: string): Team['invitations'] {
-  return team.invitations.filter(invitation => invitation.email !== email);
+export function omitInvitation(
+  invitations: Team['invitations'],
+  email: string,
+): Team['invitations'] {
+  return invitations.filter(invitation => invitation.email !== email);
 }
 
 const teamUpdates = [
   onWrite(inviteWrite, (team: Team, {email, role}) => ({
     ...team,
-    invitations: [...omitInvitation(team, email), {email, role}],
+    invitations: [...omitInvitation(team.invitations, email), {email, role}],
   })),
   onWrite(revokeWrite, (team: Team, {email}) => ({
     ...team,
-    invitations: omitInvitation(team, email),
+    invitations: omitInvitation(team.invitations, email),
   })),
   onWrite(changeRoleWrite, (team: Team, {id, role}) => ({
     ...team,

@@ -1,6 +1,6 @@
 from collections import Counter, defaultdict
 from datetime import date, timedelta
-from typing import Any
+from typing import Any, NamedTuple
 
 from django.db.models import QuerySet
 
@@ -9,19 +9,35 @@ from apps.analytics.schemas import PeriodCounts, ReportCard
 from apps.analytics.visits import get_customer_visits
 from apps.businesses.models import Business
 from apps.common.city_time import convert_to_city_time, get_city_today, get_day_start
+from apps.follows.models import Follow
+from apps.loyalty.models import StampEvent
 from apps.loyalty.selectors.cashier import get_effective_stamps
+from apps.vouchers.models import Voucher
+
+
+class CustomerActivity(NamedTuple):
+    stamps: QuerySet[StampEvent]
+    vouchers: QuerySet[Voucher]
+    follows: QuerySet[Follow]
+
+
+def get_customer_activity(business: Business) -> CustomerActivity:
+    """Return the rows that statistics count, which are not those of the business's own team."""
+    team_ids = list(business.memberships.values_list("user_id", flat=True))
+    return CustomerActivity(
+        stamps=get_effective_stamps(business).exclude(user__in=team_ids),
+        vouchers=business.vouchers.exclude(user__in=team_ids),
+        follows=business.follows.exclude(user__in=team_ids),
+    )
 
 
 def get_report_card(business: Business, day_count: int) -> ReportCard:
-    """Cover the `day_count` days that end today. The business's own team is not counted."""
+    """Cover the `day_count` days that end today."""
     start_date = get_city_today() - timedelta(days=day_count - 1)
     dates = [start_date + timedelta(days=offset) for offset in range(day_count)]
     previous_start_date = start_date - timedelta(days=day_count)
 
-    team_ids = list(business.memberships.values_list("user_id", flat=True))
-    stamps = get_effective_stamps(business).exclude(user__in=team_ids)
-    vouchers = business.vouchers.exclude(user__in=team_ids)
-    follows = business.follows.exclude(user__in=team_ids)
+    stamps, vouchers, follows = get_customer_activity(business)
     tap_counts = _get_tap_counts(business, previous_start_date)
 
     def count_rows(rows: QuerySet[Any], time_field: str) -> PeriodCounts:

@@ -58,7 +58,7 @@ def record_payment(*, business_id: str, editor: User, paid_until: date) -> Busin
         action="payment_recorded",
         subject_id=business.id,
         subject_label=business.name,
-        note=paid_until.strftime("%d.%m.%Y"),
+        note=paid_until.isoformat(),
     )
     notify_payment_recorded(business, paid_until=paid_until)
     return business

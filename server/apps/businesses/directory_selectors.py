@@ -15,7 +15,7 @@ from apps.businesses.selectors import (
     build_venue_reference,
     get_listed_businesses,
 )
-from apps.businesses.team_selectors import get_open_invitations
+from apps.businesses.team_selectors import build_sent_invitation, get_open_invitations
 from apps.common.pagination import Page, paginate
 from apps.common.text import split_folded_words
 
@@ -51,8 +51,9 @@ def build_admin_detail(business: Business) -> AdminBusinessDetail:
     return {
         **build_business_detail(business),
         "plan": get_effective_plan(business),
+        "paid_until": business.paid_until,
         "owners": [build_business_owner(owner) for owner in owners],
-        "invited_owner_emails": list(invitations.values_list("email", flat=True)),
+        "owner_invitations": [build_sent_invitation(invitation) for invitation in invitations],
     }
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal, TypedDict
 
 from apps.businesses.models import BusinessCategory, BusinessStatus, Plan, Role
@@ -110,5 +110,6 @@ class BusinessOwner(TypedDict):
 
 class AdminBusinessDetail(BusinessDetail):
     plan: Plan
+    paid_until: date | None
     owners: list[BusinessOwner]
-    invited_owner_emails: list[str]
+    owner_invitations: list[SentInvitation]

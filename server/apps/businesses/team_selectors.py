@@ -6,12 +6,18 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.businesses.models import Business, BusinessStatus, Invitation, Membership, Role
 from apps.businesses.plans import get_effective_plan
-from apps.businesses.schemas import MyBusiness, MyBusinesses, Team
+from apps.businesses.schemas import MyBusiness, MyBusinesses, SentInvitation, Team
 from apps.businesses.selectors import build_venue_reference
 
 
 def get_open_invitations() -> QuerySet[Invitation]:
     return Invitation.objects.filter(expires_at__gt=timezone.now()).order_by("created_at")
+
+
+def get_solely_owned_businesses(user: User) -> QuerySet[Business]:
+    other_owners = Membership.objects.filter(role=Role.OWNER).exclude(user=user)
+    businesses = Business.objects.filter(memberships__user=user, memberships__role=Role.OWNER)
+    return businesses.exclude(memberships__in=other_owners)
 
 
 def list_my_businesses(user: User) -> MyBusinesses:
@@ -55,12 +61,16 @@ def get_team(business: Business, viewer: User) -> Team:
             for membership in memberships
         ],
         "invitations": [
-            {
-                "id": invitation.id,
-                "email": invitation.email,
-                "role": Role(invitation.role),
-                "expires_at": invitation.expires_at,
-            }
+            build_sent_invitation(invitation)
             for invitation in get_open_invitations().filter(business=business)
         ],
+    }
+
+
+def build_sent_invitation(invitation: Invitation) -> SentInvitation:
+    return {
+        "id": invitation.id,
+        "email": invitation.email,
+        "role": Role(invitation.role),
+        "expires_at": invitation.expires_at,
     }

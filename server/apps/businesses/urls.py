@@ -5,6 +5,7 @@ from apps.businesses.views import admin, profile, team
 console_patterns = [
     path("profile", profile.BusinessProfileView.as_view()),
     path("resubmit", profile.ResubmitView.as_view()),
+    path("withdraw", profile.WithdrawView.as_view()),
     path("leave", team.LeaveTeamView.as_view()),
     path("team", team.TeamView.as_view()),
     path("team/<id:membership_id>", team.TeamMemberView.as_view()),
@@ -24,4 +25,8 @@ urlpatterns = [
     path("admin/businesses/<id:business_id>/reject", admin.RejectBusinessView.as_view()),
     path("admin/businesses/<id:business_id>/suspend", admin.SuspendBusinessView.as_view()),
     path("admin/businesses/<id:business_id>/owners", admin.AssignOwnerView.as_view()),
+    path(
+        "admin/businesses/<id:business_id>/invitations/<id:invitation_id>",
+        admin.OwnerInvitationView.as_view(),
+    ),
 ]

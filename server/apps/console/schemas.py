@@ -21,6 +21,7 @@ class TodayFigures(TypedDict):
 class ConsoleSummary(TypedDict):
     checklist: SetupChecklist
     today: TodayFigures
+    unanswered_review_count: int
     plan_days_left: int | None
     # Null means unlimited.
     campaign_limit: int | None

@@ -1,23 +1,22 @@
 """The home screens of the two consoles, which read across the other apps."""
 
-from apps.analytics.selectors import get_today_tap_counts
+from apps.analytics.selectors import get_customer_activity, get_today_tap_counts
 from apps.billing.models import UpgradeRequest, UpgradeStatus
 from apps.billing.selectors import count_plan_days_left
 from apps.businesses.models import Business, BusinessStatus
 from apps.businesses.plans import get_plan_limits
 from apps.common.city_time import get_city_today, get_day_start
 from apps.console.schemas import AdminSummary, ConsoleSummary, SetupChecklist, TodayFigures
-from apps.loyalty.models import StampEvent, StampEventKind
 from apps.menus.models import MenuItem, TableCode
-from apps.reviews.selectors import get_queued_reviews
+from apps.reviews.selectors import get_queued_reviews, get_unanswered_reviews
 from apps.stories.selectors import get_reported_stories
-from apps.vouchers.models import Voucher
 
 
 def get_console_summary(business: Business) -> ConsoleSummary:
     return {
         "checklist": _get_checklist(business),
         "today": _get_today_figures(business),
+        "unanswered_review_count": get_unanswered_reviews(business).count(),
         "plan_days_left": count_plan_days_left(business),
         "campaign_limit": get_plan_limits(business).active_campaigns,
     }
@@ -47,13 +46,10 @@ def _get_checklist(business: Business) -> SetupChecklist:
 
 def _get_today_figures(business: Business) -> TodayFigures:
     day_start = get_day_start(get_city_today())
-    stamps = StampEvent.objects.filter(
-        business=business, created_at__gte=day_start, kind=StampEventKind.STAMP, is_undone=False
-    )
-    collected_rewards = Voucher.objects.filter(business=business, collected_at__gte=day_start)
+    stamps, vouchers, follows = get_customer_activity(business)
     return {
-        "stamp_count": stamps.count(),
-        "collected_reward_count": collected_rewards.count(),
-        "new_follower_count": business.follows.filter(created_at__gte=day_start).count(),
+        "stamp_count": stamps.filter(created_at__gte=day_start).count(),
+        "collected_reward_count": vouchers.filter(collected_at__gte=day_start).count(),
+        "new_follower_count": follows.filter(created_at__gte=day_start).count(),
         "tap_counts": get_today_tap_counts(business),
     }

@@ -2,8 +2,10 @@ from django.db import transaction
 
 from apps.accounts.models import SignInCode, User
 from apps.accounts.sessions import end_all_sessions
-from apps.businesses.models import Business, BusinessStatus, Invitation, Membership, Role
+from apps.businesses.models import Business, BusinessStatus, Invitation
 from apps.businesses.plans import lock_business
+from apps.businesses.services.withdrawal import withdraw_solely_owned_applications
+from apps.businesses.team_selectors import get_solely_owned_businesses
 from apps.common.errors import ApiError
 from apps.mail.models import OutgoingEmail
 from apps.reviews.services.authoring import delete_member_reviews
@@ -13,11 +15,8 @@ from apps.uploads.services import delete_unattached_uploads
 
 def list_solely_owned_businesses(user: User) -> list[Business]:
     """Return the listed businesses that would have no owner without `user`."""
-    other_owners = Membership.objects.filter(role=Role.OWNER).exclude(user=user)
-    businesses = Business.objects.filter(
-        status=BusinessStatus.APPROVED, memberships__user=user, memberships__role=Role.OWNER
-    )
-    return list(businesses.exclude(memberships__in=other_owners).order_by("sort_key"))
+    businesses = get_solely_owned_businesses(user).filter(status=BusinessStatus.APPROVED)
+    return list(businesses.order_by("sort_key"))
 
 
 @transaction.atomic
@@ -33,6 +32,7 @@ def delete_account(*, user: User) -> None:
             "The member is the only owner of a listed business.",
             business_names=", ".join(business.name for business in businesses),
         )
+    withdraw_solely_owned_applications(user=user)
     delete_member_reviews(user=user)
     end_all_sessions(user=user)
     Invitation.objects.filter(email=user.email).delete()

@@ -1,5 +1,7 @@
-"""What a review's author is told, in both languages."""
+"""What a review's author and its venue are told, in both languages."""
 
+from apps.businesses.models import Business, Role
+from apps.businesses.selectors import get_team_user_ids
 from apps.common.localization import LocalizedText
 from apps.notifications.content import NotificationContent
 from apps.notifications.models import Topic
@@ -24,6 +26,27 @@ DECISION_BODIES = {
     ),
 }
 REPLY_TITLE = LocalizedText(tr="{name} yorumunu yanıtladı", en="{name} replied to your review")
+NEW_REVIEW_TITLE = LocalizedText(tr="{name} için yeni yorum", en="A new review of {name}")
+NEW_REVIEW_BODY = LocalizedText(
+    tr="Bir müşterin 5 üzerinden {stars} verdi. Okuyup yanıtlayabilirsin.",
+    en="A customer gave {stars} out of 5. Read it and reply.",
+)
+
+
+def notify_new_review(business: Business, review: Review) -> None:
+    """Tell those who can reply, once per author. The text is omitted: it may be removed later."""
+    content = NotificationContent(
+        kind="review_posted",
+        title=NEW_REVIEW_TITLE.format(name=business.name),
+        body=NEW_REVIEW_BODY.format(stars=review.stars),
+        link=f"/console/{business.id}/reviews",
+        topic=Topic.NOTIFY_EMAIL,
+    )
+    notify_users(
+        user_ids=get_team_user_ids(business.id, Role.STAFF),
+        content=content,
+        deduplication_key=f"review_posted:{business.id}:{review.user_id}",
+    )
 
 
 def notify_decision(review: Review, *, action: str, note: str) -> None:

@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, QuerySet
 
 from apps.accounts.models import User
 from apps.accounts.selectors import abbreviate_name
@@ -51,6 +51,10 @@ def get_public_reviews(target: ReviewTarget) -> QuerySet[Review]:
     return target.reviews.filter(status__in=PUBLIC_STATUSES)
 
 
+def get_unanswered_reviews(business: Business) -> QuerySet[Review]:
+    return get_public_reviews(business).filter(replied_at=None)
+
+
 def get_reviews_for_viewer(target: ReviewTarget, viewer: User | None) -> QuerySet[Review]:
     """Public reviews, except those by `viewer` and by the members whom `viewer` blocked."""
     reviews = get_public_reviews(target)
@@ -82,15 +86,11 @@ def get_review_overview(target: ReviewTarget, viewer: User | None) -> ReviewOver
 
 
 def get_business_review_summary(business: Business) -> BusinessReviewSummary:
-    counts = business.reviews.aggregate(
-        unanswered=Count("id", filter=Q(status__in=PUBLIC_STATUSES, replied_at=None)),
-        hidden=Count("id", filter=Q(status=ReviewStatus.HIDDEN)),
-    )
     return {
         "venue_name": business.name,
         "star_counts": _count_stars(business),
-        "unanswered_count": counts["unanswered"],
-        "hidden_count": counts["hidden"],
+        "unanswered_count": get_unanswered_reviews(business).count(),
+        "hidden_count": business.reviews.filter(status=ReviewStatus.HIDDEN).count(),
     }
 
 

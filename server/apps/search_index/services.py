@@ -49,6 +49,11 @@ def mark_document_changed(document_type: DocumentType, target_id: str) -> None:
     )
 
 
+def remove_business_documents(business_id: str) -> None:
+    """Remove the products, events and campaigns of a business that is being deleted."""
+    _mark_removed(IndexedDocument.objects.filter(business_id=business_id))
+
+
 def remove_expired_documents() -> None:
     """Free the memory of documents past `visible_until`, which queries already skip."""
     _mark_removed(IndexedDocument.objects.filter(visible_until__lte=timezone.now()))

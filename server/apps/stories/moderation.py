@@ -1,6 +1,5 @@
 """Story reports and the editor's decisions on them."""
 
-from datetime import timedelta
 from typing import Literal
 
 from django.db import transaction
@@ -12,7 +11,7 @@ from apps.businesses.models import Role
 from apps.businesses.selectors import get_team_user_ids
 from apps.common.errors import ApiError
 from apps.common.localization import LocalizedText
-from apps.common.rate_limits import RateLimit
+from apps.common.report_limit import consume_report_limit
 from apps.notifications.content import NotificationContent
 from apps.notifications.services import notify_users
 from apps.stories.models import Story, StoryStatus
@@ -20,7 +19,6 @@ from apps.stories.services import mark_story_changed
 
 # A story lives for a day, so one report must not be enough to end a competitor's.
 HIDING_REPORT_COUNT = 3
-REPORT_LIMIT = RateLimit("story_reports", max_count=5, window=timedelta(days=1))
 
 DECISION_TITLES = {
     "keep": LocalizedText(tr="Hikâyen onaylandı", en="Your story was approved"),
@@ -44,7 +42,7 @@ def report_story(*, user: User, story_id: str, reason: str) -> None:
     story = Story.objects.select_for_update().get(id=story_id)
     if story.reports.filter(user=user).exists():
         return
-    REPORT_LIMIT.consume(user.id)
+    consume_report_limit(user.id)
     story.reports.create(user=user, reason=reason)
     if story.status == StoryStatus.VISIBLE:
         story.needs_moderation = True

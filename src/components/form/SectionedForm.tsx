@@ -19,6 +19,7 @@ export interface FormSection<Values extends FieldValues> {
   label: string;
   /** Heads the step. Default: `label`. */
   stepTitle?: string;
+  stepDescription?: string;
   fieldNames: readonly FieldPath<Values>[];
   content: ReactNode;
 }
@@ -42,6 +43,9 @@ interface SectionedFormProps<
   action: SubmitAction<Output>;
   /** For the `tabs` layout only. */
   secondaryAction?: SubmitAction<Output>;
+  /** For the `tabs` layout only. */
+  subtitle?: string;
+  initialSectionIndex?: number;
 }
 
 /** A long form's screen. A failed submit opens the first section that has an error. */
@@ -56,9 +60,11 @@ export function SectionedForm<
   renderPreview,
   action,
   secondaryAction,
+  subtitle,
+  initialSectionIndex = 0,
 }: SectionedFormProps<Values, Output>) {
   const {t} = useTranslation('managedList');
-  const [sectionIndex, setSectionIndex] = useState(0);
+  const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
   const [previewValues, setPreviewValues] = useState<Output>();
   const {isSubmitting} = form.formState;
   const section = sections[sectionIndex];
@@ -116,6 +122,7 @@ export function SectionedForm<
         stepTitle={
           section ? (section.stepTitle ?? section.label) : t('previewStep')
         }
+        stepDescription={section?.stepDescription}
         submitLabel={action.label}
         isSubmitting={isSubmitting}
         onNext={completeStep}
@@ -129,6 +136,7 @@ export function SectionedForm<
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       scrollKey={sectionIndex}
       toolbar={
         <TabStrip

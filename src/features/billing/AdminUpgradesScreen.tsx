@@ -8,11 +8,11 @@ import {
 } from '../../api/billing';
 import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
+import {PaymentSheet} from '../../components/PaymentSheet';
 import {ReasonSheet} from '../../components/ReasonSheet';
 import {Screen} from '../../components/Screen';
 import {TabStrip} from '../../components/TabStrip';
 import {useToast} from '../../components/Toast';
-import {PaymentSheet} from './components/PaymentSheet';
 import {UpgradeCard} from './components/UpgradeCard';
 
 const STATUSES: UpgradeStatus[] = ['pending', 'confirmed', 'declined'];
@@ -72,7 +72,8 @@ export function AdminUpgradesScreen() {
       />
       {upgradeToConfirm && (
         <PaymentSheet
-          upgrade={upgradeToConfirm}
+          business={upgradeToConfirm.business}
+          currentPaidUntil={upgradeToConfirm.business_paid_until}
           onClose={() => setUpgradeToConfirm(null)}
         />
       )}

@@ -10,7 +10,7 @@ import {Screen} from '../../components/Screen';
 import {BusinessHeading} from './components/BusinessHeading';
 import {BusinessSwitcher} from './components/BusinessSwitcher';
 import {ConsoleOverview} from './components/ConsoleOverview';
-import {LeaveTeamButton} from './components/LeaveTeamButton';
+import {ExitButton} from './components/ExitButton';
 import {ScannerCard} from './components/ScannerCard';
 import {StatusNotice} from './components/StatusNotice';
 
@@ -82,7 +82,14 @@ export function BusinessConsoleScreen({
               {business.role !== 'cashier' && (
                 <ConsoleOverview business={business} />
               )}
-              <LeaveTeamButton business={business} />
+              <ExitButton
+                business={business}
+                kind={
+                  business.role === 'owner' && !hasCustomers(business)
+                    ? 'withdraw'
+                    : 'leave'
+                }
+              />
             </>
           ) : (
             <EmptyState

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {DecisionActions} from './components/DecisionActions';
 import {OwnerList} from './components/OwnerList';
 import {ProfilePreview} from './components/ProfilePreview';
+import {SubscriptionRow} from './components/SubscriptionRow';
 
 export function AdminBusinessScreen({
   route,
@@ -47,6 +48,9 @@ export function AdminBusinessScreen({
               />
             )}
             <OwnerList business={business} />
+            {business.status === 'approved' && (
+              <SubscriptionRow business={business} />
+            )}
             <ProfilePreview profile={business} />
           </>
         )}

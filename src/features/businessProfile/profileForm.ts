@@ -34,7 +34,7 @@ export const profileSchema = z.object({
 });
 
 type ProfileValues = z.input<typeof profileSchema>;
-type ValidProfileValues = z.output<typeof profileSchema>;
+export type ValidProfileValues = z.output<typeof profileSchema>;
 export type ProfileForm = UseFormReturn<
   ProfileValues,
   unknown,
@@ -89,13 +89,4 @@ export function buildProfile({
   ...fields
 }: ValidProfileValues): BusinessProfile {
   return {...fields, ...location};
-}
-
-/** Returns the first section that holds one of the fields in `errors`. */
-export function findInvalidSection(errors: object): ProfileSection {
-  return (
-    PROFILE_SECTIONS.find(section =>
-      fieldsBySection[section].some(name => name in errors),
-    ) ?? 'details'
-  );
 }

@@ -17,6 +17,7 @@ const KIND_APPEARANCES: Record<string, KindAppearance> = {
   contest_started: {icon: 'trophy', tone: 'reward'},
   contest_ended: {icon: 'flag-checkered', tone: 'reward'},
   contest_pledge: {icon: 'gift', tone: 'reward'},
+  review_posted: {icon: 'star', tone: 'reward'},
   review_reply: {icon: 'message-reply-text', tone: 'accent'},
   review_kept: {icon: 'comment-check', tone: 'success'},
   review_removed: {icon: 'comment-remove', tone: 'warning'},

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBusinessName} from '../../api/businesses';
-import {useTeam} from '../../api/team';
+import {useRevokeInvitation, useTeam} from '../../api/team';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {InvitationRow} from '../../components/InvitationRow';
 import {ListGroup} from '../../components/ListGroup';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {InvitationRow} from './components/InvitationRow';
 import {InviteSheet} from './components/InviteSheet';
 import {MemberRow} from './components/MemberRow';
 
@@ -17,6 +17,7 @@ export function TeamScreen({route}: ScreenProps<'Team'>) {
   const {businessId} = route.params;
   const businessName = useBusinessName(businessId);
   const query = useTeam(businessId);
+  const revokeInvitation = useRevokeInvitation();
   const [isInviting, setIsInviting] = useState(false);
 
   return (
@@ -51,8 +52,10 @@ export function TeamScreen({route}: ScreenProps<'Team'>) {
                 {invitations.map(invitation => (
                   <InvitationRow
                     key={invitation.email}
-                    businessId={businessId}
                     invitation={invitation}
+                    onRevoke={sentInvitation =>
+                      revokeInvitation({businessId, ...sentInvitation})
+                    }
                   />
                 ))}
               </ListGroup>

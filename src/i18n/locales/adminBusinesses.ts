@@ -17,7 +17,6 @@ const en = {
   },
   owners: 'Owners',
   noOwner: 'No owner yet. Editors maintain this page until one accepts.',
-  invited: 'Invited',
   assignOwner: 'Assign an owner',
   actions: {
     approve: 'Approve',
@@ -59,7 +58,6 @@ const tr: typeof en = {
   owners: 'İşletme sahipleri',
   noOwner:
     'Henüz sahibi yok. Biri daveti kabul edene kadar sayfayı editörler yönetir.',
-  invited: 'Davet edildi',
   assignOwner: 'Sahip ata',
   actions: {
     approve: 'Onayla',

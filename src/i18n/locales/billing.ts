@@ -68,6 +68,8 @@ const en = {
     emptyMessage:
       'When an owner asks for Pro, the request shows under Waiting.',
     recordPayment: 'Record payment',
+    paymentHint:
+      'Record it once the invoice is paid. A period is added to any days that remain, and the owner is told.',
     changeDate: 'Change the end date',
     decline: 'Decline',
     declineTitle: 'Decline the request',
@@ -156,6 +158,8 @@ const tr: typeof en = {
     emptyMessage:
       'Bir işletme Pro istediğinde talebi Bekleyen sekmesine düşer.',
     recordPayment: 'Ödemeyi kaydet',
+    paymentHint:
+      'Fatura ödendikten sonra kaydet. Seçtiğin süre kalan günlere eklenir, işletme sahibine haber verilir.',
     changeDate: 'Bitiş tarihini değiştir',
     decline: 'Reddet',
     declineTitle: 'Talebi reddet',

@@ -79,6 +79,14 @@ const en = {
     message: 'You lose access to its console until an owner invites you again.',
     done: 'You left the team',
   },
+  withdraw: {
+    action: 'Withdraw the application',
+    title: 'Withdraw {{name}}?',
+    message:
+      'Its profile, menu, QR codes and team are deleted. This can’t be undone.',
+    done: 'Application withdrawn',
+  },
+  unansweredCount: '{{count}} to answer',
   deniedTitle: 'This console isn’t yours',
   errors: {
     not_team_member:
@@ -168,6 +176,14 @@ const tr: typeof en = {
     message: 'Yeniden davet edilene kadar bu panele giremezsin.',
     done: 'Ekipten ayrıldın',
   },
+  withdraw: {
+    action: 'Başvuruyu geri çek',
+    title: '{{name}} başvurusu geri çekilsin mi?',
+    message:
+      'Profil, menü, QR kodları ve ekip silinir. Bu işlem geri alınamaz.',
+    done: 'Başvurunu geri çektin',
+  },
+  unansweredCount: '{{count}} yanıtsız',
   deniedTitle: 'Bu panele erişimin yok',
   errors: {
     not_team_member:

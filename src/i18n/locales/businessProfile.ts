@@ -28,12 +28,9 @@ const en = {
       description:
         'A bright photo of the room or your best seller makes a good cover.',
     },
-    review: {
-      title: 'One last look',
-      description:
-        'A city editor checks the details before your page goes live.',
-    },
   },
+  approvalNotice:
+    'A city editor checks the details before your page goes live.',
   fields: {
     name: 'Business name',
     category: 'Category',
@@ -49,8 +46,6 @@ const en = {
     photos: 'Gallery',
     photosHint: 'The first photo is your cover.',
   },
-  preview: 'Preview',
-  previewTitle: 'As visitors see it',
   saved: 'Profile saved',
   submit: 'Send for approval',
   submitted: {
@@ -107,12 +102,9 @@ const tr: typeof en = {
       description:
         'Mekânın ya da en sevilen ürününün aydınlık bir fotoğrafı iyi bir kapak olur.',
     },
-    review: {
-      title: 'Son bir göz at',
-      description:
-        'Sayfan yayına girmeden önce şehir editörü bilgileri kontrol eder.',
-    },
   },
+  approvalNotice:
+    'Sayfan yayına girmeden önce şehir editörü bilgileri kontrol eder.',
   fields: {
     name: 'İşletme adı',
     category: 'Kategori',
@@ -128,8 +120,6 @@ const tr: typeof en = {
     photos: 'Galeri',
     photosHint: 'İlk fotoğraf kapağın olur.',
   },
-  preview: 'Önizle',
-  previewTitle: 'Ziyaretçinin gözünden',
   saved: 'Profil kaydedildi',
   submit: 'Onaya gönder',
   submitted: {

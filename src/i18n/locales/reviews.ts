@@ -102,6 +102,8 @@ const en = {
   errors: {
     own_venue_review: 'You can’t review a venue whose team you’re on.',
     own_review_report: 'You can’t report your own review. Edit or delete it.',
+    report_limit_reached:
+      'You can send {{limit}} reports a day. Try again tomorrow.',
     own_account_block: 'You can’t block yourself.',
     review_already_decided: 'This review is no longer waiting for a decision.',
     review_changed: 'The author has edited this review. Read it again first.',
@@ -212,6 +214,8 @@ const tr: typeof en = {
     own_venue_review: 'Ekibinde olduğun mekâna yorum yazamazsın.',
     own_review_report:
       'Kendi yorumunu şikâyet edemezsin. Düzenleyebilir ya da silebilirsin.',
+    report_limit_reached:
+      'Günde en fazla {{limit}} şikâyet gönderebilirsin. Yarın tekrar dene.',
     own_account_block: 'Kendini engelleyemezsin.',
     review_already_decided: 'Bu yorum artık karar beklemiyor.',
     review_changed: 'Yazarı bu yorumu düzenledi. Önce yeniden oku.',

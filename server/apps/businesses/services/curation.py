@@ -66,6 +66,13 @@ def assign_owner(*, business_id: str, editor: User, email: str) -> Business:
     return business
 
 
+@transaction.atomic
+def revoke_owner_invitation(*, business_id: str, editor: User, invitation_id: str) -> None:
+    business = lock_business(business_id)
+    business.invitations.get(id=invitation_id, role=Role.OWNER).delete()
+    _record_action(editor, "owner_invitation_cancelled", business)
+
+
 def _record_action(editor: User, action: str, business: Business) -> None:
     record_decision(
         editor=editor, action=action, subject_id=business.id, subject_label=business.name

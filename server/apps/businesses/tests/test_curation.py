@@ -17,7 +17,17 @@ def test_added_venue_is_listed_without_an_owner(editor_client):
 def test_assigned_address_is_invited_as_an_owner(editor_client, business):
     response = editor_client.post(f"{LIST_URL}/{business.id}/owners", {"email": "a@example.com"})
 
-    assert response.json()["invited_owner_emails"] == ["a@example.com"]
+    assert [row["email"] for row in response.json()["owner_invitations"]] == ["a@example.com"]
+
+
+def test_editor_revokes_a_mistyped_owner_invitation(editor_client, business):
+    business_url = f"{LIST_URL}/{business.id}"
+    response = editor_client.post(f"{business_url}/owners", {"email": "a@example.com"})
+    [invitation] = response.json()["owner_invitations"]
+
+    editor_client.delete(f"{business_url}/invitations/{invitation['id']}")
+
+    assert not business.invitations.exists()
 
 
 def test_assigning_a_team_member_promotes_them(editor_client, business):

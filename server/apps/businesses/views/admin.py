@@ -12,12 +12,17 @@ from apps.businesses.serializers import (
     DecisionReasonSerializer,
     NewBusinessSerializer,
 )
-from apps.businesses.services.curation import add_venue, assign_owner, edit_venue
+from apps.businesses.services.curation import (
+    add_venue,
+    assign_owner,
+    edit_venue,
+    revoke_owner_invitation,
+)
 from apps.businesses.services.listing import approve_business, reject_business, suspend_business
 from apps.businesses.services.profile import BusinessProfile
 from apps.common.pagination import Page, get_cursor
 from apps.common.requests import validate_body, validate_query
-from apps.common.responses import Created, Ok
+from apps.common.responses import Created, NoContent, Ok
 
 
 class AdminBusinessListView(AdminView):
@@ -83,3 +88,11 @@ class AssignOwnerView(AdminView):
         email = validate_body(request, EmailSerializer)["email"]
         business = assign_owner(business_id=business_id, editor=self.user, email=email)
         return Ok(build_admin_detail(business))
+
+
+class OwnerInvitationView(AdminView):
+    def delete(self, request: Request, business_id: str, invitation_id: str) -> NoContent:
+        revoke_owner_invitation(
+            business_id=business_id, editor=self.user, invitation_id=invitation_id
+        )
+        return NoContent()

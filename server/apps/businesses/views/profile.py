@@ -4,6 +4,7 @@ from rest_framework.request import Request
 from apps.accounts.api import MemberView
 from apps.businesses.api import BusinessView
 from apps.businesses.directory_selectors import search_addresses
+from apps.businesses.models import Role
 from apps.businesses.schemas import AddressMatches, BusinessDetail, MyBusinesses
 from apps.businesses.selectors import build_business_detail
 from apps.businesses.serializers import (
@@ -17,9 +18,10 @@ from apps.businesses.services.profile import (
     register_business,
     update_business_profile,
 )
+from apps.businesses.services.withdrawal import withdraw_application
 from apps.businesses.team_selectors import list_my_businesses
 from apps.common.requests import validate_body, validate_query
-from apps.common.responses import Created, Ok
+from apps.common.responses import Created, NoContent, Ok
 
 
 class MyBusinessesView(MemberView):
@@ -57,6 +59,15 @@ class ResubmitView(BusinessView):
     @extend_schema(request=None)
     def post(self, request: Request, business_id: str) -> Ok[BusinessDetail]:
         return Ok(build_business_detail(resubmit_business(business_id=business_id)))
+
+
+class WithdrawView(BusinessView):
+    required_role = Role.OWNER
+
+    @extend_schema(request=None)
+    def post(self, request: Request, business_id: str) -> NoContent:
+        withdraw_application(business_id=business_id)
+        return NoContent()
 
 
 class AddressSearchView(MemberView):

@@ -1,10 +1,13 @@
 from datetime import UTC, datetime
 
+from django.utils import timezone
+
 from apps.billing.services import request_upgrade
 from apps.businesses.models import BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
 from apps.follows.models import Follow
 from apps.loyalty.tests.factories import StampProgramFactory
+from apps.reviews.tests.factories import ReviewFactory
 
 
 def list_completed_steps(client, console_url):
@@ -34,6 +37,19 @@ def test_today_starts_at_the_citys_midnight(
     time_machine.move_to(datetime(2027, 5, 11, 9, tzinfo=UTC))
 
     assert owner_client.get(f"{console_url}/summary").json()["today"]["new_follower_count"] == 1
+
+
+def test_today_does_not_count_the_team(owner_client, console_url, business, owner):
+    Follow.objects.create(user=owner, business=business)
+
+    assert owner_client.get(f"{console_url}/summary").json()["today"]["new_follower_count"] == 0
+
+
+def test_summary_counts_the_reviews_without_a_reply(owner_client, console_url, business):
+    ReviewFactory(business=business)
+    ReviewFactory(business=business, reply_text="Teşekkürler.", replied_at=timezone.now())
+
+    assert owner_client.get(f"{console_url}/summary").json()["unanswered_review_count"] == 1
 
 
 def test_admin_summary_counts_the_queues(editor_client, business):

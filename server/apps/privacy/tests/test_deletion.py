@@ -1,6 +1,6 @@
 from apps.accounts.models import User
 from apps.accounts.tests.factories import UserFactory
-from apps.businesses.models import BusinessStatus, Role
+from apps.businesses.models import Business, BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
 from apps.loyalty.models import StampCard
 from apps.loyalty.tests.factories import StampCardFactory
@@ -63,6 +63,14 @@ def test_one_of_two_owners_can_delete_their_account(member, member_client):
     MembershipFactory(business=business, role=Role.OWNER)
 
     assert delete_account(member_client).status_code == 204
+
+
+def test_sole_owners_application_is_deleted_with_the_account(member, member_client):
+    MembershipFactory(user=member, business=BusinessFactory(status=BusinessStatus.PENDING))
+
+    delete_account(member_client)
+
+    assert not Business.objects.exists()
 
 
 def test_owner_of_an_unlisted_business_can_delete_their_account(member, member_client):

@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.businesses.models import Business
 from apps.common.errors import ApiError
 from apps.reviews.models import (
     PUBLIC_STATUSES,
@@ -14,6 +15,7 @@ from apps.reviews.models import (
     ReviewPhoto,
     ReviewStatus,
 )
+from apps.reviews.notifications import notify_new_review
 from apps.reviews.targets import (
     ReviewTarget,
     get_review_target,
@@ -45,15 +47,18 @@ def save_review(
     review = target.reviews.select_for_update().filter(user=user).first()
     attached_ids = _get_photo_ids(review) if review else []
     check_attachable_uploads(user=user, upload_ids=photo_ids, attached_ids=attached_ids)
+    has_new_photos = attached_ids != list(photo_ids)
     if review is None:
         review = target.reviews.create(user=user, stars=stars, text=text)
-    elif review.status == ReviewStatus.WITHDRAWN or (review.stars, review.text, attached_ids) != (
-        stars,
-        text,
-        list(photo_ids),
+        if isinstance(target, Business):
+            notify_new_review(target, review)
+    elif (
+        has_new_photos
+        or (review.stars, review.text) != (stars, text)
+        or review.status == ReviewStatus.WITHDRAWN
     ):
         _apply_edit(review, stars=stars, text=text)
-    if attached_ids != list(photo_ids):
+    if has_new_photos:
         _replace_photos(review, photo_ids)
     update_rating(target)
     return review

@@ -1,6 +1,5 @@
 """Reports, blocks and the editor's decisions."""
 
-from datetime import timedelta
 from typing import Literal
 
 from django.db import transaction
@@ -9,12 +8,10 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.audit.services import record_decision
 from apps.common.errors import ApiError
-from apps.common.rate_limits import RateLimit
+from apps.common.report_limit import consume_report_limit
 from apps.reviews.models import QUEUED_STATUSES, Block, Review, ReviewStatus
 from apps.reviews.notifications import notify_decision
 from apps.reviews.targets import get_review_target, lock_target, update_rating
-
-REPORT_LIMIT = RateLimit("review_reports", max_count=5, window=timedelta(days=1))
 
 
 @transaction.atomic
@@ -26,7 +23,7 @@ def report_review(*, user: User, review_id: str, reason: str) -> None:
     is_reportable = review.status in (ReviewStatus.VISIBLE, ReviewStatus.HIDDEN)
     if not is_reportable or review.reports.filter(user=user).exists():
         return
-    REPORT_LIMIT.consume(user.id)
+    consume_report_limit(user.id)
     review.reports.create(user=user, reason=reason)
     review.status = ReviewStatus.HIDDEN
     review.queued_at = review.queued_at or timezone.now()

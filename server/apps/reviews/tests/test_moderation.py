@@ -5,6 +5,8 @@ from django.utils import timezone
 
 from apps.audit.models import Decision
 from apps.reviews.tests.factories import ReviewFactory
+from apps.stories.moderation import report_story
+from apps.stories.tests.factories import StoryFactory
 
 QUEUE_URL = "/api/v1/admin/reported-reviews"
 
@@ -146,7 +148,14 @@ def test_withdrawn_review_leaves_the_queue(
 def test_sixth_report_of_a_day_is_refused(member_client):
     statuses = [send_report(member_client, ReviewFactory()).status_code for _ in range(6)]
 
-    assert statuses == [204] * 5 + [429]
+    assert statuses == [204] * 5 + [409]
+
+
+def test_story_reports_count_toward_the_same_limit(member, member_client):
+    for story in StoryFactory.create_batch(5):
+        report_story(user=member, story_id=story.id, reason="spam")
+
+    assert send_report(member_client, ReviewFactory()).json()["code"] == "report_limit_reached"
 
 
 def test_report_limit_resets_after_a_day(member_client, time_machine):

@@ -6,7 +6,12 @@ from apps.common.pagination import Page, get_cursor
 from apps.common.requests import validate_body, validate_query
 from apps.common.responses import NoContent, Ok
 from apps.reviews.schemas import BusinessReviewSummary, ReviewDetail
-from apps.reviews.selectors import get_business_review_summary, get_public_reviews, paginate_reviews
+from apps.reviews.selectors import (
+    get_business_review_summary,
+    get_public_reviews,
+    get_unanswered_reviews,
+    paginate_reviews,
+)
 from apps.reviews.serializers import BusinessReviewQuerySerializer, ReviewReplyInputSerializer
 from apps.reviews.services.replies import delete_reply, save_reply
 
@@ -19,10 +24,9 @@ class BusinessReviewSummaryView(BusinessView):
 class BusinessReviewListView(BusinessView):
     @extend_schema(parameters=[BusinessReviewQuerySerializer])
     def get(self, request: Request, business_id: str) -> Ok[Page[ReviewDetail]]:
-        reviews = get_public_reviews(self.business)
-        if validate_query(request, BusinessReviewQuerySerializer)["is_unanswered"]:
-            reviews = reviews.filter(replied_at=None)
-        return Ok(paginate_reviews(reviews, get_cursor(request)))
+        is_unanswered = validate_query(request, BusinessReviewQuerySerializer)["is_unanswered"]
+        get_reviews = get_unanswered_reviews if is_unanswered else get_public_reviews
+        return Ok(paginate_reviews(get_reviews(self.business), get_cursor(request)))
 
 
 class ReviewReplyView(BusinessView):

@@ -52,7 +52,7 @@ def test_several_reports_hide_the_story_from_everyone(story, guest_client):
 def test_sixth_report_of_a_day_is_refused(member_client):
     responses = [send_report(member_client, story) for story in StoryFactory.create_batch(6)]
 
-    assert [response.status_code for response in responses] == [204] * 5 + [429]
+    assert [response.status_code for response in responses] == [204] * 5 + [409]
 
 
 def test_kept_story_is_not_hidden_again(story, editor_client, guest_client):

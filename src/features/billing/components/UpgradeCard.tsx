@@ -8,8 +8,8 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {ListRow} from '../../../components/ListRow';
+import {OwnerRow} from '../../../components/OwnerRow';
 import {Text} from '../../../components/Text';
-import {useOpenUrl} from '../../../components/useOpenUrl';
 import {VenuePhoto} from '../../../components/VenuePhoto';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {useIsOnline} from '../../../services/connectivity';
@@ -27,12 +27,11 @@ export function UpgradeCard({
   onRecordPayment,
   onDecline,
 }: UpgradeCardProps) {
-  const {t} = useTranslation(['billing', 'team']);
+  const {t} = useTranslation('billing');
   const styles = useStyles();
   const language = useLanguage();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
-  const openUrl = useOpenUrl();
   const {
     business,
     business_plan: plan,
@@ -55,14 +54,8 @@ export function UpgradeCard({
         value={formatDate(upgrade.created_at, 'dayMonth', language, timeZone)}
       />
       <Divider />
-      {upgrade.owners.map(({display_name: name, email}) => (
-        <ListRow
-          key={email}
-          icon="email-outline"
-          title={name || t('team:unnamed')}
-          subtitle={email}
-          onPress={() => openUrl(`mailto:${encodeURIComponent(email)}`)}
-        />
+      {upgrade.owners.map(owner => (
+        <OwnerRow key={owner.email} owner={owner} />
       ))}
       <View style={styles.details}>
         {Boolean(upgrade.note) && <Text selectable>{upgrade.note}</Text>}

@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConsoleSummary} from '../../../api/businesses';
 import type {MyBusiness} from '../../../api/myBusinesses';
+import {Badge} from '../../../components/Badge';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {QueryBoundary} from '../../../components/QueryBoundary';
@@ -23,6 +24,7 @@ export function ConsoleOverview({business}: {business: MyBusiness}) {
   const navigation = useNavigation();
   const query = useConsoleSummary(business.id, useIsFocused());
   const daysLeft = query.data?.plan_days_left;
+  const unansweredCount = query.data?.unanswered_review_count ?? 0;
   const planText =
     business.plan === 'trial' && daysLeft
       ? t('billing:daysLeft', {count: daysLeft})
@@ -61,6 +63,15 @@ export function ConsoleOverview({business}: {business: MyBusiness}) {
                 icon={consoleIcons[route]}
                 title={t(`links.${route}`)}
                 value={route === 'Plan' ? planText : undefined}
+                trailing={
+                  route === 'BusinessReviews' &&
+                  unansweredCount > 0 && (
+                    <Badge
+                      label={t('unansweredCount', {count: unansweredCount})}
+                      tone="accent"
+                    />
+                  )
+                }
                 onPress={() => openRoute(route)}
               />
             ))}

@@ -1,21 +1,25 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {type AdminBusiness, useAssignOwner} from '../../../api/adminBusinesses';
-import {Avatar} from '../../../components/Avatar';
+import {
+  type AdminBusiness,
+  useAssignOwner,
+  useRevokeOwnerInvitation,
+} from '../../../api/adminBusinesses';
 import {EmailField} from '../../../components/form/EmailField';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {useZodForm} from '../../../components/form/useZodForm';
+import {InvitationRow} from '../../../components/InvitationRow';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {useOpenUrl} from '../../../components/useOpenUrl';
+import {OwnerRow} from '../../../components/OwnerRow';
 import {emailSchema} from '../../../utils/emailSchema';
 
 const ownerSchema = z.object({email: emailSchema});
 
 export function OwnerList({business}: {business: AdminBusiness}) {
-  const {t} = useTranslation(['adminBusinesses', 'team']);
-  const openUrl = useOpenUrl();
+  const {t} = useTranslation('adminBusinesses');
+  const revokeInvitation = useRevokeOwnerInvitation();
   const [isAssigning, setIsAssigning] = useState(false);
 
   return (
@@ -23,22 +27,16 @@ export function OwnerList({business}: {business: AdminBusiness}) {
       <ListGroup
         title={t('owners')}
         footnote={business.owners.length === 0 ? t('noOwner') : undefined}>
-        {business.owners.map(({display_name: name, email}) => (
-          <ListRow
-            key={email}
-            leading={<Avatar name={name || email} size={36} />}
-            title={name || t('team:unnamed')}
-            subtitle={email}
-            onPress={() => openUrl(`mailto:${encodeURIComponent(email)}`)}
-          />
+        {business.owners.map(owner => (
+          <OwnerRow key={owner.email} owner={owner} />
         ))}
-        {business.invited_owner_emails.map(email => (
-          <ListRow
-            key={`invited:${email}`}
-            icon="email-fast-outline"
-            tone="neutral"
-            title={email}
-            subtitle={t('invited')}
+        {business.owner_invitations.map(invitation => (
+          <InvitationRow
+            key={`invited:${invitation.email}`}
+            invitation={invitation}
+            onRevoke={sentInvitation =>
+              revokeInvitation({businessId: business.id, ...sentInvitation})
+            }
           />
         ))}
         <ListRow

@@ -1,31 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {
-  BusinessDetail,
-  BusinessProfile,
-  ProfileEdit,
-} from '../../../api/businesses';
-import {BottomSheet} from '../../../components/BottomSheet';
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
-import {FormError} from '../../../components/form/FormError';
-import {useDiscardGuard} from '../../../components/form/useDiscardGuard';
+import type {BusinessDetail, ProfileEdit} from '../../../api/businesses';
+import {SectionedForm} from '../../../components/form/SectionedForm';
+import {useFormExit} from '../../../components/form/useFormExit';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {OfflineBanner} from '../../../components/OfflineBanner';
-import {Screen} from '../../../components/Screen';
-import {TabStrip} from '../../../components/TabStrip';
 import {useToast} from '../../../components/Toast';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {
   buildProfile,
   buildProfileValues,
-  findInvalidSection,
   PROFILE_SECTIONS,
   profileSchema,
   type ProfileSection,
+  type ValidProfileValues,
 } from '../profileForm';
-import {ProfileFields} from './ProfileFields';
+import {useProfileSections} from './ProfileFields';
 import {ProfilePreview} from './ProfilePreview';
 
 interface ProfileEditorProps {
@@ -40,16 +28,12 @@ export function ProfileEditor({
   onSave,
 }: ProfileEditorProps) {
   const {t} = useTranslation(['businessProfile', 'common']);
-  const navigation = useNavigation();
   const showToast = useToast();
-  const {setFormErrors} = useApiErrors();
-  const [section, setSection] = useState(initialSection);
-  const [previewedProfile, setPreviewedProfile] =
-    useState<BusinessProfile | null>(null);
   const [baseBusiness, setBaseBusiness] = useState(business);
   const form = useZodForm(profileSchema, buildProfileValues(business));
-  const {isDirty, isSubmitting} = form.formState;
-  const {allowLeave} = useDiscardGuard(isDirty);
+  const sections = useProfileSections(form);
+  const {isDirty} = form.formState;
+  const exitAfter = useFormExit(isDirty);
 
   // An untouched form follows a refetch. An edited one keeps its base, so a conflict is detected.
   useEffect(() => {
@@ -59,72 +43,32 @@ export function ProfileEditor({
     }
   }, [business, baseBusiness, isDirty, form]);
 
-  function showInvalidSection(errors: object) {
-    setSection(findInvalidSection(errors));
-  }
-
-  const showPreview = form.handleSubmit(
-    values => setPreviewedProfile(buildProfile(values)),
-    showInvalidSection,
-  );
-
-  const saveProfile = form.handleSubmit(async values => {
-    try {
+  async function saveChanges(values: ValidProfileValues) {
+    if (isDirty) {
       await onSave({
         businessId: business.id,
         profile: buildProfile(values),
         version: baseBusiness.version,
       });
       showToast({message: t('saved')});
-      allowLeave();
-      navigation.goBack();
-    } catch (error) {
-      setFormErrors(error, form);
     }
-  }, showInvalidSection);
+  }
 
   return (
-    <Screen
+    <SectionedForm
+      form={form}
       title={t('editorTitle')}
       subtitle={business.name}
-      scrollKey={section}
-      toolbar={
-        <TabStrip
-          options={PROFILE_SECTIONS.map(value => ({
-            value,
-            label: t(`sections.${value}`),
-          }))}
-          value={section}
-          onChange={setSection}
-        />
-      }
-      footer={
-        <ButtonRow>
-          <Button
-            label={t('preview')}
-            icon="eye-outline"
-            variant="secondary"
-            onPress={() => showPreview()}
-          />
-          <Button
-            label={t('common:actions.save')}
-            disabled={!isDirty}
-            isLoading={isSubmitting}
-            onPress={() => saveProfile()}
-          />
-        </ButtonRow>
-      }>
-      <OfflineBanner />
-      <FormError control={form.control} />
-      <ProfileFields form={form} section={section} />
-      {previewedProfile && (
-        <BottomSheet
-          isVisible
-          title={t('previewTitle')}
-          onClose={() => setPreviewedProfile(null)}>
-          <ProfilePreview profile={previewedProfile} />
-        </BottomSheet>
+      layout="tabs"
+      sections={sections}
+      initialSectionIndex={PROFILE_SECTIONS.indexOf(initialSection)}
+      renderPreview={values => (
+        <ProfilePreview profile={buildProfile(values)} />
       )}
-    </Screen>
+      action={{
+        label: t('common:actions.save'),
+        onSubmit: values => exitAfter(saveChanges(values)),
+      }}
+    />
   );
 }

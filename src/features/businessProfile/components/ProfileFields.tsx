@@ -8,10 +8,11 @@ import {TextField} from '../../../components/form/TextField';
 import {PhotoListField} from '../../../components/PhotoListField';
 import {BUSINESS_CATEGORIES, categoryVisuals} from '../../../theme/visuals';
 import {
+  fieldsBySection,
   MAX_DESCRIPTION_LENGTH,
   MAX_PHOTO_COUNT,
+  PROFILE_SECTIONS,
   type ProfileForm,
-  type ProfileSection,
 } from '../profileForm';
 
 const PHONE_PLACEHOLDER = '0532 123 45 67';
@@ -27,12 +28,18 @@ const componentsBySection = {
   photos: PhotoFields,
 };
 
-export function ProfileFields({
-  form,
-  section,
-}: SectionProps & {section: ProfileSection}) {
-  const SectionFields = componentsBySection[section];
-  return <SectionFields form={form} />;
+/** Returns the profile's sections for a `SectionedForm`. */
+export function useProfileSections(form: ProfileForm) {
+  const {t} = useTranslation('businessProfile');
+  return PROFILE_SECTIONS.map(name => {
+    const SectionFields = componentsBySection[name];
+    return {
+      name,
+      label: t(`sections.${name}`),
+      fieldNames: fieldsBySection[name],
+      content: <SectionFields form={form} />,
+    };
+  });
 }
 
 function DetailsFields({form: {control}}: SectionProps) {

@@ -1,19 +1,18 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {BusinessProfile} from '../../../api/businesses';
+import {Banner} from '../../../components/Banner';
 import {FormError} from '../../../components/form/FormError';
+import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useDiscardGuard} from '../../../components/form/useDiscardGuard';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {SteppedScreen} from '../../../components/SteppedScreen';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {
   buildProfile,
   EMPTY_PROFILE_VALUES,
-  fieldsBySection,
-  PROFILE_SECTIONS,
   profileSchema,
+  type ValidProfileValues,
 } from '../profileForm';
-import {ProfileFields} from './ProfileFields';
+import {useProfileSections} from './ProfileFields';
 import {ProfilePreview} from './ProfilePreview';
 
 interface ProfileWizardProps {
@@ -26,7 +25,7 @@ interface ProfileWizardProps {
   onFinish: () => void;
 }
 
-/** A new business's profile, one section per step, followed by a review. */
+/** A new business's profile, one section per step, followed by a preview. */
 export function ProfileWizard({
   title,
   submitLabel,
@@ -38,12 +37,14 @@ export function ProfileWizard({
   const {setFormErrors} = useApiErrors();
   const form = useZodForm(profileSchema, EMPTY_PROFILE_VALUES);
   const {allowLeave} = useDiscardGuard(form.formState.isDirty);
-  const [stepIndex, setStepIndex] = useState(0);
-  const section = PROFILE_SECTIONS[stepIndex];
-  const step = section ?? 'review';
-  const editorStepTitle = t(section ? `sections.${section}` : 'previewTitle');
+  const sections = useProfileSections(form);
+  const ownerSections = sections.map(section => ({
+    ...section,
+    stepTitle: t(`steps.${section.name}.title`),
+    stepDescription: t(`steps.${section.name}.description`),
+  }));
 
-  const submitForm = form.handleSubmit(async values => {
+  async function submitProfile(values: ValidProfileValues) {
     try {
       await onSubmit(buildProfile(values));
       allowLeave();
@@ -51,46 +52,28 @@ export function ProfileWizard({
     } catch (error) {
       setFormErrors(error, form);
     }
-  });
-
-  async function completeStep() {
-    if (!section) {
-      await submitForm();
-      return;
-    }
-    const fieldNames = fieldsBySection[section];
-    // A touched field is validated as it changes, so its error clears once it is corrected.
-    fieldNames.forEach(name =>
-      form.setValue(name, form.getValues(name), {shouldTouch: true}),
-    );
-    if (await form.trigger(fieldNames, {shouldFocus: true})) {
-      setStepIndex(stepIndex + 1);
-    }
   }
 
   return (
-    <SteppedScreen
+    <SectionedForm
+      form={form}
       title={title}
-      stepIndex={stepIndex}
-      stepCount={PROFILE_SECTIONS.length + 1}
-      stepTitle={
-        audience === 'owner' ? t(`steps.${step}.title`) : editorStepTitle
-      }
-      stepDescription={
-        audience === 'owner' ? t(`steps.${step}.description`) : undefined
-      }
-      submitLabel={submitLabel}
-      isSubmitting={form.formState.isSubmitting}
-      onNext={completeStep}
-      onPrevious={() => setStepIndex(stepIndex - 1)}>
-      <FormError control={form.control} />
-      {section ? (
-        <ProfileFields form={form} section={section} />
-      ) : (
-        <ProfilePreview
-          profile={buildProfile(profileSchema.parse(form.getValues()))}
-        />
+      layout="steps"
+      sections={audience === 'owner' ? ownerSections : sections}
+      renderPreview={values => (
+        <>
+          <FormError control={form.control} />
+          {audience === 'owner' && (
+            <Banner
+              tone="accent"
+              icon="shield-check-outline"
+              message={t('approvalNotice')}
+            />
+          )}
+          <ProfilePreview profile={buildProfile(values)} />
+        </>
       )}
-    </SteppedScreen>
+      action={{label: submitLabel, onSubmit: submitProfile}}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useWithdrawApplication} from '../../../api/businesses';
 import type {MyBusiness} from '../../../api/myBusinesses';
 import {useLeaveTeam} from '../../../api/team';
 import {Button} from '../../../components/Button';
@@ -7,26 +8,34 @@ import {useConfirm} from '../../../components/ConfirmDialog';
 import {useToast} from '../../../components/Toast';
 import {useApiErrors} from '../../../services/useApiErrors';
 
-export function LeaveTeamButton({business}: {business: MyBusiness}) {
+interface ExitButtonProps {
+  business: MyBusiness;
+  /** `leave` ends the member's own membership; `withdraw` deletes the application. */
+  kind: 'leave' | 'withdraw';
+}
+
+export function ExitButton({business, kind}: ExitButtonProps) {
   const {t} = useTranslation('businessConsole');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const {getErrorMessage} = useApiErrors();
   const leaveTeam = useLeaveTeam(business.id);
+  const withdrawApplication = useWithdrawApplication(business.id);
+  const mutation = kind === 'leave' ? leaveTeam : withdrawApplication;
 
-  async function confirmLeave() {
+  async function confirmExit() {
     const isConfirmed = await confirm({
-      title: t('leave.title', {name: business.name}),
-      message: t('leave.message'),
-      confirmLabel: t('leave.action'),
-      icon: 'logout',
+      title: t(`${kind}.title`, {name: business.name}),
+      message: t(`${kind}.message`),
+      confirmLabel: t(`${kind}.action`),
+      icon: kind === 'leave' ? 'logout' : 'store-remove-outline',
       isDestructive: true,
     });
     if (isConfirmed) {
-      leaveTeam.mutate(undefined, {
+      mutation.mutate(undefined, {
         onSuccess: () => {
-          showToast({message: t('leave.done')});
+          showToast({message: t(`${kind}.done`)});
           navigation.goBack();
         },
         onError: error =>
@@ -37,10 +46,10 @@ export function LeaveTeamButton({business}: {business: MyBusiness}) {
 
   return (
     <Button
-      label={t('leave.action')}
+      label={t(`${kind}.action`)}
       variant="plainDestructive"
-      isLoading={leaveTeam.isPending}
-      onPress={confirmLeave}
+      isLoading={mutation.isPending}
+      onPress={confirmExit}
     />
   );
 }

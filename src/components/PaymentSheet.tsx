@@ -1,26 +1,34 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {type AdminUpgrade, useRecordPayment} from '../../../api/billing';
-import {useCityClock} from '../../../api/useCityClock';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
-import {DateField} from '../../../components/form/DateField';
-import {FormSheet} from '../../../components/form/FormSheet';
-import {useZodForm} from '../../../components/form/useZodForm';
-import {useToast} from '../../../components/Toast';
-import {extendPaidUntil} from '../subscriptionPeriod';
+import {useRecordPayment} from '../api/billing';
+import {useCityClock} from '../api/useCityClock';
+import {Chip} from './Chip';
+import {ChipRow} from './ChipRow';
+import {DateField} from './form/DateField';
+import {FormSheet} from './form/FormSheet';
+import {useZodForm} from './form/useZodForm';
+import {Text} from './Text';
+import {useToast} from './Toast';
+import {extendPaidUntil} from '../utils/subscriptionPeriod';
 
 const MONTH_COUNTS = [1, 3, 6, 12];
 
 const paymentSchema = z.object({paid_until: z.iso.date()});
 
 interface PaymentSheetProps {
-  upgrade: AdminUpgrade;
+  business: {id: string; name: string};
+  /** The subscription's last day so far, which the shortcuts extend. */
+  currentPaidUntil: string | null;
   onClose: () => void;
 }
 
-export function PaymentSheet({upgrade, onClose}: PaymentSheetProps) {
+/** Lets an editor record that a business has paid through a date. */
+export function PaymentSheet({
+  business,
+  currentPaidUntil,
+  onClose,
+}: PaymentSheetProps) {
   const {t} = useTranslation('billing');
   const showToast = useToast();
   const {date: today, timeZone} = useCityClock();
@@ -30,7 +38,7 @@ export function PaymentSheet({upgrade, onClose}: PaymentSheetProps) {
 
   async function savePayment(values: {paid_until: string}) {
     await recordPayment.mutateAsync({
-      businessId: upgrade.business.id,
+      businessId: business.id,
       paidUntil: values.paid_until,
     });
     showToast({message: t('admin.recorded')});
@@ -40,17 +48,14 @@ export function PaymentSheet({upgrade, onClose}: PaymentSheetProps) {
     <FormSheet
       form={form}
       title={t('admin.recordPayment')}
-      subtitle={upgrade.business.name}
+      subtitle={business.name}
       submitLabel={t('admin.recordPayment')}
       onSubmit={savePayment}
       onClose={onClose}>
+      <Text color="textSecondary">{t('admin.paymentHint')}</Text>
       <ChipRow isWrapping>
         {MONTH_COUNTS.map(count => {
-          const date = extendPaidUntil(
-            upgrade.business_paid_until,
-            today,
-            count,
-          );
+          const date = extendPaidUntil(currentPaidUntil, today, count);
           return (
             <Chip
               key={count}

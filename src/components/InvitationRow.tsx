@@ -1,27 +1,23 @@
 import {useTranslation} from 'react-i18next';
-import {
-  type QueuedInvitation,
-  type SentInvitation,
-  useRevokeInvitation,
-} from '../../../api/team';
-import {useTimeZone} from '../../../api/useCityClock';
-import {useConfirm} from '../../../components/ConfirmDialog';
-import {IconButton} from '../../../components/IconButton';
-import {ListRow} from '../../../components/ListRow';
-import {useLanguage} from '../../../i18n/useLanguage';
-import {formatDate} from '../../../utils/cityTime';
+import type {QueuedInvitation, SentInvitation} from '../api/team';
+import {useTimeZone} from '../api/useCityClock';
+import {useConfirm} from './ConfirmDialog';
+import {IconButton} from './IconButton';
+import {ListRow} from './ListRow';
+import {useLanguage} from '../i18n/useLanguage';
+import {formatDate} from '../utils/cityTime';
 
 interface InvitationRowProps {
-  businessId: string;
   invitation: SentInvitation | QueuedInvitation;
+  /** Called after the user has confirmed. */
+  onRevoke: (invitation: SentInvitation) => Promise<void>;
 }
 
-export function InvitationRow({businessId, invitation}: InvitationRowProps) {
+export function InvitationRow({invitation, onRevoke}: InvitationRowProps) {
   const {t} = useTranslation('team');
   const language = useLanguage();
   const timeZone = useTimeZone();
   const confirm = useConfirm();
-  const revokeInvitation = useRevokeInvitation();
   const {email} = invitation;
   const role = t(`roles.${invitation.role}`);
 
@@ -35,7 +31,7 @@ export function InvitationRow({businessId, invitation}: InvitationRowProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await revokeInvitation({businessId, ...sentInvitation});
+      await onRevoke(sentInvitation);
     }
   }
 
