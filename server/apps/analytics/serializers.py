@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from apps.analytics.models import TapMetric
+from apps.common.content_fields import InstantField
 from apps.common.fields import IdField
 
 MAX_BATCH_SIZE = 50
@@ -9,7 +10,7 @@ MAX_BATCH_SIZE = 50
 class TapSerializer(serializers.Serializer):
     venue_id = IdField()
     metric = serializers.ChoiceField(TapMetric.choices)
-    occurred_at = serializers.DateTimeField()
+    occurred_at = InstantField()
 
 
 class TapBatchSerializer(serializers.Serializer):

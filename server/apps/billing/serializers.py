@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from apps.billing.models import UpgradeStatus
 from apps.common.city_time import get_city_today
+from apps.common.content_fields import CalendarDateField
 
 MAX_PAID_PERIOD = timedelta(days=5 * 366)
 
@@ -13,7 +14,7 @@ class UpgradeNoteSerializer(serializers.Serializer):
 
 
 class PaymentSerializer(serializers.Serializer):
-    paid_until = serializers.DateField()
+    paid_until = CalendarDateField()
 
     def validate_paid_until(self, paid_until: date) -> date:
         today = get_city_today()

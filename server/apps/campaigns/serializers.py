@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.common.content_fields import CalendarDateField, validate_year
+from apps.common.content_fields import CalendarDateField, InstantField
 from apps.common.fields import IdField, VersionField
 
 
@@ -10,7 +10,7 @@ class CampaignContentSerializer(serializers.Serializer):
     title = serializers.CharField(max_length=100)
     body = serializers.CharField(max_length=1000, allow_blank=True)
     photo_id = IdField(allow_null=True)
-    starts_at = serializers.DateTimeField(allow_null=True, validators=[validate_year])
+    starts_at = InstantField(allow_null=True)
     last_day = CalendarDateField()
 
 

@@ -1,6 +1,6 @@
 """Request fields shared by events, campaigns and stories."""
 
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -20,6 +20,13 @@ def validate_year(value: date) -> None:
 class CalendarDateField(serializers.DateField):
     def __init__(self, **options: Any) -> None:
         super().__init__(validators=[validate_year], **options)
+
+
+class InstantField(serializers.DateTimeField):
+    def enforce_timezone(self, value: datetime) -> datetime:
+        # Validators run too late: the conversion itself overflows in year 1.
+        validate_year(value)
+        return super().enforce_timezone(value)
 
 
 class PeriodQuerySerializer(serializers.Serializer):

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.common.codes import generate_id
+from apps.common.content_fields import InstantField
 from apps.common.fields import IdField, VersionField
 from apps.common.text import lowercase_turkish
 from apps.contests.models import (
@@ -59,8 +60,8 @@ class SeasonFieldsSerializer(serializers.Serializer):
     title = serializers.CharField(max_length=TITLE_MAX_LENGTH)
     description = serializers.CharField(max_length=DESCRIPTION_MAX_LENGTH, allow_blank=True)
     rules = serializers.CharField(max_length=RULES_MAX_LENGTH, allow_blank=True)
-    starts_at = serializers.DateTimeField()
-    ends_at = serializers.DateTimeField()
+    starts_at = InstantField()
+    ends_at = InstantField()
     questions = serializers.ListField(child=QuestionInputSerializer(), max_length=QUESTION_COUNT)
 
     def validate(self, season: dict[str, Any]) -> dict[str, Any]:

@@ -13,6 +13,7 @@ from apps.accounts.tests.factories import AdminFactory, UserFactory
 from apps.billing.models import UpgradeRequest
 from apps.businesses.models import Invitation, Role
 from apps.businesses.tests.factories import MembershipFactory
+from apps.common.city_time import get_city_today
 from apps.common.downloads import create_download_link
 from apps.contests.tests.factories import ContestPledgeFactory, ContestSeasonFactory
 from apps.discovery.tests.factories import (
@@ -57,6 +58,7 @@ def create_sample_city():
     city_values = {
         "season_id": season.id,
         "place_id": create_place().id,
+        "city_event_id": create_event().id,
         "guide_id": create_guide().id,
         "member_id": UserFactory().id,
         "member_code": build_member_code(UserFactory()),
@@ -89,7 +91,7 @@ def roll_back_changes():
 
 
 def _create_business(member, season):
-    business = create_venue()
+    business = create_venue(meal_helper_on=True, paid_until=get_city_today() + timedelta(days=1))
     memberships = {role.value: MembershipFactory(business=business, role=role) for role in Role}
     team = {role: membership.user for role, membership in memberships.items()}
     invitation = Invitation.objects.create(
@@ -108,7 +110,7 @@ def _create_business(member, season):
         "story_id": StoryFactory(business=business).id,
         "review_id": ReviewFactory(business=business).id,
         "pledge_id": _create_pledge(business, season).id,
-        "photo_id": UploadFactory(owner=team["owner"]).id,
+        "photo_id": UploadFactory(owner=team["staff"]).id,
         **_create_menu(business, team["owner"]),
         **_create_stamp_cards(business, member, team["cashier"]),
     }

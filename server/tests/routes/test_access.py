@@ -6,7 +6,7 @@ from django.urls import URLResolver
 from config import api_urls
 from tests.routes.access import PERMITTED_ROLES_BY_ROUTE, ROLES
 from tests.routes.sample_city import roll_back_changes
-from tests.routes.sample_requests import build_sample_bodies, send_request
+from tests.routes.sample_requests import build_sample_inputs, send_request
 
 HTTP_METHODS = ("get", "post", "put", "patch", "delete")
 ROLE_REFUSAL_CODES = ("permission_denied", "not_team_member")
@@ -38,7 +38,7 @@ def test_access_table_lists_every_route():
 
 @pytest.mark.parametrize("role", ROLES)
 def test_role_reaches_only_its_routes(role, city, create_client):
-    bodies = build_sample_bodies(city.values)
+    bodies = build_sample_inputs(city.values)
     refusal = "unauthenticated" if role == "guest" else "forbidden"
     outcomes = {}
 

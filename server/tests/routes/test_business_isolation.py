@@ -6,7 +6,7 @@ from django.apps import apps
 from apps.common.models import RateLimitCounter
 from tests.routes.access import PERMITTED_ROLES_BY_ROUTE
 from tests.routes.sample_city import roll_back_changes
-from tests.routes.sample_requests import CONSOLE, build_sample_bodies, send_request
+from tests.routes.sample_requests import CONSOLE, build_sample_inputs, send_request
 
 ROUTES_WITH_PATH_ID = [
     route
@@ -51,7 +51,7 @@ def foreign_values(city):
 def test_foreign_id_in_the_path_is_refused(route, city, foreign_values, create_client):
     role = "staff" if "staff" in PERMITTED_ROLES_BY_ROUTE[route] else "owner"
     client = create_client(city.users_by_role[role])
-    body = build_sample_bodies(city.values).get(route)
+    body = build_sample_inputs(city.values).get(route)
     with roll_back_changes():
         assert send_request(client, route, city.values, body).status_code < 300
     expected_rows = dump_database()
@@ -65,13 +65,13 @@ def test_foreign_id_in_the_path_is_refused(route, city, foreign_values, create_c
 
 @pytest.mark.parametrize("route", ROUTES_WITH_BODY_ID)
 def test_foreign_id_in_the_body_is_refused(route, city, foreign_values, create_client):
-    client = create_client(city.users_by_role["owner"])
-    own_body = build_sample_bodies(city.values)[route]
+    client = create_client(city.users_by_role["staff"])
+    own_body = build_sample_inputs(city.values)[route]
     with roll_back_changes():
         assert send_request(client, route, city.values, own_body).status_code < 300
     expected_rows = dump_database()
 
-    response = send_request(client, route, city.values, build_sample_bodies(foreign_values)[route])
+    response = send_request(client, route, city.values, build_sample_inputs(foreign_values)[route])
 
     assert response.status_code >= 400
     assert dump_database() == expected_rows
@@ -79,8 +79,8 @@ def test_foreign_id_in_the_body_is_refused(route, city, foreign_values, create_c
 
 @pytest.mark.parametrize(("route", "id_name"), ID_NAMES_BY_CREATE_ROUTE.items())
 def test_foreign_id_cannot_name_a_new_row(route, id_name, city, create_client):
-    client = create_client(city.users_by_role["owner"])
-    body = {**build_sample_bodies(city.values)[route], "id": city.other_values[id_name]}
+    client = create_client(city.users_by_role["staff"])
+    body = {**build_sample_inputs(city.values)[route], "id": city.other_values[id_name]}
     expected_rows = dump_database()
 
     response = send_request(client, route, city.values, body)
