@@ -27,3 +27,16 @@ export function getCodeInput(page: Page): Locator {
 export function getWrongCode(code: string): string {
   return code === '000000' ? '111111' : '000000';
 }
+
+/** Signs in an address that has no name yet, from a guest's profile screen. */
+export async function signUp(
+  page: Page,
+  server: TestServer,
+  {email, name}: {email: Account; name: string},
+): Promise<void> {
+  await page.getByRole('button', {name: 'Sign in'}).click();
+  const code = await requestSignInCode(page, server, email);
+  await getCodeInput(page).fill(code);
+  await page.getByRole('textbox', {name: 'Your name'}).fill(name);
+  await page.getByRole('button', {name: 'Get started'}).click();
+}

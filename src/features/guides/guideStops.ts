@@ -1,5 +1,5 @@
 import type {Schemas} from '../../api/client';
-import type {Target} from '../../api/targets';
+import {getTargetKey, type Target} from '../../api/targets';
 import type {Coordinates} from '../../platform/types';
 import {
   categoryVisuals,
@@ -39,7 +39,7 @@ export function buildStops(
   guide: Pick<Schemas['GuideDetail'], 'kind' | 'items'>,
 ): GuideStop[] {
   return guide.items.map(({target, note}, index) => ({
-    key: `${target.type}:${target.summary.id}`,
+    key: getTargetKey(target.type, target.summary.id),
     target,
     note,
     visual: getTargetVisual(target),

@@ -37,6 +37,11 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
   const selectedKeys = items.map(item =>
     getTargetKey(item.target_type, item.target_id),
   );
+  const addAction = {
+    label: t('items.add'),
+    icon: 'plus',
+    onPress: () => setIsPickerOpen(true),
+  } as const;
 
   function toggleTarget(target: Target) {
     const index = selectedKeys.indexOf(
@@ -59,19 +64,16 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
 
   return (
     <>
-      {items.length === 0 && (
+      {items.length === 0 ? (
         <EmptyState
           icon="map-marker-plus-outline"
           title={t('items.emptyTitle')}
           message={t('items.emptyMessage')}
+          action={addAction}
         />
+      ) : (
+        <Button {...addAction} variant="secondary" />
       )}
-      <Button
-        label={t('items.add')}
-        icon="plus"
-        variant="secondary"
-        onPress={() => setIsPickerOpen(true)}
-      />
       {items.map(({id, target, target_type: type}, index) => {
         const name = target ? getTargetTitle(target) : t('items.unavailable');
         return (

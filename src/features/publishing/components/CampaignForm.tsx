@@ -109,12 +109,6 @@ export function CampaignForm({
         isOptional
         multiline
       />
-      <ControlledPhotoField
-        control={control}
-        name="photo"
-        label={t('managedList:photo')}
-        isOptional
-      />
       {campaign?.status !== 'active' && (
         <DateTimeField
           control={control}
@@ -133,6 +127,12 @@ export function CampaignForm({
         hint={t('fields.lastDayHint')}
         timeZone={timeZone}
         minimumDate={today}
+      />
+      <ControlledPhotoField
+        control={control}
+        name="photo"
+        label={t('managedList:photo')}
+        isOptional
       />
     </Screen>
   );
