@@ -1,4 +1,4 @@
-"""The routes under /api/v1/."""
+"""The routes under /api/v1/. Django tries them in order, so the most frequent come first."""
 
 from django.urls import include, path
 
@@ -7,13 +7,13 @@ urlpatterns = [
     path("", include("apps.menus.urls")),
     path("", include("apps.discovery.urls")),
     path("", include("apps.venue_pages.urls")),
+    path("", include("apps.loyalty.urls")),
     path("", include("apps.accounts.urls")),
     path("", include("apps.uploads.urls")),
     path("", include("apps.notifications.urls")),
     path("", include("apps.audit.urls")),
     path("", include("apps.businesses.urls")),
     path("", include("apps.vouchers.urls")),
-    path("", include("apps.loyalty.urls")),
     path("", include("apps.contests.urls")),
     path("", include("apps.meal_helper.urls")),
     path("", include("apps.follows.urls")),

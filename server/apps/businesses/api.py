@@ -2,6 +2,7 @@ from rest_framework.request import Request
 
 from apps.accounts.api import MemberView
 from apps.businesses.models import Business, Membership, Role, get_roles_from
+from apps.businesses.selectors import find_membership
 from apps.common.errors import ApiError
 
 
@@ -15,15 +16,12 @@ class BusinessView(MemberView):
     def check_permissions(self, request: Request) -> None:
         super().check_permissions(request)
         business_id = self.get_business_id()
-        try:
-            self.membership = Membership.objects.select_related("business").get(
-                business_id=business_id, user=self.user
-            )
-        except Membership.DoesNotExist:
+        membership = find_membership(user_id=self.user.id, business_id=business_id)
+        if membership is None:
             raise ApiError(
                 403, "not_team_member", f"The user is not in the team of business {business_id}."
-            ) from None
-        self.business = self.membership.business
+            )
+        self.membership, self.business = membership, membership.business
         self.check_role(self.required_role)
 
     def get_business_id(self) -> str:

@@ -14,9 +14,7 @@ MAX_INSTALLATION_ID_LENGTH = 64
 
 
 def validate_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_shared_serializer(serializer_class).run_validation(request.data))
 
 
 def validate_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
@@ -40,5 +38,5 @@ def get_client_address(request: Any) -> str:
 
 @cache
 def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
-    """An instance copies its fields on first use, which costs more than validating a query."""
+    """An instance copies its fields on first use, which costs more than validating input."""
     return serializer_class()

@@ -76,19 +76,27 @@ class Catalog:
 class CatalogCache:
     def __init__(self) -> None:
         self._lock = threading.Lock()
-        self._revision = EMPTY_REVISION
-        self._catalog = Catalog()
+        self._snapshot = (EMPTY_REVISION, Catalog())
 
-    def get_current_catalog(self) -> Catalog:
-        """Costs one query while nothing has changed."""
+    def get_current_catalog(self, revision: IndexRevision | None = None) -> Catalog:
+        """Costs one query while nothing has changed, or none if the caller has read `revision`."""
+        revision = revision or get_index_revision()
+        cached_revision, catalog = self._snapshot
+        if revision == cached_revision != EMPTY_REVISION:
+            return catalog
         with self._lock:
-            revision = get_index_revision()
-            if revision == EMPTY_REVISION or not revision.is_successor_of(self._revision):
-                self._catalog = _load_catalog()
-            elif revision != self._revision:
-                self._catalog = _apply_changes(self._catalog, after=self._revision)
-            self._revision = revision
-            return self._catalog
+            return self._refresh_catalog()
+
+    def _refresh_catalog(self) -> Catalog:
+        # Read again: another thread may have loaded a later revision meanwhile.
+        revision = get_index_revision()
+        cached_revision, catalog = self._snapshot
+        if revision == EMPTY_REVISION or not revision.is_successor_of(cached_revision):
+            catalog = _load_catalog()
+        elif revision != cached_revision:
+            catalog = _apply_changes(catalog, after=cached_revision)
+        self._snapshot = (revision, catalog)
+        return catalog
 
 
 get_catalog = CatalogCache().get_current_catalog

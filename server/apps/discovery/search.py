@@ -8,6 +8,7 @@ from apps.discovery.products import build_product_targets
 from apps.discovery.schemas import ProductTarget, SearchResults, SearchTab, SearchTabPage
 from apps.guides.schemas import Target
 from apps.search_index.documents import DocumentType
+from apps.search_index.revisions import get_index_revision
 from apps.search_index.selectors import SearchPage, SearchRequest, search_documents
 
 PAGE_SIZE = 20
@@ -35,10 +36,11 @@ def search_city(
     query: str, *, tab: SearchTab | None, offset: int, filters: ProductFilters
 ) -> SearchResults:
     """Return the page at `offset` of `tab`, or of every tab if it is None."""
-    catalog = get_catalog()
+    revision = get_index_revision()
+    catalog = get_catalog(revision)
     tabs = [tab] if tab else list(SearchTab)
     result = search_documents(
-        query, [_build_request(catalog, name, offset, filters) for name in tabs]
+        query, [_build_request(catalog, name, offset, filters) for name in tabs], revision
     )
     pages: list[SearchTabPage] = [
         {

@@ -4,7 +4,7 @@ Posting lists are kept in result order, so a query reads only as many entries as
 whatever the size of the city.
 """
 
-from bisect import bisect_left
+from bisect import bisect_left, insort
 from collections import defaultdict
 from collections.abc import Iterable
 
@@ -22,13 +22,15 @@ class PostingLists:
     def __init__(self) -> None:
         self.entries_by_word: dict[str, list[Entry]] = {}
         self._business_ids_by_word: dict[str, frozenset[str]] = {}
-        self._unsorted_words: set[str] = set()
 
     def add_entry(self, entry: Entry, words: Iterable[str]) -> None:
-        """Append `entry`. Call `sort_entries` before the next read or removal."""
         for word in words:
-            self.entries_by_word.setdefault(word, []).append(entry)
-            self._unsorted_words.add(word)
+            entries = self.entries_by_word.setdefault(word, [])
+            if entries and entry < entries[-1]:
+                insort(entries, entry)
+            else:
+                entries.append(entry)
+            self._business_ids_by_word.pop(word, None)
 
     def remove_entry(self, entry: Entry, words: Iterable[str]) -> None:
         for word in words:
@@ -37,12 +39,6 @@ class PostingLists:
             self._business_ids_by_word.pop(word, None)
             if not entries:
                 del self.entries_by_word[word]
-
-    def sort_entries(self) -> None:
-        for word in self._unsorted_words:
-            self.entries_by_word[word].sort()
-            self._business_ids_by_word.pop(word, None)
-        self._unsorted_words.clear()
 
     def get_business_ids(self, word: str) -> frozenset[str]:
         if word not in self._business_ids_by_word:
@@ -92,13 +88,13 @@ class InvertedIndex:
         return entries
 
     def _add_postings(self, entries: list[Entry]) -> None:
-        for entry in entries:
+        # In sorted order, the initial load only appends.
+        for entry in sorted(entries):
             self.title_postings[entry.document_type].add_entry(entry, entry.words.title)
             self.keyword_postings[entry.document_type].add_entry(entry, entry.words.keywords)
             self.entries_by_business[entry.business_id].append(entry)
         words: set[str] = set()
         for postings in (*self.title_postings.values(), *self.keyword_postings.values()):
-            postings.sort_entries()
             words.update(postings.entries_by_word)
         self.vocabulary = sorted(words)
 
@@ -109,8 +105,11 @@ class IndexCache:
     def __init__(self) -> None:
         self._index = InvertedIndex()
 
-    def get_current_index(self) -> InvertedIndex:
-        """Return the index at the committed revision: one query while nothing has changed."""
+    def get_current_index(self, revision: IndexRevision) -> InvertedIndex:
+        """Return the index at `revision` or at a later one."""
+        if revision == self._index.revision:
+            return self._index
+        # Read again: another thread may have loaded a later revision meanwhile.
         revision = get_index_revision()
         index = self._index if revision.is_successor_of(self._index.revision) else InvertedIndex()
         if revision != index.revision:

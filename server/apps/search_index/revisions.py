@@ -3,17 +3,17 @@
 from collections import defaultdict
 from collections.abc import Collection
 from typing import NamedTuple
+from uuid import UUID
 
-from django.db import connection
-
+from apps.common.compiled_queries import CompiledQuery
 from apps.search_index.documents import DocumentType
-from apps.search_index.models import IndexedDocument
+from apps.search_index.models import IndexedDocument, IndexState
 
 
 class IndexRevision(NamedTuple):
     """`generation` is None until the first document is indexed."""
 
-    generation: str | None
+    generation: UUID | None
     number: int
 
     def is_successor_of(self, earlier: "IndexRevision") -> bool:
@@ -22,14 +22,12 @@ class IndexRevision(NamedTuple):
 
 
 EMPTY_REVISION = IndexRevision(None, 0)
+_REVISION = CompiledQuery(IndexState.objects.values_list("generation", "revision"))
 
 
 def get_index_revision() -> IndexRevision:
-    # Every discovery request runs this, and compiling a queryset costs more than executing it.
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT generation, revision FROM search_index_indexstate")
-        row = cursor.fetchone()
-    return IndexRevision(str(row[0]), row[1]) if row else EMPTY_REVISION
+    rows = _REVISION.fetch_rows()
+    return IndexRevision(*rows[0]) if rows else EMPTY_REVISION
 
 
 def get_changed_ids(

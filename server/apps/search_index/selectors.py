@@ -12,6 +12,7 @@ from typing import Literal
 from apps.search_index.documents import DocumentType
 from apps.search_index.entries import Entry
 from apps.search_index.inverted_index import IndexCache, InvertedIndex, PostingLists
+from apps.search_index.revisions import IndexRevision, get_index_revision
 from apps.search_index.words import find_words_with_prefix, find_words_with_typo, split_words
 
 MAX_COUNT = 100
@@ -57,15 +58,18 @@ class SearchResult:
     is_typo_corrected: bool
 
 
-def search_documents(query: str, requests: Sequence[SearchRequest]) -> SearchResult:
+def search_documents(
+    query: str, requests: Sequence[SearchRequest], revision: IndexRevision | None = None
+) -> SearchResult:
     """Return one page per request of the documents that match every word prefix of `query`.
 
     One typo is allowed only if no document of any type matches exactly, so all result lists of
-    a query agree on its meaning.
+    a query agree on its meaning. A caller that has just read `revision` saves a query.
     """
     words = split_words(query)[:MAX_QUERY_WORD_COUNT]
+    revision = revision or get_index_revision()
     with _index_lock:
-        index = _index_cache.get_current_index()
+        index = _index_cache.get_current_index(revision)
         terms = [frozenset(find_words_with_prefix(index.vocabulary, word)) for word in words]
         corrected_terms = None if _has_match(index, terms) else _correct_typo(index, words, terms)
         pages = [_build_page(index, corrected_terms or terms, request) for request in requests]

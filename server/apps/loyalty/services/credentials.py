@@ -2,10 +2,10 @@ from datetime import datetime
 
 import pyotp
 from django.db import IntegrityError
-from django.db.models import QuerySet
 
 from apps.accounts.models import User
 from apps.common.codes import generate_code
+from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.common.errors import ApiError
 from apps.loyalty.member_codes import (
     MEMBER_NUMBER_LENGTH,
@@ -16,6 +16,11 @@ from apps.loyalty.member_codes import (
 from apps.loyalty.models import MemberCredential
 
 INVALID_CODE_ERROR = "member_code_invalid"
+
+_LOCKED_CREDENTIALS = MemberCredential.objects.select_for_update(of=("self",))
+_LOCKED_CREDENTIAL_BY_NUMBER = CompiledQuery(
+    _LOCKED_CREDENTIALS.filter(member_number=Parameter("member_number")).select_related("user")
+)
 
 
 def get_or_create_credential(*, user: User) -> MemberCredential:
@@ -36,7 +41,7 @@ def get_or_create_credential(*, user: User) -> MemberCredential:
 
 def lock_member_cards(user_id: str | None) -> None:
     """Serialise writes to the member's cards until the enclosing transaction ends."""
-    _get_locked_credentials().filter(user_id=user_id).first()
+    _LOCKED_CREDENTIALS.filter(user_id=user_id).first()
 
 
 def claim_member_code(*, text: str, business_id: str, now: datetime) -> User:
@@ -48,8 +53,7 @@ def claim_member_code(*, text: str, business_id: str, now: datetime) -> User:
     if code is None:
         raise ApiError(400, "member_code_malformed", "member_code has another format.")
 
-    credentials = _get_locked_credentials().select_related("user")
-    credential = credentials.filter(member_number=code.member_number).first()
+    credential = _LOCKED_CREDENTIAL_BY_NUMBER.fetch_first_instance(member_number=code.member_number)
     step = find_password_step(credential.secret, code.password, now) if credential else None
     if credential is None or step is None:
         raise ApiError(400, INVALID_CODE_ERROR, "member_code does not match a member.")
@@ -58,10 +62,6 @@ def claim_member_code(*, text: str, business_id: str, now: datetime) -> User:
 
     _bind_step(credential, step=step, business_id=business_id, now=now)
     return credential.user
-
-
-def _get_locked_credentials() -> QuerySet[MemberCredential]:
-    return MemberCredential.objects.select_for_update(of=("self",))
 
 
 def _bind_step(credential: MemberCredential, *, step: int, business_id: str, now: datetime) -> None:

@@ -12,7 +12,7 @@ from apps.businesses.selectors import has_membership
 from apps.common.errors import ApiError
 from apps.loyalty.models import CardStatus, StampCard, StampEvent, StampEventKind, StampProgram
 from apps.loyalty.schemas import StampReceipt
-from apps.loyalty.selectors.passport import build_card_progress, get_open_cards
+from apps.loyalty.selectors.passport import build_card_progress, get_open_cards_by_program_id
 from apps.loyalty.selectors.programs import get_running_programs
 from apps.loyalty.services.cards import start_card
 from apps.loyalty.services.credentials import claim_member_code, lock_member_cards
@@ -34,7 +34,7 @@ def add_stamp(
 
     # Read the clock under the member's lock, so that it never precedes a concurrent stamp.
     now = timezone.now()
-    card = get_open_cards(member.id).filter(program_id=program.id).first()
+    card = get_open_cards_by_program_id(user_id=member.id, business_id=business.id).get(program.id)
     if card is None:
         card = start_card(user=member, program=program)
     _check_card_accepts_stamp(card, member, now)

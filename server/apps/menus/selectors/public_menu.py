@@ -1,13 +1,11 @@
 """The diner's menu. A `MenuHeader` is read on every request and determines the whole response."""
 
-from datetime import UTC, datetime
-from functools import cache
+from datetime import datetime
 from typing import NamedTuple
-
-from django.db import connection
 
 from apps.businesses.models import Business, BusinessCategory, BusinessStatus
 from apps.common.codes import normalize_code
+from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.menus.models import TableCode
 from apps.menus.schemas import MenuContent, PublicMenu
 from apps.menus.selectors.content import build_menu_content
@@ -22,6 +20,15 @@ BUSINESS_HEADER_FIELDS = (
     "meal_helper_on",
     "menu__revision",
     "menu__prices_updated_at",
+)
+
+_VENUE_HEADER = CompiledQuery(
+    Business.objects.filter(id=Parameter("id")).values_list(*BUSINESS_HEADER_FIELDS)
+)
+_TABLE_HEADER = CompiledQuery(
+    TableCode.objects.filter(code=Parameter("code")).values_list(
+        *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
+    )
 )
 
 
@@ -43,14 +50,14 @@ class MenuHeader(NamedTuple):
 
 
 def find_venue_menu_header(business_id: str) -> MenuHeader | None:
-    return _fetch_header(_compile_venue_header_sql(), business_id)
+    return _fetch_header(_VENUE_HEADER, id=business_id)
 
 
 def find_table_menu_header(code: str) -> MenuHeader | None:
     """Look up `code` as typed, in any letter case. Archived tables are included."""
     code = normalize_code(code)
     # PostgreSQL raises on a NUL character instead of finding no row.
-    return _fetch_header(_compile_table_header_sql(), code) if code.isalnum() else None
+    return _fetch_header(_TABLE_HEADER, code=code) if code.isalnum() else None
 
 
 def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
@@ -63,9 +70,10 @@ def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
             "messaging_number": header.messaging_number,
             "meal_helper_on": header.meal_helper_on,
         },
-        "table_label": header.table_label,
         "prices_updated_at": header.prices_updated_at,
         **content,
+        # Last, because `apps.menus.cache` appends it to the rest.
+        "table_label": header.table_label,
     }
 
 
@@ -77,29 +85,5 @@ def build_menu_preview(business: Business) -> PublicMenu:
     return build_public_menu(header, build_menu_content(business.id))
 
 
-# Building a queryset costs several times more than running it, so each is compiled once per worker.
-@cache
-def _compile_venue_header_sql() -> str:
-    rows = Business.objects.filter(id="placeholder").values_list(*BUSINESS_HEADER_FIELDS)
-    return rows.query.sql_with_params()[0]
-
-
-@cache
-def _compile_table_header_sql() -> str:
-    rows = TableCode.objects.filter(code="placeholder").values_list(
-        *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
-    )
-    return rows.query.sql_with_params()[0]
-
-
-def _fetch_header(sql: str, parameter: str) -> MenuHeader | None:
-    with connection.cursor() as cursor:
-        cursor.execute(sql, [parameter])
-        row = cursor.fetchone()
-    if row is None:
-        return None
-    header = MenuHeader(*row)
-    if header.prices_updated_at is None:
-        return header
-    # Both databases return UTC, but SQLite's cursor omits the time zone.
-    return header._replace(prices_updated_at=header.prices_updated_at.replace(tzinfo=UTC))
+def _fetch_header(query: CompiledQuery, **values: str) -> MenuHeader | None:
+    return next((MenuHeader(*row) for row in query.fetch_rows(**values)), None)

@@ -26,6 +26,18 @@ def test_table_code_opens_the_menu(guest_client, table_code, large, typed_code):
     assert [size["price_kurus"] for size in list_sizes(menu)] == [5500]
 
 
+def test_tables_share_the_cached_menu_but_keep_their_labels(
+    guest_client, table_code, large, django_assert_num_queries
+):
+    other_table = TableCodeFactory(business=table_code.business, table_label='Bahçe "1"')
+    menu = guest_client.get("/api/v1/table-codes/DEM0CAFE/menu").json()
+
+    with django_assert_num_queries(1):
+        other_menu = guest_client.get(f"/api/v1/table-codes/{other_table.code}/menu").json()
+
+    assert other_menu == {**menu, "table_label": 'Bahçe "1"'}
+
+
 @pytest.mark.parametrize("typed_code", ["ZZZZZZZZ", "%00"])
 def test_unknown_table_code_is_refused(guest_client, typed_code):
     response = guest_client.get(f"/api/v1/table-codes/{typed_code}/menu")
