@@ -1,12 +1,13 @@
 import {expect, test} from './support/fixtures';
 import {
+  addDemoStamp,
   CASHIER_PATH,
   DEMO_CAFE_ID,
   getMemberCode,
   getMemberQr,
 } from './support/loyalty';
 
-test('a typed code stamps without the camera, and the stamp can be undone', async ({
+test('a code typed in lower case stamps without the camera', async ({
   openApp,
   server,
 }) => {
@@ -22,12 +23,40 @@ test('a typed code stamps without the camera, and the stamp can be undone', asyn
     .getByRole('textbox', {name: 'Member or reward code'})
     .fill((await getMemberCode(member)).toLowerCase());
   await page.getByRole('button', {name: 'Check the code'}).click();
+
   await expect(
     page.getByText('Deniz A. · 10th visit · card full'),
   ).toBeVisible();
-  await page.getByRole('button', {name: 'Undo'}).click();
+});
 
-  await expect(page.getByRole('img', {name: '4 of 5 stamps'})).toBeVisible();
+test('an undo removes the stamp', async ({openApp, server}) => {
+  const app = await openApp({path: CASHIER_PATH, account: 'cashier'});
+  await app.scanCode(await getMemberQr(await server.signIn('member')));
+
+  await app.page.getByRole('button', {name: 'Undo'}).click();
+
+  await expect(
+    app.page.getByRole('img', {name: '4 of 5 stamps'}),
+  ).toBeVisible();
+});
+
+test('a collected reward is refused with the time of its collection', async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.signIn('member');
+  const cashier = await server.signIn('cashier');
+  await addDemoStamp(cashier, member);
+  const {cards} = await member.get('/passport');
+  const {code} = await member.post(`/passport/cards/${cards[0].id}/redeem`);
+  await cashier.post(`/businesses/${DEMO_CAFE_ID}/vouchers/collect`, {code});
+  const app = await openApp({path: CASHIER_PATH, account: 'cashier'});
+
+  await app.scanCode(`DAMGA:V:${code}`);
+
+  await expect(
+    app.page.getByText(/This reward was handed over on .* \d\d:\d\d/),
+  ).toBeVisible();
 });
 
 test('the next customer is stamped with no tap in between', async ({

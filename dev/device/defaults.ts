@@ -29,3 +29,4 @@ export const TEST_LOGINS = {
 } as const;
 
 export const DEMO_TABLE_CODE = 'DEM0CAFE';
+export const DEMO_CAFE_ID = 'koprubasi0000000';

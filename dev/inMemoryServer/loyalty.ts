@@ -17,10 +17,13 @@ export class LoyaltyStore {
   season = {...season};
   readonly vouchers: Schemas['VoucherDetail'][] = [];
 
-  private issueVoucher(source: Schemas['VoucherDetail']['source']) {
+  private issueVoucher(
+    source: Schemas['VoucherDetail']['source'],
+    id = createId(),
+  ) {
     const voucher = {
-      id: createId(),
-      code: '7K2M9QXA',
+      id,
+      code: '7K2M9QXA4D',
       reward: this.card.reward,
       source,
       venue: venueReference,
@@ -92,13 +95,14 @@ export class LoyaltyStore {
       if (this.card.status !== 'full') {
         throw new ErrorResponse(409, 'card_not_full');
       }
+      const voucher = this.issueVoucher('stamp_card', this.card.id);
       this.card = {
         ...this.card,
         id: createId(),
         status: 'active',
         stamp_count: 0,
       };
-      return this.issueVoucher('stamp_card');
+      return voucher;
     }),
     handle('get', '/api/v1/contest', () => ({
       live_season: this.season,

@@ -1,3 +1,4 @@
+import {isAxiosError} from 'axios';
 import {useEffect, useRef, useState} from 'react';
 
 import {
@@ -16,6 +17,14 @@ import {CommandForm} from './CommandForm';
 import {MailboxSection} from './MailboxSection';
 import {SettingsSection} from './SettingsSection';
 import {signInByEmail} from './signIn';
+import {TillSection} from './TillSection';
+
+function describeError(error: unknown): string {
+  if (isAxiosError(error) && error.response?.data?.code) {
+    return `The server refused: ${error.response.data.code}`;
+  }
+  return error instanceof Error ? error.message : String(error);
+}
 
 export function Panel() {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -46,7 +55,7 @@ export function Panel() {
     try {
       await command();
     } catch (error) {
-      setErrorMessage(error instanceof Error ? error.message : String(error));
+      setErrorMessage(describeError(error));
     }
   }
 
@@ -112,6 +121,7 @@ export function Panel() {
             ))}
           </div>
         </section>
+        <TillSection runCommand={runCommand} scanCode={scanCode} />
         <section>
           <h2>Actions</h2>
           <CommandForm

@@ -1,4 +1,9 @@
-import {CASHIER_PATH, DEMO_CAFE_ID, getMemberQr} from '../support/loyalty';
+import {
+  CASHIER_PATH,
+  DEMO_CAFE_ID,
+  getMemberQr,
+  rescanCode,
+} from '../support/loyalty';
 import {defineScene} from '../support/scenes';
 
 defineScene('cashier', async ({openApp, server, selectText, capture}) => {
@@ -13,8 +18,11 @@ defineScene('cashier', async ({openApp, server, selectText, capture}) => {
   const pressButton = (en: string, tr: string) =>
     app.page.getByRole('button', {name: selectText(en, tr)}).click();
 
+  const getHeading = (en: string, tr: string) =>
+    app.page.getByRole('heading', {name: selectText(en, tr)});
+
   async function captureOutcome(name: string, en: string, tr: string) {
-    await app.page.getByRole('heading', {name: selectText(en, tr)}).waitFor();
+    await getHeading(en, tr).waitFor();
     await capture(name);
   }
 
@@ -22,8 +30,12 @@ defineScene('cashier', async ({openApp, server, selectText, capture}) => {
   await captureOutcome('stamped', 'Stamp added', 'Damga basıldı');
   await pressButton('Scan next', 'Sıradaki');
   await capture('ready');
-  await app.scanCode(await getMemberQr(member));
-  await captureOutcome('cooldown', 'Already stamped', 'Az önce');
+  await rescanCode(
+    app,
+    await getMemberQr(member),
+    getHeading('Already stamped', 'Az önce'),
+  );
+  await capture('cooldown');
   await app.scanCode(await getMemberQr(member, 90));
   await captureOutcome('expired', 'has expired', 'süresi dolmuş');
   await pressButton('Scan next', 'Sıradaki');
@@ -37,8 +49,12 @@ defineScene('cashier', async ({openApp, server, selectText, capture}) => {
   await pressButton('Mark as collected', 'Teslim ettim');
   await captureOutcome('collected', 'Reward collected', 'Ödül teslim edildi');
   await pressButton('Scan next', 'Sıradaki');
-  await app.scanCode(`DAMGA:V:${voucher.code}`);
-  await captureOutcome('already-collected', 'Already collected', 'Daha önce');
+  await rescanCode(
+    app,
+    `DAMGA:V:${voucher.code}`,
+    getHeading('Already collected', 'Daha önce'),
+  );
+  await capture('already-collected');
 
   await app.scanCode(await getMemberQr(member));
   await pressButton('Undo', 'Geri al');
@@ -47,8 +63,8 @@ defineScene('cashier', async ({openApp, server, selectText, capture}) => {
   const memberQr = await getMemberQr(member);
   await app.goOffline();
   await capture('offline');
-  await app.scanCode(memberQr);
-  await captureOutcome('no-connection', 'No connection', 'Bağlantı yok');
+  await rescanCode(app, memberQr, getHeading('No connection', 'Bağlantı yok'));
+  await capture('no-connection');
 
   await pressButton('Type a code', 'Kodu yaz');
   await app.page.getByRole('textbox').fill('DEM0CAFE');

@@ -7,7 +7,13 @@ import {
 import {defineScene} from '../support/scenes';
 
 defineScene('contest', async ({openApp, selectText, capture}) => {
-  const {page} = await openApp({path: '/contest', account: 'member'});
+  const {page} = await openApp({path: '/discover', account: 'member'});
+  const banner = page.getByRole('button', {
+    name: selectText('Five right answers', 'Beş soruyu bil'),
+  });
+  await banner.evaluate(element => element.scrollIntoView({block: 'center'}));
+  await capture('home-banner');
+  await banner.click();
   await page.getByText('İki kişilik kahve').waitFor();
   await capture('season');
   await answerQuiz(page, CORRECT_ANSWERS);
@@ -23,6 +29,29 @@ defineScene('contest', async ({openApp, selectText, capture}) => {
   await page.getByTestId('voucher-code').waitFor();
   await capture('won');
 });
+
+defineScene(
+  'contest-refused',
+  async ({openApp, server, selectText, capture}) => {
+    const app = await openApp({path: '/contest', account: 'member'});
+    const submitButton = app.page.getByRole('button', {
+      name: selectText('Send my', 'Cevaplarımı'),
+    });
+    await answerQuiz(app.page, CORRECT_ANSWERS);
+    await app.goOffline();
+    await submitButton.click();
+    await capture('review-offline');
+
+    const editor = await server.signIn('editor');
+    await editor.post(`/admin/contest-seasons/${DEMO_SEASON_ID}/end`);
+    await app.goOnline();
+    await submitButton.click();
+    await app.page
+      .getByText(selectText('This season has ended', 'Bu sezon sona erdi'))
+      .waitFor();
+    await capture('submit-too-late');
+  },
+);
 
 defineScene('contest-ended', async ({openApp, server, selectText, capture}) => {
   const member = await server.signIn('member');

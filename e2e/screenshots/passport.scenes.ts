@@ -85,6 +85,18 @@ defineScene('passport-empty', async ({openApp, selectText, capture}) => {
   await capture('history-empty');
 });
 
+defineScene('passport-no-code', async ({openApp, selectText, capture}) => {
+  const app = await openApp({
+    path: '/passport',
+    account: 'member',
+    isOnline: false,
+  });
+  await app.page
+    .getByText(selectText('needs a connection once', 'bir kez internete'))
+    .waitFor();
+  await capture('code-unavailable');
+});
+
 defineScene('passport-guest', async ({openApp, selectText, capture}) => {
   const {page} = await openApp({path: '/passport'});
   await page

@@ -1,10 +1,12 @@
-import type {Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {TOTP} from 'otpauth';
 
+import {DEMO_CAFE_ID} from '../../dev/device/defaults';
 import type {Schemas} from '../../src/api/client';
 import type {ApiClient} from './ApiClient';
+import type {TestApp} from './TestApp';
 
-export const DEMO_CAFE_ID = 'koprubasi0000000';
+export {DEMO_CAFE_ID};
 export const DEMO_PROGRAM_ID = 'koprubasicard000';
 export const DEMO_SEASON_ID = 'demoseason000000';
 export const CASHIER_PATH = `/console/${DEMO_CAFE_ID}/cashier`;
@@ -43,6 +45,18 @@ export async function addDemoStamp(
     program_id: DEMO_PROGRAM_ID,
     member_code: await getMemberCode(member),
   });
+}
+
+/** Shows `qrValue` until `outcome` appears. The scanner ignores a code that never left its view. */
+export async function rescanCode(
+  cashier: TestApp,
+  qrValue: string,
+  outcome: Locator,
+): Promise<void> {
+  await expect(async () => {
+    await cashier.scanCode(qrValue);
+    await expect(outcome).toBeVisible({timeout: 2_000});
+  }).toPass({timeout: 30_000});
 }
 
 /** Starts the quiz on the open contest screen and answers up to the review step. */

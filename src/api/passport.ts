@@ -16,14 +16,9 @@ export type PassportCard = Schemas['PassportCard'];
 export type Voucher = Schemas['VoucherDetail'];
 export type PassportHistoryEntry = Schemas['PassportHistoryEntry'];
 
-/** A redemption in the write queue. Its voucher has no code until the server accepts it. */
-export interface Redemption {
-  voucherId: string;
-  card: PassportCard;
-}
-
 export type Passport = Schemas['Passport'] & {
-  pendingRedemptions?: Redemption[];
+  /** Cards whose redemption is in the write queue. Each one's voucher will take its ID. */
+  pendingRedemptions?: PassportCard[];
 };
 
 const POLL_INTERVAL_MS = 2_000;
@@ -44,10 +39,9 @@ export const passportQueryOptions = {
 
 const redeemCardWrite = defineWrite(
   'passport.redeemCard',
-  ({voucherId, card}: Redemption) => ({
+  (card: PassportCard) => ({
     request: buildRequest('post', '/api/v1/passport/cards/{card_id}/redeem', {
       path: {card_id: card.id},
-      body: {voucher_id: voucherId},
     }),
     description: i18n.t('passport:writes.redeem', {reward: card.reward}),
     resourceKey: `stampCard:${card.id}`,
@@ -56,15 +50,12 @@ const redeemCardWrite = defineWrite(
 );
 
 const passportUpdates = [
-  onWrite(redeemCardWrite, (passport: Passport, redemption) => {
-    const cards = passport.cards.filter(({id}) => id !== redemption.card.id);
+  onWrite(redeemCardWrite, (passport: Passport, card) => {
+    const cards = passport.cards.filter(({id}) => id !== card.id);
     if (cards.length === passport.cards.length) {
       return passport;
     }
-    const pendingRedemptions = [
-      ...(passport.pendingRedemptions ?? []),
-      redemption,
-    ];
+    const pendingRedemptions = [...(passport.pendingRedemptions ?? []), card];
     return {...passport, cards, pendingRedemptions};
   }),
 ];
@@ -91,7 +82,7 @@ export function usePassport({
   );
 }
 
-export function useRedeemCard(): (redemption: Redemption) => Promise<void> {
+export function useRedeemCard(): (card: PassportCard) => Promise<void> {
   return useQueuedWrite(redeemCardWrite);
 }
 

@@ -6,6 +6,7 @@ import {createStyles} from '../theme/createStyles';
 import type {BusinessCategory} from '../theme/visuals';
 import {Badge} from './Badge';
 import {Card} from './Card';
+import {Pressable} from './Pressable';
 import {StampGrid} from './StampGrid';
 import {Text} from './Text';
 
@@ -26,6 +27,8 @@ interface StampCardTileProps {
   onPress?: () => void;
   /** Below the stamps. */
   children?: ReactNode;
+  /** A button below the pressable area. */
+  action?: ReactNode;
 }
 
 export function StampCardTile({
@@ -36,6 +39,7 @@ export function StampCardTile({
   variant,
   onPress,
   children,
+  action,
 }: StampCardTileProps) {
   const {t} = useTranslation('stamps');
   const styles = useStyles();
@@ -44,8 +48,8 @@ export function StampCardTile({
   const count = stampsNeeded - stampCount;
   const progressKey = stampCount === 0 ? 'notStarted' : 'remaining';
 
-  return (
-    <Card variant={variant} onPress={onPress} style={styles.card}>
+  const content = (
+    <>
       <View style={styles.header}>
         {leading}
         <View style={[styles.titles, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
@@ -68,12 +72,26 @@ export function StampCardTile({
         category={category}
       />
       {children}
+    </>
+  );
+
+  return (
+    <Card variant={variant} padding="none">
+      {onPress ? (
+        <Pressable onPress={onPress} style={styles.content}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
     </Card>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  card: {gap: spacing.md},
+  content: {gap: spacing.md, padding: spacing.lg},
+  action: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,10 +17,6 @@ class StampSerializer(serializers.Serializer):
     member_code = serializers.CharField(max_length=40)
 
 
-class CardRedemptionSerializer(serializers.Serializer):
-    voucher_id = IdField(required=False)
-
-
 class ProgramTermsSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=PROGRAM_NAME_MAX_LENGTH)
     reward = serializers.CharField(max_length=REWARD_MAX_LENGTH)

@@ -3,8 +3,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.businesses.models import Business
-from apps.common.client_ids import claim_id
-from apps.common.codes import generate_code
+from apps.common.codes import generate_code, generate_id
 from apps.common.sockets import send_socket_message
 from apps.vouchers.models import VOUCHER_CODE_LENGTH, Voucher, VoucherSource
 from apps.vouchers.selectors import get_collectable_voucher
@@ -19,7 +18,7 @@ def issue_voucher(
     voucher_id: str | None = None,
 ) -> Voucher:
     return Voucher.objects.create(
-        id=claim_id(Voucher, voucher_id),
+        id=voucher_id or generate_id(),
         user=user,
         business_id=business_id,
         reward=reward,

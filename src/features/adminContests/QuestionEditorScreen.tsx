@@ -1,15 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AdminSeason, useUpdateSeason} from '../../api/adminContests';
 import {Button} from '../../components/Button';
 import {ChipSelectField} from '../../components/form/ChipSelectField';
-import {FormError} from '../../components/form/FormError';
 import {TextField} from '../../components/form/TextField';
-import {useDiscardGuard} from '../../components/form/useDiscardGuard';
+import {useFormExit} from '../../components/form/useFormExit';
 import {useZodForm} from '../../components/form/useZodForm';
 import {Screen} from '../../components/Screen';
-import {useApiErrors} from '../../services/useApiErrors';
 import {OPTION_LETTERS} from '../../utils/contestSeasons';
 import {SeasonBoundary} from './components/SeasonBoundary';
 import {
@@ -33,8 +30,6 @@ export function QuestionEditorScreen({
 
 function QuestionForm({season, index}: {season: AdminSeason; index: number}) {
   const {t} = useTranslation(['adminContests', 'common']);
-  const navigation = useNavigation();
-  const {setFormErrors} = useApiErrors();
   const updateSeason = useUpdateSeason();
   // The edit is based on the version that filled the form, not on a later refetch.
   const [baseSeason] = useState(season);
@@ -43,18 +38,12 @@ function QuestionForm({season, index}: {season: AdminSeason; index: number}) {
     buildQuestionValues(season.questions[index]),
   );
   const {control, formState} = form;
-  const {allowLeave} = useDiscardGuard(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
 
-  const saveQuestion = form.handleSubmit(async question => {
+  const saveQuestion = form.handleSubmit(question => {
     const questions = [...baseSeason.questions];
     questions.splice(index, 1, question);
-    try {
-      await updateSeason({...baseSeason, questions});
-      allowLeave();
-      navigation.goBack();
-    } catch (error) {
-      setFormErrors(error, form);
-    }
+    return exitAfterWrite(updateSeason({...baseSeason, questions}));
   });
 
   return (
@@ -89,7 +78,6 @@ function QuestionForm({season, index}: {season: AdminSeason; index: number}) {
         label={t('questions.correct')}
         options={OPTION_LETTERS.map((label, value) => ({label, value}))}
       />
-      <FormError control={control} />
     </Screen>
   );
 }

@@ -14,7 +14,8 @@ import {
   type LoyaltyCode,
   parseQrValue,
 } from '../../utils/loyaltyCodes';
-import {isNewScan, type ScanOutcome} from './scanOutcome';
+import {type CameraFrame, isNewScan, isSameSource} from './cameraFrames';
+import type {ScanOutcome} from './scanOutcome';
 
 const hapticsByOutcome: Record<ScanOutcome['type'], HapticFeedback> = {
   checking: 'selection',
@@ -48,7 +49,14 @@ export function useCashier(
   const [undoableStamp, setUndoableStamp] = useState<StampReceipt | null>(null);
   // Frames arrive faster than renders, so they read these refs instead of the state.
   const outcomeRef = useRef(outcome);
-  const qrValueRef = useRef<string | null>(null);
+  const lastScanRef = useRef<CameraFrame | null>(null);
+
+  // Choosing another program scans the code that is still in view.
+  useEffect(() => {
+    if (outcomeRef.current === null) {
+      lastScanRef.current = null;
+    }
+  }, [programId]);
 
   useEffect(() => {
     if (undoableStamp) {
@@ -86,7 +94,7 @@ export function useCashier(
   }
 
   function submitCode(code: LoyaltyCode) {
-    qrValueRef.current = buildQrValue(code);
+    lastScanRef.current = {qrValue: buildQrValue(code), seenAt: Date.now()};
     if (code.kind === 'voucher') {
       runRequest(async () => ({
         type: 'validVoucher',
@@ -109,13 +117,19 @@ export function useCashier(
   }
 
   function handleFrame(qrValue: string) {
-    if (!isNewScan(qrValue, qrValueRef.current, outcomeRef.current)) {
+    const frame = {qrValue, seenAt: Date.now()};
+    const lastScan = lastScanRef.current;
+    if (!isNewScan(frame, lastScan, outcomeRef.current)) {
+      if (lastScan && isSameSource(qrValue, lastScan.qrValue)) {
+        lastScan.seenAt = frame.seenAt;
+      }
       return;
     }
     const code = parseQrValue(qrValue);
     if (code) {
       submitCode(code);
     } else {
+      lastScanRef.current = frame;
       showOutcome({type: 'foreignCode'});
     }
   }

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../api/account';
-import {usePassport} from '../../api/passport';
+import {type Passport, usePassport} from '../../api/passport';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -9,7 +9,8 @@ import {Screen} from '../../components/Screen';
 import {SkeletonList} from '../../components/Skeleton';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {useIsMember} from '../../store/sessionSlice';
-import {CardList} from './components/CardList';
+import {groupCards} from './cardGroups';
+import {CardList, EmptyCardList} from './components/CardList';
 import {GuestPassport} from './components/GuestPassport';
 import {InterestsSection} from './components/InterestsSection';
 import {MemberCodeCard} from './components/MemberCodeCard';
@@ -52,14 +53,20 @@ function MemberPassport({onOpenHistory}: {onOpenHistory: () => void}) {
       <QueryBoundary
         query={passportQuery}
         skeleton={<SkeletonList rowCount={3} />}>
-        {passport => (
-          <>
-            <RewardList passport={passport} />
-            <CardList passport={passport} />
-          </>
-        )}
+        {passport => <PassportContents passport={passport} />}
       </QueryBoundary>
       {account && <InterestsSection interests={account.interests} />}
     </Screen>
+  );
+}
+
+function PassportContents({passport}: {passport: Passport}) {
+  const {tileCards, rowCards} = groupCards(passport.cards);
+  const isEmpty = passport.cards.length === 0 && !passport.pendingRedemptions;
+  return (
+    <>
+      <RewardList passport={passport} fullCards={rowCards} />
+      {isEmpty ? <EmptyCardList /> : <CardList cards={tileCards} />}
+    </>
   );
 }

@@ -6,19 +6,17 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
-import {useKeepAwake} from '../../services/useKeepAwake';
 import {
   type TicketVoucher,
   VoucherTicket,
 } from '../../components/VoucherTicket';
+import {useKeepAwake} from '../../services/useKeepAwake';
 
 function findVoucher(
   passport: Passport | undefined,
   voucherId: string,
 ): TicketVoucher | undefined {
-  const card = passport?.pendingRedemptions?.find(
-    redemption => redemption.voucherId === voucherId,
-  )?.card;
+  const card = passport?.pendingRedemptions?.find(({id}) => id === voucherId);
   return card
     ? {reward: card.reward, venue: card.venue, source: 'stamp_card'}
     : passport?.vouchers.find(({id}) => id === voucherId);

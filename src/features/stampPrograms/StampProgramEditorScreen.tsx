@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,9 +12,8 @@ import {
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormError} from '../../components/form/FormError';
 import {TextField} from '../../components/form/TextField';
-import {useDiscardGuard} from '../../components/form/useDiscardGuard';
+import {useFormExit} from '../../components/form/useFormExit';
 import {useZodForm} from '../../components/form/useZodForm';
 import {ListRow} from '../../components/ListRow';
 import {QuantityStepper} from '../../components/QuantityStepper';
@@ -24,7 +22,6 @@ import {Screen} from '../../components/Screen';
 import {StampCardTile} from '../../components/StampCardTile';
 import {Text} from '../../components/Text';
 import {VenuePhoto} from '../../components/VenuePhoto';
-import {useApiErrors} from '../../services/useApiErrors';
 import {createId} from '../../utils/ids';
 
 const MIN_STAMPS_NEEDED = 3;
@@ -65,8 +62,6 @@ interface ProgramFormProps {
 
 function ProgramForm({venue, program}: ProgramFormProps) {
   const {t} = useTranslation(['stampPrograms', 'common']);
-  const navigation = useNavigation();
-  const {setFormErrors} = useApiErrors();
   const createProgram = useCreateStampProgram();
   const updateProgram = useUpdateStampProgram();
   // The edit is based on the version that filled the form, not on a later refetch.
@@ -81,24 +76,20 @@ function ProgramForm({venue, program}: ProgramFormProps) {
     control,
     name: ['reward', 'stamps_needed'],
   });
-  const {allowLeave} = useDiscardGuard(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
 
-  const saveProgram = form.handleSubmit(async terms => {
+  const saveProgram = form.handleSubmit(terms => {
     const businessId = venue.id;
-    try {
-      await (baseProgram
+    return exitAfterWrite(
+      baseProgram
         ? updateProgram({
             ...terms,
             businessId,
             id: baseProgram.id,
             version: baseProgram.version,
           })
-        : createProgram({...terms, businessId, id: createId()}));
-      allowLeave();
-      navigation.goBack();
-    } catch (error) {
-      setFormErrors(error, form);
-    }
+        : createProgram({...terms, businessId, id: createId()}),
+    );
   });
 
   return (
@@ -154,7 +145,6 @@ function ProgramForm({venue, program}: ProgramFormProps) {
         />
       </Card>
       {baseProgram && <Banner tone="neutral" message={t('form.termsNote')} />}
-      <FormError control={control} />
     </Screen>
   );
 }

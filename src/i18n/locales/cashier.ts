@@ -86,7 +86,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Damga bas',
-  subtitle: '{{program}} · bugün {{count}}',
+  subtitle: '{{program}} · bugün {{count}} damga',
   rewardsOnly: 'Yalnızca ödül teslimi',
   torchOn: 'Feneri aç',
   torchOff: 'Feneri kapat',

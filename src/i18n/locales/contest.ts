@@ -75,12 +75,12 @@ const tr: typeof en = {
   title: 'Şehir yarışması',
   offline: 'Çevrimdışısın. Cevaplarını göndermek için internet gerekiyor.',
   timeLeft: {
-    days_one: 'Son {{count}} gün',
-    days_other: 'Son {{count}} gün',
-    hours_one: 'Son {{count}} saat',
-    hours_other: 'Son {{count}} saat',
-    minutes_one: 'Son {{count}} dakika',
-    minutes_other: 'Son {{count}} dakika',
+    days_one: '{{count}} gün kaldı',
+    days_other: '{{count}} gün kaldı',
+    hours_one: '{{count}} saat kaldı',
+    hours_other: '{{count}} saat kaldı',
+    minutes_one: '{{count}} dakika kaldı',
+    minutes_other: '{{count}} dakika kaldı',
   },
   phases: {
     draft: 'Taslak',
@@ -94,7 +94,8 @@ const tr: typeof en = {
   },
   facts: {questions: '5 soru', entry: 'Tek hak'},
   start: 'Yarışmaya başla',
-  editorNote: 'Soruları editörler hazırladığı için yarışmaya katılamazlar.',
+  editorNote:
+    'Soruları editörler hazırlıyor; bu yüzden yarışmaya katılamazsın.',
   rewardsTitle: 'Ödüller ve sponsorlar',
   rules: {
     title: 'Kurallar',
@@ -124,9 +125,9 @@ const tr: typeof en = {
     answersTitle: 'Cevapların',
   },
   idle: {
-    title: 'Şu an süren bir sezon yok',
+    title: 'Şu an açık bir yarışma yok',
     message:
-      'Her sezon şehirle ilgili beş soru soruyoruz. Hepsini bilene ödülü şehrin mekânlarından.',
+      'Her sezon şehirle ilgili beş soru soruyoruz. Hepsini bil, şehrin mekânlarından ödül kazan.',
     nextSeason: '“{{title}}” {{time}} tarihinde başlıyor.',
     notify: 'Bana haber ver',
     notifyHint: 'Yeni sezon başlayınca bildirim ve e-posta gönderelim.',
@@ -136,8 +137,7 @@ const tr: typeof en = {
   },
   errors: {
     season_ended: 'Bu sezon sona erdi.',
-    already_entered:
-      'Bu hesapla ya da e-posta adresiyle bu sezona zaten katılınmış.',
+    already_entered: 'Bu sezona bu e-posta adresiyle zaten katıldın.',
     editor_cannot_enter: 'Editörler yarışmaya katılamaz.',
     questions_changed:
       'Sen cevaplarken sorular değişti. Yenilerini görmek için baştan başla.',

@@ -40,7 +40,7 @@ const tr: typeof en = {
   title: 'Yarışma ödülleri',
   intro:
     'Bir ödül ver, mekânın sponsor olarak görünsün. Ödüller kazananlara sırayla dağıtılır; kazananlar ödülünü almaya sana gelir.',
-  emptyTitle: 'Sponsor olunacak sezon henüz yok',
+  emptyTitle: 'Henüz sponsor olabileceğin bir sezon yok',
   emptyMessage:
     'Şehir editörleri yeni sezonu planladığında buradan ödül verebilirsin.',
   upcoming: 'Hazırlanıyor',

@@ -67,7 +67,7 @@ const tr: typeof en = {
     unavailable:
       'Kodun için bir kez internete bağlanman gerekiyor. Sonrasında çevrimdışı da çalışır.',
   },
-  stampAdded: '{{venue}} damganı bastı',
+  stampAdded: '{{venue}} kartına damga eklendi',
   cardFilled: '{{venue}} kartın doldu. Ödülün hazır!',
   rewards: {
     ready: '{{venue}} · hazır',
@@ -80,7 +80,7 @@ const tr: typeof en = {
   cards: {
     emptyTitle: 'İlk damgan seni bekliyor',
     emptyMessage:
-      'Damga kartı olan bir mekânda kodunu göster. Kartın ilk damgayla birlikte burada belirir.',
+      'Damga kartı olan bir mekânda kodunu göster. Kartın ilk damgayla birlikte burada görünür.',
     emptyAction: 'Yakındaki mekânlara bak',
     paused: 'Bu kart şimdilik duraklatıldı. Damgaların duruyor.',
     archived: 'Bu program sona erdi; yeni damga verilmiyor.',

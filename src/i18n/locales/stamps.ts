@@ -12,8 +12,7 @@ const en = {
     code: 'Reward code',
     instruction: 'Show this at the till. It works once, at {{venue}}.',
     pending: 'Not valid yet',
-    pendingMessage:
-      'Your code appears here as soon as your phone reaches Damga.',
+    pendingMessage: 'Your code appears here as soon as you’re back online.',
     collected: 'Collected',
     collectedAt: 'You collected this reward on {{time}}. Enjoy!',
   },
@@ -39,8 +38,7 @@ const tr: typeof en = {
     code: 'Ödül kodu',
     instruction: '{{venue}} kasasında göster. Tek kullanımlıktır.',
     pending: 'Henüz geçerli değil',
-    pendingMessage:
-      'Telefonun Damga’ya bağlanır bağlanmaz kodun burada belirecek.',
+    pendingMessage: 'İnternete bağlandığın anda kodun burada görünecek.',
     collected: 'Teslim alındı',
     collectedAt: 'Ödülünü {{time}} tarihinde aldın. Keyfini çıkar!',
   },

@@ -38,7 +38,7 @@ def announce_started_seasons() -> None:
             list_audience=list_contest_subscribers,
             audience_arguments={},
             content=_build_content("contest_started", START_TITLE, START_BODY, season.title),
-            deduplication_key=f"contest_started:{season.id}",
+            deduplication_key=f"contest_started:{season.id}:{season.starts_at.timestamp():.0f}",
         )
         season.is_start_announced = True
         season.save(update_fields=["is_start_announced"])

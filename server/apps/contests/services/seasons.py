@@ -43,6 +43,9 @@ def update_season(*, season_id: str, base_version: int, **fields: Unpack[SeasonF
 
     if are_questions_changed:
         season.questions_version += 1
+    if fields["starts_at"] > timezone.now():
+        # A live season that is postponed is announced again at its new start.
+        season.is_start_announced = False
     for name, value in fields.items():
         setattr(season, name, value)
     if season.is_published:

@@ -151,6 +151,22 @@ def test_scheduled_season_is_announced_once_when_it_starts(
     assert (early_count, Notification.objects.count()) == (0, 1)
 
 
+def test_postponed_season_is_announced_again_at_its_new_start(
+    editor_client, subscriber, run_commit_hooks, time_machine
+):
+    draft = create_draft()
+    publish_season(editor_client, draft)
+    run_commit_hooks()
+    draft.starts_at = timezone.now() + timedelta(hours=1)
+    edit_season(editor_client, draft)
+
+    time_machine.move_to(draft.starts_at + timedelta(minutes=1))
+    process_season_starts()
+    run_commit_hooks()
+
+    assert Notification.objects.count() == 2
+
+
 def test_start_job_skips_a_season_that_has_ended(
     season, subscriber, run_commit_hooks, time_machine
 ):

@@ -28,8 +28,11 @@ def start_card(*, user: User, program: StampProgram, previous_stamp_count: int =
 
 
 @transaction.atomic
-def redeem_card(*, user: User, card_id: str, voucher_id: str | None = None) -> Voucher:
-    """Exchange a full card for a voucher and a new card. A repeat returns the same voucher."""
+def redeem_card(*, user: User, card_id: str) -> Voucher:
+    """Exchange a full card for a voucher and a new card. A repeat returns the same voucher.
+
+    The voucher takes the card's ID, so an offline phone can refer to it before it exists.
+    """
     lock_member_cards(user.id)
     card = get_object_or_404(StampCard.objects.select_related("program"), id=card_id, user=user)
     if card.voucher:
@@ -43,7 +46,7 @@ def redeem_card(*, user: User, card_id: str, voucher_id: str | None = None) -> V
         business_id=program.business_id,
         reward=card.reward,
         source=VoucherSource.STAMP_CARD,
-        voucher_id=voucher_id,
+        voucher_id=card.id,
     )
     card.voucher = voucher
     card.status = CardStatus.REDEEMED

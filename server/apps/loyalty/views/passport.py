@@ -3,7 +3,6 @@ from rest_framework.request import Request
 
 from apps.accounts.api import MemberView
 from apps.common.pagination import Page, get_cursor, paginate
-from apps.common.requests import validate_body
 from apps.common.responses import Ok
 from apps.loyalty.schemas import MemberCredentialDetail, Passport, PassportHistoryEntry
 from apps.loyalty.selectors.passport import (
@@ -11,7 +10,6 @@ from apps.loyalty.selectors.passport import (
     get_passport,
     get_passport_history,
 )
-from apps.loyalty.serializers import CardRedemptionSerializer
 from apps.loyalty.services.cards import redeem_card
 from apps.loyalty.services.credentials import get_or_create_credential
 from apps.vouchers.schemas import VoucherDetail
@@ -46,7 +44,6 @@ class PassportHistoryView(MemberView):
 
 
 class CardRedemptionView(MemberView):
-    @extend_schema(request=CardRedemptionSerializer)
+    @extend_schema(request=None)
     def post(self, request: Request, card_id: str) -> Ok[VoucherDetail]:
-        body = validate_body(request, CardRedemptionSerializer)
-        return Ok(build_voucher_detail(redeem_card(user=self.user, card_id=card_id, **body)))
+        return Ok(build_voucher_detail(redeem_card(user=self.user, card_id=card_id)))

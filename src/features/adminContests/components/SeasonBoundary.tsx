@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AdminSeason, useAdminSeasons} from '../../../api/adminContests';
-import {EmptyState} from '../../../components/EmptyState';
-import {QueryBoundary} from '../../../components/QueryBoundary';
-import {Screen} from '../../../components/Screen';
+import {RecordLoader} from '../../../components/form/RecordLoader';
 
 interface SeasonBoundaryProps {
   seasonId: string;
@@ -13,24 +11,16 @@ interface SeasonBoundaryProps {
 
 /** Shows the loading, error or missing state until the season is available. */
 export function SeasonBoundary({seasonId, children}: SeasonBoundaryProps) {
-  const {t} = useTranslation(['adminContests', 'app']);
+  const {t} = useTranslation('adminContests');
   const seasonsQuery = useAdminSeasons();
   const season = seasonsQuery.data?.find(({id}) => id === seasonId);
 
-  return season ? (
-    children(season)
-  ) : (
-    <Screen title={t('season.title')}>
-      <QueryBoundary query={seasonsQuery}>
-        {() => (
-          <EmptyState
-            icon="trophy-broken"
-            tone="neutral"
-            title={t('app:query.missingTitle')}
-            message={t('app:query.missingMessage')}
-          />
-        )}
-      </QueryBoundary>
-    </Screen>
+  return (
+    <RecordLoader
+      title={t('season.title')}
+      query={seasonsQuery}
+      record={season}>
+      {children}
+    </RecordLoader>
   );
 }

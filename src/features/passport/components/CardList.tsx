@@ -1,45 +1,67 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {Passport} from '../../../api/passport';
+import type {PassportCard} from '../../../api/passport';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {StampCardTile} from '../../../components/StampCardTile';
 import {Text} from '../../../components/Text';
 import {VenuePhoto} from '../../../components/VenuePhoto';
+import {useRedeemAction} from '../useRedeemAction';
 
-export function CardList({passport}: {passport: Passport}) {
+export function CardList({cards}: {cards: PassportCard[]}) {
+  return cards.map(card => <PassportTile key={card.id} card={card} />);
+}
+
+function PassportTile({card}: {card: PassportCard}) {
   const {t} = useTranslation('passport');
   const navigation = useNavigation();
+  const redeemAndOpen = useRedeemAction();
+  const isFull = card.status === 'full';
 
-  if (passport.cards.length === 0 && !passport.pendingRedemptions) {
-    return (
-      <Card padding="none">
-        <EmptyState
-          icon="stamper"
-          tone="reward"
-          title={t('cards.emptyTitle')}
-          message={t('cards.emptyMessage')}
-          action={{
-            label: t('cards.emptyAction'),
-            onPress: () => navigation.navigate('Tabs', {screen: 'Nearby'}),
-          }}
-        />
-      </Card>
-    );
-  }
-  return passport.cards.map(card => (
+  return (
     <StampCardTile
-      key={card.id}
       title={card.venue.name}
       card={card}
       category={card.venue.category}
+      variant={isFull ? 'reward' : 'default'}
       leading={<VenuePhoto venue={card.venue} size={40} />}
-      onPress={() => navigation.navigate('Venue', {venueId: card.venue.id})}>
-      {card.program_status !== 'active' && card.status !== 'full' && (
+      onPress={() => navigation.navigate('Venue', {venueId: card.venue.id})}
+      action={
+        isFull && (
+          <Button
+            variant="reward"
+            icon="gift"
+            label={t('rewards.redeem')}
+            aria-label={t('rewards.redeemLabel', {reward: card.reward})}
+            onPress={() => redeemAndOpen(card)}
+          />
+        )
+      }>
+      {card.program_status !== 'active' && !isFull && (
         <Text variant="caption" color="warning">
           {t(`cards.${card.program_status}`)}
         </Text>
       )}
     </StampCardTile>
-  ));
+  );
+}
+
+export function EmptyCardList() {
+  const {t} = useTranslation('passport');
+  const navigation = useNavigation();
+  return (
+    <Card padding="none">
+      <EmptyState
+        icon="stamper"
+        tone="reward"
+        title={t('cards.emptyTitle')}
+        message={t('cards.emptyMessage')}
+        action={{
+          label: t('cards.emptyAction'),
+          onPress: () => navigation.navigate('Tabs', {screen: 'Nearby'}),
+        }}
+      />
+    </Card>
+  );
 }

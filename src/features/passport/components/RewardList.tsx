@@ -1,62 +1,46 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {
-  type Passport,
-  type PassportCard,
-  useRedeemCard,
-  type Voucher,
-} from '../../../api/passport';
+import type {Passport, PassportCard, Voucher} from '../../../api/passport';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {useToast} from '../../../components/Toast';
 import {VenuePhoto} from '../../../components/VenuePhoto';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {createStyles} from '../../../theme/createStyles';
-import {createId} from '../../../utils/ids';
+import {useRedeemAction} from '../useRedeemAction';
 
 /** With less room than this, the row wraps. */
 const MIN_TEXT_WIDTH = 90;
 
+interface RewardListProps {
+  passport: Passport;
+  fullCards: PassportCard[];
+}
+
 /** Full cards to redeem, queued redemptions and vouchers to show at the till. */
-export function RewardList({passport}: {passport: Passport}) {
+export function RewardList({passport, fullCards}: RewardListProps) {
   const navigation = useNavigation();
-  const redeemCard = useRedeemCard();
-  const showToast = useToast();
-  const {getErrorMessage} = useApiErrors();
+  const redeemAndOpen = useRedeemAction();
   const openVoucher = (voucherId: string) =>
     navigation.navigate('Voucher', {voucherId});
 
-  async function handleRedeem(card: PassportCard) {
-    const voucherId = createId();
-    try {
-      await redeemCard({voucherId, card});
-      openVoucher(voucherId);
-    } catch (error) {
-      showToast({tone: 'warning', message: getErrorMessage(error)});
-    }
-  }
-
   return (
     <>
-      {passport.cards
-        .filter(card => card.status === 'full')
-        .map(card => (
-          <RewardRow
-            key={card.id}
-            item={card}
-            action="redeem"
-            onPress={() => handleRedeem(card)}
-          />
-        ))}
-      {passport.pendingRedemptions?.map(({voucherId, card}) => (
+      {fullCards.map(card => (
         <RewardRow
-          key={voucherId}
+          key={card.id}
+          item={card}
+          action="redeem"
+          onPress={() => redeemAndOpen(card)}
+        />
+      ))}
+      {passport.pendingRedemptions?.map(card => (
+        <RewardRow
+          key={card.id}
           item={card}
           isPending
           action="show"
-          onPress={() => openVoucher(voucherId)}
+          onPress={() => openVoucher(card.id)}
         />
       ))}
       {passport.vouchers.map(voucher => (
