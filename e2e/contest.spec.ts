@@ -111,7 +111,7 @@ test('an editor writes a season, adds a reward and publishes it', async ({
     await page.getByRole('textbox', {name: 'Question'}).fill(`Soru ${number}`);
     await page.getByRole('textbox', {name: 'Option A'}).fill('Evet');
     await page.getByRole('textbox', {name: 'Option B'}).fill('Hayır');
-    await page.getByRole('radio', {name: 'B'}).click();
+    await page.getByRole('radio', {name: 'B is correct'}).click();
     await saveButton.click();
   }
   await page.getByRole('button', {name: 'Add a reward'}).click();

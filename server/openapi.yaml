@@ -5280,11 +5280,6 @@ paths:
         required: true
       tags:
       - passport
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/CardRedemptionRequest'
       security:
       - bearer: []
       responses:
@@ -6853,13 +6848,6 @@ components:
       - photo_id
       - starts_at
       - title
-    CardRedemptionRequest:
-      type: object
-      properties:
-        voucher_id:
-          type: string
-          minLength: 1
-          pattern: ^[0-9a-z]{16}$
     CardStatus:
       type: string
       enum:

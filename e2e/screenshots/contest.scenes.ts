@@ -122,10 +122,11 @@ defineScene('contest-editor', async ({openApp, selectText, capture}) => {
     .first()
     .fill('Odunpazarı evleri en çok hangi malzemeden yapılmıştır?');
   await getButton('Save', 'Kaydet').click();
-  await capture('editor-question');
+  await capture('editor-question-errors');
   await page.getByRole('textbox').nth(1).fill('Ahşap ve kerpiç');
   await page.getByRole('textbox').nth(2).fill('Mermer');
-  await page.getByRole('radio', {name: 'A'}).click();
+  await page.getByRole('radio').first().click();
+  await capture('editor-question');
   await getButton('Save', 'Kaydet').click();
   await getButton('Add a reward', 'Ödül ekle').waitFor();
   await capture('editor-draft');

@@ -17,7 +17,7 @@ export function useCityDates() {
       formatDayMonth,
       formatTime,
       formatDateTime: (instant: Instant) =>
-        `${formatDayMonth(instant)} ${formatTime(instant)}`,
+        `${formatDayMonth(instant)}, ${formatTime(instant)}`,
       formatRelativeDay: (instant: Instant) =>
         formatRelativeDay(instant, {now: getServerNow(), timeZone}),
     };

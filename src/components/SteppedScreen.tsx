@@ -12,6 +12,8 @@ interface SteppedScreenProps {
   /** Zero-based. */
   stepIndex: number;
   stepCount: number;
+  /** Replaces "Step 2 of 6" in the header. */
+  progressLabel?: string;
   stepTitle: string;
   stepDescription?: string;
   /** The main button's label on the last step. */
@@ -28,6 +30,7 @@ export function SteppedScreen({
   title,
   stepIndex,
   stepCount,
+  progressLabel,
   stepTitle,
   stepDescription,
   submitLabel,
@@ -43,7 +46,9 @@ export function SteppedScreen({
   return (
     <Screen
       title={title}
-      subtitle={t('stepProgress', {step: stepIndex + 1, stepCount})}
+      subtitle={
+        progressLabel ?? t('stepProgress', {step: stepIndex + 1, stepCount})
+      }
       scrollKey={stepIndex}
       toolbar={
         <StepIndicator

@@ -70,8 +70,9 @@ def _record_resident_visits(
         ages = generator.sample(range(HISTORY_DAY_COUNT), generator.choice(RESIDENT_VISIT_COUNTS))
         for age in sorted(ages, reverse=True):
             visit_time = _pick_visit_time(generator, age)
+            # Drawn for skipped visits too, so that the history is the same at every hour.
+            [staff] = generator.choices(team, weights=(1, 3))
             if visit_time < timezone.now():
-                [staff] = generator.choices(team, weights=(1, 3))
                 _record_visit(program, resident, staff, visit_time)
 
 

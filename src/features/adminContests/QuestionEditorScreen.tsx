@@ -2,18 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AdminSeason, useUpdateSeason} from '../../api/adminContests';
 import {Button} from '../../components/Button';
-import {ChipSelectField} from '../../components/form/ChipSelectField';
 import {TextField} from '../../components/form/TextField';
 import {useFormExit} from '../../components/form/useFormExit';
 import {useZodForm} from '../../components/form/useZodForm';
 import {Screen} from '../../components/Screen';
-import {OPTION_LETTERS} from '../../utils/contestSeasons';
+import {OptionFields} from './components/OptionFields';
 import {SeasonBoundary} from './components/SeasonBoundary';
-import {
-  buildQuestionValues,
-  MIN_OPTION_COUNT,
-  questionSchema,
-} from './questionForm';
+import {buildQuestionValues, questionSchema} from './questionForm';
 
 export function QuestionEditorScreen({
   route,
@@ -63,21 +58,7 @@ function QuestionForm({season, index}: {season: AdminSeason; index: number}) {
         label={t('questions.text')}
         multiline
       />
-      {OPTION_LETTERS.map((letter, optionIndex) => (
-        <TextField
-          key={letter}
-          control={control}
-          name={`options.${optionIndex}`}
-          label={t('questions.option', {letter})}
-          isOptional={optionIndex >= MIN_OPTION_COUNT}
-        />
-      ))}
-      <ChipSelectField
-        control={control}
-        name="correctIndex"
-        label={t('questions.correct')}
-        options={OPTION_LETTERS.map((label, value) => ({label, value}))}
-      />
+      <OptionFields control={control} />
     </Screen>
   );
 }

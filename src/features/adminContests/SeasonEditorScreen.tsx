@@ -19,10 +19,10 @@ import {Screen} from '../../components/Screen';
 import {i18n} from '../../i18n/i18n';
 import {getServerNow} from '../../services/serverClock';
 import {useApiErrors} from '../../services/useApiErrors';
-import {addCalendarDays, toInstant} from '../../utils/cityTime';
+import {addCalendarDays, getCityDate, toInstant} from '../../utils/cityTime';
 import {createId} from '../../utils/ids';
 import {SeasonBoundary} from './components/SeasonBoundary';
-import {findOverlappingSeason} from './publishRequirements';
+import {findOverlappingSeason, getNextFreeStart} from './publishRequirements';
 
 const DEFAULT_DURATION_DAYS = 14;
 const DESCRIPTION_MAX_LENGTH = 500;
@@ -63,15 +63,19 @@ function SeasonForm({season}: {season?: AdminSeason}) {
   const updateSeason = useUpdateSeason();
   // The edit is based on the version that filled the form, not on a later refetch.
   const [baseSeason] = useState(season);
+  const defaultStart = getNextFreeStart(seasons, getServerNow());
   const form = useZodForm(seasonSchema, {
     title: season?.title ?? '',
     description: season?.description ?? '',
     rules: season?.rules ?? '',
-    starts_at: season?.starts_at ?? getServerNow().toISOString(),
+    starts_at: season?.starts_at ?? defaultStart.toISOString(),
     ends_at:
       season?.ends_at ??
       toInstant(
-        addCalendarDays(date, DEFAULT_DURATION_DAYS),
+        addCalendarDays(
+          getCityDate(defaultStart, timeZone),
+          DEFAULT_DURATION_DAYS,
+        ),
         '23:59',
         timeZone,
       ),

@@ -21,6 +21,17 @@ export function findOverlappingSeason(
   );
 }
 
+/** Returns the earliest start, from `now` on, that follows every published season. */
+export function getNextFreeStart(
+  seasons: readonly AdminSeason[],
+  now: Date,
+): Date {
+  const endTimes = seasons
+    .filter(season => season.phase !== 'draft')
+    .map(season => Date.parse(season.ends_at));
+  return new Date(Math.max(now.getTime(), ...endTimes));
+}
+
 /** Shows the server's publishing rules up front, because a queued write is refused only later. */
 export function checkPublishRequirements(
   season: AdminSeason,

@@ -42,7 +42,6 @@ const en = {
   },
   undone: 'Stamp undone',
   voucher: {
-    valid: 'Valid reward',
     collect: 'Mark as collected',
     collected: 'Reward collected',
   },
@@ -61,7 +60,7 @@ const en = {
     collectedMessage: 'This reward was handed over on {{time}}.',
     noConnection: 'No connection',
     noConnectionMessage:
-      'This needs a connection. Trying again never counts it twice.',
+      'Check your connection and try again. Nothing is counted twice.',
     other: 'That didn’t go through',
   },
   errors: {
@@ -129,7 +128,6 @@ const tr: typeof en = {
   },
   undone: 'Damga geri alındı',
   voucher: {
-    valid: 'Ödül geçerli',
     collect: 'Teslim ettim',
     collected: 'Ödül teslim edildi',
   },
@@ -145,10 +143,10 @@ const tr: typeof en = {
     foreign: 'Üye ya da ödül kodu değil',
     foreignMessage: 'Müşteriden Damga’da Pasaport sekmesini açmasını iste.',
     collected: 'Daha önce teslim edilmiş',
-    collectedMessage: 'Bu ödül {{time}} tarihinde teslim edildi.',
+    collectedMessage: 'Teslim zamanı: {{time}}',
     noConnection: 'Bağlantı yok',
     noConnectionMessage:
-      'Bu işlem için bağlantı gerekiyor. Tekrar denersen iki kez sayılmaz.',
+      'Bağlantını kontrol edip tekrar dene. İşlem iki kez sayılmaz.',
     other: 'İşlem tamamlanamadı',
   },
   errors: {

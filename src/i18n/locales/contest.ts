@@ -34,8 +34,11 @@ const en = {
     editors: 'City editors can’t enter.',
   },
   quiz: {
+    questionProgress: 'Question {{number}} of {{count}}',
+    lastStep: 'Last step',
     reviewTitle: 'Check your answers',
-    reviewDescription: 'You can send them only once. Tap one to change it.',
+    reviewDescription:
+      'Tap an answer to change it. You can send them only once.',
     submit: 'Send my answers',
     chooseAnswer: 'Choose an answer to continue.',
     backToContest: 'Back to the contest',
@@ -109,6 +112,8 @@ const tr: typeof en = {
     editors: 'Şehir editörleri katılamaz.',
   },
   quiz: {
+    questionProgress: 'Soru {{number}} / {{count}}',
+    lastStep: 'Son adım',
     reviewTitle: 'Cevaplarına son kez bak',
     reviewDescription: 'Tek gönderme hakkın var. Değiştirmek istediğine dokun.',
     submit: 'Cevaplarımı gönder',
@@ -121,14 +126,14 @@ const tr: typeof en = {
     wonMessage: 'İşte ödülün. Pasaportuna da ekledik.',
     lostTitle: 'Bu sefer olmadı',
     lostMessage:
-      'En az bir cevabın yanlış. Doğru cevaplar {{time}} tarihinde açıklanacak.',
+      'En az bir cevabın yanlış. Doğru cevaplar sezon bitince açıklanacak: {{time}}',
     answersTitle: 'Cevapların',
   },
   idle: {
     title: 'Şu an açık bir yarışma yok',
     message:
       'Her sezon şehirle ilgili beş soru soruyoruz. Hepsini bil, şehrin mekânlarından ödül kazan.',
-    nextSeason: '“{{title}}” {{time}} tarihinde başlıyor.',
+    nextSeason: 'Sıradaki sezon “{{title}}”. Başlangıç: {{time}}',
     notify: 'Bana haber ver',
     notifyHint: 'Yeni sezon başlayınca bildirim ve e-posta gönderelim.',
     previousTitle: 'Geçen sezonun cevapları',

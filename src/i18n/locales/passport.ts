@@ -4,8 +4,11 @@ const en = {
     'You’re offline. Your code still works, but the cashier needs a connection to stamp it.',
   guest: {
     title: 'All your stamp cards in one place',
-    message:
-      'Sign in, show your code at the till and collect stamps towards rewards at local venues.',
+    message: 'One code for the whole city, and no paper card to lose.',
+    stepsTitle: 'How it works',
+    showCode: 'Show your code at the till',
+    collectStamps: 'Get a stamp on each visit',
+    redeemReward: 'Fill the card, enjoy the reward',
   },
   code: {
     qrLabel: 'Your member QR code',
@@ -58,8 +61,11 @@ const tr: typeof en = {
     'Çevrimdışısın. Kodun yine çalışır; damga basmak için kasanın internete bağlı olması gerekir.',
   guest: {
     title: 'Bütün damga kartların tek yerde',
-    message:
-      'Giriş yap, kasada kodunu göster, şehrin mekânlarında damga toplayıp ödül kazan.',
+    message: 'Bütün şehirde tek kod. Kaybolan karton kartlara son.',
+    stepsTitle: 'Nasıl çalışır?',
+    showCode: 'Kasada kodunu göster',
+    collectStamps: 'Her gelişinde damganı al',
+    redeemReward: 'Kartı doldur, ödülünü kap',
   },
   code: {
     qrLabel: 'Üye karekodun',

@@ -40,7 +40,7 @@ const tr: typeof en = {
     pending: 'Henüz geçerli değil',
     pendingMessage: 'İnternete bağlandığın anda kodun burada görünecek.',
     collected: 'Teslim alındı',
-    collectedAt: 'Ödülünü {{time}} tarihinde aldın. Keyfini çıkar!',
+    collectedAt: 'Keyfini çıkar! Teslim zamanı: {{time}}',
   },
   events: {
     stamp: 'Damga',

@@ -146,12 +146,14 @@ function CameraFallback({
           icon="camera"
           label={t('camera.allow')}
           onPress={camera.requestAccess}
+          style={styles.fallbackButton}
         />
       ) : (
         <Button
           icon="keyboard-outline"
           label={t('typeCode')}
           onPress={onTypeCode}
+          style={styles.fallbackButton}
         />
       )}
       {status === 'denied' && (
@@ -159,6 +161,7 @@ function CameraFallback({
           variant="secondary"
           label={t('common:actions.openSettings')}
           onPress={camera.openSettings}
+          style={styles.fallbackButton}
         />
       )}
     </ScrollView>
@@ -189,4 +192,5 @@ const useStyles = createStyles(({radii, spacing}) => ({
     gap: spacing.md,
     padding: spacing.xxl,
   },
+  fallbackButton: {width: 280, maxWidth: '100%'},
 }));

@@ -184,7 +184,6 @@ function VoucherSummary({voucher}: {voucher: ScannedVoucher}) {
       tone="reward"
       title={reward}
       message={joinDetails(
-        t('voucher.valid'),
         memberName,
         t(`stamps:voucher.source.${voucher.source}`),
       )}

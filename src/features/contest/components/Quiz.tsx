@@ -113,6 +113,14 @@ export function Quiz({season, onExit}: QuizProps) {
       title={t('title')}
       stepIndex={stepIndex}
       stepCount={questions.length + 1}
+      progressLabel={
+        question
+          ? t('quiz.questionProgress', {
+              number: stepIndex + 1,
+              count: questions.length,
+            })
+          : t('quiz.lastStep')
+      }
       stepTitle={question?.text ?? t('quiz.reviewTitle')}
       stepDescription={question ? undefined : t('quiz.reviewDescription')}
       submitLabel={t('quiz.submit')}

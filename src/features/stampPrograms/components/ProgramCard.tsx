@@ -4,6 +4,7 @@ import type {StampProgram} from '../../../api/stampPrograms';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {IconLabel} from '../../../components/IconLabel';
 import {StampGrid} from '../../../components/StampGrid';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
@@ -27,13 +28,23 @@ export function ProgramCard({program, category, onPress}: ProgramCardProps) {
       onPress={onPress}
       style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="section">{name}</Text>
-          <Text color="textSecondary">
-            {t('summary', {count: stampsNeeded, reward})}
-          </Text>
+        <View style={styles.badges}>
+          <Badge
+            tone={isActive ? 'success' : 'warning'}
+            icon={isActive ? 'check' : 'pause'}
+            label={t(`stamps:status.${status}`)}
+          />
+          {program.is_primary && (
+            <Badge tone="accent" icon="star" label={t('primary')} />
+          )}
         </View>
         <Icon name="dots-horizontal" size={24} color="textSecondary" />
+      </View>
+      <View>
+        <Text variant="section">{name}</Text>
+        <Text color="textSecondary">
+          {t('summary', {count: stampsNeeded, reward})}
+        </Text>
       </View>
       <View aria-hidden>
         <StampGrid
@@ -42,20 +53,12 @@ export function ProgramCard({program, category, onPress}: ProgramCardProps) {
           category={category}
         />
       </View>
-      <View style={styles.badges}>
-        <Badge
-          tone={isActive ? 'success' : 'warning'}
-          icon={isActive ? 'check' : 'pause'}
-          label={t(`stamps:status.${status}`)}
-        />
-        {program.is_primary && (
-          <Badge tone="accent" icon="star" label={t('primary')} />
-        )}
-        <Badge
+      <View style={styles.figures}>
+        <IconLabel
           icon="account-multiple"
           label={t('openCards', {count: program.open_card_count})}
         />
-        <Badge
+        <IconLabel
           icon="gift-outline"
           label={t('redeemedCards', {count: program.redeemed_card_count})}
         />
@@ -67,6 +70,6 @@ export function ProgramCard({program, category, onPress}: ProgramCardProps) {
 const useStyles = createStyles(({spacing}) => ({
   card: {gap: spacing.md},
   header: {flexDirection: 'row', gap: spacing.md},
-  titles: {flex: 1},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg},
+  badges: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 }));
