@@ -3,10 +3,12 @@ import {expect, test} from './support/fixtures';
 
 const OWNER = 'firinci@example.test';
 
+let businessId: string;
 let planPath: string;
 
 test.beforeEach(async ({server}) => {
-  planPath = `/console/${await registerBusiness(await server.signIn(OWNER))}/plan`;
+  businessId = await registerBusiness(await server.signIn(OWNER));
+  planPath = `/console/${businessId}/plan`;
 });
 
 test('the trial starts without payment data', async ({openApp}) => {
@@ -55,4 +57,24 @@ test('plan changes say that they need a connection', async ({openApp}) => {
     app.page.getByText(/Changing the plan needs a connection/),
   ).toBeVisible();
   await expect(upgradeButton).toBeDisabled();
+});
+
+test('an editor records a payment that has no request', async ({
+  openApp,
+  server,
+}) => {
+  const path = `/admin/businesses/${businessId}`;
+  await (await server.signIn('editor')).post(`${path}/approve`);
+  const {page} = await openApp({path, account: 'editor'});
+  await page.getByRole('button', {name: /^Record payment/}).click();
+  await page.getByRole('radio', {name: '3 months'}).click();
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Record payment'})
+    .click();
+
+  await expect(
+    page.getByRole('button', {name: /^Record payment Paid until/}),
+  ).toBeVisible();
 });

@@ -105,6 +105,44 @@ test('an address search result moves the pin', async ({openApp, server}) => {
     .toMatchObject({lat: 39.7712, lng: 30.5229});
 });
 
+test('dragging the pin down and right moves it south-east', async ({
+  openApp,
+  server,
+}) => {
+  const api = await server.signIn('owner');
+  const original = await api.get(PROFILE_URL);
+  const {page} = await openApp({
+    path: `${EDITOR_PATH}?section=location`,
+    account: 'owner',
+  });
+  const map = page.getByTestId('map');
+  await map.getByRole('img').dragTo(map, {targetPosition: {x: 280, y: 190}});
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => {
+      const {lat, lng} = await api.get(PROFILE_URL);
+      return [Math.sign(lat - original.lat), Math.sign(lng - original.lng)];
+    })
+    .toEqual([-1, 1]);
+});
+
+test('an owner withdraws an application', async ({openApp, server}) => {
+  const api = await server.signIn(APPLICANT);
+  const businessId = await registerBusiness(api);
+  const {page} = await openApp({
+    path: `/console/${businessId}`,
+    account: APPLICANT,
+  });
+  await getButton(page, 'Withdraw the application').click();
+
+  await getButton(page, 'Withdraw the application').last().click();
+
+  await expect(page.getByText('Application withdrawn')).toBeVisible();
+  expect((await api.get('/me/businesses')).businesses).toEqual([]);
+});
+
 test('a holiday is saved as a closed date', async ({openApp, server}) => {
   const date = `${new Date().getFullYear() + 1}-05-19`;
   const app = await openApp({
@@ -230,4 +268,23 @@ test('an editor adds a venue and assigns its owner', async ({
   await expect
     .poll(async () => (await api.get('/me/businesses')).invitations)
     .toMatchObject([{role: 'owner', business: {name: 'Abla Fırını'}}]);
+});
+
+test('an editor cancels a mistyped owner invitation', async ({
+  openApp,
+  server,
+}) => {
+  const path = `/admin/businesses/${DEMO_CAFE_ID}`;
+  const api = await server.signIn('editor');
+  await api.post(`${path}/owners`, {email: APPLICANT});
+  const {page} = await openApp({path, account: 'editor'});
+  await getButton(page, new RegExp(APPLICANT)).click();
+
+  await getButton(page, /^(Withdraw|Revoke)/)
+    .last()
+    .click();
+
+  await expect
+    .poll(async () => (await api.get(path)).owner_invitations)
+    .toEqual([]);
 });

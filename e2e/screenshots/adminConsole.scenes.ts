@@ -1,4 +1,4 @@
-import {PENDING_BUSINESS_ID} from '../support/businesses';
+import {DEMO_CAFE_ID, PENDING_BUSINESS_ID} from '../support/businesses';
 import {defineScene} from '../support/scenes';
 
 defineScene('editor console', async ({openApp, selectText, capture}) => {
@@ -42,10 +42,32 @@ defineScene('editor console', async ({openApp, selectText, capture}) => {
 
   await app.openLink('/admin/decisions');
   await page
-    .getByText(/^(Payment recorded|Ödeme kaydedildi) ·/)
+    .getByText(/^Sevgi Uçar ·/)
     .first()
     .waitFor();
   await capture('09-decision-log');
+});
+
+defineScene('editor venues', async ({openApp, server, selectText, capture}) => {
+  const path = `/admin/businesses/${DEMO_CAFE_ID}`;
+  const api = await server.signIn('editor');
+  await api.post(`${path}/owners`, {email: 'ortak@example.test'});
+  const app = await openApp({path, account: 'editor'});
+  const {page} = app;
+  await page.getByText('ortak@example.test').waitFor();
+  await capture('11-venue');
+  await page
+    .getByRole('button', {
+      name: selectText('Edit the profile', 'Profili düzenle'),
+    })
+    .click();
+  await page.getByRole('tab', {name: selectText('Location', 'Konum')}).click();
+  await capture('12-edit-venue');
+  await app.openLink('/admin/new-venue');
+  await page
+    .getByRole('button', {name: selectText('Continue', 'Devam')})
+    .waitFor();
+  await capture('13-add-venue');
 });
 
 defineScene(

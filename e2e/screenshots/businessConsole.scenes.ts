@@ -28,6 +28,12 @@ defineScene('console home', async ({openApp, server, selectText, capture}) => {
   await capture('04-pending');
   await app.goOffline();
   await capture('05-offline');
+  await page
+    .getByRole('button', {
+      name: selectText('Withdraw the application', 'Başvuruyu geri çek'),
+    })
+    .click();
+  await capture('05-withdrawal');
 });
 
 defineScene(
@@ -37,7 +43,7 @@ defineScene(
     const editorApi = await server.signIn('editor');
     const adminUrl = `/admin/businesses/${businessId}`;
     await editorApi.post(`${adminUrl}/reject`, {
-      reason: 'Adreste kapı numarası eksik, iğne de sokağın karşısında.',
+      reason: 'Adreste kapı numarası eksik, konum da sokağın karşısında.',
     });
     const app = await openApp({
       path: `/console/${businessId}`,
@@ -129,4 +135,17 @@ defineScene('plan', async ({openApp, server, selectText, capture}) => {
     )
     .waitFor();
   await capture('15-plan-trial');
+});
+
+defineScene('paid plan', async ({openApp, selectText, capture}) => {
+  const {page} = await openApp({
+    path: `${CONSOLE_PATH}/plan`,
+    account: 'owner',
+  });
+  await page
+    .getByRole('button', {
+      name: selectText('Extend the subscription', 'Aboneliği uzat'),
+    })
+    .waitFor();
+  await capture('16-plan-paid');
 });

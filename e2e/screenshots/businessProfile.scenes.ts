@@ -1,5 +1,7 @@
-import {DEMO_CAFE_ID} from '../support/businesses';
+import {DEMO_CAFE_ID, registerBusiness} from '../support/businesses';
 import {defineScene} from '../support/scenes';
+
+const MAX_PENDING_REGISTRATIONS = 5;
 
 defineScene('registration', async ({openApp, selectText, capture}) => {
   const {page} = await openApp({path: '/register-business', account: 'member'});
@@ -70,7 +72,42 @@ defineScene('profile editor', async ({openApp, selectText, capture}) => {
   await capture('12-special-day');
   await closeButton.click();
   await page
-    .getByRole('button', {name: selectText('Preview', 'Önizle')})
+    .getByRole('tab', {name: selectText('Preview', 'Önizleme')})
     .click();
   await capture('13-preview');
 });
+
+defineScene(
+  'refused registration',
+  async ({openApp, server, selectText, capture}) => {
+    const api = await server.signIn('member');
+    for (let count = 0; count < MAX_PENDING_REGISTRATIONS; count++) {
+      await registerBusiness(api);
+    }
+    const {page} = await openApp({
+      path: '/register-business',
+      account: 'member',
+    });
+    const getButton = (english: string, turkish: string) =>
+      page.getByRole('button', {name: selectText(english, turkish)});
+    await page.getByRole('textbox').first().fill('Işık Fırını');
+    await page.getByRole('radio').nth(2).click();
+    await getButton('Continue', 'Devam').click();
+    await getButton('Use my location', 'Konumumu kullan').click();
+    await page.getByText(selectText('Location set', 'Konum seçildi')).waitFor();
+    await page
+      .getByRole('textbox', {name: selectText('Address', 'Açık adres')})
+      .fill('Porsuk Bulvarı 22');
+    for (const step of [3, 4, 5]) {
+      await getButton('Continue', 'Devam').click();
+      await page
+        .getByText(selectText(`Step ${step} of 5`, `Adım ${step}/5`))
+        .waitFor();
+    }
+    await getButton('Send for approval', 'Onaya gönder').click();
+    await page
+      .getByRole('heading', {name: selectText('wasn’t sent', 'gönderilemedi')})
+      .waitFor();
+    await capture('14-refused');
+  },
+);

@@ -162,16 +162,14 @@ export const useResubmitBusiness = () => useQueuedWrite(resubmitWrite);
 export const useIsResubmitting = (businessId: string) =>
   usePendingInputs(resubmitWrite).some(({id}) => id === businessId);
 
-/** The state of a registration's write. It is `sent` too once the write has left the queue. */
-export function useRegistrationStatus(
+/** The registration's write, until it has left the queue. */
+export function useRegistrationWrite(
   businessId: string,
-): QueuedWrite['status'] {
-  return useAppSelector(
-    state =>
-      state.writeQueue.writes.find(
-        ({type, resourceKey}) =>
-          type === registerWrite.type &&
-          resourceKey === `business:${businessId}`,
-      )?.status ?? 'sent',
+): QueuedWrite | undefined {
+  return useAppSelector(state =>
+    state.writeQueue.writes.find(
+      ({type, resourceKey}) =>
+        type === registerWrite.type && resourceKey === `business:${businessId}`,
+    ),
   );
 }

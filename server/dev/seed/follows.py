@@ -1,3 +1,8 @@
+from datetime import timedelta
+
+import time_machine
+from django.utils import timezone
+
 from apps.common.targets import TargetType
 from apps.follows.services import follow_venue
 from apps.member_favourites.services import add_favourite
@@ -20,8 +25,10 @@ def seed_follows() -> None:
     for key in MEMBER_FOLLOW_KEYS:
         follow_venue(user=member, venue_id=get_demo_id(key))
     for key, follower_count in RESIDENT_FOLLOWER_COUNTS.items():
-        for resident in residents[:follower_count]:
-            follow_venue(user=resident, venue_id=get_demo_id(key))
+        for index, resident in enumerate(residents[:follower_count]):
+            # Growing intervals give the report card more followers in recent weeks.
+            with time_machine.travel(timezone.now() - timedelta(hours=index * (index + 12))):
+                follow_venue(user=resident, venue_id=get_demo_id(key))
 
 
 def seed_favourites() -> None:

@@ -9,6 +9,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {BusinessHeading} from './components/BusinessHeading';
 import {BusinessSwitcher} from './components/BusinessSwitcher';
+import {CashierGuide} from './components/CashierGuide';
 import {ConsoleOverview} from './components/ConsoleOverview';
 import {ExitButton} from './components/ExitButton';
 import {ScannerCard} from './components/ScannerCard';
@@ -76,10 +77,13 @@ export function BusinessConsoleScreen({
               <StatusNotice business={business} />
               {hasCustomers(business) && (
                 <ScannerCard
+                  canStamp={business.status === 'approved'}
                   onPress={() => navigation.navigate('Cashier', {businessId})}
                 />
               )}
-              {business.role !== 'cashier' && (
+              {business.role === 'cashier' ? (
+                <CashierGuide />
+              ) : (
                 <ConsoleOverview business={business} />
               )}
               <ExitButton

@@ -19,13 +19,19 @@ export const consoleIcons = {
 export type ConsoleRoute = keyof typeof consoleIcons;
 
 export const consoleGroups = [
-  {name: 'page', routes: ['BusinessProfileEditor', 'MenuEditor', 'TableCodes']},
+  {
+    name: 'page',
+    layout: 'tiles',
+    routes: ['BusinessProfileEditor', 'MenuEditor', 'TableCodes'],
+  },
   {
     name: 'publish',
+    layout: 'tiles',
     routes: ['CampaignManager', 'EventManager', 'StoryManager'],
   },
   {
     name: 'customers',
+    layout: 'rows',
     routes: [
       'StampPrograms',
       'BusinessReviews',
@@ -33,7 +39,7 @@ export const consoleGroups = [
       'ContestPledges',
     ],
   },
-  {name: 'manage', routes: ['Team', 'Plan']},
+  {name: 'manage', layout: 'rows', routes: ['Team', 'Plan']},
 ] as const;
 
 /** Decides which rows to show. The server checks the role on every request. */

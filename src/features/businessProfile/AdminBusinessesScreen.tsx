@@ -27,6 +27,7 @@ export function AdminBusinessesScreen({
   const styles = useStyles();
   const status =
     STATUSES.find(value => value === route.params?.status) ?? 'pending';
+  const isAdverse = status === 'rejected' || status === 'suspended';
   const [text, setText] = useState('');
   const searchQuery = useDebouncedValue(text.trim());
   const query = useAdminBusinesses(status, searchQuery);
@@ -83,8 +84,12 @@ export function AdminBusinessesScreen({
             <EmptyState
               icon="storefront-outline"
               title={t(`empty.${status}`)}
-              message={t('empty.message')}
-              action={{label: t('add'), icon: 'plus', onPress: openCreator}}
+              message={t(isAdverse ? 'empty.adverseMessage' : 'empty.message')}
+              action={
+                isAdverse
+                  ? undefined
+                  : {label: t('add'), icon: 'plus', onPress: openCreator}
+              }
             />
           )
         }

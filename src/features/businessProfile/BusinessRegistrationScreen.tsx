@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {
   type BusinessProfile,
   useRegisterBusiness,
-  useRegistrationStatus,
+  useRegistrationWrite,
 } from '../../api/businesses';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {SignInPrompt} from '../../components/SignInPrompt';
+import {ApiError} from '../../services/ApiError';
+import {useApiErrors} from '../../services/useApiErrors';
 import {useIsMember} from '../../store/sessionSlice';
 import {createId} from '../../utils/ids';
 import {ProfileWizard} from './components/ProfileWizard';
@@ -21,7 +23,9 @@ export function BusinessRegistrationScreen({
   const [businessId] = useState(createId);
   const [businessName, setBusinessName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const status = useRegistrationStatus(businessId);
+  const {getErrorMessage} = useApiErrors();
+  const write = useRegistrationWrite(businessId);
+  const status = write?.status ?? 'sent';
 
   function submitProfile(profile: BusinessProfile) {
     setBusinessName(profile.name);
@@ -62,12 +66,14 @@ export function BusinessRegistrationScreen({
           }}
         />
       )}
-      {status === 'failed' && (
+      {status === 'failed' && write?.error && (
         <EmptyState
           icon="alert-circle-outline"
           tone="warning"
           title={t('submitted.failedTitle')}
-          message={t('submitted.failedMessage')}
+          message={t('submitted.failedMessage', {
+            cause: getErrorMessage(new ApiError(write.error)),
+          })}
           action={{
             label: t('submitted.openPendingWrites'),
             onPress: () => navigation.replace('PendingWrites'),

@@ -12,6 +12,8 @@ const en = {
     suspended: 'No suspended businesses',
     message:
       'Owners apply from their profile. You can also add a venue yourself.',
+    adverseMessage:
+      'If you reject or suspend a business, you can reverse it here.',
     searchTitle: 'No match',
     searchMessage: 'Try another word or another tab.',
   },
@@ -51,7 +53,9 @@ const tr: typeof en = {
     rejected: 'Reddedilen başvuru yok',
     suspended: 'Askıda işletme yok',
     message:
-      'İşletmeler profillerinden başvurur. İstersen sen de mekân ekleyebilirsin.',
+      'İşletme sahipleri uygulamadan başvurur. İstersen sen de mekân ekleyebilirsin.',
+    adverseMessage:
+      'Reddettiğin ya da askıya aldığın işletmeleri buradan yayına alabilirsin.',
     searchTitle: 'Sonuç yok',
     searchMessage: 'Başka bir kelime ya da sekme dene.',
   },

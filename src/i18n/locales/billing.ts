@@ -40,6 +40,8 @@ const en = {
     title: 'Start the trial now?',
     message:
       'It needs no card, and each business can use it once. We remind you three days before it ends.',
+    unlistedMessage:
+      'Your page isn’t live yet, and the trial’s days count from now. Each business can use it once, with no card.',
     confirm: 'Start the trial',
     started: 'Your trial has started',
   },
@@ -130,8 +132,10 @@ const tr: typeof en = {
     title: 'Deneme şimdi başlasın mı?',
     message:
       'Kart gerekmez; her işletme bir kez deneyebilir. Bitmesine üç gün kala hatırlatırız.',
+    unlistedMessage:
+      'Sayfan henüz yayında değil ama deneme süresi hemen işlemeye başlar. Her işletme bir kez deneyebilir; kart gerekmez.',
     confirm: 'Denemeyi başlat',
-    started: 'Denemen başladı',
+    started: 'Deneme süren başladı',
   },
   upgrade: {
     action: 'Pro’ya geç',

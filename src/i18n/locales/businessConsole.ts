@@ -29,6 +29,24 @@ const en = {
   scanner: {
     title: 'Stamp a card',
     subtitle: 'Scan a member’s code or a reward',
+    rewardsTitle: 'Hand over a reward',
+    rewardsSubtitle: 'Rewards already earned stay valid',
+  },
+  cashierGuide: {
+    title: 'At the till',
+    stamp: {
+      title: 'Ask for their passport',
+      message:
+        'Scan the code on the customer’s Passport tab. The first scan opens their card.',
+    },
+    reward: {
+      title: 'Rewards use the same scanner',
+      message: 'A full card gives a code that works once.',
+    },
+    undo: {
+      title: 'Stamped by mistake?',
+      message: 'You have two minutes to undo it.',
+    },
   },
   today: {
     title: 'Today',
@@ -126,6 +144,24 @@ const tr: typeof en = {
   scanner: {
     title: 'Damga bas',
     subtitle: 'Üye ya da ödül kodunu okut',
+    rewardsTitle: 'Ödül teslim et',
+    rewardsSubtitle: 'Kazanılmış ödüller hâlâ geçerli',
+  },
+  cashierGuide: {
+    title: 'Kasada',
+    stamp: {
+      title: 'Pasaportunu iste',
+      message:
+        'Müşterinin Pasaport sekmesindeki kodu okut. Kartı ilk damgayla açılır.',
+    },
+    reward: {
+      title: 'Ödülleri de buradan okut',
+      message: 'Dolan kart, tek kullanımlık bir ödül kodu verir.',
+    },
+    undo: {
+      title: 'Yanlışlıkla mı bastın?',
+      message: 'İki dakika içinde geri alabilirsin.',
+    },
   },
   today: {
     title: 'Bugün',

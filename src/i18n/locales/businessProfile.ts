@@ -57,8 +57,8 @@ const en = {
     sendingMessage:
       'It is saved on this phone. If you are offline, it goes out as soon as you reconnect.',
     failedTitle: 'Your application wasn’t sent',
-    failedMessage: 'Nothing is lost. See the reason and send it again.',
-    openPendingWrites: 'See the reason',
+    failedMessage: '{{cause}} What you typed is kept under Pending changes.',
+    openPendingWrites: 'Open pending changes',
   },
   writes: {
     register: 'Application of {{name}}',
@@ -91,7 +91,7 @@ const tr: typeof en = {
     },
     location: {
       title: 'Neredesin?',
-      description: 'Yol tarifi alanlar bu iğneye gelecek.',
+      description: 'Yol tarifi alanlar, haritada işaretlediğin noktaya gelir.',
     },
     hours: {
       title: 'Hangi saatlerde açıksın?',
@@ -131,9 +131,8 @@ const tr: typeof en = {
     sendingMessage:
       'Başvurun telefonuna kaydedildi. Çevrimdışıysan bağlantı gelir gelmez gönderilecek.',
     failedTitle: 'Başvurun gönderilemedi',
-    failedMessage:
-      'Yazdıkların duruyor. Nedenine bakıp yeniden gönderebilirsin.',
-    openPendingWrites: 'Nedenini gör',
+    failedMessage: '{{cause}} Yazdıkların bekleyen değişikliklerde duruyor.',
+    openPendingWrites: 'Bekleyen değişiklikleri aç',
   },
   writes: {
     register: '{{name}} başvurusu',

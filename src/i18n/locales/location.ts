@@ -17,12 +17,14 @@ const en = {
 
 const tr: typeof en = {
   searchPlaceholder: 'Sokak ya da yakın mekân ara',
-  noMatches: 'Kayıtlı adreslerde bulamadık. İğneyi koymak için haritaya dokun.',
+  noMatches:
+    'Kayıtlı adreslerde bulamadık. Konumu işaretlemek için haritaya dokun.',
   searchFailed: 'Adres aramak için internet gerekiyor.',
   map: 'Konum seçme haritası',
   pin: 'Seçilen konum',
   placeHint: 'İğneyi koymak için haritaya dokun.',
-  dragHint: 'İğneyi sürükleyerek ya da haritaya dokunarak girişin önüne getir.',
+  dragHint:
+    'İşareti sürükleyerek ya da haritaya dokunarak girişin önüne getir.',
   withoutMapHint: 'Yakındaki bir adresi ara ya da oradayken konumunu kullan.',
   chosen: 'Konum seçildi',
   useMyLocation: 'Konumumu kullan',

@@ -59,8 +59,8 @@ const tr: typeof en = {
     people_one: '{{count}} kişi',
     people_other: '{{count}} kişi',
     new: 'Yeni müşteri',
-    returning: 'Eski müşteri',
-    interval: 'Gün arayla',
+    returning: 'Geri gelen',
+    interval: 'Günde bir geliyor',
     empty: 'Ziyaretler damgalardan sayılır. Bu dönemde hiç damga verilmedi.',
     openPrograms: 'Damga kartları',
   },
@@ -71,7 +71,7 @@ const tr: typeof en = {
     followers: 'Tüm takipçiler',
   },
   footnote:
-    'Döneme bugün de dâhil. Yüzdeler önceki {{count}} günle karşılaştırır. Her telefon, bir işlem için günde bir kez sayılır; ekibin sayılmaz.',
+    'Döneme bugün de dâhil. Yüzdeler önceki {{count}} güne göre değişimi gösterir. Aynı telefondan gelen dokunuşlar günde bir kez sayılır; ekibinin hareketleri sayılmaz.',
 };
 
 export const reportCard = {en, tr};

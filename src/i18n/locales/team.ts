@@ -92,7 +92,7 @@ const tr: typeof en = {
     action: 'Ekipten çıkar',
     title: '{{name}} ekipten çıkarılsın mı?',
     message:
-      'Panele ve tarayıcıya erişimi hemen kapanır. Bastığı damgalar geçmişte kalır.',
+      'Panele erişimi hemen kapanır, artık damga basamaz. Bastığı damgalar silinmez.',
   },
   roleChanged: 'Rol değişti',
   writes: {

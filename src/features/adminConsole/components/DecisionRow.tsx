@@ -1,45 +1,65 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {DecisionEntry} from '../../../api/adminConsole';
 import {useTimeZone} from '../../../api/useCityClock';
-import type {IconName} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import type {Tone} from '../../../theme/colors';
-import {getCityTime} from '../../../utils/cityTime';
-
-const ADVERSE_ACTION =
-  /_(rejected|suspended|declined|cancelled|deleted|removed)$/;
-const FAVOURABLE_ACTION = /_(approved|recorded|published|kept)$/;
-
-function getActionVisual(action: string): {icon: IconName; tone: Tone} {
-  if (ADVERSE_ACTION.test(action)) {
-    return {icon: 'close-circle-outline', tone: 'warning'};
-  }
-  return FAVOURABLE_ACTION.test(action)
-    ? {icon: 'check-circle-outline', tone: 'success'}
-    : {icon: 'pencil-outline', tone: 'accent'};
-}
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {useLanguage} from '../../../i18n/useLanguage';
+import {toneColorNames} from '../../../theme/colors';
+import {createStyles} from '../../../theme/createStyles';
+import {formatDate, getCityTime} from '../../../utils/cityTime';
+import {getActionIcon, getActionTone} from '../actionVisuals';
 
 export function DecisionRow({entry}: {entry: DecisionEntry}) {
   const {t} = useTranslation(['adminConsole', 'billing']);
+  const styles = useStyles();
+  const language = useLanguage();
   const timeZone = useTimeZone();
   const actionLabels: Record<string, string> = t('actions', {
     returnObjects: true,
   });
-  const summary = [
-    actionLabels[entry.action] ?? t('log.otherAction'),
-    entry.editor_name ?? t('log.formerEditor'),
-    getCityTime(entry.created_at, timeZone),
-  ].join(' · ');
+  const tone = getActionTone(entry.action);
+  // The note of a payment is its last paid date.
   const note =
     entry.action === 'payment_recorded'
-      ? t('billing:summaries.paid', {date: entry.note})
+      ? t('billing:summaries.paid', {
+          date: formatDate(entry.note, 'dateLong', language, timeZone),
+        })
       : entry.note;
 
   return (
-    <ListRow
-      {...getActionVisual(entry.action)}
-      title={entry.subject_label}
-      subtitle={note ? `${summary}\n${note}` : summary}
-    />
+    <View accessible style={styles.row}>
+      <IconTile icon={getActionIcon(entry.action)} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="badge" color={toneColorNames[tone]}>
+          {actionLabels[entry.action] ?? t('log.otherAction')}
+        </Text>
+        <Text weight="semibold">{entry.subject_label}</Text>
+        {Boolean(note) && (
+          <Text variant="caption" style={styles.note}>
+            {note}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {`${entry.editor_name ?? t('log.formerEditor')} · ${getCityTime(entry.created_at, timeZone)}`}
+        </Text>
+      </View>
+    </View>
   );
 }
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: {flex: 1, gap: 2},
+  note: {
+    marginVertical: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderColor: colors.borderStrong,
+  },
+}));

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type PlanStatus, useStartTrial} from '../../../api/billing';
+import {useMyBusinesses} from '../../../api/myBusinesses';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {useToast} from '../../../components/Toast';
@@ -20,6 +21,9 @@ export function PlanActions({businessId, status}: PlanActionsProps) {
   const showToast = useToast();
   const {getErrorMessage} = useApiErrors();
   const startTrial = useStartTrial(businessId);
+  const isListed = useMyBusinesses().data?.businesses.some(
+    business => business.id === businessId && business.status === 'approved',
+  );
   const [isUpgrading, setIsUpgrading] = useState(false);
   const pendingUpgrade =
     status.latest_upgrade?.status === 'pending' ? status.latest_upgrade : null;
@@ -30,7 +34,7 @@ export function PlanActions({businessId, status}: PlanActionsProps) {
   async function confirmTrial() {
     const isConfirmed = await confirm({
       title: t('trial.title'),
-      message: t('trial.message'),
+      message: t(isListed ? 'trial.message' : 'trial.unlistedMessage'),
       confirmLabel: t('trial.confirm'),
       icon: 'crown-outline',
     });

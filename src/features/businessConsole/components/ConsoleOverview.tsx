@@ -1,12 +1,16 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useConsoleSummary} from '../../../api/businesses';
 import type {MyBusiness} from '../../../api/myBusinesses';
+import {ActionTile, ActionTileRow} from '../../../components/ActionTile';
 import {Badge} from '../../../components/Badge';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {QueryBoundary} from '../../../components/QueryBoundary';
 import {Skeleton} from '../../../components/Skeleton';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {
   canOpenRoute,
@@ -20,6 +24,7 @@ import {TodayFigures} from './TodayFigures';
 /** The part of the console's home that owners and staff see. */
 export function ConsoleOverview({business}: {business: MyBusiness}) {
   const {t} = useTranslation(['businessConsole', 'billing']);
+  const styles = useStyles();
   const {radii} = useTheme();
   const navigation = useNavigation();
   const query = useConsoleSummary(business.id, useIsFocused());
@@ -55,28 +60,51 @@ export function ConsoleOverview({business}: {business: MyBusiness}) {
         .filter(({routes}) =>
           routes.every(route => canOpenRoute(business.role, route)),
         )
-        .map(({name, routes}) => (
-          <ListGroup key={name} title={t(`groups.${name}`)}>
-            {routes.map(route => (
-              <ListRow
-                key={route}
-                icon={consoleIcons[route]}
-                title={t(`links.${route}`)}
-                value={route === 'Plan' ? planText : undefined}
-                trailing={
-                  route === 'BusinessReviews' &&
-                  unansweredCount > 0 && (
-                    <Badge
-                      label={t('unansweredCount', {count: unansweredCount})}
-                      tone="accent"
-                    />
-                  )
-                }
-                onPress={() => openRoute(route)}
-              />
-            ))}
-          </ListGroup>
-        ))}
+        .map(({name, layout, routes}) =>
+          layout === 'tiles' ? (
+            <View key={name} style={styles.group}>
+              <Text role="heading" variant="overline" style={styles.groupTitle}>
+                {t(`groups.${name}`)}
+              </Text>
+              <ActionTileRow>
+                {routes.map(route => (
+                  <ActionTile
+                    key={route}
+                    icon={consoleIcons[route]}
+                    label={t(`links.${route}`)}
+                    onPress={() => openRoute(route)}
+                  />
+                ))}
+              </ActionTileRow>
+            </View>
+          ) : (
+            <ListGroup key={name} title={t(`groups.${name}`)}>
+              {routes.map(route => (
+                <ListRow
+                  key={route}
+                  icon={consoleIcons[route]}
+                  title={t(`links.${route}`)}
+                  value={route === 'Plan' ? planText : undefined}
+                  trailing={
+                    route === 'BusinessReviews' &&
+                    unansweredCount > 0 && (
+                      <Badge
+                        label={t('unansweredCount', {count: unansweredCount})}
+                        tone="accent"
+                      />
+                    )
+                  }
+                  onPress={() => openRoute(route)}
+                />
+              ))}
+            </ListGroup>
+          ),
+        )}
     </>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  group: {gap: spacing.sm},
+  groupTitle: {paddingHorizontal: spacing.xs},
+}));

@@ -8,7 +8,13 @@ import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
 
-export function ScannerCard({onPress}: {onPress: () => void}) {
+interface ScannerCardProps {
+  /** A suspended business cannot stamp, but still hands over rewards. */
+  canStamp: boolean;
+  onPress: () => void;
+}
+
+export function ScannerCard({canStamp, onPress}: ScannerCardProps) {
   const {t} = useTranslation('businessConsole');
   const styles = useStyles();
   const {gradients} = useTheme();
@@ -27,10 +33,10 @@ export function ScannerCard({onPress}: {onPress: () => void}) {
       </View>
       <View style={styles.texts}>
         <Text variant="section" color="onImage">
-          {t('scanner.title')}
+          {t(canStamp ? 'scanner.title' : 'scanner.rewardsTitle')}
         </Text>
         <Text variant="caption" color="onImage">
-          {t('scanner.subtitle')}
+          {t(canStamp ? 'scanner.subtitle' : 'scanner.rewardsSubtitle')}
         </Text>
       </View>
       <Icon name="chevron-right" size={24} color="onImage" />

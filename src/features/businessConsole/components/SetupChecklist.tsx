@@ -68,13 +68,12 @@ export function SetupChecklist({business, checklist}: SetupChecklistProps) {
         title={t('checklist.title')}
         detail={t('checklist.progress', {done: doneCount, total: steps.length})}
       />
-      <ProgressBar progress={doneCount / steps.length} color="rewardFill" />
+      <ProgressBar progress={doneCount / steps.length} />
       <ListGroup>
         {remainingSteps.map(step => (
           <ListRow
             key={step.name}
             icon={step.icon}
-            tone="reward"
             title={t(`checklist.${step.name}`)}
             onPress={() => openStep(step)}
           />
