@@ -280,9 +280,7 @@ test('an editor cancels a mistyped owner invitation', async ({
   const {page} = await openApp({path, account: 'editor'});
   await getButton(page, new RegExp(APPLICANT)).click();
 
-  await getButton(page, /^(Withdraw|Revoke)/)
-    .last()
-    .click();
+  await getButton(page, 'Cancel the invitation').click();
 
   await expect
     .poll(async () => (await api.get(path)).owner_invitations)

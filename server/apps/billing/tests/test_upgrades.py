@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -6,6 +6,12 @@ from apps.billing.models import UpgradeRequest
 from apps.billing.services import request_upgrade
 from apps.businesses.tests.factories import MembershipFactory
 from apps.common.city_time import get_city_today
+
+
+@pytest.fixture(autouse=True)
+def clock_at_noon(time_machine):
+    """Keep the city's date from changing during a test."""
+    time_machine.move_to(datetime(2027, 5, 13, 9, tzinfo=UTC))
 
 
 @pytest.fixture
