@@ -21,7 +21,12 @@ export function createInMemorySockets(accounts: AccountStore) {
     }
 
     send(json: string) {
-      if (accounts.accessTokens.has(JSON.parse(json).token)) {
+      const {type, token} = JSON.parse(json);
+      if (type === 'ping') {
+        if (connections.has(this)) {
+          this.onmessage?.({data: JSON.stringify({type: 'pong'})});
+        }
+      } else if (accounts.accessTokens.has(token)) {
         connections.add(this);
         this.onmessage?.({data: JSON.stringify({type: 'ready'})});
       } else {
@@ -39,6 +44,10 @@ export function createInMemorySockets(accounts: AccountStore) {
     sendMessage(type: string, payload: unknown) {
       const data = JSON.stringify({type, payload});
       connections.forEach(connection => connection.onmessage?.({data}));
+    },
+    /** Cuts every connection without a close event. */
+    dropAll() {
+      connections.clear();
     },
     closeAll(code: number) {
       connections.forEach(connection => connection.onclose?.({code}));

@@ -12,9 +12,7 @@ defineScene('privacy', async ({openApp, selectText, capture}) => {
   await capture('rights');
 
   await deleteButton.click();
-  await page
-    .getByText(selectText('Delete for good', 'Kalıcı olarak sil'))
-    .waitFor();
+  await page.getByRole('alertdialog').waitFor();
   await capture('confirmation');
 
   const ownerApp = await openApp({path, account: 'owner'});

@@ -1,7 +1,6 @@
 import {z} from 'zod';
 
 import type {PickedFile} from '../platform/types';
-import {uploadFile} from '../services/uploads';
 import type {PendingUpload} from '../store/writeQueueSlice';
 import {createId} from '../utils/ids';
 import type {Schemas} from './client';
@@ -32,13 +31,4 @@ export function getPendingUploads(
   return photos.flatMap(({id, localFile}) =>
     localFile ? [{id, file: localFile}] : [],
   );
-}
-
-/** Uploads the picked files among `photos`, for a call that bypasses the write queue. */
-export async function uploadPhotos(
-  photos: readonly FormPhoto[],
-): Promise<void> {
-  for (const upload of getPendingUploads(photos)) {
-    await uploadFile(upload);
-  }
 }

@@ -6,6 +6,8 @@ import {Screen} from './Screen';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
+  /** Adds a back button, for a screen that would fail again. */
+  onBack?: () => void;
 }
 
 /** Replaces children that throw while rendering with a screen that can retry. */
@@ -21,17 +23,25 @@ export class ErrorBoundary extends Component<
 
   render() {
     return this.state.hasError ? (
-      <CrashView onRetry={() => this.setState({hasError: false})} />
+      <CrashView
+        onRetry={() => this.setState({hasError: false})}
+        onBack={this.props.onBack}
+      />
     ) : (
       this.props.children
     );
   }
 }
 
-export function CrashView({onRetry}: {onRetry: () => void}) {
+interface CrashViewProps {
+  onRetry: () => void;
+  onBack?: () => void;
+}
+
+export function CrashView({onRetry, onBack}: CrashViewProps) {
   const {t} = useTranslation('app');
   return (
-    <Screen>
+    <Screen title={onBack && ''} onBack={onBack}>
       <ErrorState
         icon="alert-circle-outline"
         title={t('crash.title')}

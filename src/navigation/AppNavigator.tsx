@@ -34,8 +34,19 @@ function buildNavigationTheme({scheme, colors}: Theme): NavigationTheme {
   };
 }
 
-function renderScreenLayout({children}: {children: ReactElement}) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+interface ScreenLayoutProps {
+  children: ReactElement;
+  route: {name: string};
+  navigation: {goBack: () => void};
+}
+
+function renderScreenLayout({children, route, navigation}: ScreenLayoutProps) {
+  const isRoot = route.name === 'Tabs' || route.name === 'Onboarding';
+  return (
+    <ErrorBoundary onBack={isRoot ? undefined : navigation.goBack}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 export function AppNavigator() {

@@ -63,6 +63,32 @@ test('the socket follows the network status', async () => {
   await waitForConnection();
 });
 
+describe('an idle socket', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function countReconnections(durationMs: number) {
+    const listener = jest.fn();
+    addCleanup(subscribeToSocketMessages('ready', listener));
+    await jest.advanceTimersByTimeAsync(durationMs);
+    return listener.mock.calls.length;
+  }
+
+  test('stays open while the server answers its pings', async () => {
+    await startConnected();
+
+    expect(await countReconnections(60_000)).toBe(0);
+  });
+
+  test('is replaced after it dies without a close event', async () => {
+    const {sockets} = await startConnected();
+
+    sockets.dropAll();
+
+    expect(await countReconnections(16_000)).toBe(1);
+  });
+});
+
 test('sign-out closes the socket', async () => {
   await startConnected();
 

@@ -11,6 +11,8 @@ import {
 } from './session';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
+const PING_INTERVAL_MS = 10_000;
+const PONG_TIMEOUT_MS = 5000;
 
 interface SocketMessage {
   type: string;
@@ -56,7 +58,7 @@ function setIsConnected(value: boolean) {
 export function startSocketClient(): () => void {
   let socket: WebSocket | null = null;
   let failureCount = 0;
-  /** The handshake timeout while connecting, the backoff delay after a failure. */
+  /** The next event: a handshake or pong timeout, a ping, or the end of a backoff. */
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function disconnect() {
@@ -88,6 +90,15 @@ export function startSocketClient(): () => void {
     }
   }
 
+  /** A change of network can cut a socket without a close event, which would prevent polling. */
+  function schedulePing() {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      timer = setTimeout(scheduleReconnect, PONG_TIMEOUT_MS);
+      socket?.send(JSON.stringify({type: 'ping'}));
+    }, PING_INTERVAL_MS);
+  }
+
   function openSocket() {
     const newSocket = new WebSocket(buildApiUrl('/ws').replace(/^http/, 'ws'));
     let token: string | undefined;
@@ -102,8 +113,8 @@ export function startSocketClient(): () => void {
     };
     newSocket.onmessage = event => {
       const message = JSON.parse(String(event.data)) as SocketMessage;
+      schedulePing();
       if (message.type === 'ready') {
-        clearTimeout(timer);
         failureCount = 0;
         setIsConnected(true);
       }

@@ -10,7 +10,6 @@ import {isTransientError} from './ApiError';
 import {sendApiRequest} from './apiRequests';
 import {getBackoffDelayMs} from './backoff';
 import {getPlatformServices} from './platformServices';
-import {getAccountId} from './session';
 
 const UPLOAD_RETRY_COUNT = 2;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -18,7 +17,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** Uploads one photo under its client ID, retrying a transient failure twice. */
 export async function uploadFile(
   upload: PendingUpload,
-  accountId: string | null = getAccountId(),
+  accountId: string,
 ): Promise<void> {
   for (let retryCount = 0; ; retryCount += 1) {
     try {
@@ -35,7 +34,7 @@ export async function uploadFile(
   }
 }
 
-async function sendUpload({id, file}: PendingUpload, accountId: string | null) {
+async function sendUpload({id, file}: PendingUpload, accountId: string) {
   const body = new FormData();
   body.append('id', id);
   await getPlatformServices().appendFile(body, 'file', file);

@@ -25,6 +25,8 @@ class MemberConsumer(AsyncWebsocketConsumer):
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.session_id:
+            # The app's only later frame is a ping: its WebSocket API cannot see protocol pings.
+            await self.send('{"type":"pong"}')
             return
         self.authentication_timeout.cancel()
         session = await database_sync_to_async(find_session_user)(_parse_token(text_data))

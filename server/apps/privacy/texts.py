@@ -16,6 +16,7 @@ TEXTS = {
     ),
     "code": LocalizedText(tr="Doğrulama kodu", en="Verification code"),
     "delete": LocalizedText(tr="Hesabımı sil", en="Delete my account"),
+    "start_again": LocalizedText(tr="Yeni kod iste", en="Ask for a new code"),
     "deleted_title": LocalizedText(tr="Hesabın silindi", en="Your account is deleted"),
     "deleted_message": LocalizedText(
         tr="Damga'yı hesapsız da kullanmaya devam edebilirsin.",

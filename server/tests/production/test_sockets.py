@@ -61,6 +61,15 @@ def test_socket_without_a_valid_session_is_closed(stack, frame):
         assert wait_for_close_code(socket) == 4401
 
 
+def test_ping_is_answered(stack, customer):
+    with open_socket(stack, WEB_A) as socket:
+        authenticate_socket(socket, customer)
+
+        socket.send(json.dumps({"type": "ping"}))
+
+        assert receive_message(socket) == {"type": "pong"}
+
+
 def test_oversized_socket_message_is_refused(stack):
     with open_socket(stack, WEB_A) as socket:
         socket.send("a" * 5000)

@@ -69,3 +69,10 @@ def test_opening_the_link_does_not_unsubscribe(client, subscriber):
 
 def test_altered_unsubscribe_link_is_refused(client, subscriber):
     assert client.post(build_unsubscribe_url(subscriber, "notify_email") + "x").status_code == 404
+
+
+@pytest.mark.django_db
+def test_code_step_links_back_to_the_address_step(client):
+    response = client.post(DELETION_PATH, {"email": "typo@example.com"})
+
+    assert 'href="?lang=en">Ask for a new code' in response.text

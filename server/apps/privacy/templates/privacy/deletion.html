@@ -21,6 +21,7 @@
   <button class="button">{{ texts.send_code }}</button>
   {% else %}
   <button class="button destructive">{{ texts.delete }}</button>
+  <a class="button outlined" href="?lang={{ language }}">{{ texts.start_again }}</a>
   {% endif %}
 </form>
 {% endblock %}
