@@ -127,13 +127,16 @@ function TargetChoices({
 }: TargetChoicesProps) {
   const {t} = useTranslation('targetPicker');
   if (targets.length === 0) {
+    // The wrapper keeps the message at the top, clear of the keyboard.
     return (
-      <EmptyState
-        icon="magnify"
-        tone="neutral"
-        title={t(`${emptyReason}.title`)}
-        message={t(`${emptyReason}.message`)}
-      />
+      <View>
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title={t(`${emptyReason}.title`)}
+          message={t(`${emptyReason}.message`)}
+        />
+      </View>
     );
   }
 
