@@ -13,7 +13,7 @@ class DisplayedSize:
     label: str
     price: str
     allergen_labels: list[str]
-    has_allergens: bool
+    is_allergen_free: bool
     is_available: bool
 
 
@@ -80,7 +80,7 @@ def _build_size(size: MenuSizeDetail, kind: MenuKind, language: str) -> Displaye
         label=size["label"],
         price=labels.format_price(size["price_kurus"], language),
         allergen_labels=allergen_labels if shows_allergens else [],
-        has_allergens=bool(size["allergens"]),
+        is_allergen_free=size["allergens"] == [],
         is_available=not size["sold_out"],
     )
 
@@ -90,7 +90,7 @@ def _build_combo(combo: ComboDetail, language: str) -> DisplayedItem:
         label="",
         price=labels.format_price(combo["price_kurus"], language),
         allergen_labels=labels.list_combo_allergen_labels(combo, language),
-        has_allergens=bool(combo["declared_allergens"]),
+        is_allergen_free=combo["allergens"] == [],
         is_available=combo["is_available"],
     )
     return DisplayedItem(

@@ -4,8 +4,8 @@ from apps.menus.labels import ALLERGEN_NOTICE
 TEXTS = {
     "open_in_app": LocalizedText("Uygulamada aç", "Open in the app"),
     "app_benefits": LocalizedText(
-        "Listeni hazırla, tutarı gör, damga topla.",
-        "Build a list, see the total, collect stamps.",
+        "Damga topla, kampanyaları kaçırma.",
+        "Collect stamps and never miss an offer.",
     ),
     "other_language": LocalizedText("English", "Türkçe"),
     "menu": LocalizedText("Menü", "Menu"),
@@ -19,7 +19,7 @@ TEXTS = {
     ),
     "unknown_code_title": LocalizedText("Menü bulunamadı", "Menu not found"),
     "unknown_code_message": LocalizedText(
-        "Bu kod uygulamadaki bir menüye ait değil. Karekodun altındaki 8 karakteri yazarak "
+        "Bu kod Damga'daki bir menüye ait değil. QR kodun altındaki 8 karakteri yazarak "
         "yeniden dene.",
         "This code isn't a menu of this app. Try typing the 8 characters under the QR code.",
     ),

@@ -59,7 +59,7 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
   const [id] = useState(() => itemId ?? createId());
   const savedSection = findSection(menu, params);
   const item = savedSection?.items.find(entry => entry.id === itemId);
-  const savedValues = buildItemValues(savedSection?.id ?? '', item);
+  const savedValues = buildItemValues(savedSection, item);
   const version = useBaseVersion(item?.version, {
     ...savedValues,
     photo: item?.photo?.id,

@@ -85,12 +85,18 @@ export function createSizeValues(): ItemFormValues['sizes'][number] {
   };
 }
 
+function isAlcoholicSection(section?: MenuSection): boolean {
+  const items = section?.items ?? [];
+  return items.length > 0 && items.every(item => item.contains_alcohol);
+}
+
+/** A new item in a section of alcoholic drinks starts as alcoholic. */
 export function buildItemValues(
-  sectionId: string,
+  section?: MenuSection,
   item?: MenuItem,
 ): ItemFormValues {
   return {
-    sectionId,
+    sectionId: section?.id ?? '',
     name: item?.name ?? '',
     description: item?.description ?? '',
     ingredients: item?.ingredients ?? '',
@@ -98,7 +104,7 @@ export function buildItemValues(
     calories: item?.calories ?? null,
     duration_minutes: item?.duration_minutes ?? null,
     tags: DIET_TAGS.filter(tag => item?.tags.includes(tag)),
-    contains_alcohol: item?.contains_alcohol ?? false,
+    contains_alcohol: item?.contains_alcohol ?? isAlcoholicSection(section),
     contains_pork: item?.contains_pork ?? false,
     is_active: item?.is_active ?? true,
     sizes: item?.sizes.map(size => ({

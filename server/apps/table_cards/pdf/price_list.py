@@ -114,7 +114,7 @@ def _build_item_table(item: DisplayedItem) -> Table:
             description if index == 0 else "",
             _build_paragraph(size.label, BODY_STYLE),
             _build_paragraph(
-                ", ".join(size.allergen_labels), BODY_STYLE if size.has_allergens else NOTE_STYLE
+                ", ".join(size.allergen_labels), NOTE_STYLE if size.is_allergen_free else BODY_STYLE
             ),
             _build_paragraph(size.price, PRICE_STYLE),
         ]

@@ -1,6 +1,6 @@
 import {useFieldArray, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Combo} from '../../../api/menus';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -19,6 +19,8 @@ import {
 import {useConfirmDeletion} from '../useConfirmDeletion';
 import {AllergenField} from './AllergenField';
 
+const MIN_COLUMN_WIDTH = 112;
+
 interface SizeListFieldProps {
   form: UseFormReturn<ItemFormValues, unknown, ValidItemValues>;
   isProduct: boolean;
@@ -28,6 +30,8 @@ interface SizeListFieldProps {
 export function SizeListField({form, isProduct, combos}: SizeListFieldProps) {
   const {t} = useTranslation(['menuEditor', 'common']);
   const confirmDeletion = useConfirmDeletion();
+  const {fontScale} = useWindowDimensions();
+  const columnStyle = {flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale};
   const {control, getValues} = form;
   const {fields, append, remove} = useFieldArray({
     control,
@@ -62,13 +66,13 @@ export function SizeListField({form, isProduct, combos}: SizeListFieldProps) {
               name={`sizes.${index}.label`}
               label={t(isProduct ? 'size.label' : 'size.optionLabel')}
               isOptional={fields.length === 1}
-              style={styles.column}
+              style={columnStyle}
             />
             <PriceField
               control={control}
               name={`sizes.${index}.price_kurus`}
               label={t('size.price')}
-              style={styles.column}
+              style={columnStyle}
             />
           </View>
           {isProduct && (
@@ -115,6 +119,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 10,
   },
-  column: {flexGrow: 1, flexBasis: 112},
   removeButton: {alignSelf: 'flex-start', marginLeft: -8, marginVertical: -8},
 });

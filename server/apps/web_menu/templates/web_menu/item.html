@@ -14,7 +14,7 @@
     <li>
       <div>
         {% if size.label %}<span>{{ size.label }}</span>{% endif %}
-        {% for label in size.allergen_labels %}{% if size.has_allergens %}<i>{{ label }}</i>{% else %}<small>{{ label }}</small>{% endif %}{% endfor %}
+        {% for label in size.allergen_labels %}{% if size.is_allergen_free %}<small>{{ label }}</small>{% else %}<i>{{ label }}</i>{% endif %}{% endfor %}
       </div>
       {% if size.is_available %}<b>{{ size.price }}</b>{% else %}<mark>{{ texts.sold_out }}</mark><s>{{ size.price }}</s>{% endif %}
     </li>
