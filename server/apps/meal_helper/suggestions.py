@@ -68,8 +68,8 @@ def suggest_meals(options: Sequence[MealOption], request: MealRequest) -> list[S
 
     suggestions = [Suggestion(SuggestionKind.BEST_MATCH, ranked_meals[0])]
     combo_meals = [meal for meal in ranked_meals if meal.lead_option.is_combo]
-    low_price_base = _get_low_price_base(bases, request)
-    if low_price_base.total_kurus < ranked_meals[0].total_kurus:
+    if cheaper_bases := _list_cheaper_bases(bases, ranked_meals[0]):
+        low_price_base = _get_low_price_base(cheaper_bases, request)
         _append_suggestion(suggestions, SuggestionKind.LOW_PRICE, [low_price_base])
     _append_suggestion(suggestions, SuggestionKind.HOUSE_COMBO, combo_meals)
     for _ in range(SUGGESTION_COUNT - len(suggestions)):
@@ -143,6 +143,16 @@ def _add_side(meal: Meal, sides: Sequence[Side], request: MealRequest) -> list[M
         ),
     )
     return [meal.add_option(side.option, side.quantity) for side in best_sides]
+
+
+def _list_cheaper_bases(bases: Sequence[Meal], meal: Meal) -> list[Meal]:
+    """Return the bases that cost less than `meal` and lead with another item."""
+    return [
+        base
+        for base in bases
+        if base.total_kurus < meal.total_kurus
+        and base.lead_option.item_id != meal.lead_option.item_id
+    ]
 
 
 def _get_low_price_base(bases: Sequence[Meal], request: MealRequest) -> Meal:

@@ -170,7 +170,7 @@ const en = {
 };
 
 const tr: typeof en = {
-  title: 'Menüyü düzenle',
+  title: 'Menüm',
   itemCount_one: '{{count}} ürün',
   itemCount_other: '{{count}} ürün',
   search: 'Ürünlerinde ara',

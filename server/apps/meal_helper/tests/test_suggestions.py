@@ -172,3 +172,13 @@ def test_drink_suits_the_main(main, expected_drink):
     result = build_meal_suggestions(menu, MealRequest(50000, 1))
 
     assert get_orders(result)[0] == {main: 1, expected_drink: 1}
+
+
+def test_low_price_suggestion_is_another_dish_than_the_best_match():
+    menu = build_menu(
+        main=[build_item("Köfte", build_size(38000))],
+        snack=[build_item("Çörek", build_size(4000))],
+        drink=[build_item("Ayran", build_size(2000))],
+    )
+
+    assert get_orders(build_meal_suggestions(menu, MealRequest(50000, 1)))[1] == {"Çörek": 1}

@@ -40,20 +40,20 @@ export function ComboCard({venueId, combo}: ComboCardProps) {
             : ''
         }
         unavailableLabel={t('unavailable')}
-        inlineBadges={
-          showsSavings && (
-            <Badge
-              tone="reward"
-              icon="tag"
-              label={t('saves', {amount: formatPrice(combo.savings_kurus)})}
-            />
-          )
-        }
         badges={
-          <AllergenBadges
-            allergens={combo.allergens}
-            declaredAllergens={combo.declared_allergens}
-          />
+          <>
+            {showsSavings && (
+              <Badge
+                tone="reward"
+                icon="tag"
+                label={t('saves', {amount: formatPrice(combo.savings_kurus)})}
+              />
+            )}
+            <AllergenBadges
+              allergens={combo.allergens}
+              declaredAllergens={combo.declared_allergens}
+            />
+          </>
         }
       />
     </Card>
