@@ -55,7 +55,8 @@ def _build_cache_key(city: str) -> str:
         for path in sorted(SERVER_DIRECTORY.glob(pattern)):
             if path.is_file() and path.suffix != ".pyc":
                 digest.update(path.read_bytes())
-    # The demo's dates and story ages are relative to the time of seeding.
+    # The demo's dates and story ages are relative to the city's clock at the time of seeding.
+    digest.update(os.environ.get("CITY_TIME_ZONE", "").encode())
     hour_index = int(time.time() // SECONDS_PER_HOUR)
     return f"{city}-{hour_index}-{digest.hexdigest()[:16]}"
 
