@@ -28,12 +28,13 @@ test('the next week moves the day strip and the list', async ({openApp}) => {
   await expect(page.getByRole('button', {pressed: true})).toBeInViewport();
 });
 
-test('a day of the month lists its events', async ({openApp}) => {
+test('a day of the month lists its events', async ({openApp, server}) => {
+  const city = await server.api.get('/city');
   const [today, laterDay] = [0, TEN_DAYS_MS].map(offsetMs =>
     new Date(Date.now() + offsetMs).toLocaleDateString('en-GB', {
       day: 'numeric',
       month: 'long',
-      timeZone: 'Europe/Istanbul',
+      timeZone: city.time_zone,
     }),
   );
   const {page} = await openApp({path: '/events'});

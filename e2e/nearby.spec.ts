@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {addParkAtKentpark} from './support/places';
 
 test('a pin opens its card, and Directions hands off to the maps app', async ({
   openApp,
@@ -80,5 +81,26 @@ test('a phone without a map shows the list', async ({openApp}) => {
 
   await expect(
     page.getByRole('button', {name: 'Directions to Köprübaşı Kahve'}),
+  ).toBeVisible();
+});
+
+test('a cluster at one address still opens after one of its pins is selected', async ({
+  openApp,
+  server,
+}) => {
+  await addParkAtKentpark(server, 'Kentpark Plajı');
+  const {page} = await openApp({path: '/nearby'});
+  const cluster = page.getByRole('button', {name: '2 places, zoom in'});
+  const sheet = page.getByRole('dialog');
+  await page.getByRole('checkbox', {name: 'Parks'}).click();
+  await page.getByRole('button', {name: 'List · 3', exact: true}).waitFor();
+  await cluster.click();
+  await sheet.getByRole('button', {name: 'Kentpark Plajı'}).click();
+  await sheet.waitFor({state: 'hidden'});
+
+  await cluster.click();
+
+  await expect(
+    sheet.getByRole('button', {name: 'Kentpark', exact: true}),
   ).toBeVisible();
 });

@@ -10,7 +10,7 @@ defineScene('empty-lists', async ({openApp, selectText, capture}) => {
     campaigns: selectText('No campaigns', 'Şu an kampanya yok'),
     places: selectText('No places here', 'Burada henüz bir yer'),
     guides: selectText('No guides here', 'Burada henüz rehber'),
-    events: selectText('Nothing planned', 'Henüz bir plan'),
+    events: selectText('Nothing planned', 'Henüz etkinlik yok'),
   };
   for (const [path, title] of Object.entries(titlesByPath)) {
     await app.openLink(`/${path}`);

@@ -17,7 +17,7 @@ defineScene('events', async ({openApp, server, selectText, capture}) => {
   await getButton('Next month', 'Sonraki ay').first().click();
   await getButton('Next month', 'Sonraki ay').first().click();
   await page
-    .getByText(selectText('Nothing planned', 'Henüz bir plan'))
+    .getByText(selectText('Nothing planned', 'Henüz etkinlik yok'))
     .scrollIntoViewIfNeeded();
   await capture('empty');
 

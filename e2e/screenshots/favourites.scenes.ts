@@ -25,3 +25,15 @@ defineScene('favourites', async ({openApp, server, selectText, capture}) => {
     .waitFor();
   await capture('guest');
 });
+
+defineScene('email offer', async ({openApp, selectText, capture}) => {
+  const {page} = await openApp({
+    path: '/venues/lale000000000000',
+    account: 'new@damga.test',
+  });
+  await page
+    .getByRole('button', {name: selectText('Follow', 'Takip et'), exact: true})
+    .click();
+  await page.getByRole('alertdialog').waitFor();
+  await capture('email-offer');
+});

@@ -1,3 +1,4 @@
+import {addParkAtKentpark} from '../support/places';
 import {defineScene} from '../support/scenes';
 
 defineScene('nearby', async ({openApp, selectText, capture}) => {
@@ -12,7 +13,13 @@ defineScene('nearby', async ({openApp, selectText, capture}) => {
   await page.getByRole('button', {name: '3 km'}).click();
   await capture('radius');
   await page.getByRole('radio', {name: /^1 km/}).click();
-  await page.getByRole('button', {name: 'Köprübaşı Kahve'}).last().click();
+  await page
+    .getByRole('checkbox', {name: selectText('Cafés', 'Kafeler')})
+    .click();
+  await page
+    .getByTestId('map')
+    .getByRole('button', {name: 'Köprübaşı Kahve'})
+    .click();
   await capture('pin-card');
 
   await listButton.click();
@@ -67,5 +74,26 @@ defineScene(
     await listButton.click();
     await page.getByRole('button', {name: 'Adalar Sahne'}).first().waitFor();
     await capture('denied-list');
+  },
+);
+
+defineScene(
+  'pins at one address',
+  async ({openApp, server, selectText, capture}) => {
+    await addParkAtKentpark(server, 'Kentpark Plajı');
+    const {page} = await openApp({path: '/nearby'});
+    await page
+      .getByRole('checkbox', {name: selectText('Parks', 'Parklar')})
+      .click();
+    await page.getByRole('button', {name: /^Liste? · 3$/}).waitFor();
+    await page.getByTestId('map').getByRole('button', {name: /^2 /}).click();
+    await page.getByRole('dialog').waitFor();
+    await capture('same-address');
+
+    await page
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Kentpark Plajı'})
+      .click();
+    await capture('selected-cluster');
   },
 );

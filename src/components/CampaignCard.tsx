@@ -1,6 +1,8 @@
+import {StyleSheet, View} from 'react-native';
 import type {CampaignSummary} from '../api/campaigns';
 import {contentVisuals} from '../theme/visuals';
 import {CampaignBadge} from './CampaignBadge';
+import {CardTitle} from './CardTitle';
 import {type CardOptions, MediaCard} from './MediaCard';
 import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
@@ -17,13 +19,16 @@ export function CampaignCard({campaign, onPress, style}: CampaignCardProps) {
       visual={contentVisuals.campaign}
       onPress={onPress ?? (() => openTarget('campaign', campaign.id))}
       style={style}>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {campaign.title}
-      </Text>
+      <CardTitle>{campaign.title}</CardTitle>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {campaign.venue.name}
       </Text>
-      <CampaignBadge campaign={campaign} />
+      <View style={styles.badge}>
+        <CampaignBadge campaign={campaign} />
+      </View>
     </MediaCard>
   );
 }
+
+// Aligns the badges of a strip whose titles differ in length.
+const styles = StyleSheet.create({badge: {marginTop: 'auto', paddingTop: 4}});

@@ -1,6 +1,7 @@
 import type {CampaignSummary} from '../api/campaigns';
 import {contentVisuals} from '../theme/visuals';
 import {CampaignBadge} from './CampaignBadge';
+import {CardTitle} from './CardTitle';
 import {MediaRow, type RowOptions} from './MediaRow';
 import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
@@ -26,9 +27,7 @@ export function CampaignRow({
       onPress={onPress ?? (() => openTarget('campaign', campaign.id))}
       texts={
         <>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {campaign.title}
-          </Text>
+          <CardTitle>{campaign.title}</CardTitle>
           {!isVenueHidden && (
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {campaign.venue.name}

@@ -5,6 +5,7 @@ import {useTheme} from '../theme/ThemeProvider';
 import {QueryBoundary} from './QueryBoundary';
 import {Screen} from './Screen';
 import {Skeleton, SkeletonList} from './Skeleton';
+import {useDiscoverAction} from './useDiscoverAction';
 
 interface DetailBoundaryProps<Data> {
   query: UseQueryResult<Data>;
@@ -20,12 +21,16 @@ export function DetailBoundary<Data>({
   title,
   children,
 }: DetailBoundaryProps<Data>) {
+  const discoverAction = useDiscoverAction();
   if (query.data !== undefined && !hasErrorStatus(query.error, 404)) {
     return children(query.data);
   }
   return (
     <Screen title={title}>
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<DetailSkeleton />}
+        missingAction={discoverAction}>
         {children}
       </QueryBoundary>
     </Screen>

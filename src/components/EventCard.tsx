@@ -1,5 +1,6 @@
 import type {EventSummary} from '../api/events';
 import {eventTypeVisuals} from '../theme/visuals';
+import {CardTitle} from './CardTitle';
 import type {CardOptions} from './MediaCard';
 import {MediaRow} from './MediaRow';
 import {Text} from './Text';
@@ -25,9 +26,7 @@ export function EventCard({event, onPress, style}: EventCardProps) {
           <Text variant="overline" color="accent">
             {shortSchedule}
           </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {event.title}
-          </Text>
+          <CardTitle>{event.title}</CardTitle>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {event.venue_name}
           </Text>

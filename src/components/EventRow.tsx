@@ -4,6 +4,7 @@ import type {EventSummary} from '../api/events';
 import {createStyles} from '../theme/createStyles';
 import {eventTypeVisuals} from '../theme/visuals';
 import {Badge} from './Badge';
+import {CardTitle} from './CardTitle';
 import {IconLabel} from './IconLabel';
 import {MediaRow, type RowOptions} from './MediaRow';
 import {Text} from './Text';
@@ -48,9 +49,7 @@ export function EventRow({event, day, onPress, ...options}: EventRowProps) {
               {day ? formatTimeOnDay(day) : shortSchedule}
             </Text>
           </View>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {event.title}
-          </Text>
+          <CardTitle>{event.title}</CardTitle>
           <IconLabel icon="map-marker-outline" label={event.venue_name} />
         </>
       }

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {GuideSummary} from '../api/guides';
 import {contentVisuals} from '../theme/visuals';
 import {Badge} from './Badge';
+import {CardTitle} from './CardTitle';
 import {type CardOptions, MediaCard} from './MediaCard';
 import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
@@ -31,9 +32,7 @@ export function GuideCard({guide, onPress, style}: GuideCardProps) {
       }
       onPress={onPress ?? (() => openTarget('guide', guide.id))}
       style={style}>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {guide.title}
-      </Text>
+      <CardTitle>{guide.title}</CardTitle>
       {Boolean(guide.subtitle) && (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {guide.subtitle}

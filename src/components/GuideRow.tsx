@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {GuideSummary} from '../api/guides';
 import {contentVisuals} from '../theme/visuals';
+import {CardTitle} from './CardTitle';
 import {MediaRow, type RowOptions} from './MediaRow';
 import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
@@ -23,9 +24,7 @@ export function GuideRow({guide, onPress, ...options}: GuideRowProps) {
           <Text variant="overline" color="accent">
             {t(`kinds.${guide.kind}`)}
           </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {guide.title}
-          </Text>
+          <CardTitle>{guide.title}</CardTitle>
           {Boolean(guide.subtitle) && (
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {guide.subtitle}

@@ -25,7 +25,7 @@ export function InterestPicker({value, onChange}: InterestPickerProps) {
         <Chip
           key={interest}
           label={t(`interests.${interest}`)}
-          icon={interestVisuals[interest].icon}
+          visual={interestVisuals[interest]}
           isSelected={value.includes(interest)}
           onPress={() => toggleInterest(interest)}
         />

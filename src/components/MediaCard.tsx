@@ -42,5 +42,5 @@ export function MediaCard({
 const useStyles = createStyles(({spacing}) => ({
   cover: {aspectRatio: 16 / 9},
   badge: {padding: spacing.md},
-  texts: {gap: 3, padding: spacing.md},
+  texts: {flexGrow: 1, gap: 3, padding: spacing.md},
 }));

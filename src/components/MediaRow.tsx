@@ -1,10 +1,18 @@
 import type {ReactNode} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import type {Visual} from '../theme/visuals';
 import {Card} from './Card';
 import {Photo, type PhotoSource} from './Photo';
 import {Pressable} from './Pressable';
+
+/** Above this font scale the thumbnail shrinks, which leaves the width to the text. */
+const LARGE_FONT_SCALE = 1.3;
 
 /** The props that every row of a venue, place, event, campaign or guide accepts. */
 export interface RowOptions {
@@ -35,13 +43,18 @@ export function MediaRow({
   style,
 }: MediaRowProps) {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   return (
     <Card padding="none" style={style}>
       <View style={styles.row}>
         <Pressable
           onPress={onPress}
-          style={[styles.body, Boolean(action) && styles.bodyBeforeAction]}>
-          <Photo image={image} visual={visual} size={68} />
+          style={[
+            styles.body,
+            Boolean(action) && styles.bodyBeforeAction,
+            isTextLarge && styles.largeTextBody,
+          ]}>
+          <Photo image={image} visual={visual} size={isTextLarge ? 44 : 68} />
           <View style={styles.texts}>{texts}</View>
         </Pressable>
         {action ? <View style={styles.action}>{action}</View> : null}
@@ -61,6 +74,7 @@ const useStyles = createStyles(({spacing}) => ({
     padding: spacing.md,
   },
   bodyBeforeAction: {paddingRight: 0},
+  largeTextBody: {alignItems: 'flex-start'},
   texts: {flex: 1, gap: 3},
   action: {paddingRight: spacing.xs},
   footer: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},

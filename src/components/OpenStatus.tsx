@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useCityClock} from '../api/useCityClock';
 import {useHoursText} from '../i18n/useHoursText';
 import {type Tone, toneColorNames} from '../theme/colors';
@@ -70,7 +71,7 @@ export function OpenStatus({hours, variant = 'text'}: OpenStatusProps) {
   }
   const textVariant = variant === 'large' ? 'body' : 'caption';
   return (
-    <Text variant={textVariant} color="textSecondary">
+    <Text variant={textVariant} color="textSecondary" style={styles.text}>
       <Text
         variant={textVariant}
         weight="semibold"
@@ -81,3 +82,5 @@ export function OpenStatus({hours, variant = 'text'}: OpenStatusProps) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({text: {flexShrink: 1}});

@@ -1,9 +1,9 @@
 import type {PlaceSummary} from '../api/places';
 import {placeKindVisuals} from '../theme/visuals';
+import {CardTitle} from './CardTitle';
 import {type CardOptions, MediaCard} from './MediaCard';
 import {OpenStatus} from './OpenStatus';
 import {PlaceFacts} from './PlaceFacts';
-import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
 
 interface PlaceCardProps extends CardOptions {
@@ -18,9 +18,7 @@ export function PlaceCard({place, onPress, style}: PlaceCardProps) {
       visual={placeKindVisuals[place.kind]}
       onPress={onPress ?? (() => openTarget('place', place.id))}
       style={style}>
-      <Text variant="cardTitle" numberOfLines={2}>
-        {place.name}
-      </Text>
+      <CardTitle>{place.name}</CardTitle>
       <PlaceFacts place={place} />
       <OpenStatus hours={place.opening_hours} />
     </MediaCard>

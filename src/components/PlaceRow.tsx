@@ -1,9 +1,9 @@
 import type {PlaceSummary} from '../api/places';
 import {placeKindVisuals} from '../theme/visuals';
+import {CardTitle} from './CardTitle';
 import {MediaRow, type RowOptions} from './MediaRow';
 import {OpenStatus} from './OpenStatus';
 import {PlaceFacts} from './PlaceFacts';
-import {Text} from './Text';
 import {useOpenTarget} from './useOpenTarget';
 
 interface PlaceRowProps extends RowOptions {
@@ -26,9 +26,7 @@ export function PlaceRow({
       onPress={onPress ?? (() => openTarget('place', place.id))}
       texts={
         <>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {place.name}
-          </Text>
+          <CardTitle>{place.name}</CardTitle>
           <PlaceFacts place={place} distanceMeters={distanceMeters} />
           <OpenStatus hours={place.opening_hours} />
         </>

@@ -23,6 +23,8 @@ interface QueryBoundaryProps<Data> {
   query: BoundaryQuery<Data>;
   /** Default: a list of placeholder rows. */
   skeleton?: ReactNode;
+  /** Offered when the server answers 404. */
+  missingAction?: {label: string; onPress: () => void};
   children: (data: Data) => ReactNode;
 }
 
@@ -34,6 +36,7 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton = <SkeletonList />,
+  missingAction,
   children,
 }: QueryBoundaryProps<Data>) {
   const {t} = useTranslation('app');
@@ -47,6 +50,7 @@ export function QueryBoundary<Data>({
         tone="neutral"
         title={t('query.missingTitle')}
         message={t('query.missingMessage')}
+        action={missingAction}
       />
     );
   }

@@ -1,7 +1,6 @@
 import type {Schemas} from '../api/client';
 import {useFormatters} from '../i18n/useFormatters';
-import {Icon} from './Icon';
-import {Text} from './Text';
+import {FactLine} from './FactLine';
 
 interface RatedFactsProps {
   subject: Pick<
@@ -10,35 +9,23 @@ interface RatedFactsProps {
   >;
   /** The category or kind. */
   label: string;
+  /** Shown in place of the district. */
   distanceMeters?: number;
-  numberOfLines?: number;
 }
 
-/** The rating, `label` and position of a venue or a place, on one line. */
-export function RatedFacts({
-  subject,
-  label,
-  distanceMeters,
-  numberOfLines,
-}: RatedFactsProps) {
-  const {formatDistance, formatNumber} = useFormatters();
-  const position =
+/** The rating, `label` and position of a venue or a place. */
+export function RatedFacts({subject, label, distanceMeters}: RatedFactsProps) {
+  const {formatDistance} = useFormatters();
+  const positionText =
     distanceMeters === undefined
       ? subject.district
       : formatDistance(distanceMeters);
 
   return (
-    <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
-      {subject.rating_average !== null && (
-        <>
-          <Icon name="star" size={13} color="star" />
-          <Text variant="caption" weight="bold">
-            {` ${formatNumber(subject.rating_average, 1)}`}
-          </Text>
-          {` (${formatNumber(subject.rating_count)}) · `}
-        </>
-      )}
-      {[label, position].filter(Boolean).join(' · ')}
-    </Text>
+    <FactLine
+      ratingAverage={subject.rating_average}
+      ratingCount={subject.rating_count}
+      facts={[label, positionText]}
+    />
   );
 }

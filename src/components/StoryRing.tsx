@@ -18,7 +18,12 @@ import {useTheme} from '../theme/ThemeProvider';
 import {categoryVisuals} from '../theme/visuals';
 import {Photo} from './Photo';
 import {Pressable} from './Pressable';
-import {getVisibleGroups, isGroupSeen, sortGroups} from './storyGroups';
+import {
+  getShortName,
+  getVisibleGroups,
+  isGroupSeen,
+  sortGroups,
+} from './storyGroups';
 import {Text} from './Text';
 
 const PHOTO_SIZE = 56;
@@ -115,7 +120,7 @@ function StoryBubble({group: {venue}, isSeen, onPress}: StoryBubbleProps) {
         color={isSeen ? 'textSecondary' : 'text'}
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}>
-        {venue.name}
+        {getShortName(venue.name)}
       </Text>
     </Pressable>
   );

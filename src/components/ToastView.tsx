@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {type Tone, toneColorNames} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
@@ -10,6 +10,8 @@ import {Text} from './Text';
 
 /** Clears the tab bar or an action bar. */
 const BOTTOM_OFFSET = 80;
+/** With less room, at the default font scale, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 110;
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information',
@@ -43,6 +45,7 @@ export function ToastView({
   const styles = useStyles();
   const {scheme, spacing} = useTheme();
   const insets = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
   const offset =
     position === 'top'
       ? {top: insets.top + spacing.sm}
@@ -59,7 +62,10 @@ export function ToastView({
       <SlideIn key={message} distance={spacing.lg} style={styles.toast}>
         <ThemeProvider scheme={scheme === 'dark' ? 'light' : 'dark'}>
           <Icon name={icon} size={24} color={toneColorNames[tone]} />
-          <Text variant="label" weight="bold" style={styles.message}>
+          <Text
+            variant="label"
+            weight="bold"
+            style={[styles.message, {minWidth: MIN_MESSAGE_WIDTH * fontScale}]}>
             {message}
           </Text>
           {action && (
@@ -90,8 +96,11 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
   toast: {
     minHeight: sizes.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radii.card,

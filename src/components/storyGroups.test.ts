@@ -1,5 +1,5 @@
 import type {StoryGroup} from '../api/stories';
-import {getVisibleGroups, sortGroups} from './storyGroups';
+import {getShortName, getVisibleGroups, sortGroups} from './storyGroups';
 
 const EXPIRES_AT = '2027-05-10T12:00:00Z';
 const VIEW = {expiresAt: EXPIRES_AT, isReported: false};
@@ -42,4 +42,14 @@ test('followed venues come first, then unseen ones', () => {
     'unseen',
     'seen',
   ]);
+});
+
+test.each([
+  ['Tatar Evi', 'Tatar Evi'],
+  ['Köprübaşı Kahve', 'Köprübaşı'],
+  ['Hamamyolu Çibörekçisi', 'Hamamyolu'],
+  ['Saç & Fön', 'Saç & Fön'],
+  ['Bi Çibörekçi', 'Bi Çibörekçi'],
+])('the short name of %p is %p', (name, expectedName) => {
+  expect(getShortName(name)).toBe(expectedName);
 });

@@ -1,6 +1,9 @@
 import type {StoryGroup} from '../api/stories';
 import type {StoryViews} from '../store/storyViewsSlice';
 
+const MIN_SHORT_NAME_LENGTH = 4;
+const MAX_SHORT_NAME_LENGTH = 10;
+
 /** Drops expired and reported stories, which a cached response can still contain. */
 export function getVisibleGroups(
   groups: readonly StoryGroup[],
@@ -32,4 +35,10 @@ export function sortGroups(
       Number(second.is_followed) - Number(first.is_followed) ||
       Number(isGroupSeen(first, views)) - Number(isGroupSeen(second, views)),
   );
+}
+
+/** Returns the leading words of `name` that fit under a story bubble, or `name` if too few do. */
+export function getShortName(name: string): string {
+  const endIndex = `${name} `.lastIndexOf(' ', MAX_SHORT_NAME_LENGTH);
+  return endIndex < MIN_SHORT_NAME_LENGTH ? name : name.slice(0, endIndex);
 }

@@ -1,6 +1,7 @@
 import {
   compareTurkish,
   convertToUpperCase,
+  formatOverline,
   getInitials,
   matchesQuery,
 } from './text';
@@ -53,4 +54,18 @@ test.each([
   [' ', ''],
 ])('getInitials(%p) is %p', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+describe('formatOverline', () => {
+  test('a name keeps its Turkish casing in an English overline', () => {
+    const overline = formatOverline('Historic site', 'Eskişehir');
+
+    expect(convertToUpperCase(overline, 'en')).toBe(
+      'HISTORIC SITE · ESKİŞEHİR',
+    );
+  });
+
+  test('an empty name leaves no separator', () => {
+    expect(formatOverline('Park', '')).toBe('Park');
+  });
 });

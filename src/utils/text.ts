@@ -9,6 +9,16 @@ export function convertToUpperCase(text: string, language: Language): string {
   return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
 }
 
+/** Proper names keep Turkish casing in every language: `Eskişehir` becomes `ESKİŞEHİR`. */
+export function convertNameToUpperCase(name: string): string {
+  return convertToUpperCase(name, 'tr');
+}
+
+/** Joins a translated `label` and a proper `name`, which can be empty, for an overline. */
+export function formatOverline(label: string, name: string): string {
+  return name ? `${label} · ${convertNameToUpperCase(name)}` : label;
+}
+
 function convertToTurkishLowerCase(text: string): string {
   return text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
 }
@@ -63,5 +73,5 @@ export function getInitials(name: string): string {
   const initials = letters.filter(
     (_, index) => index === 0 || index === letters.length - 1,
   );
-  return convertToUpperCase(initials.join(''), 'tr');
+  return convertNameToUpperCase(initials.join(''));
 }

@@ -17,6 +17,7 @@ import {VenueLink} from '../../components/VenueLink';
 import {useLanguage} from '../../i18n/useLanguage';
 import {categoryVisuals, contentVisuals} from '../../theme/visuals';
 import {formatDate} from '../../utils/cityTime';
+import {formatOverline} from '../../utils/text';
 
 export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
   const {t} = useTranslation(['campaigns', 'common']);
@@ -30,7 +31,7 @@ export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
       {campaign => (
         <DetailLayout
           title={campaign.title}
-          overline={`${t('detailTitle')} · ${campaign.venue.name}`}
+          overline={formatOverline(t('detailTitle'), campaign.venue.name)}
           image={campaign.photo}
           visual={contentVisuals.campaign}
           actions={

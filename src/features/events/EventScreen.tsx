@@ -19,6 +19,7 @@ import {useEventText} from '../../components/useEventText';
 import {useOpenUrl} from '../../components/useOpenUrl';
 import {VenueLink} from '../../components/VenueLink';
 import {eventTypeVisuals} from '../../theme/visuals';
+import {formatOverline} from '../../utils/text';
 
 export function EventScreen({route}: ScreenProps<'Event'>) {
   const {t} = useTranslation('events');
@@ -70,7 +71,10 @@ function EventDetail({event, onRefresh}: EventDetailProps) {
   return (
     <DetailLayout
       title={event.title}
-      overline={`${t(`common:eventTypes.${event.type}`)} · ${event.venue_name}`}
+      overline={formatOverline(
+        t(`common:eventTypes.${event.type}`),
+        event.venue_name,
+      )}
       image={event.photo}
       visual={visual}
       titleAction={

@@ -13,6 +13,7 @@ import {
   type EventType,
   eventTypeVisuals,
 } from '../../theme/visuals';
+import {convertNameToUpperCase} from '../../utils/text';
 import {buildAgenda} from './agenda';
 import {
   type CalendarView,
@@ -58,7 +59,7 @@ export function EventsScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={city?.name}
+      subtitle={city && convertNameToUpperCase(city.name)}
       headerVariant="large"
       isScrollable={false}
       actions={
@@ -77,7 +78,9 @@ export function EventsScreen() {
         onRefresh={daysQuery.refetch}
         items={rows}
         getKey={({day, event}) => `${day}:${event?.id}`}
-        getType={({event}) => (event ? 'event' : 'heading')}
+        getType={({event, isRepeated}) =>
+          event ? `event:${isRepeated}` : 'heading'
+        }
         renderItem={row => <AgendaItem {...row} />}
         header={
           <>

@@ -43,3 +43,12 @@ test('days after the last loaded start wait for the next page', () => {
     'fair',
   ]);
 });
+
+test('only the first row of an event is not marked as repeated', () => {
+  const rows = buildAgenda([buildEvent('fair', 10, 14)], RANGE, false);
+
+  expect(rows.filter(row => row.event).map(row => row.isRepeated)).toEqual([
+    false,
+    true,
+  ]);
+});

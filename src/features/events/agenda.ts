@@ -6,6 +6,8 @@ export interface AgendaRow {
   day: string;
   /** Undefined for the day's heading. */
   event?: EventSummary;
+  /** An earlier day of the agenda lists the same event. */
+  isRepeated?: boolean;
 }
 
 /**
@@ -33,7 +35,14 @@ export function buildAgenda(
       ...events.filter(event => event.first_day < day && day <= event.last_day),
     ];
     if (dayEvents.length > 0) {
-      rows.push({day}, ...dayEvents.map(event => ({day, event})));
+      rows.push(
+        {day},
+        ...dayEvents.map(event => ({
+          day,
+          event,
+          isRepeated: day > range.start_date && day > event.first_day,
+        })),
+      );
     }
   }
   return rows;

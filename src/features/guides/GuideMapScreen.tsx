@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useGuide} from '../../api/guides';
@@ -9,9 +9,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useDirections} from '../../components/useDirections';
 import {usePlatform} from '../../platform/PlatformContext';
+import type {MapViewHandle} from '../../platform/types';
 import {StopRow} from './components/StopRow';
 import {StopsMap} from './components/StopsMap';
 import {buildStops, isMappedStop} from './guideStops';
+
+/** About 300 m across, which separates the stops of one street. */
+const STOP_REGION_SIZE = {latDelta: 0.003, lngDelta: 0.003};
 
 export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
   const {t} = useTranslation(['guides', 'common']);
@@ -19,6 +23,7 @@ export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
   const openDirections = useDirections();
   const query = useGuide(route.params.guideId);
   const [selectedKey, setSelectedKey] = useState<string>();
+  const mapRef = useRef<MapViewHandle>(null);
 
   const stops = query.data ? buildStops(query.data).filter(isMappedStop) : [];
   const selectedIndex = Math.max(
@@ -27,6 +32,16 @@ export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
   );
   const selectedStop = stops[selectedIndex];
   const nextStop = stops[(selectedIndex + 1) % stops.length];
+
+  function showNextStop() {
+    if (nextStop) {
+      setSelectedKey(nextStop.key);
+      mapRef.current?.animateToRegion({
+        ...nextStop.coordinates,
+        ...STOP_REGION_SIZE,
+      });
+    }
+  }
 
   return (
     <DetailBoundary query={query} title={t('kinds.guide')}>
@@ -54,7 +69,7 @@ export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
                       label={t('nextStop')}
                       icon="arrow-right"
                       variant="secondary"
-                      onPress={() => setSelectedKey(nextStop?.key)}
+                      onPress={showNextStop}
                     />
                   )}
                 </ButtonRow>
@@ -63,6 +78,7 @@ export function GuideMapScreen({route}: ScreenProps<'GuideMap'>) {
           }>
           {selectedStop && isMapAvailable ? (
             <StopsMap
+              ref={mapRef}
               title={guide.title}
               stops={stops}
               selectedKey={selectedStop.key}

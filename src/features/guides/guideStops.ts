@@ -1,13 +1,8 @@
 import type {Schemas} from '../../api/client';
 import {getTargetKey, type Target} from '../../api/targets';
+import {getTargetImagery} from '../../components/targetImagery';
 import type {Coordinates} from '../../platform/types';
-import {
-  categoryVisuals,
-  contentVisuals,
-  eventTypeVisuals,
-  placeKindVisuals,
-  type Visual,
-} from '../../theme/visuals';
+import type {Visual} from '../../theme/visuals';
 
 export interface GuideStop {
   key: string;
@@ -22,19 +17,6 @@ export interface GuideStop {
 
 export type MappedStop = GuideStop & {coordinates: Coordinates};
 
-export function getTargetVisual(target: Target): Visual {
-  switch (target.type) {
-    case 'venue':
-      return categoryVisuals[target.summary.category];
-    case 'place':
-      return placeKindVisuals[target.summary.kind];
-    case 'event':
-      return eventTypeVisuals[target.summary.type];
-    default:
-      return contentVisuals[target.type];
-  }
-}
-
 export function buildStops(
   guide: Pick<Schemas['GuideDetail'], 'kind' | 'items'>,
 ): GuideStop[] {
@@ -42,7 +24,7 @@ export function buildStops(
     key: getTargetKey(target.type, target.summary.id),
     target,
     note,
-    visual: getTargetVisual(target),
+    visual: getTargetImagery(target).visual,
     label: guide.kind === 'guide' ? String(index + 1) : undefined,
     coordinates:
       'lat' in target.summary

@@ -17,6 +17,7 @@ import {getServerNow} from '../../services/serverClock';
 import {useAppSelector} from '../../store/hooks';
 import {createStyles} from '../../theme/createStyles';
 import {formatDate} from '../../utils/cityTime';
+import {convertNameToUpperCase} from '../../utils/text';
 import {EmptyCity} from './components/EmptyCity';
 import {FeedSections} from './components/FeedSections';
 import {HomeActions} from './components/HomeActions';
@@ -72,7 +73,9 @@ function Home() {
   return (
     <Screen
       title={t('title')}
-      subtitle={city ? `${city.name} · ${dateText}` : dateText}
+      subtitle={
+        city ? `${convertNameToUpperCase(city.name)} · ${dateText}` : dateText
+      }
       headerVariant="large"
       actions={<HomeActions />}
       onRefresh={refetch}

@@ -52,9 +52,9 @@ export function useDeck({date, deck}: Feed) {
   return {
     cards,
     index,
-    favouriteCount: progress.decisions.filter(
-      decision => decision === 'favourite',
-    ).length,
+    favouriteCards: cards.filter(
+      (_, cardIndex) => progress.decisions[cardIndex] === 'favourite',
+    ),
     decideCard,
     undoDecision,
   };

@@ -3,8 +3,7 @@ import Supercluster from 'supercluster';
 import type {Pin} from '../../api/nearby';
 import type {Coordinates, MapRegion} from '../../platform/types';
 
-/** The selected pin is drawn as well, which makes 60 markers. */
-const MAX_GROUP_COUNT = 59;
+const MAX_GROUP_COUNT = 60;
 const CLUSTER_RADIUS_POINTS = 40;
 /** The width of the world at zoom 0. */
 const TILE_SIZE_POINTS = 256;

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {SkeletonList} from '../../components/Skeleton';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {useIsMember} from '../../store/sessionSlice';
+import {convertNameToUpperCase} from '../../utils/text';
 import {groupCards} from './cardGroups';
 import {CardList, EmptyCardList} from './components/CardList';
 import {GuestPassport} from './components/GuestPassport';
@@ -39,7 +40,7 @@ function MemberPassport({onOpenHistory}: {onOpenHistory: () => void}) {
     <Screen
       headerVariant="large"
       title={t('title')}
-      subtitle={account?.display_name}
+      subtitle={account && convertNameToUpperCase(account.display_name)}
       actions={
         <IconButton
           icon="history"

@@ -19,6 +19,7 @@ import {useDirections} from '../../components/useDirections';
 import {WeeklyHours} from '../../components/WeeklyHours';
 import {createStyles} from '../../theme/createStyles';
 import {placeKindVisuals} from '../../theme/visuals';
+import {formatOverline} from '../../utils/text';
 
 export function PlaceScreen({route}: ScreenProps<'Place'>) {
   const {t} = useTranslation(['places', 'common', 'content']);
@@ -31,9 +32,10 @@ export function PlaceScreen({route}: ScreenProps<'Place'>) {
       {place => (
         <DetailLayout
           title={place.name}
-          overline={[t(`common:placeKinds.${place.kind}`), place.district]
-            .filter(Boolean)
-            .join(' · ')}
+          overline={formatOverline(
+            t(`common:placeKinds.${place.kind}`),
+            place.district,
+          )}
           summary={
             <View style={styles.summary}>
               <RatingLabel subject={place} />

@@ -14,6 +14,7 @@ import {TargetActions} from '../../components/TargetActions';
 import {Text} from '../../components/Text';
 import {useDirections} from '../../components/useDirections';
 import {categoryVisuals} from '../../theme/visuals';
+import {formatOverline} from '../../utils/text';
 import {HoursSheet} from './components/HoursSheet';
 import {menuIcons} from './components/MenuLinks';
 import {QuickActions} from './components/QuickActions';
@@ -37,9 +38,10 @@ export function VenueScreen({route, navigation}: ScreenProps<'Venue'>) {
       {venue => (
         <DetailLayout
           title={venue.name}
-          overline={[t(`common:categories.${venue.category}`), venue.district]
-            .filter(Boolean)
-            .join(' · ')}
+          overline={formatOverline(
+            t(`common:categories.${venue.category}`),
+            venue.district,
+          )}
           titleAction={<FollowButton venue={venue} />}
           summary={
             <VenueSummaryLine

@@ -1,5 +1,6 @@
 const en = {
   title: 'Campaigns',
+  order: 'Ending soonest first',
   detailTitle: 'Campaign',
   starts: 'Starts {{date}}',
   until: 'Until {{date}}',
@@ -21,6 +22,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Kampanyalar',
+  order: 'Önce süresi dolmak üzere olanlar',
   detailTitle: 'Kampanya',
   starts: 'Başlangıç {{date}}',
   until: 'Son gün {{date}}',

@@ -64,9 +64,9 @@ const tr: typeof en = {
   previous: {week: 'Önceki hafta', month: 'Önceki ay'},
   next: {week: 'Sonraki hafta', month: 'Sonraki ay'},
   empty: {
-    title: 'Henüz bir plan yok',
-    week: 'Bu günlerde etkinlik görünmüyor. Sonraki haftaya göz at.',
-    month: 'Bu tarihte etkinlik yok. Altında nokta olan günlere bak.',
+    title: 'Henüz etkinlik yok',
+    week: 'Bu günler için bir şey planlanmamış. Sonraki haftaya göz at.',
+    month: 'Bu gün boş görünüyor. Takvimde altında nokta olan günlere bak.',
     filtered: 'Seçtiğin tarihlerde bu türde etkinlik yok.',
   },
   organizer: 'Düzenleyen',

@@ -40,7 +40,8 @@ const tr: typeof en = {
   noItems: 'Bu listedekilerin hiçbiri şu an yayında değil.',
   empty: {
     title: 'Burada henüz rehber yok',
-    message: 'Editörler yayınladıkça rotalar ve seçkiler görünecek.',
+    message:
+      'Editörler yayınladıkça rotalar ve koleksiyonlar burada görünecek.',
   },
   errors: {
     guide_empty: 'Yayınlamadan önce en az bir öğe ekle.',

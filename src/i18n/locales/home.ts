@@ -111,11 +111,11 @@ const tr: typeof en = {
   sections: {
     events: 'Bu hafta',
     campaigns: 'Kampanyalar',
-    guides: 'Rehberler ve seçkiler',
+    guides: 'Rehberler ve koleksiyonlar',
     places: 'Gezilecek yerler',
   },
   weeklyPicks: {
-    title: 'Haftanın seçtikleri',
+    title: 'Haftanın seçkisi',
     subtitle: 'Şehrin en iyileri tek listede',
   },
   nextContest: {

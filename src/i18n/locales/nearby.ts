@@ -99,7 +99,7 @@ const tr: typeof en = {
     services: 'Hizmetler',
     museum: 'Müzeler',
     park: 'Parklar',
-    historic: 'Tarihî yapılar',
+    historic: 'Tarihî yerler',
   },
   map: {
     label: 'Yakındaki mekânların haritası',

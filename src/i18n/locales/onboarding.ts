@@ -34,7 +34,7 @@ const tr: typeof en = {
     skip: 'Şimdilik atla',
   },
   location: {
-    title: 'Çevrende ne var, gör',
+    title: 'Çevrende neler var?',
     message:
       'Konumunu paylaşırsan harita bulunduğun yerde açılır. Paylaşmazsan şehir merkezinden başlarız.',
     distances: 'En yakın mekânlar ve lezzetler önce gelir',
@@ -44,7 +44,7 @@ const tr: typeof en = {
   },
   account: {
     sampleCard: 'Bedava kahveye bir damga kaldı',
-    title: 'Her ziyaretin bir damga',
+    title: 'Her ziyarette bir damga',
     message: 'E-postana gelen kodla giriş yap. Şifre ezberlemene gerek yok.',
     signIn: 'E-postayla giriş yap',
     guest: 'Misafir olarak devam et',

@@ -13,7 +13,7 @@ const en = {
   failedCount: '{{count}} not sent',
   business: {
     title: 'For businesses',
-    register: 'Register your business',
+    register: 'Add your business',
     registerHint: 'QR menu, stamp cards and campaigns. No commission.',
     loadFailed: 'Your businesses didn’t load',
   },
@@ -78,7 +78,7 @@ const tr: typeof en = {
   failedCount: '{{count}} tanesi gönderilemedi',
   business: {
     title: 'İşletmeler için',
-    register: 'İşletmeni kaydet',
+    register: 'İşletmeni ekle',
     registerHint: 'QR menü, damga kartı ve kampanyalar. Komisyon yok.',
     loadFailed: 'İşletmelerin yüklenemedi',
   },

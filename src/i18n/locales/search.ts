@@ -51,7 +51,7 @@ const en = {
 const tr: typeof en = {
   placeholder: 'Mekân, lezzet, etkinlik ara',
   offline: 'Arama için internet bağlantısı gerekiyor.',
-  typo: '“{{text}}” bulunamadı. En yakın sonuçlar bunlar.',
+  typo: '“{{text}}” bulunamadı. Benzer sonuçları gösteriyoruz.',
   tabs: {
     venues: 'Mekânlar',
     products: 'Ürünler',
@@ -68,7 +68,7 @@ const tr: typeof en = {
       'Seçtiklerini içeren ürünleri gizleriz. Seçimlerin yalnızca bu telefonda saklanır.',
     excluded: 'İçermeyenler: {{names}}',
     allergenNotice:
-      'İşletmelerin beyanına göre; beyanı olmayan ürünler gizli. Yine de personele söyle.',
+      'Bilgiler işletmelere ait; alerjeni belirtilmeyen ürünleri göstermiyoruz. Sipariş verirken alerjini mutlaka söyle.',
   },
   recent: {title: 'Son aramalar', remove: 'Kaldır: {{query}}'},
   suggestions: {

@@ -126,3 +126,14 @@ def test_invalid_query_names_the_field(guest_client, query, field_name):
 
     assert response.status_code == 400
     assert [error["field"] for error in response.json()["fields"]] == [field_name]
+
+
+@pytest.mark.parametrize("path", ["venues", "map-pins"])
+def test_repeated_list_costs_one_query(guest_client, django_assert_num_queries, path):
+    for _ in range(5):
+        create_venue(**CITY_CENTER)
+        create_place(**CITY_CENTER)
+    guest_client.get(f"/api/v1/{path}")
+
+    with django_assert_num_queries(1):
+        guest_client.get(f"/api/v1/{path}")

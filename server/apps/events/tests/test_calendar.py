@@ -64,7 +64,7 @@ def test_this_week_is_today_and_the_next_six_days():
     assert set(get_this_week_events()) == set(events[1:3])
 
 
-def test_type_filter(guest_client):
+def test_list_filters_by_type(guest_client):
     create_august_event(14, 14, type="concert")
     workshop = create_august_event(14, 14, type="workshop")
 
@@ -94,11 +94,12 @@ def test_invalid_range_is_refused(guest_client, end_date):
     assert [error["field"] for error in response.json()["fields"]] == ["end_date"]
 
 
-def test_list_costs_one_query(guest_client, business, django_assert_num_queries):
+@pytest.mark.parametrize("path", ["events", "event-days", "calendar.ics"])
+def test_list_costs_one_query(guest_client, business, django_assert_num_queries, path):
     EventFactory.create_batch(5, business=business)
 
     with django_assert_num_queries(1):
-        list_event_ids(guest_client, **AUGUST)
+        guest_client.get(f"/api/v1/{path}", AUGUST)
 
 
 def test_all_day_calendar_file_ends_on_the_following_date(guest_client):

@@ -38,3 +38,11 @@ def test_suspended_venue_stays_in_the_list_by_name(member, member_client, busine
     entries = member_client.get("/api/v1/me/follows").json()["results"]
 
     assert entries == [{"venue_id": business.id, "name": business.name, "venue": None}]
+
+
+def test_list_costs_two_queries(member, member_client, django_assert_num_queries):
+    for business in BusinessFactory.create_batch(5):
+        follow_venue(user=member, venue_id=business.id)
+
+    with django_assert_num_queries(2):
+        member_client.get("/api/v1/me/follows")

@@ -99,3 +99,10 @@ def test_repeated_item_is_refused(editor_client):
     response = editor_client.post(ADMIN_URL, build_guide_body([("place", PlaceFactory())] * 2))
 
     assert [error["code"] for error in response.json()["fields"]] == ["duplicate_item"]
+
+
+def test_list_costs_one_query(guest_client, django_assert_num_queries):
+    GuideFactory.create_batch(5)
+
+    with django_assert_num_queries(1):
+        guest_client.get("/api/v1/guides")

@@ -48,7 +48,7 @@ def test_unavailable_target_cannot_be_added(member_client, target_type):
     assert member_client.put(f"{URL}/{target_type}/{draft.id}").status_code == 404
 
 
-def test_type_filter(member_client, business):
+def test_list_filters_by_type(member_client, business):
     event = EventFactory()
     member_client.put(f"{URL}/venue/{business.id}")
     member_client.put(f"{URL}/event/{event.id}")

@@ -15,7 +15,7 @@ def test_places_are_in_turkish_order(guest_client):
     assert list_place_names(guest_client) == names
 
 
-def test_kind_filter(guest_client):
+def test_list_filters_by_kind(guest_client):
     PlaceFactory(name="Kentpark", kind="park")
     PlaceFactory(name="OMM", kind="museum")
 
@@ -49,3 +49,10 @@ def test_place_is_searchable_until_deleted(editor_client):
     editor_client.delete(f"/api/v1/admin/places/{place_id}")
 
     assert search_ids("sazova", "place") == []
+
+
+def test_list_costs_one_query(guest_client, django_assert_num_queries):
+    PlaceFactory.create_batch(5)
+
+    with django_assert_num_queries(1):
+        list_place_names(guest_client)

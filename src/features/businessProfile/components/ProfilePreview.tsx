@@ -13,6 +13,7 @@ import {WeeklyHours} from '../../../components/WeeklyHours';
 import {createStyles} from '../../../theme/createStyles';
 import {categoryVisuals} from '../../../theme/visuals';
 import {formatPhoneNumber} from '../../../utils/phoneNumbers';
+import {formatOverline} from '../../../utils/text';
 
 /** The profile as the venue page presents it, for values that are unsaved or not yet listed. */
 export function ProfilePreview({profile}: {profile: BusinessProfile}) {
@@ -22,12 +23,10 @@ export function ProfilePreview({profile}: {profile: BusinessProfile}) {
   const coordinates = {lat: profile.lat, lng: profile.lng};
   const visual = categoryVisuals[profile.category];
   const [cover, ...otherPhotos] = profile.photos;
-  const overline = [
+  const overline = formatOverline(
     t(`common:categories.${profile.category}`),
     profile.district,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <>

@@ -8,11 +8,15 @@ import {useLanguage} from '../../../i18n/useLanguage';
 import {getServerNow} from '../../../services/serverClock';
 import {formatDate} from '../../../utils/cityTime';
 import type {AgendaRow} from '../agenda';
+import {RepeatedEventRow} from './RepeatedEventRow';
 
-export function AgendaItem({day, event}: AgendaRow) {
+export function AgendaItem({day, event, isRepeated}: AgendaRow) {
   const language = useLanguage();
   const timeZone = useTimeZone();
 
+  if (event && isRepeated) {
+    return <RepeatedEventRow event={event} day={day} />;
+  }
   if (event) {
     return (
       <EventRow
@@ -36,4 +40,4 @@ export function AgendaItem({day, event}: AgendaRow) {
 }
 
 // The list already leaves a gap below every row.
-const styles = StyleSheet.create({heading: {marginTop: -4, marginBottom: -12}});
+const styles = StyleSheet.create({heading: {marginBottom: -12}});

@@ -10,12 +10,12 @@ import {EmptyState} from '../../../components/EmptyState';
 import {TextField} from '../../../components/form/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Photo} from '../../../components/Photo';
+import {getTargetImagery} from '../../../components/targetImagery';
 import {TargetPicker} from '../../../components/TargetPicker';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
 import {contentVisuals} from '../../../theme/visuals';
 import {type GuideControl, MAX_ITEM_COUNT} from '../guideForm';
-import {getTargetVisual} from '../guideStops';
 
 const ITEM_TYPES = ['venue', 'place', 'event', 'campaign', 'guide'] as const;
 
@@ -80,8 +80,9 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
           <Card key={id} padding="compact" style={styles.card}>
             <View style={styles.heading}>
               <Photo
-                image={target && getTargetImage(target)}
-                visual={target ? getTargetVisual(target) : contentVisuals[type]}
+                {...(target
+                  ? getTargetImagery(target)
+                  : {visual: contentVisuals[type]})}
                 size={48}
               />
               <View style={styles.titles}>
@@ -142,10 +143,6 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
       )}
     </>
   );
-}
-
-function getTargetImage({summary}: Target) {
-  return 'cover' in summary ? summary.cover : summary.photo;
 }
 
 const useStyles = createStyles(({spacing}) => ({

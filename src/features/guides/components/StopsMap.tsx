@@ -1,13 +1,16 @@
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {getTargetTitle} from '../../../api/targets';
 import {MapPin} from '../../../components/MapPin';
 import {usePlatform} from '../../../platform/PlatformContext';
+import type {MapViewHandle} from '../../../platform/types';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {getBoundingRegion} from '../../../utils/mapRegion';
 import type {MappedStop} from '../guideStops';
 
 interface StopsMapProps {
+  ref?: Ref<MapViewHandle>;
   title: string;
   stops: MappedStop[];
   selectedKey?: string;
@@ -17,6 +20,7 @@ interface StopsMapProps {
 }
 
 export function StopsMap({
+  ref,
   title,
   stops,
   selectedKey,
@@ -24,7 +28,7 @@ export function StopsMap({
   style,
 }: StopsMapProps) {
   const {t} = useTranslation('content');
-  const {scheme} = useTheme();
+  const {scheme, colors} = useTheme();
   const {MapView} = usePlatform();
 
   const markers = stops.map(({key, target, visual, label, coordinates}) => {
@@ -33,7 +37,13 @@ export function StopsMap({
     return {
       id: `${key}:${label}:${size}`,
       coordinates,
-      content: <MapPin visual={visual} label={label} size={size} />,
+      content: (
+        <MapPin
+          visual={isSelected ? {...visual, color: colors.accentFill} : visual}
+          label={label}
+          size={size}
+        />
+      ),
       accessibilityLabel: getTargetTitle(target),
       zIndex: Number(isSelected),
       onPress: onSelect && (() => onSelect(key)),
@@ -42,6 +52,7 @@ export function StopsMap({
 
   return (
     <MapView
+      ref={ref}
       initialRegion={getBoundingRegion(stops.map(stop => stop.coordinates))}
       colorScheme={scheme}
       accessibilityLabel={t('mapOf', {name: title})}

@@ -17,7 +17,7 @@ export function Deck({feed}: {feed: Feed}) {
   const styles = useStyles();
   const {haptics} = usePlatform();
   const {position} = usePosition();
-  const {cards, index, favouriteCount, decideCard, undoDecision} =
+  const {cards, index, favouriteCards, decideCard, undoDecision} =
     useDeck(feed);
   const [topCard, secondCard, thirdCard] = cards.slice(index);
 
@@ -57,7 +57,7 @@ export function Deck({feed}: {feed: Feed}) {
           />
         </View>
       ) : (
-        <DeckEnd favouriteCount={favouriteCount} onUndo={undoDecision} />
+        <DeckEnd favouriteCards={favouriteCards} onUndo={undoDecision} />
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/client';
 import type {EventSummary} from '../../../api/events';
 import type {DeckCard} from '../../../api/feed';
-import {Icon} from '../../../components/Icon';
+import {FactLine} from '../../../components/FactLine';
 import {useOpenStatus} from '../../../components/OpenStatus';
 import {Text} from '../../../components/Text';
 import {useEventText} from '../../../components/useEventText';
@@ -39,9 +39,10 @@ function EventFacts({event}: {event: EventSummary}) {
   const {shortSchedule} = useEventText(event);
   return (
     <>
-      <Text variant="caption" color="onImage">
-        {`${t(`eventTypes.${event.type}`)} · ${event.venue_name}`}
-      </Text>
+      <FactLine
+        isOnImage
+        facts={[t(`eventTypes.${event.type}`), event.venue_name]}
+      />
       <Text variant="caption" color="onImage" weight="semibold">
         {shortSchedule}
       </Text>
@@ -56,25 +57,19 @@ interface LocationFactsProps {
 }
 
 function LocationFacts({location, label, position}: LocationFactsProps) {
-  const {formatDistance, formatNumber} = useFormatters();
+  const {formatDistance} = useFormatters();
   const openStatus = useOpenStatus(location.opening_hours);
-  const whereabouts = position
+  const positionText = position
     ? formatDistance(getDistanceMeters(position, location))
     : location.district;
 
   return (
     <>
-      <Text variant="caption" color="onImage">
-        {location.rating_average !== null && (
-          <>
-            <Icon name="star" size={13} color="rewardFill" />
-            <Text variant="caption" color="onImage" weight="bold">
-              {` ${formatNumber(location.rating_average, 1)} · `}
-            </Text>
-          </>
-        )}
-        {[label, whereabouts].filter(Boolean).join(' · ')}
-      </Text>
+      <FactLine
+        isOnImage
+        ratingAverage={location.rating_average}
+        facts={[label, positionText]}
+      />
       {openStatus.state !== 'unknown' && (
         <Text variant="caption" color="onImage" weight="semibold">
           {openStatus.text}

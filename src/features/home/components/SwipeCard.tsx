@@ -128,6 +128,8 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     justifyContent: 'space-between',
     gap: SHADE_HEIGHT,
     padding: spacing.lg,
+    // Overrides the pressed state, which would fade the text throughout a drag.
+    opacity: 1,
   },
   reason: {marginRight: sizes.touchTarget + spacing.xs},
   texts: {gap: spacing.xs},

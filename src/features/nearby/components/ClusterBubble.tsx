@@ -2,11 +2,23 @@ import {View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
 
-export function ClusterBubble({pinCount}: {pinCount: number}) {
+export const SELECTED_MARKER_SIZE = 50;
+
+interface ClusterBubbleProps {
+  pinCount: number;
+  /** The cluster contains the selected pin. */
+  isSelected: boolean;
+}
+
+export function ClusterBubble({pinCount, isSelected}: ClusterBubbleProps) {
   const styles = useStyles();
   return (
-    <View style={styles.bubble}>
-      <Text variant="label" weight="extrabold" allowFontScaling={false}>
+    <View style={[styles.bubble, isSelected && styles.selected]}>
+      <Text
+        variant="label"
+        weight="extrabold"
+        color={isSelected ? 'onAccent' : 'text'}
+        allowFontScaling={false}>
         {pinCount}
       </Text>
     </View>
@@ -24,5 +36,11 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     borderWidth: 2,
     borderColor: colors.text,
     backgroundColor: colors.surfaceRaised,
+  },
+  selected: {
+    minWidth: SELECTED_MARKER_SIZE,
+    height: SELECTED_MARKER_SIZE,
+    borderColor: colors.onImage,
+    backgroundColor: colors.accentFill,
   },
 }));

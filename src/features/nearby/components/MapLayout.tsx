@@ -83,6 +83,8 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
     }
     return (
       <PreviewStrip
+        // Other filters give another list, which starts at its first card.
+        key={JSON.stringify(filters)}
         targets={listQuery.data ?? []}
         position={position}
         onSelect={({summary}) => {
@@ -100,7 +102,7 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
         center={position ?? city}
         radiusKm={filters.radiusKm}
         pins={pins ?? NO_PINS}
-        selectedPin={selectedPin}
+        selectedPinId={selectedPinId}
         showsUserLocation={positionStatus === 'ready'}
         onSelectPin={setSelectedPinId}
       />

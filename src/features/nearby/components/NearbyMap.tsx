@@ -30,9 +30,8 @@ import {
   getVisibleGroups,
 } from '../clusters';
 import {pinVisuals} from '../filters';
-import {ClusterBubble} from './ClusterBubble';
+import {ClusterBubble, SELECTED_MARKER_SIZE} from './ClusterBubble';
 
-const SELECTED_PIN_SIZE = 50;
 const CLOSE_RADIUS_KM = 0.3;
 
 export interface NearbyMapHandle {
@@ -45,7 +44,7 @@ interface NearbyMapProps {
   center: Coordinates;
   radiusKm: number;
   pins: readonly Pin[];
-  selectedPin: Pin | undefined;
+  selectedPinId: string | null;
   showsUserLocation: boolean;
   onSelectPin: (pinId: string | null) => void;
 }
@@ -55,7 +54,7 @@ export function NearbyMap({
   center: {lat, lng},
   radiusKm,
   pins,
-  selectedPin,
+  selectedPinId,
   showsUserLocation,
   onSelectPin,
 }: NearbyMapProps) {
@@ -94,25 +93,29 @@ export function NearbyMap({
 
   function buildClusterMarker(cluster: Cluster): MapMarker {
     const {clusterId, pinCount} = cluster;
+    const isSelected =
+      selectedPinId !== null &&
+      getClusterPins(index, cluster).some(pin => pin.id === selectedPinId);
     return {
-      id: `cluster:${clusterId}:${pinCount}:${scheme}`,
+      id: `cluster:${clusterId}:${pinCount}:${scheme}:${isSelected}`,
       coordinates: cluster,
-      content: <ClusterBubble pinCount={pinCount} />,
+      content: <ClusterBubble pinCount={pinCount} isSelected={isSelected} />,
       accessibilityLabel: t('map.cluster', {count: pinCount}),
+      zIndex: isSelected ? 2 : 0,
       onPress: () => expandCluster(cluster),
     };
   }
 
   function buildPinMarker(pin: Pin): MapMarker {
     const visual = pinVisuals[pin.category];
-    const isSelected = pin.id === selectedPin?.id;
+    const isSelected = pin.id === selectedPinId;
     return {
       id: `pin:${pin.id}:${pin.category}:${isSelected}`,
       coordinates: pin,
       content: isSelected ? (
         <MapPin
           visual={{...visual, color: colors.accentFill}}
-          size={SELECTED_PIN_SIZE}
+          size={SELECTED_MARKER_SIZE}
         />
       ) : (
         <MapPin visual={visual} />
@@ -123,12 +126,9 @@ export function NearbyMap({
     };
   }
 
-  const markers = getVisibleGroups(index, region, width)
-    .filter(group => 'clusterId' in group || group.id !== selectedPin?.id)
-    .concat(selectedPin ?? [])
-    .map(group =>
-      'clusterId' in group ? buildClusterMarker(group) : buildPinMarker(group),
-    );
+  const markers = getVisibleGroups(index, region, width).map(group =>
+    'clusterId' in group ? buildClusterMarker(group) : buildPinMarker(group),
+  );
 
   return (
     <>

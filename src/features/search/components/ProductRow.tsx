@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import type {ProductSummary} from '../../../api/search';
+import {FactLine} from '../../../components/FactLine';
 import {MediaRow} from '../../../components/MediaRow';
 import {OpenStatus} from '../../../components/OpenStatus';
 import {Text} from '../../../components/Text';
@@ -19,7 +20,7 @@ export function ProductRow({product, position, onPress}: ProductRowProps) {
   const styles = useStyles();
   const {formatDistance, formatPrice} = useFormatters();
   const {venue, name, size_label} = product;
-  const whereabouts = position
+  const positionText = position
     ? formatDistance(getDistanceMeters(position, venue))
     : venue.district;
 
@@ -43,9 +44,7 @@ export function ProductRow({product, position, onPress}: ProductRowProps) {
               {formatPrice(product.price_kurus)}
             </Text>
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {[venue.name, whereabouts].filter(Boolean).join(' · ')}
-          </Text>
+          <FactLine facts={[venue.name, positionText]} />
           <OpenStatus hours={venue.opening_hours} />
         </>
       }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useCityClock} from '../../../api/useCityClock';
 import type {VenueDetail} from '../../../api/venues';
 import {CampaignRow} from '../../../components/CampaignRow';
 import {EventRow} from '../../../components/EventRow';
@@ -14,6 +15,9 @@ export function VenueHighlights({venue}: {venue: VenueDetail}) {
   const {t} = useTranslation('venue');
   const styles = useStyles();
   const navigation = useNavigation();
+  const {date: today} = useCityClock();
+  // A cached page can outlive a campaign's last day.
+  const campaigns = venue.campaigns.filter(({last_day}) => today <= last_day);
 
   return (
     <>
@@ -30,10 +34,10 @@ export function VenueHighlights({venue}: {venue: VenueDetail}) {
         />
       ))}
       <MenuLinks venue={venue} />
-      {venue.campaigns.length > 0 && (
+      {campaigns.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title={t('campaigns')} />
-          {venue.campaigns.map(campaign => (
+          {campaigns.map(campaign => (
             <CampaignRow key={campaign.id} campaign={campaign} isVenueHidden />
           ))}
         </View>
