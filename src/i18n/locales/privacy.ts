@@ -7,7 +7,7 @@ const en = {
   onPhone: {
     title: 'What stays private',
     message:
-      'Your allergens are stored on this phone only. Your location is never saved, and businesses never see your email address.',
+      'Your allergens are stored on this phone only. Our server never saves your location, and businesses never see your email address.',
   },
   export: {
     title: 'Get a copy',
@@ -42,7 +42,7 @@ const tr: typeof en = {
   onPhone: {
     title: 'Sende kalanlar',
     message:
-      'Alerjenlerin yalnızca bu telefonda saklanır. Konumun kaydedilmez, işletmeler e-posta adresini görmez.',
+      'Alerjenlerin yalnızca bu telefonda saklanır. Konumun sunucumuzda saklanmaz, işletmeler e-posta adresini görmez.',
   },
   export: {
     title: 'Bir kopyasını al',
