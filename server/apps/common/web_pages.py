@@ -24,6 +24,10 @@ def get_page_language(request: HttpRequest) -> Language:
     return Language.TURKISH if is_turkish else Language.ENGLISH
 
 
+def translate_texts(texts: Mapping[str, LocalizedText], language: Language) -> dict[str, str]:
+    return {name: text.get_text(language) for name, text in texts.items()}
+
+
 def render_web_page(
     request: HttpRequest,
     template_name: str,
@@ -37,7 +41,7 @@ def render_web_page(
     page_context = {
         "language": language,
         "other_language": Language.ENGLISH if language == Language.TURKISH else Language.TURKISH,
-        "texts": {name: text.get_text(language) for name, text in texts.items()},
+        "texts": translate_texts(texts, language),
         **context,
     }
     response = render(request, template_name, page_context, status=status)

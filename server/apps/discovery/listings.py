@@ -131,5 +131,5 @@ def _build_location(
 
 
 def _encode_fragment(value: object) -> Fragment:
-    # Decoding drops the spare capacity of orjson's output buffer, which a cache would retain.
-    return Fragment(encode_json(value).decode())
+    # Copying drops the spare capacity of orjson's output buffer, which a cache would retain.
+    return Fragment(bytes(memoryview(encode_json(value))))

@@ -1,10 +1,10 @@
-from collections.abc import Iterable, Mapping
-from typing import TypeVar
+from collections.abc import Mapping
 
-from django.db import models, transaction
+from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
+from apps.common.bulk_writes import upsert_instances
 from apps.menu_import.menu_tree import load_menu_tree
 from apps.menu_import.parsing.layout import Layout, detect_layout, list_menu_sheet_indexes
 from apps.menu_import.planning import (
@@ -20,8 +20,6 @@ from apps.menus.models import MenuItem, MenuSection, MenuSize
 from apps.menus.services.changes import mark_menu_changed
 from apps.spreadsheets.reader import read_sheets
 from apps.spreadsheets.tables import InvalidRowsError, TableError
-
-ModelT = TypeVar("ModelT", bound=models.Model)
 
 
 def read_menu_layout(content: bytes, sheet_name: str | None = None) -> Layout:
@@ -82,21 +80,12 @@ def apply_import(
         instance.business_id = business.id
         if not instance._state.adding:
             instance.version += 1
-    _upsert_instances(MenuSection, sections, ["version", *SECTION_ATTRIBUTES])
-    _upsert_instances(MenuItem, items, ["version", *ITEM_DETAIL_ATTRIBUTES, *ITEM_FLAG_ATTRIBUTES])
-    _upsert_instances(MenuSize, [row.size for row in rows], [*SIZE_ATTRIBUTES])
+    upsert_instances(MenuSection, sections, ["version", *SECTION_ATTRIBUTES])
+    upsert_instances(MenuItem, items, ["version", *ITEM_DETAIL_ATTRIBUTES, *ITEM_FLAG_ATTRIBUTES])
+    upsert_instances(MenuSize, [row.size for row in rows], [*SIZE_ATTRIBUTES])
     mark_menu_changed(
         business_id=business.id,
         item_ids=[item.id for item in items],
         prices_changed=any(row.is_new or "price_kurus" in row.previous_values for row in rows),
     )
     return plan
-
-
-def _upsert_instances(
-    model: type[ModelT], instances: Iterable[ModelT], update_fields: list[str]
-) -> None:
-    # bulk_update builds one CASE branch per row and field, which takes seconds for 5,000 rows.
-    model._default_manager.bulk_create(
-        instances, update_conflicts=True, unique_fields=["id"], update_fields=update_fields
-    )

@@ -57,7 +57,7 @@ def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
     """Build one entry per variant. Values that repeat across documents share one object."""
     return tuple(
         Entry(
-            price_kurus,
+            _intern_integer(price_kurus),
             intern(row.sort_key),
             row.target_id,
             intern(row.document_type),
@@ -67,13 +67,18 @@ def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
             None if allergens is None else _build_allergen_set(*allergens),
             row.visible_from.timestamp() if row.visible_from else MIN_TIMESTAMP,
             row.visible_until.timestamp() if row.visible_until else MAX_TIMESTAMP,
-            row.revision,
+            _intern_integer(row.revision),
         )
         for variant_index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
     )
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=2_000)
+def _intern_integer(value: int) -> int:
+    return value
+
+
+@lru_cache(maxsize=5_000)
 def _parse_words(title_words: str, keyword_words: str) -> DocumentWords:
     title = tuple(map(intern, title_words.split()))
     keywords = tuple(map(intern, keyword_words.split()))

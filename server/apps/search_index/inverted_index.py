@@ -13,7 +13,10 @@ from apps.search_index.entries import DocumentRow, Entry, build_entries
 from apps.search_index.models import IndexedDocument
 from apps.search_index.revisions import EMPTY_REVISION, IndexRevision, get_index_revision
 
-LOAD_CHUNK_SIZE = 5000
+LOAD_CHUNK_SIZE = 1000
+
+# A document's type and target ID.
+DocumentKey = tuple[str, str]
 
 
 class PostingLists:
@@ -57,7 +60,6 @@ class InvertedIndex:
         self.entries_by_business: defaultdict[str, list[Entry]] = defaultdict(list)
         # A business is listed exactly while it has a position here.
         self.venue_positions: dict[str, tuple[float, float]] = {}
-        self._entries: defaultdict[str, dict[str, tuple[Entry, ...]]] = defaultdict(dict)
 
     def load_changes(self, revision: IndexRevision) -> None:
         """Apply every row written since `self.revision`."""
@@ -65,27 +67,36 @@ class InvertedIndex:
         if self.revision == EMPTY_REVISION:
             changed_rows = changed_rows.filter(is_removed=False)
         added_entries: list[Entry] = []
+        changed_keys_by_business: defaultdict[str, set[DocumentKey]] = defaultdict(set)
         for values in changed_rows.values_list(*DocumentRow._fields).iterator(LOAD_CHUNK_SIZE):
             row = DocumentRow(*values)
-            self._remove_document(row)
+            if row.business_id in self.entries_by_business:
+                changed_keys_by_business[row.business_id].add((row.document_type, row.target_id))
+            if row.document_type == DocumentType.VENUE:
+                self._update_venue_position(row)
             if not row.is_removed:
-                added_entries += self._register_document(row)
+                added_entries += build_entries(row)
+        for business_id, keys in changed_keys_by_business.items():
+            self._remove_documents(business_id, keys)
         self._add_postings(added_entries)
         self.revision = revision
 
-    def _remove_document(self, row: DocumentRow) -> None:
-        for entry in self._entries[row.document_type].pop(row.target_id, ()):
-            self.title_postings[entry.document_type].remove_entry(entry, entry.words.title)
-            self.keyword_postings[entry.document_type].remove_entry(entry, entry.words.keywords)
-            self.entries_by_business[entry.business_id].remove(entry)
-        if row.document_type == DocumentType.VENUE:
+    def _update_venue_position(self, row: DocumentRow) -> None:
+        if row.is_removed:
             self.venue_positions.pop(row.target_id, None)
-
-    def _register_document(self, row: DocumentRow) -> tuple[Entry, ...]:
-        entries = self._entries[row.document_type][row.target_id] = build_entries(row)
-        if row.document_type == DocumentType.VENUE:
+        else:
             self.venue_positions[row.target_id] = (row.lat or 0.0, row.lng or 0.0)
-        return entries
+
+    def _remove_documents(self, business_id: str, keys: set[DocumentKey]) -> None:
+        """A document never changes its business, so the index needs no lookup by ID."""
+        remaining_entries = []
+        for entry in self.entries_by_business[business_id]:
+            if (entry.document_type, entry.target_id) in keys:
+                self.title_postings[entry.document_type].remove_entry(entry, entry.words.title)
+                self.keyword_postings[entry.document_type].remove_entry(entry, entry.words.keywords)
+            else:
+                remaining_entries.append(entry)
+        self.entries_by_business[business_id] = remaining_entries
 
     def _add_postings(self, entries: list[Entry]) -> None:
         # In sorted order, the initial load only appends.

@@ -27,7 +27,7 @@ class IndexedDocument(models.Model):
     target_id = models.CharField(max_length=64)
     revision = models.BigIntegerField(db_index=True)
     is_removed = models.BooleanField(default=False)
-    business_id = models.CharField(max_length=64, blank=True)
+    business_id = models.CharField(max_length=64, blank=True, db_index=True)
     title_words = models.TextField()
     keyword_words = models.TextField(blank=True)
     sort_key = models.TextField()

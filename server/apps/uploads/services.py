@@ -44,6 +44,8 @@ def check_attachable_uploads(
 
 def delete_unattached_uploads(uploads: QuerySet[Upload]) -> None:
     """Delete those of `uploads` that no row refers to, and their files after the commit."""
+    if not uploads.exists():
+        return
     for relation in Upload._meta.get_fields(include_hidden=True):
         if relation.auto_created and (relation.one_to_many or relation.one_to_one):
             field = relation.remote_field

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
+from apps.common.bulk_writes import upsert_instances
 from apps.common.errors import ApiError
 from apps.menus.models import Combo, MenuItem, MenuSize, Repricing
 from apps.menus.pricing import calculate_new_price
@@ -16,8 +17,6 @@ from apps.menus.schemas import PriceChange, RepricingPreview, RepricingUndoResul
 from apps.menus.selectors.content import build_full_menu_content, index_sizes
 from apps.menus.selectors.editor_menu import find_undoable_repricing, get_menu_revision
 from apps.menus.services.changes import mark_menu_changed
-
-BATCH_SIZE = 500
 
 Priced = TypeVar("Priced", MenuSize, Combo)
 
@@ -116,8 +115,8 @@ def _replace_prices(business: Business, transitions: Mapping[str, tuple[int, int
     """
     sizes = _assign_prices(MenuSize.objects.filter(item__business=business), transitions)
     combos = _assign_prices(business.combos.all(), transitions)
-    MenuSize.objects.bulk_update(sizes, ["price_kurus"], batch_size=BATCH_SIZE)
-    Combo.objects.bulk_update(combos, ["price_kurus"], batch_size=BATCH_SIZE)
+    upsert_instances(MenuSize, sizes, ["price_kurus"])
+    upsert_instances(Combo, combos, ["price_kurus"])
 
     item_ids = {size.item_id for size in sizes}
     MenuItem.objects.filter(id__in=item_ids).update(version=F("version") + 1)

@@ -43,7 +43,7 @@ class Migration(migrations.Migration):
                 ("target_id", models.CharField(max_length=64)),
                 ("revision", models.BigIntegerField(db_index=True)),
                 ("is_removed", models.BooleanField(default=False)),
-                ("business_id", models.CharField(blank=True, max_length=64)),
+                ("business_id", models.CharField(blank=True, db_index=True, max_length=64)),
                 ("title_words", models.TextField()),
                 ("keyword_words", models.TextField(blank=True)),
                 ("sort_key", models.TextField()),

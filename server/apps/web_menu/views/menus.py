@@ -9,9 +9,7 @@ from django.views.decorators.http import require_safe
 
 from apps.common.codes import normalize_code
 from apps.common.web_pages import get_page_language
-from apps.menus.display import build_displayed_sections, has_allergen_labels
 from apps.menus.labels import format_prices_updated
-from apps.menus.selectors.content import build_menu_content
 from apps.menus.selectors.public_menu import (
     MenuHeader,
     find_table_menu_header,
@@ -19,6 +17,7 @@ from apps.menus.selectors.public_menu import (
 )
 from apps.web_menu.menu_opens import record_menu_open
 from apps.web_menu.rendering import render_message_page, render_page
+from apps.web_menu.sections import render_sections
 
 CODE_PATTERN = re.compile(r"[0-9A-Z]{1,16}")
 
@@ -60,13 +59,11 @@ def _render_unknown_code(request: HttpRequest, typed_code: str) -> HttpResponse:
 def _render_menu(request: HttpRequest, header: MenuHeader) -> HttpResponse:
     record_menu_open(request, header.business_id)
     language = get_page_language(request)
-    sections = build_displayed_sections(build_menu_content(header.business_id), language)
     updated_at = header.prices_updated_at
     context = {
         "venue_name": header.name,
         "table_label": header.table_label,
         "prices_updated": format_prices_updated(updated_at, language) if updated_at else "",
-        "sections": sections,
-        "has_allergen_labels": has_allergen_labels(sections),
+        "sections_html": render_sections(header, language),
     }
     return render_page(request, "menu.html", context)

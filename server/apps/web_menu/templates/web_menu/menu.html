@@ -19,26 +19,6 @@
     <p class="secondary">{% if table_label %}<b>{{ table_label }}</b>{% if prices_updated %} · {% endif %}{% endif %}{{ prices_updated }}</p>
     <a class="banner" href="{{ app_url }}"><b>{{ texts.open_in_app }}</b>{{ texts.app_benefits }}</a>
   </header>
-  {% if sections|length > 1 %}
-  <nav aria-label="{{ texts.sections }}">
-    {% for section in sections %}
-    <a class="chip" href="#section-{{ forloop.counter }}">{{ section.name }}</a>
-    {% endfor %}
-  </nav>
-  {% endif %}
-  <main>
-    {% for section in sections %}
-    <section id="section-{{ forloop.counter }}">
-      <h2>{{ section.name }}</h2>
-      {% for item in section.items %}{% include "web_menu/item.html" %}{% endfor %}
-    </section>
-    {% empty %}
-    <section class="card">
-      <h2>{{ texts.empty_menu_title }}</h2>
-      <p>{{ texts.empty_menu_message }}</p>
-    </section>
-    {% endfor %}
-  </main>
-  {% if has_allergen_labels %}<footer>{{ texts.allergen_notice }}</footer>{% endif %}
+  {{ sections_html }}
 </div>
 {% endspaceless %}{% endblock %}
