@@ -8981,6 +8981,8 @@ components:
           format: date-time
         status:
           $ref: '#/components/schemas/StoryStatus'
+        needs_moderation:
+          type: boolean
       required:
       - id
       - photo
@@ -8988,6 +8990,7 @@ components:
       - created_at
       - expires_at
       - status
+      - needs_moderation
       additionalProperties: false
     MapPin:
       type: object
@@ -10692,6 +10695,8 @@ components:
           format: date-time
         status:
           $ref: '#/components/schemas/StoryStatus'
+        needs_moderation:
+          type: boolean
         venue:
           $ref: '#/components/schemas/VenueReference'
         report_reasons:
@@ -10705,6 +10710,7 @@ components:
       - created_at
       - expires_at
       - status
+      - needs_moderation
       - venue
       - report_reasons
       additionalProperties: false

@@ -43,7 +43,10 @@ defineScene('admin-guides', async ({openApp, selectText, capture}) => {
     .fill('kahve');
   await page.getByRole('dialog').getByText('Köprübaşı Kahve').first().waitFor();
   await capture('guide-picker');
-  await getButton('Close', 'Kapat').last().click();
+  await page
+    .getByRole('button', {name: /^(Close|Kapat)$/})
+    .last()
+    .click();
   await page.getByRole('tab').last().click();
   await capture('guide-preview');
   await getButton('Unpublish', 'Taslağa al').click();

@@ -1,4 +1,6 @@
+import {useEffect} from 'react';
 import {i18n} from '../i18n/i18n';
+import {matchesQuery} from '../utils/text';
 import {api, buildRequest, type Schemas} from './client';
 import {feedKeys} from './feed';
 import {guideKeys} from './guides';
@@ -11,7 +13,7 @@ import {
   usePendingInputs,
   useQueuedWrite,
 } from './queuedWrites';
-import {useCursorQuery} from './useCursorQuery';
+import {type CursorQueryResult, useCursorQuery} from './useCursorQuery';
 
 export type PlaceDetail = Schemas['PlaceDetail'];
 
@@ -79,8 +81,11 @@ const detailUpdates = [
   ),
 ];
 
-export function useAdminPlaces() {
-  return useCursorQuery(
+/** Matches `searchText` on the phone, so that it also finds unsent places and works offline. */
+export function useAdminPlaces(
+  searchText: string,
+): CursorQueryResult<PlaceSummary> {
+  const query = useCursorQuery(
     {
       queryKey: placeKeys.list(),
       fetchPage: (cursor, signal) =>
@@ -89,6 +94,24 @@ export function useAdminPlaces() {
     },
     listUpdates,
   );
+  const {fetchNextPage, isFetching} = query;
+  const needsNextPage =
+    searchText !== '' && query.hasNextPage && !query.isError;
+  const places = query.data?.filter(({name, district}) =>
+    matchesQuery(`${name} ${district}`, searchText),
+  );
+
+  useEffect(() => {
+    if (needsNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, isFetching, query.data?.length, fetchNextPage]);
+
+  const isSearching = needsNextPage && places?.length === 0;
+  return {
+    ...query,
+    data: isSearching ? undefined : places,
+  } as CursorQueryResult<PlaceSummary>;
 }
 
 /** A place as its editor last saved it, also when the server has yet to receive it. */

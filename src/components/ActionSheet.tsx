@@ -12,14 +12,20 @@ export type SheetAction = Pick<
 
 interface ActionSheetProps {
   title: string;
+  subtitle?: string;
   actions: readonly SheetAction[];
   onClose: () => void;
 }
 
 /** What can be done with one record. Mount it while it is open; it closes before an action runs. */
-export function ActionSheet({title, actions, onClose}: ActionSheetProps) {
+export function ActionSheet({
+  title,
+  subtitle,
+  actions,
+  onClose,
+}: ActionSheetProps) {
   return (
-    <BottomSheet isVisible title={title} onClose={onClose}>
+    <BottomSheet isVisible title={title} subtitle={subtitle} onClose={onClose}>
       <ListGroup>
         {actions.map(action => (
           <ListRow

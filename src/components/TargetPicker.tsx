@@ -3,12 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlaces} from '../api/places';
 import {type SearchHit, useSearch} from '../api/search';
-import {
-  getTargetKey,
-  getTargetTitle,
-  type Target,
-  type TargetType,
-} from '../api/targets';
+import {getTargetKey, getTargetTitle, type Target} from '../api/targets';
 import {createStyles} from '../theme/createStyles';
 import {useDebouncedValue} from '../utils/useDebouncedValue';
 import {BottomSheet} from './BottomSheet';
@@ -30,7 +25,6 @@ interface SelectionProps {
 
 interface TargetPickerProps extends SelectionProps {
   title: string;
-  types: readonly TargetType[];
   /** A target that is never offered, such as the guide that is being edited. */
   excludedKey?: string;
   onClose: () => void;
@@ -39,7 +33,6 @@ interface TargetPickerProps extends SelectionProps {
 /** A sheet that searches the city's published content. Mount it while it is open. */
 export function TargetPicker({
   title,
-  types,
   excludedKey,
   onClose,
   ...selection
@@ -66,7 +59,6 @@ export function TargetPicker({
   function isOffered(hit: SearchHit): hit is Target {
     return (
       hit.type !== 'product' &&
-      types.includes(hit.type) &&
       getTargetKey(hit.type, hit.summary.id) !== excludedKey
     );
   }

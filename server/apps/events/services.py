@@ -128,7 +128,7 @@ def _check_event_open(event: Event) -> None:
 
 
 def _get_schedule(event: Event) -> tuple[object, ...]:
-    return event.starts_at, event.ends_at, event.venue_name, event.lat, event.lng
+    return event.starts_at, event.ends_at, event.venue_name, event.address, event.lat, event.lng
 
 
 def _record_decision(event: Event, editor: User, action: str) -> None:

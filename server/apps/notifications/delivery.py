@@ -43,8 +43,12 @@ def deliver_message(*, message: Message, users: list[User]) -> None:
 
 @transaction.atomic
 def deliver_broadcast_batch() -> bool:
-    """Deliver the next batch of a pending broadcast; return whether there was one."""
-    broadcast = PendingBroadcast.objects.select_for_update(skip_locked=True).first()
+    """Deliver the next batch of the oldest unlocked broadcast; return whether there was one."""
+    broadcast = (
+        PendingBroadcast.objects.select_for_update(skip_locked=True, of=("self",))
+        .order_by("message__created_at")
+        .first()
+    )
     if broadcast is None:
         return False
     audience = import_string(broadcast.audience_function)(**broadcast.audience_arguments)

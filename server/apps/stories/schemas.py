@@ -28,6 +28,8 @@ class StoryGroups(TypedDict):
 
 class ManagedStory(StorySummary):
     status: StoryStatus
+    # Reported and not yet decided, whether or not it is hidden.
+    needs_moderation: bool
 
 
 class ReportedStory(ManagedStory):

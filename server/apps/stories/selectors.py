@@ -83,7 +83,11 @@ def get_reported_stories() -> QuerySet[Story]:
 
 
 def build_managed_story(story: Story) -> ManagedStory:
-    return {**_build_story_summary(vars(story)), "status": StoryStatus(story.status)}
+    return {
+        **_build_story_summary(vars(story)),
+        "status": StoryStatus(story.status),
+        "needs_moderation": story.needs_moderation,
+    }
 
 
 def build_reported_story(story: Story) -> ReportedStory:

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -34,8 +35,8 @@ def create_story(
             limit=MAX_CURRENT_STORY_COUNT,
         )
     sibling_stories = business.stories.filter(photo_id=photo_id)
-    if sibling_stories.filter(status__in=(StoryStatus.HIDDEN, StoryStatus.REMOVED)).exists():
-        message = f"photo_id {photo_id} belongs to a hidden or removed story."
+    if sibling_stories.filter(Q(needs_moderation=True) | Q(status=StoryStatus.REMOVED)).exists():
+        message = f"photo_id {photo_id} belongs to a reported or removed story."
         raise ApiError(409, "story_moderated", message)
     check_attachable_uploads(
         user=user,

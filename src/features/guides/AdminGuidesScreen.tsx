@@ -6,6 +6,7 @@ import {
 } from '../../api/adminGuides';
 import type {SheetAction} from '../../components/ActionSheet';
 import {Button} from '../../components/Button';
+import {canAddRecords} from '../../components/canAddRecords';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {ManagedList} from '../../components/ManagedList';
@@ -64,7 +65,7 @@ export function AdminGuidesScreen({navigation}: ScreenProps<'AdminGuides'>) {
       title={t('guides:title')}
       isScrollable={false}
       footer={
-        query.data && (
+        canAddRecords(query) && (
           <Button
             icon="plus"
             label={t('create')}

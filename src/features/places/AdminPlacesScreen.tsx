@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../api/account';
 import {useAdminPlaces, useDeletePlace} from '../../api/adminPlaces';
@@ -9,7 +10,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {ManagedList} from '../../components/ManagedList';
 import {PlaceRow} from '../../components/PlaceRow';
 import {Screen} from '../../components/Screen';
+import {SearchField} from '../../components/SearchField';
 import {useIsMember} from '../../store/sessionSlice';
+import {createStyles} from '../../theme/createStyles';
 
 export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
   const {t} = useTranslation([
@@ -20,7 +23,11 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
   ]);
   const confirm = useConfirm();
   const deletePlace = useDeletePlace();
-  const query = useAdminPlaces();
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const searchText = text.trim();
+  const query = useAdminPlaces(searchText);
+  const emptyReason = searchText ? 'noResults' : 'empty';
   const role = useAccount().data?.role;
   const isMember = useIsMember();
 
@@ -76,6 +83,15 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
     <Screen
       title={t('places:title')}
       isScrollable={false}
+      toolbar={
+        <SearchField
+          value={text}
+          placeholder={t('search')}
+          maxLength={100}
+          onChangeText={setText}
+          style={styles.search}
+        />
+      }
       footer={
         <Button
           icon="plus"
@@ -88,9 +104,9 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
         writeTypePrefix="places."
         emptyState={
           <EmptyState
-            icon="bank-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
+            icon={searchText ? 'magnify' : 'bank-outline'}
+            title={t(`${emptyReason}.title`)}
+            message={t(`${emptyReason}.message`)}
           />
         }
         getTitle={place => place.name}
@@ -100,3 +116,7 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  search: {marginHorizontal: spacing.gutter},
+}));

@@ -82,15 +82,14 @@ export function CampaignManagerScreen({
     <PeriodScreen
       title={t('title')}
       subtitle={useBusinessName(businessId)}
+      query={query}
       period={period}
       onPeriodChange={setPeriod}
-      createAction={
-        currentCampaigns && {
-          label: t('create'),
-          disabled: isAtLimit,
-          onPress: () => openEditor(),
-        }
-      }>
+      createAction={{
+        label: t('create'),
+        disabled: isAtLimit,
+        onPress: () => openEditor(),
+      }}>
       <ManagedList
         query={query}
         writeTypePrefix="campaigns."

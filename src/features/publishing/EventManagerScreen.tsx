@@ -83,11 +83,10 @@ export function EventManagerScreen({
     <PeriodScreen
       title={t(businessId ? 'title' : 'cityTitle')}
       subtitle={business?.name}
+      query={query}
       period={period}
       onPeriodChange={setPeriod}
-      createAction={
-        query.data && {label: t('create'), onPress: () => openEditor()}
-      }>
+      createAction={{label: t('create'), onPress: () => openEditor()}}>
       <ManagedList
         query={query}
         writeTypePrefix="events."

@@ -78,6 +78,9 @@ export function StoryManagerScreen({
       {
         icon: 'pencil-outline',
         title: t('edit'),
+        subtitle: isModerated(story)
+          ? t('stories:errors.story_moderated')
+          : undefined,
         disabled: isModerated(story),
         onPress: () => openEditor({editId: story.id}),
       },
@@ -95,15 +98,14 @@ export function StoryManagerScreen({
     <PeriodScreen
       title={t('title')}
       subtitle={useBusinessName(businessId)}
+      query={query}
       period={period}
       onPeriodChange={setPeriod}
-      createAction={
-        currentStories && {
-          label: t('create'),
-          disabled: isAtLimit,
-          onPress: () => openEditor(),
-        }
-      }>
+      createAction={{
+        label: t('create'),
+        disabled: isAtLimit,
+        onPress: () => openEditor(),
+      }}>
       <ManagedList
         query={query}
         writeTypePrefix="stories."

@@ -10,13 +10,11 @@ export const MAX_CURRENT_STORY_COUNT = 10;
 const STORY_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export const storySchema = z.object({
-  photo: formPhotoSchema
-    .nullable()
-    .pipe(
-      z.custom<FormPhoto>(Boolean, {
-        error: () => i18n.t('storyManager:photoRequired'),
-      }),
-    ),
+  photo: formPhotoSchema.nullable().pipe(
+    z.custom<FormPhoto>(Boolean, {
+      error: () => i18n.t('storyManager:photoRequired'),
+    }),
+  ),
   caption: z.string().trim().max(MAX_CAPTION_LENGTH),
 });
 
@@ -27,11 +25,12 @@ export function createEmptyStory(): ManagedStory {
     photo: null,
     caption: '',
     status: 'visible',
+    needs_moderation: false,
     created_at: now.toISOString(),
     expires_at: new Date(now.getTime() + STORY_LIFETIME_MS).toISOString(),
   };
 }
 
-export function isModerated({status}: ManagedStory): boolean {
-  return status === 'hidden' || status === 'removed';
+export function isModerated(story: ManagedStory): boolean {
+  return story.needs_moderation || story.status === 'removed';
 }

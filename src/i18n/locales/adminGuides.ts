@@ -18,13 +18,6 @@ const en = {
     guide: 'A route with numbered stops.',
     collection: 'A list on one theme.',
   },
-  itemTypes: {
-    venue: 'Venue',
-    place: 'Place to visit',
-    event: 'Event',
-    campaign: 'Campaign',
-    guide: 'Guide',
-  },
   items: {
     add: 'Add items',
     remove: 'Take out {{name}}',
@@ -55,7 +48,7 @@ const tr: typeof en = {
   unpublish: 'Taslağa al',
   published: 'Yayında',
   draft: 'Taslak',
-  draftHint: 'Taslakların henüz sayfası olmaz.',
+  draftHint: 'Sayfası yayınlayınca açılır.',
   sections: {details: 'Bilgiler', items: 'İçerik'},
   fields: {
     kind: 'Tür',
@@ -67,13 +60,6 @@ const tr: typeof en = {
   kindHints: {
     guide: 'Durakları sırayla gezilen bir rota.',
     collection: 'Tek bir tema etrafında bir liste.',
-  },
-  itemTypes: {
-    venue: 'Mekân',
-    place: 'Gezilecek yer',
-    event: 'Etkinlik',
-    campaign: 'Kampanya',
-    guide: 'Rehber',
   },
   items: {
     add: 'İçerik ekle',

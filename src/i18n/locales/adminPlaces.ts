@@ -1,6 +1,7 @@
 const en = {
   create: 'New place',
   edit: 'Edit place',
+  search: 'Search by name or district',
   sections: {details: 'Details', location: 'Location', visit: 'Visiting'},
   fields: {
     name: 'Name',
@@ -23,6 +24,10 @@ const en = {
     message:
       'Museums, parks and historic sites appear on the map and on Discover at once.',
   },
+  noResults: {
+    title: 'No such place',
+    message: 'Try another word, or add it as a new place.',
+  },
   editorsOnly: {
     title: 'For city editors only',
     message: 'Sign in with an editor’s account to manage places.',
@@ -33,6 +38,7 @@ const en = {
 const tr: typeof en = {
   create: 'Yeni yer',
   edit: 'Yeri düzenle',
+  search: 'Ada ya da semte göre ara',
   sections: {details: 'Bilgiler', location: 'Konum', visit: 'Ziyaret'},
   fields: {
     name: 'Adı',
@@ -54,6 +60,10 @@ const tr: typeof en = {
     title: 'Şehrin ilk yerini ekle',
     message:
       'Müzeler, parklar ve tarihî yerler haritada ve Keşfet’te hemen görünür.',
+  },
+  noResults: {
+    title: 'Böyle bir yer bulamadık',
+    message: 'Başka bir kelime dene ya da yeni yer olarak ekle.',
   },
   editorsOnly: {
     title: 'Yalnızca şehir editörleri için',

@@ -108,6 +108,13 @@ const en = {
     park: 'Park',
     historic: 'Historic site',
   },
+  targetTypes: {
+    venue: 'Venue',
+    place: 'Place to visit',
+    event: 'Event',
+    campaign: 'Campaign',
+    guide: 'Guide',
+  },
   eventTypes: {
     concert: 'Concert',
     festival: 'Festival',
@@ -242,6 +249,13 @@ const tr: typeof en = {
     museum: 'Müze',
     park: 'Park',
     historic: 'Tarihî yapı',
+  },
+  targetTypes: {
+    venue: 'Mekân',
+    place: 'Gezilecek yer',
+    event: 'Etkinlik',
+    campaign: 'Kampanya',
+    guide: 'Rehber',
   },
   eventTypes: {
     concert: 'Konser',

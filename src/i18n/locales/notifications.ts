@@ -18,7 +18,7 @@ const en = {
   permission: {
     title: 'Don’t miss a campaign',
     message:
-      'We only tell you about the places you follow, changes to your events and what you ask for.',
+      'Hear when a place you follow starts a campaign, or an event you saved changes.',
     allow: 'Turn on notifications',
   },
   emailOffer: {
@@ -39,7 +39,7 @@ const en = {
     off: 'Off',
     topics: 'What we send you',
     topicsFootnote:
-      'Emails go to {{email}}. Sign-in codes, invitations and notices about your account are always sent.',
+      'Emails go to {{email}}. Sign-in codes, invitations, account notices and changes to your favourite events are always sent.',
   },
   topics: {
     notify_email: {
@@ -81,7 +81,7 @@ const tr: typeof en = {
   permission: {
     title: 'Kampanyaları kaçırma',
     message:
-      'Yalnızca takip ettiğin mekânları, etkinliklerindeki değişiklikleri ve senin istediklerini haber veririz.',
+      'Takip ettiğin mekânda kampanya başlayınca ya da favori etkinliğin değişince haber verelim.',
     allow: 'Bildirimleri aç',
   },
   emailOffer: {
@@ -102,7 +102,7 @@ const tr: typeof en = {
     off: 'Kapalı',
     topics: 'Neleri gönderelim?',
     topicsFootnote:
-      'E-postalar {{email}} adresine gider. Giriş kodları, davetler ve hesabınla ilgili bilgilendirmeler her zaman gönderilir.',
+      'E-postalar {{email}} adresine gider. Giriş kodlarını, davetleri, hesap bilgilendirmelerini ve favori etkinliklerindeki değişiklikleri her zaman göndeririz.',
   },
   topics: {
     notify_email: {

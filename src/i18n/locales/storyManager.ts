@@ -15,6 +15,7 @@ const en = {
   statuses: {
     current: 'Live',
     ended: 'Ended',
+    reported: 'Reported, under review',
     hidden: 'Hidden for review',
     removed: 'Removed by an editor',
   },
@@ -54,6 +55,7 @@ const tr: typeof en = {
   statuses: {
     current: 'Yayında',
     ended: 'Sona erdi',
+    reported: 'Şikâyet inceleniyor',
     hidden: 'İnceleme için gizlendi',
     removed: 'Editör kaldırdı',
   },

@@ -28,13 +28,6 @@ const en = {
     pinCount: '{{count}} of {{maxCount}}',
     addPin: 'Pin something',
     removePin: 'Unpin {{name}}',
-    types: {
-      event: 'Event',
-      campaign: 'Campaign',
-      venue: 'Venue',
-      place: 'Place',
-      guide: 'Guide',
-    },
     unavailable: 'No longer available',
     unavailableHint: 'Hidden from members',
     preview: 'See this week’s picks',
@@ -50,7 +43,8 @@ const en = {
 
 const tr: typeof en = {
   title: 'Haftanın seçkisi',
-  introduction: '{{city}} bu hafta neler sunuyor? İlgi alanlarına göre seçtik.',
+  introduction:
+    '{{city}} bu hafta dopdolu. İlgi alanlarına göre senin için seçtik.',
   sections: {
     pinned: 'Editörün seçtikleri',
     event: 'Evden çıkmaya değer',
@@ -78,13 +72,6 @@ const tr: typeof en = {
     pinCount: '{{count}} / {{maxCount}}',
     addPin: 'İçerik sabitle',
     removePin: 'Sabitlemeyi kaldır: {{name}}',
-    types: {
-      event: 'Etkinlik',
-      campaign: 'Kampanya',
-      venue: 'Mekân',
-      place: 'Gezilecek yer',
-      guide: 'Rehber',
-    },
     unavailable: 'Artık yayında değil',
     unavailableHint: 'Üyeler görmüyor',
     preview: 'Bu haftanın seçkisini gör',
@@ -92,7 +79,7 @@ const tr: typeof en = {
     emptyMessage:
       'En fazla {{maxCount}} etkinlik, kampanya, mekân, yer ya da rehber sabitleyebilirsin. İlki kapak olur.',
   },
-  writes: {savePins: 'Haftanın sabitlenenlerini kaydet'},
+  writes: {savePins: 'Haftanın seçkisini kaydet'},
   errors: {
     week_not_editable:
       'O hafta geride kaldı. Bu hafta ve gelecek hafta için sabitleyebilirsin.',

@@ -40,6 +40,7 @@ def test_new_event_notifies_followers(owner_client, events_url, business, member
     [
         ({"start_time": "21:00"}, ["event_moved"]),
         ({"venue_name": "Haller"}, ["event_moved"]),
+        ({"address": "Porsuk Bulvarı 12"}, ["event_moved"]),
         ({"description": "Kapılar 20.00'de."}, []),
     ],
 )
@@ -50,6 +51,32 @@ def test_only_a_move_notifies_favourites(
     run_commit_hooks()
 
     assert (response.status_code, list_notification_kinds(member)) == (200, expected_kinds)
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_period"),
+    [
+        ({"end_date": "2027-05-17", "end_time": "22:00"}, "17.05.2027 20:30 - 22:00"),
+        ({"end_date": "2027-05-18", "end_time": "01:00"}, "17.05.2027 20:30 - 01:00"),
+        ({"end_date": "2027-05-19"}, "17.05.2027 20:30 - 19.05.2027 23:00"),
+        ({"end_date": "2027-05-17", "start_time": None, "end_time": None}, "17.05.2027"),
+        (
+            {"end_date": "2027-05-19", "start_time": None, "end_time": None},
+            "17.05.2027 - 19.05.2027",
+        ),
+    ],
+)
+@pytest.mark.time_machine("2027-05-10T12:00:00+03:00")
+def test_move_notification_names_the_whole_period(
+    owner_client, event_url, member, run_commit_hooks, changes, expected_period
+):
+    owner_client.put(
+        event_url, build_event_body(base_version=1, start_date="2027-05-17", **changes)
+    )
+    run_commit_hooks()
+
+    body = member.notifications.get().message.body["en"]
+    assert body == f"Updated details: {expected_period}, Adalar Sahne"
 
 
 def test_cancelling_twice_notifies_once(owner_client, event_url, member, run_commit_hooks):

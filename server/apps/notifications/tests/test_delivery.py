@@ -110,3 +110,15 @@ def test_beat_delivers_a_broadcast_whose_task_was_never_published(member):
     deliver_broadcasts()
 
     assert Notification.objects.count() == 1
+
+
+def test_backlog_is_delivered_oldest_first(member, run_commit_hooks):
+    links = [f"/events/{number}" for number in range(8)]
+    for link in links:
+        content = replace(SERVICE_CONTENT, link=link)
+        broadcast_notification(list_audience=list_all_users, audience_arguments={}, content=content)
+
+    run_commit_hooks()
+
+    inbox = member.notifications.order_by("created_at")
+    assert [notification.message.link for notification in inbox] == links

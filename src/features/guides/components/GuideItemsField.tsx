@@ -17,8 +17,6 @@ import {createStyles} from '../../../theme/createStyles';
 import {contentVisuals} from '../../../theme/visuals';
 import {type GuideControl, MAX_ITEM_COUNT} from '../guideForm';
 
-const ITEM_TYPES = ['venue', 'place', 'event', 'campaign', 'guide'] as const;
-
 interface GuideItemsFieldProps {
   control: GuideControl;
   guideId: string;
@@ -88,7 +86,7 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
               <View style={styles.titles}>
                 <Text
                   variant="overline"
-                  color="accent">{`${index + 1} · ${t(`itemTypes.${type}`)}`}</Text>
+                  color="accent">{`${index + 1} · ${t(`common:targetTypes.${type}`)}`}</Text>
                 <Text variant="cardTitle">{name}</Text>
               </View>
               <IconButton
@@ -133,7 +131,6 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
       {isPickerOpen && (
         <TargetPicker
           title={t('items.add')}
-          types={ITEM_TYPES}
           excludedKey={getTargetKey('guide', guideId)}
           selectedKeys={selectedKeys}
           maxCount={MAX_ITEM_COUNT}

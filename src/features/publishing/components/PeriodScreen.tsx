@@ -1,7 +1,9 @@
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ListPeriod} from '../../../api/listUpdates';
+import type {CursorQueryResult} from '../../../api/useCursorQuery';
 import {Button} from '../../../components/Button';
+import {canAddRecords} from '../../../components/canAddRecords';
 import {Screen} from '../../../components/Screen';
 import {TabStrip} from '../../../components/TabStrip';
 
@@ -12,8 +14,8 @@ interface PeriodScreenProps {
   subtitle?: string;
   period: ListPeriod;
   onPeriodChange: (period: ListPeriod) => void;
-  /** Left out while the list is loading or refused. */
-  createAction?: {label: string; disabled?: boolean; onPress: () => void};
+  query: Pick<CursorQueryResult<unknown>, 'error' | 'isEnabled'>;
+  createAction: {label: string; disabled?: boolean; onPress: () => void};
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function PeriodScreen({
   subtitle,
   period,
   onPeriodChange,
+  query,
   createAction,
   children,
 }: PeriodScreenProps) {
@@ -42,7 +45,7 @@ export function PeriodScreen({
           onChange={onPeriodChange}
         />
       }
-      footer={createAction && <Button icon="plus" {...createAction} />}>
+      footer={canAddRecords(query) && <Button icon="plus" {...createAction} />}>
       <Fragment key={period}>{children}</Fragment>
     </Screen>
   );

@@ -6,6 +6,7 @@ import type {ManagedRowOptions} from '../../../components/ManagedList';
 import {MediaRow} from '../../../components/MediaRow';
 import {Text} from '../../../components/Text';
 import {contentVisuals} from '../../../theme/visuals';
+import {isModerated} from '../storyForm';
 
 interface StoryRowProps extends ManagedRowOptions {
   story: ManagedStory;
@@ -33,7 +34,7 @@ export function StoryRow({story, isCurrent, ...options}: StoryRowProps) {
               ? t('endsAt', {time: formatMoment(story.expires_at)})
               : t('postedAt', {time: formatMoment(story.created_at)})}
           </Text>
-          <StatusBadge status={story.status} isCurrent={isCurrent} />
+          <StatusBadge story={story} isCurrent={isCurrent} />
         </>
       }
     />
@@ -41,14 +42,15 @@ export function StoryRow({story, isCurrent, ...options}: StoryRowProps) {
 }
 
 function StatusBadge({
-  status,
+  story,
   isCurrent,
-}: {
-  status: ManagedStory['status'];
-  isCurrent: boolean;
-}) {
+}: Pick<StoryRowProps, 'story' | 'isCurrent'>) {
   const {t} = useTranslation('storyManager');
-  if (status === 'hidden' || status === 'removed') {
+  if (isModerated(story)) {
+    const status =
+      story.status === 'hidden' || story.status === 'removed'
+        ? story.status
+        : 'reported';
     return (
       <Badge
         label={t(`statuses.${status}`)}

@@ -6,10 +6,8 @@ import {
   useChoosePrimaryStampProgram,
   useSetStampProgramStatus,
 } from '../../../api/stampPrograms';
-import {BottomSheet} from '../../../components/BottomSheet';
+import {ActionSheet, type SheetAction} from '../../../components/ActionSheet';
 import {useConfirm} from '../../../components/ConfirmDialog';
-import {ListGroup} from '../../../components/ListGroup';
-import {ListRow} from '../../../components/ListRow';
 import {isAtProgramLimit} from '../programLimit';
 
 interface ProgramActionsSheetProps {
@@ -37,13 +35,6 @@ export function ProgramActionsSheet({
     status === 'active' &&
     !program.is_primary;
 
-  function closeAndRun(action: () => unknown) {
-    return () => {
-      onClose();
-      action();
-    };
-  }
-
   async function archiveProgram() {
     const isConfirmed = await confirm({
       title: t('archive.title', {name}),
@@ -57,64 +48,55 @@ export function ProgramActionsSheet({
     }
   }
 
+  const actions: SheetAction[] = [
+    {
+      icon: 'pencil-outline',
+      title: t('common:actions.edit'),
+      onPress: () =>
+        navigation.navigate('StampProgramEditor', {businessId, programId: id}),
+    },
+    status === 'active'
+      ? {
+          icon: 'pause',
+          title: t('actions.pause'),
+          subtitle: t('actions.pauseHint'),
+          onPress: () => setStatus({businessId, id, name, status: 'paused'}),
+        }
+      : {
+          icon: 'play',
+          title: t('actions.resume'),
+          subtitle: t(
+            isAtLimit ? 'actions.resumeBlocked' : 'actions.resumeHint',
+          ),
+          disabled: isAtLimit,
+          onPress: () => setStatus({businessId, id, name, status: 'active'}),
+        },
+  ];
+  if (list.is_owner && (isTakeOver || isPrimaryChoice)) {
+    actions.push({
+      icon: 'star-outline',
+      title: t('actions.makePrimary'),
+      subtitle: t(
+        isTakeOver ? 'actions.takeOverHint' : 'actions.makePrimaryHint',
+      ),
+      onPress: () => choosePrimary({businessId, id, name}),
+    });
+  }
+  if (status !== 'archived') {
+    actions.push({
+      icon: 'archive-outline',
+      title: t('actions.archive'),
+      isDestructive: true,
+      onPress: archiveProgram,
+    });
+  }
+
   return (
-    <BottomSheet
-      isVisible
+    <ActionSheet
       title={name}
       subtitle={program.reward}
-      onClose={onClose}>
-      <ListGroup>
-        <ListRow
-          icon="pencil-outline"
-          title={t('common:actions.edit')}
-          onPress={closeAndRun(() =>
-            navigation.navigate('StampProgramEditor', {
-              businessId,
-              programId: id,
-            }),
-          )}
-        />
-        {status === 'active' ? (
-          <ListRow
-            icon="pause"
-            title={t('actions.pause')}
-            subtitle={t('actions.pauseHint')}
-            onPress={closeAndRun(() =>
-              setStatus({businessId, id, name, status: 'paused'}),
-            )}
-          />
-        ) : (
-          <ListRow
-            icon="play"
-            title={t('actions.resume')}
-            subtitle={t(
-              isAtLimit ? 'actions.resumeBlocked' : 'actions.resumeHint',
-            )}
-            disabled={isAtLimit}
-            onPress={closeAndRun(() =>
-              setStatus({businessId, id, name, status: 'active'}),
-            )}
-          />
-        )}
-        {list.is_owner && (isTakeOver || isPrimaryChoice) && (
-          <ListRow
-            icon="star-outline"
-            title={t('actions.makePrimary')}
-            subtitle={t(
-              isTakeOver ? 'actions.takeOverHint' : 'actions.makePrimaryHint',
-            )}
-            onPress={closeAndRun(() => choosePrimary({businessId, id, name}))}
-          />
-        )}
-        {status !== 'archived' && (
-          <ListRow
-            icon="archive-outline"
-            title={t('actions.archive')}
-            isDestructive
-            onPress={closeAndRun(archiveProgram)}
-          />
-        )}
-      </ListGroup>
-    </BottomSheet>
+      actions={actions}
+      onClose={onClose}
+    />
   );
 }

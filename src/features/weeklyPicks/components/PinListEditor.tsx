@@ -16,8 +16,6 @@ import {TargetPicker} from '../../../components/TargetPicker';
 import {useWeekFormatter} from '../useWeekFormatter';
 import {PinRow} from './PinRow';
 
-const PIN_TYPES = ['event', 'campaign', 'venue', 'place', 'guide'] as const;
-
 function getPinKey(pin: Pin): string {
   return getTargetKey(pin.target_type, pin.target_id);
 }
@@ -95,7 +93,6 @@ export function PinListEditor({pinList}: {pinList: PinList}) {
       {isPickerOpen && (
         <TargetPicker
           title={t('admin.addPin')}
-          types={PIN_TYPES}
           selectedKeys={pins.map(getPinKey)}
           maxCount={MAX_PIN_COUNT}
           onToggle={toggleTarget}

@@ -17,7 +17,7 @@ interface PinRowProps {
 }
 
 export function PinRow({pin, title, onRemove}: PinRowProps) {
-  const {t} = useTranslation('weeklyPicks');
+  const {t} = useTranslation(['weeklyPicks', 'common']);
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -30,7 +30,7 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {pin.target
-            ? t(`admin.types.${pin.target_type}`)
+            ? t(`common:targetTypes.${pin.target_type}`)
             : t('admin.unavailableHint')}
         </Text>
       </View>
