@@ -31,7 +31,7 @@ WORD_PREFIXES_BY_INTEREST: dict[Interest, tuple[str, ...]] = {
     Interest.BREAKFAST: ("kahvalti", "brunch"),
     Interest.WORLD_FOOD: ("pizza", "burger", "sushi", "susi", "ramen", "italyan", "meksika"),
     Interest.BOOKS: ("kitap", "kitab", "sahaf"),
-    Interest.MUSIC: ("muzik", "konser", "plakci", "akustik"),
+    Interest.MUSIC: ("muzik", "plakci", "akustik"),
     Interest.FAMILY: ("cocuk",),
 }
 

@@ -16,7 +16,9 @@ def test_folding_removes_turkish_letters_and_case(text, expected):
     "names", [["Cam", "Çay", "Dere"], ["Irmak", "İnci"], ["Ada", "Ada Kafe", "Adalar"]]
 )
 def test_sort_key_follows_the_turkish_alphabet(names):
-    assert sorted(names[::-1], key=get_sort_key) == names
+    reversed_names = names[::-1]
+
+    assert sorted(reversed_names, key=get_sort_key) == names
 
 
 def test_typed_code_is_read_in_any_case_and_with_lookalike_letters():
