@@ -24,7 +24,7 @@ defineScene('contest', async ({openApp, selectText, capture}) => {
     .getByRole('button', {name: selectText('Continue', 'Devam')})
     .click();
   await page
-    .getByRole('button', {name: selectText('Send my', 'Cevaplarımı')})
+    .getByRole('button', {name: selectText('Send my', 'Gönder')})
     .click();
   await page.getByTestId('voucher-code').waitFor();
   await capture('won');
@@ -35,7 +35,7 @@ defineScene(
   async ({openApp, server, selectText, capture}) => {
     const app = await openApp({path: '/contest', account: 'member'});
     const submitButton = app.page.getByRole('button', {
-      name: selectText('Send my', 'Cevaplarımı'),
+      name: selectText('Send my', 'Gönder'),
     });
     await answerQuiz(app.page, CORRECT_ANSWERS);
     await app.goOffline();

@@ -116,7 +116,7 @@ const tr: typeof en = {
     lastStep: 'Son adım',
     reviewTitle: 'Cevaplarına son kez bak',
     reviewDescription: 'Tek gönderme hakkın var. Değiştirmek istediğine dokun.',
-    submit: 'Cevaplarımı gönder',
+    submit: 'Gönder',
     chooseAnswer: 'Devam etmek için bir cevap seç.',
     backToContest: 'Yarışmaya dön',
     closedTitle: 'Cevapların kaydedilmedi',

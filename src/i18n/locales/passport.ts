@@ -17,7 +17,7 @@ const en = {
       'Your code needs a connection once. After that it also works offline.',
   },
   stampAdded: 'Stamp added at {{venue}}',
-  cardFilled: 'Your card at {{venue}} is full. Your reward is ready!',
+  cardFilled: 'Your card at {{venue}} is full.',
   rewards: {
     ready: '{{venue}} · ready',
     pending: '{{venue}} · not valid yet',
@@ -74,7 +74,7 @@ const tr: typeof en = {
       'Kodun için bir kez internete bağlanman gerekiyor. Sonrasında çevrimdışı da çalışır.',
   },
   stampAdded: '{{venue}} kartına damga eklendi',
-  cardFilled: '{{venue}} kartın doldu. Ödülün hazır!',
+  cardFilled: '{{venue}} kartın doldu!',
   rewards: {
     ready: '{{venue}} · hazır',
     pending: '{{venue}} · henüz geçerli değil',

@@ -4,7 +4,7 @@ const en = {
   remaining_one: '{{count}} more stamp: {{reward}}',
   remaining_other: '{{count}} more stamps: {{reward}}',
   notStarted: 'Collect {{count}} stamps: {{reward}}',
-  ready: 'Your reward is ready: {{reward}}',
+  ready: 'Ready: {{reward}}',
   status: {active: 'Active', paused: 'Paused', archived: 'Ended'},
   voucher: {
     source: {stamp_card: 'Stamp reward', contest: 'Contest reward'},
@@ -30,7 +30,7 @@ const tr: typeof en = {
   remaining_one: '{{count}} damga kaldı: {{reward}}',
   remaining_other: '{{count}} damga kaldı: {{reward}}',
   notStarted: '{{count}} damga topla: {{reward}}',
-  ready: 'Ödülün hazır: {{reward}}',
+  ready: 'Hazır: {{reward}}',
   status: {active: 'Yayında', paused: 'Duraklatıldı', archived: 'Sona erdi'},
   voucher: {
     source: {stamp_card: 'Damga ödülü', contest: 'Yarışma ödülü'},
