@@ -15,7 +15,6 @@ import {useCursorQuery} from './useCursorQuery';
 
 export type ManagedGuide = Schemas['ManagedGuide'];
 export type ManagedGuideSummary = Schemas['ManagedGuideSummary'];
-export type ManagedGuideEntry = Schemas['ManagedGuideEntry'];
 
 const adminGuideKeys = {
   all: ['adminGuides'] as const,

@@ -6,7 +6,6 @@ import {api, type RequestBody, type Schemas} from './client';
 import {stampProgramKeys} from './stampPrograms';
 
 export type CashierSession = Schemas['CashierSession'];
-export type CashierProgram = Schemas['CashierProgram'];
 export type StampReceipt = Schemas['StampReceipt'];
 export type ScannedVoucher = Schemas['ScannedVoucher'];
 

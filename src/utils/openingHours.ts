@@ -70,11 +70,6 @@ export function getOpenStatus(
   };
 }
 
-export function isOpenAt(hours: OpeningHours, clock: WallClock): boolean {
-  const {state} = getOpenStatus(hours, clock);
-  return state === 'open' || state === 'closingSoon';
-}
-
 /** Returns 0 for a Sunday. `date` is `yyyy-MM-dd`, which parses as UTC. */
 export function getDayOfWeek(date: string): number {
   return new Date(date).getUTCDay();

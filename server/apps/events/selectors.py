@@ -54,11 +54,6 @@ def get_events_between(
     return events.filter(type=event_type) if event_type else events
 
 
-def get_this_week_events() -> QuerySet[Event]:
-    today = get_city_today()
-    return get_events_between(today, today + timedelta(days=6))
-
-
 def get_event_days(start_date: date, end_date: date, event_type: str | None = None) -> list[date]:
     """Return the dates in the range, from today on, that at least one event overlaps."""
     start_date = max(start_date, get_city_today())

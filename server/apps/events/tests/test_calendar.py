@@ -7,7 +7,6 @@ from django.core.cache import cache
 
 from apps.businesses.models import BusinessStatus
 from apps.events.periods import build_period
-from apps.events.selectors import get_this_week_events
 from apps.events.tests.factories import EventFactory
 
 AUGUST = {"start_date": "2027-08-01", "end_date": "2027-08-31"}
@@ -56,12 +55,6 @@ def test_event_is_listed_on_a_day_in_its_middle(guest_client):
     ids = list_event_ids(guest_client, start_date="2027-08-15", end_date="2027-08-15")
 
     assert ids == [event.id]
-
-
-def test_this_week_is_today_and_the_next_six_days():
-    events = [create_august_event(day, day) for day in (9, 10, 16, 17)]
-
-    assert set(get_this_week_events()) == set(events[1:3])
 
 
 def test_list_filters_by_type(guest_client):
