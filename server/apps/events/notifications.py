@@ -14,7 +14,7 @@ from apps.notifications.services import broadcast_notification
 NEW_TITLE = LocalizedText(tr="Yeni etkinlik: {title}", en="New event: {title}")
 MOVED_TITLE = LocalizedText(tr="Etkinlikte değişiklik: {title}", en="Event changed: {title}")
 CANCELLED_TITLE = LocalizedText(tr="İptal edildi: {title}", en="Cancelled: {title}")
-NEW_BODY = LocalizedText(tr="{business} düzenliyor · {schedule}", en="By {business} · {schedule}")
+NEW_BODY = LocalizedText(tr="{business} düzenliyor · {period}", en="By {business} · {period}")
 MOVED_BODY = LocalizedText(tr="Güncel zaman ve yer: {schedule}", en="Updated details: {schedule}")
 CANCELLED_BODY = LocalizedText(
     tr="Favorilerindeki bu etkinlik yapılmayacak: {schedule}",
@@ -27,7 +27,7 @@ def announce_event(event: Event, business: Business) -> None:
         business=business,
         kind="event",
         title=NEW_TITLE.format(title=event.title),
-        body=NEW_BODY.format(business=business.name, schedule=_format_schedule(event)),
+        body=NEW_BODY.format(business=business.name, period=_format_period(event)),
         link=f"/events/{event.id}",
         photo_id=event.photo_id,
     )

@@ -26,8 +26,8 @@ SENDING_HOURS = range(10, 21)
 
 TITLE = LocalizedText(tr="{city} için haftanın seçkisi", en="This week's picks in {city}")
 BODY = LocalizedText(
-    tr="{headlines}. İlgi alanlarına göre seçtiklerimiz Damga'da.",
-    en="{headlines}. The picks for your interests are in Damga.",
+    tr="{headlines}. Senin için seçtiklerimize göz at.",
+    en="{headlines}. See what else we picked for you.",
 )
 
 TargetKeys = tuple[tuple[str, str], ...]

@@ -7,6 +7,12 @@ const en = {
   reposted: 'Edited or posted again',
   hiddenStory: 'Hidden until you decide',
   removeTitles: {review: 'Remove this review', story: 'Remove this story'},
+  commonReasons: {
+    spam: 'Contains advertising',
+    offensive: 'Contains insults',
+    misleading: 'Misleads readers',
+    privacy: 'Shares personal data',
+  },
   reasonHint: 'Its author reads this, so name the rule that it broke.',
   decided: {
     review: {keep: 'Review kept', remove: 'Review removed'},
@@ -15,7 +21,7 @@ const en = {
   empty: {
     reviews: 'No reported reviews',
     stories: 'No reported stories',
-    message: 'What members report waits here for your decision.',
+    message: 'When a member reports something, it waits here for you.',
   },
   writes: {
     review: {
@@ -38,6 +44,12 @@ const tr: typeof en = {
   reposted: 'Düzenlendi ya da yeniden yazıldı',
   hiddenStory: 'Sen karar verene kadar gizli',
   removeTitles: {review: 'Yorumu kaldır', story: 'Hikâyeyi kaldır'},
+  commonReasons: {
+    spam: 'Reklam içeriyor',
+    offensive: 'Hakaret içeriyor',
+    misleading: 'Yanıltıcı bilgi var',
+    privacy: 'Kişisel bilgi içeriyor',
+  },
   reasonHint: 'Paylaşan kişi bunu okuyacak, hangi kurala uymadığını yaz.',
   decided: {
     review: {keep: 'Yorum yayında kalıyor', remove: 'Yorum kaldırıldı'},
@@ -46,7 +58,7 @@ const tr: typeof en = {
   empty: {
     reviews: 'Şikâyet edilen yorum yok',
     stories: 'Şikâyet edilen hikâye yok',
-    message: 'Üyelerin şikâyet ettikleri burada kararını bekler.',
+    message: 'Yeni bir şikâyet gelince burada göreceksin.',
   },
   writes: {
     review: {

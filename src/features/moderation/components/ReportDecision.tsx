@@ -9,6 +9,8 @@ import {ReasonSheet} from '../../../components/ReasonSheet';
 import {useToast} from '../../../components/Toast';
 import {createStyles} from '../../../theme/createStyles';
 
+const COMMON_REASONS = ['spam', 'offensive', 'misleading', 'privacy'] as const;
+
 interface ReportDecisionProps {
   contentType: 'review' | 'story';
   /** The venue or place that the content belongs to. */
@@ -76,6 +78,7 @@ export function ReportDecision({
           title={t(`removeTitles.${contentType}`)}
           subtitle={name}
           hint={t('reasonHint')}
+          suggestions={COMMON_REASONS.map(name => t(`commonReasons.${name}`))}
           submitLabel={t('remove')}
           onSubmit={reason => applyDecision('remove', reason)}
           onClose={() => setIsRemoving(false)}

@@ -24,7 +24,7 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
   return (
     <Pressable
       onPress={onPress}
-      style={[styles.row, !entry.is_read && styles.unreadRow]}>
+      style={[styles.row, entry.is_read && styles.readRow]}>
       <IconTile {...getKindAppearance(entry.kind)} size={40} isRound />
       <View style={styles.texts}>
         <Text weight={entry.is_read ? 'semibold' : 'bold'}>{entry.title}</Text>
@@ -55,14 +55,14 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing, tones}) => ({
+const useStyles = createStyles(({colors, radii, spacing}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.md,
   },
-  unreadRow: {backgroundColor: tones.accent.background},
+  readRow: {backgroundColor: colors.background},
   texts: {flex: 1, gap: 2},
   status: {flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2},
   unreadDot: {
