@@ -65,7 +65,10 @@ test('a campaign is queued from a list that never loaded', async ({
   await getButton(page, 'New campaign').click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Salep haftası');
   await getButton(page, 'Publish').click();
-  await page.getByText('Saved on this phone. We’ll send it').waitFor();
+  await page
+    .getByText('1 change is waiting to be sent')
+    .filter({visible: true})
+    .waitFor();
 
   await app.goOnline();
 

@@ -5,7 +5,6 @@ import type {CursorQueryResult} from '../api/useCursorQuery';
 import {useAppSelector} from '../store/hooks';
 import {createStyles} from '../theme/createStyles';
 import {ActionSheet, type SheetAction} from './ActionSheet';
-import {Banner} from './Banner';
 import {CursorList} from './CursorList';
 import {FailedWritesBanner} from './FailedWritesBanner';
 import {IconButton} from './IconButton';
@@ -42,16 +41,12 @@ export function ManagedList<Item extends {id: string}>({
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedItem = query.data?.find(({id}) => id === selectedId);
   const writes = useAppSelector(state => state.writeQueue.writes);
-  const pendingWrites = writes.filter(({status}) => status === 'pending');
-  // Without data there is no row that could show an unsent record.
-  const hasUnlistedWrite =
-    !query.data &&
-    pendingWrites.some(({type}) => type.startsWith(writeTypePrefix));
 
   function renderItem(item: Item) {
     const openActions = () => setSelectedId(item.id);
-    const isUnsent = pendingWrites.some(({resourceKey}) =>
-      resourceKey.endsWith(`:${item.id}`),
+    const isUnsent = writes.some(
+      ({status, resourceKey}) =>
+        status === 'pending' && resourceKey.endsWith(`:${item.id}`),
     );
     return renderRow(item, {
       onPress: openActions,
@@ -80,13 +75,6 @@ export function ManagedList<Item extends {id: string}>({
         header={
           <View style={styles.notices}>
             <FailedWritesBanner typePrefix={writeTypePrefix} />
-            {hasUnlistedWrite && (
-              <Banner
-                tone="neutral"
-                icon="cloud-upload-outline"
-                message={t('savedOnPhone')}
-              />
-            )}
             {notices}
           </View>
         }
