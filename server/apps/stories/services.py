@@ -57,7 +57,7 @@ def create_story(
 
 @transaction.atomic
 def update_story_caption(*, story: Story, caption: str) -> Story:
-    """An edited story loses its approval. One that awaits a decision cannot be edited."""
+    """An edit clears the approval and the decided reports. A queued story cannot be edited."""
     story = Story.objects.select_for_update().get(id=story.id)
     if story.needs_moderation or story.status == StoryStatus.REMOVED:
         raise ApiError(409, "story_moderated", f"Story {story.id} is reported or removed.")
@@ -65,6 +65,7 @@ def update_story_caption(*, story: Story, caption: str) -> Story:
         story.caption = caption
         story.status = StoryStatus.VISIBLE
         story.save(update_fields=["caption", "status"])
+        story.reports.all().delete()
         mark_story_changed(story)
     return story
 

@@ -169,9 +169,14 @@ def test_photo_of_another_business_is_refused(owner_client, events_url):
     assert response.json()["code"] == "upload_not_found"
 
 
-def test_city_event_is_searchable_until_cancelled(editor_client):
+def test_city_event_is_searchable(editor_client):
     event_id = editor_client.post("/api/v1/admin/events", build_event_body()).json()["id"]
+
     assert search_ids("konser", "event") == [event_id]
+
+
+def test_cancelled_event_is_not_searchable(editor_client):
+    event_id = editor_client.post("/api/v1/admin/events", build_event_body()).json()["id"]
 
     editor_client.post(f"/api/v1/admin/events/{event_id}/cancel")
 

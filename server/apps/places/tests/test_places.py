@@ -1,3 +1,4 @@
+from apps.audit.models import Decision
 from apps.places.tests.factories import PlaceFactory, build_place_body
 from apps.uploads.tests.factories import UploadFactory
 from tests.search import search_ids
@@ -42,9 +43,14 @@ def test_rating_is_not_writable(editor_client):
     assert editor_client.get(f"/api/v1/places/{place.id}").json()["rating_average"] == 3
 
 
-def test_place_is_searchable_until_deleted(editor_client):
+def test_new_place_is_searchable(editor_client):
     place_id = editor_client.post("/api/v1/admin/places", build_place_body()).json()["id"]
+
     assert search_ids("sazova", "place") == [place_id]
+
+
+def test_deleted_place_is_not_searchable(editor_client):
+    place_id = editor_client.post("/api/v1/admin/places", build_place_body()).json()["id"]
 
     editor_client.delete(f"/api/v1/admin/places/{place_id}")
 
@@ -56,3 +62,12 @@ def test_list_costs_one_query(guest_client, django_assert_num_queries):
 
     with django_assert_num_queries(1):
         list_place_names(guest_client)
+
+
+def test_deletion_is_logged_with_the_name_of_the_place(editor, editor_client):
+    place = PlaceFactory(name="Kentpark")
+
+    editor_client.delete(f"/api/v1/admin/places/{place.id}")
+
+    decision = Decision.objects.values_list("editor", "action", "subject_label").get()
+    assert decision == (editor.id, "place_deleted", "Kentpark")

@@ -3,6 +3,7 @@ import pytest
 from apps.accounts.tests.factories import UserFactory
 from apps.audit.models import Decision
 from apps.stories.moderation import HIDING_REPORT_COUNT, report_story
+from apps.stories.services import update_story_caption
 from apps.stories.tests.factories import StoryFactory
 
 
@@ -65,6 +66,18 @@ def test_kept_story_is_not_hidden_again(story, editor_client, guest_client):
     send_decision(editor_client, story, "keep")
 
     hide_story(story)
+
+    assert is_story_visible(guest_client)
+
+
+def test_decided_reports_do_not_count_against_an_edited_story(
+    story, editor_client, member_client, guest_client
+):
+    hide_story(story)
+    send_decision(editor_client, story, "keep")
+    update_story_caption(story=story, caption="Yeni")
+
+    send_report(member_client, story)
 
     assert is_story_visible(guest_client)
 
