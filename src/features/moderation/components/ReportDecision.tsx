@@ -78,7 +78,7 @@ export function ReportDecision({
           title={t(`removeTitles.${contentType}`)}
           subtitle={name}
           hint={t('reasonHint')}
-          suggestions={COMMON_REASONS.map(name => t(`commonReasons.${name}`))}
+          suggestions={COMMON_REASONS.map(key => t(`commonReasons.${key}`))}
           submitLabel={t('remove')}
           onSubmit={reason => applyDecision('remove', reason)}
           onClose={() => setIsRemoving(false)}
