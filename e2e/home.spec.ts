@@ -9,28 +9,32 @@ async function countFavourites(api) {
   return (await api.get('/me/favourite-keys')).keys.length;
 }
 
-test('swiping right favourites a card, and undo takes it back', async ({
-  openApp,
-  server,
-}) => {
+test('swiping right favourites a card', async ({openApp, server}) => {
   const api = await server.signIn(NEW_MEMBER);
   const {page} = await openApp({account: NEW_MEMBER, isMotionReduced: false});
-  const skipButton = page.getByRole('button', {name: /^Skip /});
-  const firstLabel = await skipButton.getAttribute('aria-label');
 
   await dragCard(page, 150);
   await page.mouse.up();
 
   await expect(page.getByText('2 of 10')).toBeVisible();
   await expect.poll(() => countFavourites(api)).toBe(1);
+});
+
+test('undo takes back a favourited card', async ({openApp, server}) => {
+  const api = await server.signIn(NEW_MEMBER);
+  const {page} = await openApp({account: NEW_MEMBER});
+  const heartButton = page.getByRole('button', {name: /to favourites$/});
+  const firstLabel = await heartButton.getAttribute('aria-label');
+  await heartButton.click();
+  await expect.poll(() => countFavourites(api)).toBe(1);
 
   await page.getByRole('button', {name: 'Undo'}).click();
 
-  await expect(skipButton).toHaveAttribute('aria-label', firstLabel!);
+  await expect(heartButton).toHaveAttribute('aria-label', firstLabel!);
   await expect.poll(() => countFavourites(api)).toBe(0);
 });
 
-test('swiping left skips a card, and the position survives a restart', async ({
+test('a card that was swiped left stays skipped after a restart', async ({
   openApp,
 }) => {
   const app = await openApp();

@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {addParkAtKentpark} from './support/places';
 
-test('a pin opens its card, and Directions hands off to the maps app', async ({
+test('Directions on a pin’s card hands off to the maps app', async ({
   openApp,
 }) => {
   const app = await openApp({path: '/nearby'});

@@ -16,6 +16,8 @@ defineScene('nearby', async ({openApp, selectText, capture}) => {
   await page
     .getByRole('checkbox', {name: selectText('Cafés', 'Kafeler')})
     .click();
+  await page.getByRole('button', {name: /^Liste? · 2$/}).waitFor();
+  await page.getByTestId('map').getByRole('button', {name: /^2 /}).click();
   await page
     .getByTestId('map')
     .getByRole('button', {name: 'Köprübaşı Kahve'})

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {BackButton} from './BackButton';
 import {Text} from './Text';
+
+/** A narrower screen gets a smaller title, which keeps the actions beside it. */
+const MIN_FULL_TITLE_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,67 +26,77 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps) {
   const styles = useStyles();
-  const isLarge = variant === 'large';
+  const {width} = useWindowDimensions();
+  const actionRow = actions ? (
+    <View style={styles.actions}>{actions}</View>
+  ) : null;
 
-  return (
-    <View style={[styles.header, isLarge && styles.largeHeader]}>
-      {!isLarge && <BackButton onPress={onBack} />}
-      {isLarge ? (
-        <View style={styles.largeTitles}>
-          {Boolean(subtitle) && (
-            <Text
-              variant="overline"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          )}
-          <Text role="heading" variant="screenTitle">
-            {title}
+  if (variant === 'large') {
+    return (
+      <View style={styles.header}>
+        {Boolean(subtitle) && (
+          <Text
+            variant="overline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {subtitle}
           </Text>
-        </View>
-      ) : (
-        <View style={styles.titles}>
+        )}
+        <View style={styles.largeRow}>
           <Text
             role="heading"
-            variant="section"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+            variant={
+              width < MIN_FULL_TITLE_WIDTH ? 'detailTitle' : 'screenTitle'
+            }
+            style={styles.largeTitle}>
             {title}
           </Text>
-          {Boolean(subtitle) && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </Text>
-          )}
+          {actionRow}
         </View>
-      )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.header, styles.compactRow]}>
+      <BackButton onPress={onBack} />
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actionRow}
     </View>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  compactRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   // Wide actions move below the title instead of breaking it in mid-word.
-  largeHeader: {
+  largeRow: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.xs,
   },
   titles: {flex: 1},
-  largeTitles: {flexGrow: 1, flexShrink: 1},
+  largeTitle: {flexGrow: 1, flexShrink: 1},
   actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 }));

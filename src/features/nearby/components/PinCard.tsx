@@ -84,7 +84,6 @@ export function PinCard({pin, listedTarget, position}: PinCardProps) {
         ) : (
           <Button
             variant="secondary"
-            icon="information-outline"
             label={t('card.details')}
             onPress={() => openTarget(target.type, pin.id)}
             style={styles.action}
