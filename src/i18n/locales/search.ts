@@ -66,7 +66,7 @@ const tr: typeof en = {
     needsLocation: 'Uzaklığa göre sıralamak için konumunu aç.',
     allergenExplanation:
       'Seçtiklerini içeren ürünleri gizleriz. Seçimlerin yalnızca bu telefonda saklanır.',
-    excluded: 'İçermeyenler: {{names}}',
+    excluded: '{{names}} içermeyenler',
     allergenNotice:
       'Bilgiler işletmelere ait; alerjeni belirtilmeyen ürünleri göstermiyoruz. Sipariş verirken alerjini mutlaka söyle.',
   },

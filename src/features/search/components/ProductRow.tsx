@@ -36,7 +36,7 @@ export function ProductRow({product, position, onPress}: ProductRowProps) {
               {name}
               {size_label !== '' && (
                 <Text variant="caption" color="textSecondary">
-                  {` · ${size_label}`}
+                  {` ${size_label}`}
                 </Text>
               )}
             </Text>

@@ -20,7 +20,7 @@ import {
   placeKindVisuals,
 } from '../../../theme/visuals';
 
-const MIN_SUGGESTION_WIDTH = 140;
+const MIN_SUGGESTION_WIDTH = 130;
 
 /** Their labels are words that the server indexes for these categories in both languages. */
 const SUGGESTIONS = [
