@@ -59,7 +59,7 @@ test('a guide stays readable without a map', async ({openApp}) => {
 test('a campaign is shared by its public link', async ({openApp}) => {
   const app = await openApp({path: '/campaigns'});
   await app.page
-    .getByRole('button', {name: 'İkinci dilim yarı fiyatına'})
+    .getByRole('button', {name: /^İkinci dilim yarı fiyatına/})
     .click();
 
   await app.page.getByRole('button', {name: 'Share'}).click();

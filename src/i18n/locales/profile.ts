@@ -13,7 +13,7 @@ const en = {
   failedCount: '{{count}} not sent',
   business: {
     title: 'For businesses',
-    register: 'Add your business',
+    register: 'Register your business',
     registerHint: 'QR menu, stamp cards and campaigns. No commission.',
     loadFailed: 'Your businesses didn’t load',
   },
