@@ -44,7 +44,7 @@ defineScene('passport', async ({openApp, server, selectText, capture}) => {
 
   await app.openLink('/passport/history');
   await page
-    .getByRole('button', {name: /Bir kahve bizden/})
+    .getByRole('button', {name: /Bir dilim yaş pasta/})
     .first()
     .waitFor();
   await capture('history');

@@ -24,7 +24,7 @@ defineScene('stamp-programs', async ({openApp, selectText, capture}) => {
   await capture('list');
 
   await getButton('Stamp history', 'Damga geçmişi').click();
-  await page.getByText('Kahve kartı · Efe Karaca').first().waitFor();
+  await page.getByText('· Kahve kartı').first().waitFor();
   await capture('history');
 });
 

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../api/account';
+import {useMemberCredential} from '../../api/memberCredential';
 import {type Passport, usePassport} from '../../api/passport';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -32,6 +33,7 @@ function MemberPassport({onOpenHistory}: {onOpenHistory: () => void}) {
   const {t} = useTranslation('passport');
   const isVisible = useIsFocused();
   const account = useAccount().data;
+  const hasCode = useMemberCredential().data !== undefined;
   const passportQuery = usePassport({isVisible});
   useStampFeedback(passportQuery.data?.cards, isVisible);
   useKeepAwake();
@@ -49,7 +51,7 @@ function MemberPassport({onOpenHistory}: {onOpenHistory: () => void}) {
         />
       }
       onRefresh={passportQuery.refetch}>
-      <OfflineBanner message={t('offline')} />
+      {hasCode && <OfflineBanner message={t('offline')} />}
       <MemberCodeCard isVisible={isVisible} />
       <QueryBoundary
         query={passportQuery}

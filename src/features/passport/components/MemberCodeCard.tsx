@@ -122,6 +122,7 @@ function RotatingCode({credential, isVisible}: RotatingCodeProps) {
         variant="section"
         color="onImage"
         align="center"
+        maxFontSizeMultiplier={1.4}
         style={styles.code}>
         {formatLoyaltyCode(code)}
       </Text>
