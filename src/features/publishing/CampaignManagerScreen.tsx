@@ -1,14 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBusinessName, useConsoleSummary} from '../../api/businesses';
-import type {ListPeriod} from '../../api/listUpdates';
 import {
   type ManagedCampaign,
   useEndCampaign,
   useManagedCampaigns,
 } from '../../api/managedCampaigns';
-import type {SheetAction} from '../../components/ActionSheet';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {ManagedList} from '../../components/ManagedList';
@@ -16,6 +13,7 @@ import {CampaignLimitNotice} from './components/CampaignLimitNotice';
 import {ManagedCampaignRow} from './components/ManagedCampaignRow';
 import {PeriodScreen} from './components/PeriodScreen';
 import {UnlistedNotice} from './components/UnlistedNotice';
+import {usePeriodList} from './usePeriodList';
 
 export function CampaignManagerScreen({
   route,
@@ -25,19 +23,14 @@ export function CampaignManagerScreen({
   const {businessId} = route.params;
   const confirm = useConfirm();
   const endCampaign = useEndCampaign();
-  const [period, setPeriod] = useState<ListPeriod>('current');
+  const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
+    navigation.navigate('CampaignEditor', {businessId, ...source}),
+  );
   const query = useManagedCampaigns(businessId, period);
   const currentCampaigns = useManagedCampaigns(businessId, 'current').data;
   const limit =
     useConsoleSummary(businessId, useIsFocused()).data?.campaign_limit ?? null;
   const isAtLimit = limit !== null && (currentCampaigns?.length ?? 0) >= limit;
-
-  function openEditor(
-    source?: {editId: string} | {copyId: string; period: ListPeriod},
-  ) {
-    setPeriod('current');
-    navigation.navigate('CampaignEditor', {businessId, ...source});
-  }
 
   async function confirmEnd(campaign: ManagedCampaign) {
     const isConfirmed = await confirm({
@@ -51,31 +44,20 @@ export function CampaignManagerScreen({
     }
   }
 
-  function getActions(campaign: ManagedCampaign): SheetAction[] {
-    const duplicateAction: SheetAction = {
-      icon: 'content-copy',
-      title: t('managedList:duplicate'),
-      subtitle: isAtLimit ? t('limit.title', {limit}) : t('duplicateHint'),
-      disabled: isAtLimit,
-      onPress: () => openEditor({copyId: campaign.id, period}),
-    };
-    if (period === 'past') {
-      return [duplicateAction];
-    }
-    return [
-      {
-        icon: 'pencil-outline',
-        title: t('common:actions.edit'),
-        onPress: () => openEditor({editId: campaign.id}),
+  function getActions(campaign: ManagedCampaign) {
+    return buildActions(campaign.id, {
+      edit: {title: t('common:actions.edit')},
+      duplicate: {
+        title: t('managedList:duplicate'),
+        subtitle: isAtLimit ? t('limit.title', {limit}) : t('duplicateHint'),
+        disabled: isAtLimit,
       },
-      duplicateAction,
-      {
+      end: {
         icon: 'stop-circle-outline',
         title: t('end.action'),
-        isDestructive: true,
         onPress: () => confirmEnd(campaign),
       },
-    ];
+    });
   }
 
   return (

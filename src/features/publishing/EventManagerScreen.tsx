@@ -1,13 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ListPeriod} from '../../api/listUpdates';
 import {
   type ManagedEvent,
   useCancelEvent,
   useManagedEvents,
 } from '../../api/managedEvents';
-import type {SheetAction} from '../../components/ActionSheet';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {EventRow} from '../../components/EventRow';
@@ -15,6 +12,7 @@ import {ManagedList} from '../../components/ManagedList';
 import {PeriodScreen} from './components/PeriodScreen';
 import {UnlistedNotice} from './components/UnlistedNotice';
 import {useMyBusiness} from './useMyBusiness';
+import {usePeriodList} from './usePeriodList';
 
 /** Serves both consoles. Without a `businessId` it lists the city's own events. */
 export function EventManagerScreen({
@@ -26,19 +24,12 @@ export function EventManagerScreen({
   const business = useMyBusiness(businessId);
   const confirm = useConfirm();
   const cancelEvent = useCancelEvent();
-  const [period, setPeriod] = useState<ListPeriod>('current');
+  const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
+    businessId
+      ? navigation.navigate('EventEditor', {businessId, ...source})
+      : navigation.navigate('AdminEventEditor', source),
+  );
   const query = useManagedEvents(businessId, period);
-
-  function openEditor(
-    source?: {editId: string} | {copyId: string; period: ListPeriod},
-  ) {
-    setPeriod('current');
-    if (businessId) {
-      navigation.navigate('EventEditor', {businessId, ...source});
-    } else {
-      navigation.navigate('AdminEventEditor', source);
-    }
-  }
 
   async function confirmCancellation(event: ManagedEvent) {
     const isConfirmed = await confirm({
@@ -53,30 +44,19 @@ export function EventManagerScreen({
     }
   }
 
-  function getActions(event: ManagedEvent): SheetAction[] {
-    const duplicateAction: SheetAction = {
-      icon: 'content-copy',
-      title: t('managedList:duplicate'),
-      subtitle: t('duplicateHint'),
-      onPress: () => openEditor({copyId: event.id, period}),
-    };
-    if (period === 'past') {
-      return [duplicateAction];
-    }
-    return [
-      {
-        icon: 'pencil-outline',
-        title: t('common:actions.edit'),
-        onPress: () => openEditor({editId: event.id}),
+  function getActions(event: ManagedEvent) {
+    return buildActions(event.id, {
+      edit: {title: t('common:actions.edit')},
+      duplicate: {
+        title: t('managedList:duplicate'),
+        subtitle: t('duplicateHint'),
       },
-      duplicateAction,
-      {
+      end: {
         icon: 'calendar-remove-outline',
         title: t('cancel.action'),
-        isDestructive: true,
         onPress: () => confirmCancellation(event),
       },
-    ];
+    });
   }
 
   return (

@@ -1,13 +1,10 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBusinessName} from '../../api/businesses';
-import type {ListPeriod} from '../../api/listUpdates';
 import {
   type ManagedStory,
   useEndStory,
   useManagedStories,
 } from '../../api/managedStories';
-import type {SheetAction} from '../../components/ActionSheet';
 import {Banner} from '../../components/Banner';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
@@ -16,6 +13,7 @@ import {PeriodScreen} from './components/PeriodScreen';
 import {StoryRow} from './components/StoryRow';
 import {UnlistedNotice} from './components/UnlistedNotice';
 import {isModerated, MAX_CURRENT_STORY_COUNT} from './storyForm';
+import {usePeriodList} from './usePeriodList';
 
 export function StoryManagerScreen({
   route,
@@ -25,20 +23,15 @@ export function StoryManagerScreen({
   const {businessId} = route.params;
   const confirm = useConfirm();
   const endStory = useEndStory();
-  const [period, setPeriod] = useState<ListPeriod>('current');
+  const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
+    navigation.navigate('StoryEditor', {businessId, ...source}),
+  );
   const query = useManagedStories(businessId, period);
   const currentStories = useManagedStories(businessId, 'current').data;
   const isAtLimit = (currentStories?.length ?? 0) >= MAX_CURRENT_STORY_COUNT;
   const limitMessage = t('stories:errors.story_limit_reached', {
     limit: MAX_CURRENT_STORY_COUNT,
   });
-
-  function openEditor(
-    source?: {editId: string} | {copyId: string; period: ListPeriod},
-  ) {
-    setPeriod('current');
-    navigation.navigate('StoryEditor', {businessId, ...source});
-  }
 
   async function confirmEnd(story: ManagedStory) {
     const isConfirmed = await confirm({
@@ -62,36 +55,27 @@ export function StoryManagerScreen({
     return isAtLimit ? limitMessage : undefined;
   }
 
-  function getActions(story: ManagedStory): SheetAction[] {
+  function getActions(story: ManagedStory) {
     const repostRefusal = findRepostRefusal(story);
-    const repostAction: SheetAction = {
-      icon: 'content-copy',
-      title: t('repost'),
-      subtitle: repostRefusal ?? t('repostHint'),
-      disabled: Boolean(repostRefusal),
-      onPress: () => openEditor({copyId: story.id, period}),
-    };
-    if (period === 'past') {
-      return [repostAction];
-    }
-    return [
-      {
-        icon: 'pencil-outline',
+    return buildActions(story.id, {
+      edit: {
         title: t('edit'),
         subtitle: isModerated(story)
           ? t('stories:errors.story_moderated')
           : undefined,
         disabled: isModerated(story),
-        onPress: () => openEditor({editId: story.id}),
       },
-      repostAction,
-      {
+      duplicate: {
+        title: t('repost'),
+        subtitle: repostRefusal ?? t('repostHint'),
+        disabled: Boolean(repostRefusal),
+      },
+      end: {
         icon: 'stop-circle-outline',
         title: t('end.action'),
-        isDestructive: true,
         onPress: () => confirmEnd(story),
       },
-    ];
+    });
   }
 
   return (
