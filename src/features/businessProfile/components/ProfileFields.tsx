@@ -1,11 +1,10 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {AddressMatch} from '../../../api/addresses';
 import {ChipSelectField} from '../../../components/form/ChipSelectField';
+import {GalleryField} from '../../../components/form/GalleryField';
 import {LocationField} from '../../../components/form/LocationField';
 import {OpeningHoursField} from '../../../components/form/OpeningHoursField';
 import {TextField} from '../../../components/form/TextField';
-import {PhotoListField} from '../../../components/PhotoListField';
 import {BUSINESS_CATEGORIES, categoryVisuals} from '../../../theme/visuals';
 import {
   fieldsBySection,
@@ -144,17 +143,14 @@ function HoursFields({form: {control}}: SectionProps) {
 
 function PhotoFields({form: {control}}: SectionProps) {
   const {t} = useTranslation('businessProfile');
-  const {field, fieldState} = useController({control, name: 'photos'});
   return (
-    <PhotoListField
+    <GalleryField
+      control={control}
+      name="photos"
       label={t('fields.photos')}
       hint={t('fields.photosHint')}
-      value={field.value}
-      error={fieldState.error?.message}
       maxCount={MAX_PHOTO_COUNT}
       isOptional
-      isReorderable
-      onChange={field.onChange}
     />
   );
 }

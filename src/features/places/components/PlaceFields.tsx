@@ -1,10 +1,9 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ChipSelectField} from '../../../components/form/ChipSelectField';
+import {GalleryField} from '../../../components/form/GalleryField';
 import {LocationField} from '../../../components/form/LocationField';
 import {OpeningHoursField} from '../../../components/form/OpeningHoursField';
 import {TextField} from '../../../components/form/TextField';
-import {PhotoListField} from '../../../components/PhotoListField';
 import {PLACE_KINDS, placeKindVisuals} from '../../../theme/visuals';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -19,7 +18,6 @@ interface PlaceFieldsProps {
 
 export function PlaceDetailFields({control}: PlaceFieldsProps) {
   const {t} = useTranslation(['adminPlaces', 'common']);
-  const {field: photosField} = useController({control, name: 'photos'});
   return (
     <>
       <TextField
@@ -47,14 +45,13 @@ export function PlaceDetailFields({control}: PlaceFieldsProps) {
         isOptional
         multiline
       />
-      <PhotoListField
+      <GalleryField
+        control={control}
+        name="photos"
         label={t('fields.photos')}
         hint={t('fields.photosHint')}
-        value={photosField.value}
         maxCount={MAX_PHOTO_COUNT}
         isOptional
-        isReorderable
-        onChange={photosField.onChange}
       />
     </>
   );
