@@ -1,6 +1,5 @@
 const en = {
   notificationChannel: 'Notifications',
-  appName: 'Damga',
   actions: {
     add: 'Add',
     apply: 'Apply',
@@ -142,7 +141,6 @@ const en = {
 
 const tr: typeof en = {
   notificationChannel: 'Bildirimler',
-  appName: 'Damga',
   actions: {
     add: 'Ekle',
     apply: 'Uygula',
