@@ -56,9 +56,6 @@ class BusinessCampaignListView(BusinessView):
 
 
 class BusinessCampaignView(BusinessView):
-    def get(self, request: Request, business_id: str, campaign_id: str) -> Ok[ManagedCampaign]:
-        return Ok(build_managed_campaign(self.business.campaigns.get(id=campaign_id)))
-
     @extend_schema(request=CampaignUpdateSerializer)
     def put(self, request: Request, business_id: str, campaign_id: str) -> Ok[ManagedCampaign]:
         campaign = self.business.campaigns.get(id=campaign_id)

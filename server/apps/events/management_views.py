@@ -31,9 +31,6 @@ class BusinessEventListView(BusinessView):
 
 
 class BusinessEventView(BusinessView):
-    def get(self, request: Request, business_id: str, event_id: str) -> Ok[ManagedEvent]:
-        return Ok(build_managed_event(self.business.events.get(id=event_id)))
-
     @extend_schema(request=EventUpdateSerializer)
     def put(self, request: Request, business_id: str, event_id: str) -> Ok[ManagedEvent]:
         event = self.business.events.get(id=event_id)
@@ -60,9 +57,6 @@ class CityEventListView(AdminView):
 
 
 class CityEventView(AdminView):
-    def get(self, request: Request, event_id: str) -> Ok[ManagedEvent]:
-        return Ok(build_managed_event(Event.objects.get(business=None, id=event_id)))
-
     @extend_schema(request=EventUpdateSerializer)
     def put(self, request: Request, event_id: str) -> Ok[ManagedEvent]:
         event = Event.objects.get(business=None, id=event_id)
