@@ -1,4 +1,4 @@
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {businessKeys} from './businesses';
@@ -9,12 +9,9 @@ import {
   useOptimisticQuery,
   useQueuedWrite,
 } from './queuedWrites';
-import {type CursorQueryResult, useCursorQuery} from './useCursorQuery';
 
 export type StampProgram = Schemas['StampProgramDetail'];
 export type StampProgramList = Schemas['StampProgramList'];
-export type BusinessHistoryEntry = Schemas['BusinessHistoryEntry'];
-export type CashierTotals = Schemas['CashierTotals'];
 
 type ProgramTerms = Pick<StampProgram, 'name' | 'reward' | 'stamps_needed'>;
 
@@ -205,33 +202,3 @@ export const useSetStampProgramStatus = () =>
   useQueuedWrite(setProgramStatusWrite);
 export const useChoosePrimaryStampProgram = () =>
   useQueuedWrite(choosePrimaryProgramWrite);
-
-export function useCashierTotals(
-  businessId: string,
-): UseQueryResult<CashierTotals> {
-  return useQuery({
-    queryKey: stampProgramKeys.totals(businessId),
-    queryFn: ({signal}) =>
-      api.get('/api/v1/businesses/{business_id}/stamps/totals', {
-        path: {business_id: businessId},
-        signal,
-      }),
-    enabled: useIsMember(),
-  });
-}
-
-export function useStampHistory(
-  businessId: string,
-  staffId: string | undefined,
-): CursorQueryResult<BusinessHistoryEntry> {
-  return useCursorQuery({
-    queryKey: stampProgramKeys.history(businessId, staffId),
-    fetchPage: (cursor, signal) =>
-      api.get('/api/v1/businesses/{business_id}/stamps', {
-        path: {business_id: businessId},
-        query: {cursor, staff_id: staffId},
-        signal,
-      }),
-    enabled: useIsMember(),
-  });
-}

@@ -5,7 +5,7 @@ import {
   type BusinessHistoryEntry,
   useCashierTotals,
   useStampHistory,
-} from '../../api/stampPrograms';
+} from '../../api/stampHistory';
 import {useCityDates} from '../../api/useCityDates';
 import {Avatar} from '../../components/Avatar';
 import {EmptyState} from '../../components/EmptyState';
