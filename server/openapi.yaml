@@ -684,32 +684,6 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
   /api/v1/admin/events/{event_id}:
-    get:
-      operationId: get_admin_events_event_id
-      parameters:
-      - in: path
-        name: event_id
-        schema:
-          type: string
-          pattern: ^[0-9a-z]{16}$
-        required: true
-      tags:
-      - admin
-      security:
-      - bearer: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ManagedEvent'
-          description: ''
-        4XX:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ErrorBody'
-          description: ''
     put:
       operationId: put_admin_events_event_id
       parameters:
@@ -1462,38 +1436,6 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
   /api/v1/businesses/{business_id}/campaigns/{campaign_id}:
-    get:
-      operationId: get_businesses_business_id_campaigns_campaign_id
-      parameters:
-      - in: path
-        name: business_id
-        schema:
-          type: string
-          pattern: ^[0-9a-z]{16}$
-        required: true
-      - in: path
-        name: campaign_id
-        schema:
-          type: string
-          pattern: ^[0-9a-z]{16}$
-        required: true
-      tags:
-      - businesses
-      security:
-      - bearer: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ManagedCampaign'
-          description: ''
-        4XX:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ErrorBody'
-          description: ''
     put:
       operationId: put_businesses_business_id_campaigns_campaign_id
       parameters:
@@ -1766,38 +1708,6 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
           description: ''
   /api/v1/businesses/{business_id}/events/{event_id}:
-    get:
-      operationId: get_businesses_business_id_events_event_id
-      parameters:
-      - in: path
-        name: business_id
-        schema:
-          type: string
-          pattern: ^[0-9a-z]{16}$
-        required: true
-      - in: path
-        name: event_id
-        schema:
-          type: string
-          pattern: ^[0-9a-z]{16}$
-        required: true
-      tags:
-      - businesses
-      security:
-      - bearer: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ManagedEvent'
-          description: ''
-        4XX:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/ErrorBody'
-          description: ''
     put:
       operationId: put_businesses_business_id_events_event_id
       parameters:

@@ -10,7 +10,7 @@ import {
 type Account = Schemas['Account'];
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 900;
-const MAXIMUM_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 
 /** Accounts, sign-in codes and tokens, with the routes that use them. */
 export class AccountStore {
@@ -59,7 +59,7 @@ export class AccountStore {
     if (!sentCode) {
       throw new ErrorResponse(400, 'code_expired');
     }
-    const remainingCount = MAXIMUM_ATTEMPT_COUNT - sentCode.attemptCount - 1;
+    const remainingCount = MAX_ATTEMPT_COUNT - sentCode.attemptCount - 1;
     sentCode.attemptCount += 1;
     if (remainingCount >= 0 && sentCode.code === code) {
       this.codesByEmail.delete(email);

@@ -7,7 +7,7 @@ import {Field, type FieldLabelProps} from './form/Field';
 import {AddPhotoTile, PhotoTile} from './PhotoTile';
 import {usePhotoPicker} from './usePhotoPicker';
 
-const MAXIMUM_HEIGHT = 280;
+const MAX_HEIGHT = 280;
 
 interface PhotoFieldProps extends FieldLabelProps {
   value: FormPhoto | null;
@@ -45,7 +45,7 @@ export function PhotoField({
             onRemove={() => onChange(null)}
             style={[
               styles.tile,
-              {aspectRatio, maxWidth: MAXIMUM_HEIGHT * aspectRatio},
+              {aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio},
             ]}
           />
           <Button

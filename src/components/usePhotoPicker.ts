@@ -5,8 +5,8 @@ import {usePlatform} from '../platform/PlatformContext';
 import {useToast} from './Toast';
 
 /** The server's limit for one upload. */
-const MAXIMUM_FILE_MEGABYTES = 20;
-const MAXIMUM_FILE_BYTES = MAXIMUM_FILE_MEGABYTES * 1024 * 1024;
+const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 /** Returns a function that opens the photo library. It reports its own failures. */
 export function usePhotoPicker(): (
@@ -22,12 +22,12 @@ export function usePhotoPicker(): (
       return [];
     });
     const acceptedFiles = files.filter(
-      file => (file.sizeBytes ?? 0) <= MAXIMUM_FILE_BYTES,
+      file => (file.sizeBytes ?? 0) <= MAX_FILE_BYTES,
     );
     if (acceptedFiles.length < files.length) {
       showToast({
         tone: 'warning',
-        message: t('photos.tooLarge', {limit: MAXIMUM_FILE_MEGABYTES}),
+        message: t('photos.tooLarge', {limit: MAX_FILE_MEGABYTES}),
       });
     }
     return acceptedFiles.slice(0, selectionLimit).map(createFormPhoto);

@@ -12,7 +12,7 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
-const MAXIMUM_RETRY_COUNT = 2;
+const MAX_RETRY_COUNT = 2;
 /** Within the range of `setTimeout`, which is about 24 days. */
 export const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
 
@@ -20,7 +20,7 @@ function shouldRetryQuery(retryCount: number, error: Error): boolean {
   // After a timeout the screen offers the retry instead of waiting again.
   const isTimeout = error instanceof ApiError && error.code === 'timeout';
   return (
-    retryCount < MAXIMUM_RETRY_COUNT &&
+    retryCount < MAX_RETRY_COUNT &&
     onlineManager.isOnline() &&
     isTransientError(error) &&
     !isTimeout

@@ -22,7 +22,7 @@ type StoredQuery = DehydratedState['queries'][number];
 const STORAGE_NAME = 'queryCache';
 const SAVE_DELAY_MS = 500;
 /** In JSON characters. Android cannot read a stored value larger than 2 MB. */
-const MAXIMUM_CACHE_LENGTH = 1_500_000;
+const MAX_CACHE_LENGTH = 1_500_000;
 
 /** Keeps `priority` queries, then the most recently fetched, within `maximumLength`. */
 export function selectQueriesToStore(
@@ -70,7 +70,7 @@ const persister: Persister = {
         mutations: [],
         queries: selectQueriesToStore(
           client.clientState.queries.map(resetFetchState),
-          MAXIMUM_CACHE_LENGTH,
+          MAX_CACHE_LENGTH,
         ),
       },
     }),

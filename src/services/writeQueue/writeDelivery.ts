@@ -8,7 +8,7 @@ import {uploadFile} from '../uploads';
 import {updateStoredWrite, updateStoredWrites} from './writeStorage';
 import {rebaseOnSentWrite} from './writeVersions';
 
-const MAXIMUM_SERVER_ERROR_COUNT = 5;
+const MAX_SERVER_ERROR_COUNT = 5;
 const DEFAULT_RATE_LIMIT_DELAY_SECONDS = 30;
 
 /** `backOff` holds the whole queue, which keeps the order of writes. */
@@ -81,7 +81,7 @@ function getFailureChanges(
     return {};
   }
   const serverErrorCount = write.serverErrorCount + 1;
-  return error.isServerError && serverErrorCount < MAXIMUM_SERVER_ERROR_COUNT
+  return error.isServerError && serverErrorCount < MAX_SERVER_ERROR_COUNT
     ? {serverErrorCount}
     : failure;
 }

@@ -11,8 +11,8 @@ import {
 } from './writeVersions';
 
 /** Covers a form that was opened before an earlier edit of its record was sent. */
-const MINIMUM_SENT_RETENTION_MS = 10 * 60 * 1000;
-const MAXIMUM_SENT_WRITE_COUNT = 100;
+const MIN_SENT_RETENTION_MS = 10 * 60 * 1000;
+const MAX_SENT_WRITE_COUNT = 100;
 
 /** Whether data fetched at `dataUpdatedAt` can lack the effect of `write`. */
 export function isWriteNewerThan(
@@ -24,7 +24,7 @@ export function isWriteNewerThan(
 
 function isSentWriteNeeded(write: QueuedWrite): boolean {
   return (
-    isWriteNewerThan(write, Date.now() - MINIMUM_SENT_RETENTION_MS) ||
+    isWriteNewerThan(write, Date.now() - MIN_SENT_RETENTION_MS) ||
     write.invalidates.some(queryKey =>
       queryClient
         .getQueryCache()
@@ -42,7 +42,7 @@ function pruneSentWrites(writes: QueuedWrite[]): QueuedWrite[] {
   const retainedWrites = new Set(
     writes
       .filter(write => write.status === 'sent' && isSentWriteNeeded(write))
-      .slice(-MAXIMUM_SENT_WRITE_COUNT),
+      .slice(-MAX_SENT_WRITE_COUNT),
   );
   return writes.filter(
     write => write.status !== 'sent' || retainedWrites.has(write),

@@ -46,7 +46,7 @@ requests = st.builds(
 
 
 @st.composite
-def menus(draw, max_items):
+def generate_menu(draw, max_items):
     courses = ("main", "snack", "drink", "dessert")
     menu = build_menu(**{course: draw(st.lists(items, max_size=max_items)) for course in courses})
     menu_sizes = [size for _, _, size in list_sizes(menu)]
@@ -108,7 +108,7 @@ def list_order_totals(offers, party_size, *, is_food):
 
 
 @seeded
-@given(menus(max_items=5), requests)
+@given(generate_menu(max_items=5), requests)
 def test_no_suggestion_exceeds_the_budget(menu, request_values):
     offers = list_safe_offers(menu, request_values)
 
@@ -120,7 +120,7 @@ def test_no_suggestion_exceeds_the_budget(menu, request_values):
 
 
 @seeded
-@given(menus(max_items=5), requests)
+@given(generate_menu(max_items=5), requests)
 def test_no_suggestion_has_an_excluded_undeclared_sold_out_or_alcoholic_size(menu, request_values):
     suggestions = build_meal_suggestions(menu, request_values)["suggestions"]
 
@@ -129,7 +129,7 @@ def test_no_suggestion_has_an_excluded_undeclared_sold_out_or_alcoholic_size(men
 
 
 @seeded
-@given(menus(max_items=2), requests)
+@given(generate_menu(max_items=2), requests)
 def test_lowest_budget_and_nothing_fits_agree_with_brute_force(menu, request_values):
     offers = list_safe_offers(menu, request_values)
     totals = [
@@ -146,7 +146,7 @@ def test_lowest_budget_and_nothing_fits_agree_with_brute_force(menu, request_val
 
 
 @seeded
-@given(menus(max_items=2), requests)
+@given(generate_menu(max_items=2), requests)
 def test_food_is_served_to_everyone_in_up_to_three_distinct_ways(menu, request_values):
     offers = list_safe_offers(menu, request_values)
     food_totals = list_order_totals(offers, request_values.party_size, is_food=True)
@@ -165,7 +165,7 @@ def test_food_is_served_to_everyone_in_up_to_three_distinct_ways(menu, request_v
 
 
 @seeded
-@given(menus(max_items=5), requests)
+@given(generate_menu(max_items=5), requests)
 def test_the_named_lowest_budget_yields_a_suggestion(menu, request_values):
     lowest_budget = build_meal_suggestions(menu, request_values)["lowest_budget_kurus"]
 
