@@ -25,7 +25,8 @@ def create_application() -> Any:
     # uvicorn calls this in its event loop, where Django refuses to query.
     with ThreadPoolExecutor() as executor:
         executor.submit(_preload_caches).result()
-    # Later collections skip everything that exists by now.
+    # Later collections skip everything that survives this one.
+    gc.collect()
     gc.freeze()
     gc.enable()
     return application

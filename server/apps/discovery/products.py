@@ -7,6 +7,7 @@ so an edited item gets a new key and its old price is never read.
 import threading
 from collections import OrderedDict, defaultdict
 from collections.abc import Collection, Iterator, Sequence
+from sys import intern
 from typing import NamedTuple
 
 from apps.discovery.catalog import Catalog
@@ -90,6 +91,7 @@ def _load_sizes(item_ids: Collection[str]) -> defaultdict[str, list[SizeRow]]:
     sizes = MenuSize.objects.filter(item_id__in=item_ids, sold_out=False)
     sizes_by_item: defaultdict[str, list[SizeRow]] = defaultdict(list)
     for values in sizes.order_by("price_kurus", "position").values_list(*SizeRow._fields):
-        size = SizeRow(*values)
+        # Names and labels repeat across sizes and venues, so the cache shares one string for each.
+        size = SizeRow._make(intern(value) if isinstance(value, str) else value for value in values)
         sizes_by_item[size.item_id].append(size)
     return sizes_by_item
