@@ -1,10 +1,14 @@
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {usePlatform} from '../platform/PlatformContext';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
 import {contentVisuals} from '../theme/visuals';
 import type {PhotoSource} from './Photo';
 import {Text} from './Text';
+
+const FRAME_WIDTH = 200;
+const FRAME_HEIGHT = 340;
+const MAX_FRAME_SCALE = 1.5;
 
 interface StoryFrameProps {
   photo: PhotoSource | null;
@@ -17,8 +21,14 @@ export function StoryFrame({photo, venueName, caption}: StoryFrameProps) {
   const styles = useStyles();
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
+  // The frame grows with the text, so that the caption does not cover the photo.
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_FRAME_SCALE);
   return (
-    <View style={styles.frame}>
+    <View
+      style={[
+        styles.frame,
+        {width: FRAME_WIDTH * scale, minHeight: FRAME_HEIGHT * scale},
+      ]}>
       {photo && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image
@@ -62,8 +72,7 @@ export function StoryFrame({photo, venueName, caption}: StoryFrameProps) {
 
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   frame: {
-    width: 200,
-    minHeight: 340,
+    maxWidth: '100%',
     alignSelf: 'center',
     justifyContent: 'space-between',
     overflow: 'hidden',

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {useAccount, useUpdateAccount} from '../../api/account';
-import {Badge} from '../../components/Badge';
 import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -38,14 +37,10 @@ export function NotificationSettingsScreen() {
                 <ListRow
                   icon={isGranted ? 'bell-ring-outline' : 'bell-off-outline'}
                   tone={isGranted ? 'success' : 'neutral'}
-                  title={t('settings.phoneNotifications')}
+                  title={t(
+                    isGranted ? 'settings.phoneOn' : 'settings.phoneOff',
+                  )}
                   subtitle={t('settings.openSettings')}
-                  trailing={
-                    <Badge
-                      label={t(isGranted ? 'settings.on' : 'settings.off')}
-                      tone={isGranted ? 'success' : 'neutral'}
-                    />
-                  }
                   onPress={permission.openSettings}
                 />
               </ListGroup>

@@ -1,7 +1,7 @@
 const en = {
   create: 'New place',
   edit: 'Edit place',
-  search: 'Search by name or district',
+  search: 'Name or district',
   sections: {details: 'Details', location: 'Location', visit: 'Visiting'},
   fields: {
     name: 'Name',
@@ -38,7 +38,7 @@ const en = {
 const tr: typeof en = {
   create: 'Yeni yer',
   edit: 'Yeri düzenle',
-  search: 'Ada ya da semte göre ara',
+  search: 'Yer ya da semt ara',
   sections: {details: 'Bilgiler', location: 'Konum', visit: 'Ziyaret'},
   fields: {
     name: 'Adı',

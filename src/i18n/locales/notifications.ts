@@ -31,12 +31,11 @@ const en = {
   settings: {
     title: 'Notification settings',
     phone: 'On this phone',
-    phoneNotifications: 'Phone notifications',
+    phoneOn: 'Notifications on',
+    phoneOff: 'Notifications off',
     openSettings: 'Change in your phone’s settings',
     phoneFootnote:
       'They arrive while Damga is open. Turn on email to hear from us at other times too.',
-    on: 'On',
-    off: 'Off',
     topics: 'What we send you',
     topicsFootnote:
       'Emails go to {{email}}. Sign-in codes, invitations, account notices and changes to your favourite events are always sent.',
@@ -94,12 +93,11 @@ const tr: typeof en = {
   settings: {
     title: 'Bildirim ayarları',
     phone: 'Bu telefonda',
-    phoneNotifications: 'Telefon bildirimleri',
+    phoneOn: 'Bildirimler açık',
+    phoneOff: 'Bildirimler kapalı',
     openSettings: 'Telefonunun ayarlarından değiştir',
     phoneFootnote:
       'Bildirimler Damga açıkken gelir. Kapalıyken de haberin olsun istersen e-postayı aç.',
-    on: 'Açık',
-    off: 'Kapalı',
     topics: 'Neleri gönderelim?',
     topicsFootnote:
       'E-postalar {{email}} adresine gider. Giriş kodlarını, davetleri, hesap bilgilendirmelerini ve favori etkinliklerindeki değişiklikleri her zaman göndeririz.',

@@ -66,7 +66,7 @@ const tr: typeof en = {
   },
   empty: {
     current: {
-      title: 'Bugün neler oluyor, göster',
+      title: 'Bugün neler olduğunu paylaş',
       message:
         'Tek bir fotoğrafla 24 saat boyunca Keşfet’in en üstünde yer al.',
     },

@@ -44,7 +44,7 @@ const en = {
 const tr: typeof en = {
   title: 'Haftanın seçkisi',
   introduction:
-    '{{city}} bu hafta dopdolu. İlgi alanlarına göre senin için seçtik.',
+    '{{city}} için bu haftanın en iyilerini ilgi alanlarına göre seçtik.',
   sections: {
     pinned: 'Editörün seçtikleri',
     event: 'Evden çıkmaya değer',

@@ -20,9 +20,10 @@ export function ReportedStoryCard({story}: {story: ReportedStory}) {
         venueName={name}
         caption={story.caption}
       />
+      <IconLabel icon="storefront-outline" label={name} />
       <IconLabel
         icon="clock-outline"
-        label={`${name} · ${formatDateTime(story.created_at)}`}
+        label={formatDateTime(story.created_at)}
       />
       {story.status === 'hidden' && (
         <IconLabel icon="eye-off-outline" label={t('hiddenStory')} />

@@ -32,7 +32,7 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
         <Text
           variant="caption"
           color="textSecondary"
-          numberOfLines={entry.image ? 2 : undefined}>
+          numberOfLines={entry.image ? 3 : undefined}>
           {entry.body}
         </Text>
         <View style={styles.status}>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {Pin} from '../../../api/weeklyPicks';
 import {IconButton} from '../../../components/IconButton';
@@ -9,6 +9,7 @@ import {createStyles} from '../../../theme/createStyles';
 import {TargetPhoto} from './TargetPhoto';
 
 const THUMBNAIL_SIZE = 44;
+const MIN_TEXT_WIDTH = 96;
 
 interface PinRowProps {
   pin: Pin;
@@ -19,6 +20,7 @@ interface PinRowProps {
 export function PinRow({pin, title, onRemove}: PinRowProps) {
   const {t} = useTranslation(['weeklyPicks', 'common']);
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.row}>
       {pin.target ? (
@@ -26,7 +28,7 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
       ) : (
         <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {pin.target
@@ -47,6 +49,6 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  texts: {flex: 1, minWidth: 96, paddingLeft: spacing.md},
+  texts: {flex: 1, paddingLeft: spacing.md},
   removeButton: {marginLeft: 'auto'},
 }));
