@@ -19,6 +19,13 @@ export function formatOverline(label: string, name: string): string {
   return name ? `${label} · ${convertNameToUpperCase(name)}` : label;
 }
 
+/** Joins the non-empty `details` into one line of facts. */
+export function joinDetails(
+  details: readonly (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 function convertToTurkishLowerCase(text: string): string {
   return text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
 }

@@ -7,6 +7,7 @@ import {
   useAddressSearch,
 } from '../../api/addresses';
 import {useIsOnline} from '../../services/connectivity';
+import {joinDetails} from '../../utils/text';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
@@ -54,9 +55,7 @@ export function AddressSearch({
               key={match.id}
               icon="map-marker-outline"
               title={match.address}
-              subtitle={[match.name, match.district]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joinDetails([match.name, match.district])}
               onPress={() => selectMatch(match)}
             />
           ))}

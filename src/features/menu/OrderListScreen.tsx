@@ -13,6 +13,7 @@ import {getExclusionNames} from '../../i18n/allergenNames';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {replaceOrderLines} from '../../store/orderListSlice';
+import {joinDetails} from '../../utils/text';
 import {OrderChangeNotice} from './components/OrderChangeNotice';
 import {OrderLineCard} from './components/OrderLineCard';
 import {OrderTotal} from './components/OrderTotal';
@@ -60,7 +61,7 @@ function OrderList({menu}: {menu: PublicMenu}) {
   return (
     <Screen
       title={t('order.title')}
-      subtitle={[menu.venue.name, menu.table_label].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([menu.venue.name, menu.table_label])}
       contentStyle={styles.content}
       actions={
         hasLines && (

@@ -3,6 +3,7 @@ import type {PublicMenu} from '../../api/menus';
 import {useTimeZone} from '../../api/useCityClock';
 import {useLanguage} from '../../i18n/useLanguage';
 import {formatDate} from '../../utils/cityTime';
+import {joinDetails} from '../../utils/text';
 
 /** Returns the table's label and the date of the last price change. */
 export function useMenuSubtitle(menu: PublicMenu): string {
@@ -13,7 +14,5 @@ export function useMenuSubtitle(menu: PublicMenu): string {
     menu.prices_updated_at &&
     formatDate(menu.prices_updated_at, 'dayMonth', language, timeZone);
 
-  return [menu.table_label, date && t('pricesUpdated', {date})]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([menu.table_label, date && t('pricesUpdated', {date})]);
 }

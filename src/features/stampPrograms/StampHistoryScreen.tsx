@@ -15,6 +15,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {StampEventBadge} from '../../components/StampEventBadge';
 import {createStyles} from '../../theme/createStyles';
+import {joinDetails} from '../../utils/text';
 
 export function StampHistoryScreen({route}: ScreenProps<'StampHistory'>) {
   const {t} = useTranslation('stampPrograms');
@@ -32,7 +33,7 @@ export function StampHistoryScreen({route}: ScreenProps<'StampHistory'>) {
     return (
       <ListRow
         title={entry.member_name || t('history.formerMember')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={<StampEventBadge event={entry} />}
       />
     );

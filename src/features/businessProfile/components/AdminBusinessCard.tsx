@@ -9,6 +9,7 @@ import {ListRow} from '../../../components/ListRow';
 import {VenuePhoto} from '../../../components/VenuePhoto';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {formatDate} from '../../../utils/cityTime';
+import {joinDetails} from '../../../utils/text';
 
 export function AdminBusinessCard({
   business,
@@ -33,7 +34,7 @@ export function AdminBusinessCard({
       <ListRow
         leading={<VenuePhoto venue={business} size={48} />}
         title={business.name}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(facts)}
         trailing={
           business.plan !== 'free' && (
             <View>

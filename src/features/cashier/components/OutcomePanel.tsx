@@ -8,6 +8,7 @@ import {isTransientError} from '../../../services/ApiError';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
 import type {BusinessCategory} from '../../../theme/visuals';
+import {joinDetails} from '../../../utils/text';
 import type {ScanOutcome} from '../scanOutcome';
 import type {Cashier} from '../useCashier';
 import {OutcomeHeading} from './OutcomeHeading';
@@ -148,14 +149,14 @@ function Receipt({receipt, isUndone, category}: ReceiptProps) {
           icon="undo"
           tone="neutral"
           title={t('undone')}
-          message={joinDetails(receipt.member_name, progress)}
+          message={joinDetails([receipt.member_name, progress])}
         />
       ) : (
         <OutcomeHeading
           icon="check-bold"
           tone="success"
           title={t('stamped.title')}
-          message={joinDetails(receipt.member_name, visit, progress)}
+          message={joinDetails([receipt.member_name, visit, progress])}
         />
       )}
       <StampGrid
@@ -176,23 +177,19 @@ function VoucherSummary({voucher}: {voucher: ScannedVoucher}) {
       icon="check-bold"
       tone="success"
       title={t('voucher.collected')}
-      message={joinDetails(memberName, reward)}
+      message={joinDetails([memberName, reward])}
     />
   ) : (
     <OutcomeHeading
       icon="gift"
       tone="reward"
       title={reward}
-      message={joinDetails(
+      message={joinDetails([
         memberName,
         t(`stamps:voucher.source.${voucher.source}`),
-      )}
+      ])}
     />
   );
-}
-
-function joinDetails(...details: string[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function Actions({

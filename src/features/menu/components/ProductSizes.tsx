@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {MenuItem} from '../../../api/menus';
 import {AllergenBadges} from '../../../components/AllergenBadges';
+import {joinDetails} from '../../../utils/text';
 import {buildSizeOffer} from '../orderEstimate';
 import {OfferRow} from './OfferRow';
 
@@ -20,9 +21,7 @@ export function ProductSizes({venueId, item}: ProductSizesProps) {
           size.serving_count > 1
             ? t('serves', {count: size.serving_count})
             : '';
-        const label = [...new Set([size.label, servingLabel])]
-          .filter(Boolean)
-          .join(' · ');
+        const label = joinDetails([...new Set([size.label, servingLabel])]);
         const badges = <AllergenBadges allergens={size.allergens} />;
         const hasOwnBadgeLine =
           label !== '' &&

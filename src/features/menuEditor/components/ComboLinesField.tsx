@@ -12,7 +12,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {getSectionVisual} from '../../../theme/menuVisuals';
 import {formatSizeName} from '../../../utils/menuEntries';
-import {matchesQuery} from '../../../utils/text';
+import {joinDetails, matchesQuery} from '../../../utils/text';
 import {
   type ComboLineValues,
   MAX_COMBO_LINE_COUNT,
@@ -59,9 +59,7 @@ export function ComboLinesField({
       <ListRow
         key={size.id}
         title={item.name}
-        subtitle={[size.label, formatPrice(size.price_kurus)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([size.label, formatPrice(size.price_kurus)])}
         leading={
           <Photo
             image={item.photo}

@@ -5,6 +5,7 @@ import type {ImportPreview} from '../../../api/menuImports';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
+import {joinDetails} from '../../../utils/text';
 
 export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
   const {t} = useTranslation(['menuImport', 'allergens', 'menu']);
@@ -20,11 +21,9 @@ export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text weight="semibold">
-          {[row.name, row.size].filter(Boolean).join(' · ')}
-        </Text>
+        <Text weight="semibold">{joinDetails([row.name, row.size])}</Text>
         <Text variant="caption" color="textSecondary">
-          {[row.section, allergens, alcohol].filter(Boolean).join(' · ')}
+          {joinDetails([row.section, allergens, alcohol])}
         </Text>
         {changedFields.length > 0 && (
           <Text variant="caption" weight="semibold" color="accent">

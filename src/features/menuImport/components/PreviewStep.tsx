@@ -8,6 +8,7 @@ import {ChipRow} from '../../../components/ChipRow';
 import {ListRow} from '../../../components/ListRow';
 import {Text} from '../../../components/Text';
 import {translateErrorCode} from '../../../i18n/i18n';
+import {joinDetails} from '../../../utils/text';
 import {PagedListGroup} from './PagedListGroup';
 import {PreviewRow} from './PreviewRow';
 
@@ -46,9 +47,7 @@ export function PreviewStep({preview}: {preview: ImportPreview}) {
           renderItem={({line_number: lineNumber, name, problem}) => (
             <ListRow
               key={lineNumber}
-              title={[t('preview.line', {lineNumber}), name]
-                .filter(Boolean)
-                .join(' · ')}
+              title={joinDetails([t('preview.line', {lineNumber}), name])}
               subtitle={
                 translateErrorCode(problem.code, problem.params) ??
                 problem.message

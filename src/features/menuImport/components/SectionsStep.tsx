@@ -6,6 +6,7 @@ import {Badge} from '../../../components/Badge';
 import type {IconName} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {createStyles} from '../../../theme/createStyles';
+import {joinDetails} from '../../../utils/text';
 import type {SectionChoice} from '../importChoices';
 import {PagedListGroup} from './PagedListGroup';
 import {SectionSheet} from './SectionSheet';
@@ -52,7 +53,7 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
       <ListRow
         key={section.name}
         title={section.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         icon={iconsByRole[isFood ? course : kind]}
         trailing={
           isAlcoholic && (
