@@ -2,14 +2,11 @@ import type {Page} from '@playwright/test';
 import {DEMO_CAFE_ID, registerBusiness} from './support/businesses';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
+import {getButton} from './support/locators';
 
 const APPLICANT = 'firinci@example.test';
 const EDITOR_PATH = `/console/${DEMO_CAFE_ID}/profile`;
 const PROFILE_URL = `/businesses/${DEMO_CAFE_ID}/profile`;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 async function completeRequiredSteps(page: Page, name: string) {
   await page.getByRole('textbox', {name: 'Business name'}).fill(name);

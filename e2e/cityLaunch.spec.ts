@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {completeRegistration, getButton} from './support/publishing';
+import {getButton} from './support/locators';
+import {completeRegistration} from './support/publishing';
 import {signUp} from './support/signIn';
 
 const EDITOR_EMAIL = 'ilk.editor@example.test';

@@ -1,6 +1,7 @@
 import {DEMO_CAFE_ID} from './support/businesses';
 import {expect, test} from './support/fixtures';
-import {chooseRowAction, getButton, getFutureDate} from './support/publishing';
+import {getButton} from './support/locators';
+import {chooseRowAction, getFutureDate} from './support/publishing';
 
 const CONSOLE_PATH = `/console/${DEMO_CAFE_ID}`;
 const CAMPAIGNS_PATH = `/businesses/${DEMO_CAFE_ID}/campaigns?period=current`;

@@ -1,5 +1,6 @@
-import {CAFE_ID, getButton} from './support/demoMenu';
+import {CAFE_ID} from './support/demoMenu';
 import {expect, test} from './support/fixtures';
+import {getButton} from './support/locators';
 
 test('a screen that crashes offers the way back', async ({openApp}) => {
   const app = await openApp({path: '/discover', allowedConsoleMessages: [/./]});

@@ -1,6 +1,7 @@
 import {DEMO_CAFE_ID} from './support/businesses';
 import {expect, test} from './support/fixtures';
-import {chooseRowAction, getButton} from './support/publishing';
+import {getButton} from './support/locators';
+import {chooseRowAction} from './support/publishing';
 
 const GUIDE_ID = 'birgun0000000000';
 const GUIDE_TITLE = "Odunpazarı'nda bir gün";

@@ -1,5 +1,6 @@
-import {getButton, getOrderTotal} from './support/demoMenu';
+import {getOrderTotal} from './support/demoMenu';
 import {expect, test} from './support/fixtures';
+import {getButton} from './support/locators';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 
 test('a guest goes from a table code to a collected reward', async ({

@@ -1,5 +1,4 @@
 import {
-  getButton,
   getOrderTotal,
   getVisibleText,
   MEAL_HELPER_PATH,
@@ -7,6 +6,7 @@ import {
   TABLE_MENU_PATH,
 } from './support/demoMenu';
 import {expect, test} from './support/fixtures';
+import {getButton} from './support/locators';
 
 const UNKNOWN_CODE_MESSAGE = 'This code isn’t a menu of this app.';
 

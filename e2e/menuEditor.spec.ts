@@ -2,7 +2,6 @@ import {registerBusiness} from './support/businesses';
 import {
   editLargeLattePrice,
   fetchLatte,
-  getButton,
   getVisibleText,
   MENU_EDITOR_API_PATH,
   MENU_EDITOR_PATH,
@@ -11,6 +10,7 @@ import {
 } from './support/demoMenu';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
+import {getButton} from './support/locators';
 import type {TestServer} from './support/TestServer';
 
 const OWNER_IN_EDITOR = {path: MENU_EDITOR_PATH, account: 'owner'};

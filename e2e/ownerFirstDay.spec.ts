@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
-import {completeRegistration, getButton} from './support/publishing';
+import {getButton} from './support/locators';
+import {completeRegistration} from './support/publishing';
 import {signUp} from './support/signIn';
 
 const BUSINESS_NAME = 'Işık Fırını';

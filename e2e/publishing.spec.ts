@@ -1,10 +1,10 @@
 import {DEMO_CAFE_ID, registerBusiness} from './support/businesses';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
+import {getButton} from './support/locators';
 import {
   chooseRowAction,
   createCampaign,
-  getButton,
   getFutureDate,
 } from './support/publishing';
 

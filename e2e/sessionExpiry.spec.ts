@@ -1,5 +1,6 @@
-import {getButton, MENU_EDITOR_PATH, fetchLatte} from './support/demoMenu';
+import {MENU_EDITOR_PATH, fetchLatte} from './support/demoMenu';
 import {expect, test, type OpenApp} from './support/fixtures';
+import {getButton} from './support/locators';
 import {revokeSession} from './support/session';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 import type {TestServer} from './support/TestServer';

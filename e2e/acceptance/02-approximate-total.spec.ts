@@ -1,5 +1,6 @@
-import {getButton, getOrderTotal, TABLE_MENU_PATH} from '../support/demoMenu';
+import {getOrderTotal, TABLE_MENU_PATH} from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('two large drinks at 55 show an approximate total of 110', async ({
   openApp,

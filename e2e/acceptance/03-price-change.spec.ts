@@ -1,11 +1,11 @@
 import {
   editLargeLattePrice,
-  getButton,
   getOrderTotal,
   getVisibleText,
   MENU_EDITOR_PATH,
 } from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('the same table code shows a price that the owner changed', async ({
   openApp,

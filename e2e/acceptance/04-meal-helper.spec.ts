@@ -1,5 +1,6 @@
-import {getButton, TABLE_MENU_PATH} from '../support/demoMenu';
+import {TABLE_MENU_PATH} from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 const SIZES_WITH_NUTS =
   /Fındıklı kupa|Serpme kahvaltı|Fıstık ezmeli kurabiye|Şöbiyet/;

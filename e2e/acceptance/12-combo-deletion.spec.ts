@@ -1,10 +1,10 @@
 import {
-  getButton,
   MENU_EDITOR_API_PATH,
   MENU_EDITOR_PATH,
   searchEditor,
 } from '../support/demoMenu';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('deleting a combo lists its items, and cancelling keeps it', async ({
   openApp,

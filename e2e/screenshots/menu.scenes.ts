@@ -1,6 +1,5 @@
 import {
   CAFE_ID,
-  getButton,
   getVisibleText,
   MEAL_HELPER_PATH,
   MENU_EDITOR_API_PATH,
@@ -8,6 +7,7 @@ import {
   sendLargeLattePrice,
   TABLE_MENU_PATH,
 } from '../support/demoMenu';
+import {getButton} from '../support/locators';
 import {defineScene} from '../support/scenes';
 
 defineScene('scan', async ({openApp, selectText, capture}) => {

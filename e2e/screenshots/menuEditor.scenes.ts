@@ -1,10 +1,10 @@
 import {registerBusiness} from '../support/businesses';
 import {
-  getButton,
   getVisibleText,
   MENU_EDITOR_PATH,
   sendLargeLattePrice,
 } from '../support/demoMenu';
+import {getButton} from '../support/locators';
 import {defineScene} from '../support/scenes';
 
 defineScene('items', async ({openApp, selectText, capture}) => {

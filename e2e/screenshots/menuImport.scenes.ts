@@ -1,4 +1,4 @@
-import {getButton} from '../support/demoMenu';
+import {getButton} from '../support/locators';
 import {defineScene} from '../support/scenes';
 
 const IMPORT_PATH = '/console/koprubasi0000000/menu-import';

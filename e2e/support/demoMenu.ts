@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {getButton} from './locators';
 import type {TestServer} from './TestServer';
 
 export const CAFE_ID = 'koprubasi0000000';
@@ -7,10 +8,6 @@ export const TABLE_MENU_PATH = '/t/DEM0CAFE';
 export const MENU_EDITOR_PATH = `/console/${CAFE_ID}/menu`;
 export const MENU_EDITOR_API_PATH = `/businesses/${CAFE_ID}/menu`;
 export const MEAL_HELPER_PATH = `/venues/${CAFE_ID}/meal-helper`;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({visible: true});

@@ -2,11 +2,11 @@ import {expect} from '@playwright/test';
 
 import {
   editLargeLattePrice,
-  getButton,
   getVisibleText,
   MENU_EDITOR_API_PATH,
   MENU_EDITOR_PATH,
 } from './demoMenu';
+import {getButton} from './locators';
 import type {TestApp} from './TestApp';
 
 export const OTHER_VENUE_ID = 'lale000000000000';

@@ -1,11 +1,8 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import type {ApiClient} from './ApiClient';
+import {getButton} from './locators';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
 
 /** Returns the demo city's `yyyy-MM-dd` date `dayCount` days from now. */
 export function getFutureDate(dayCount: number): string {
