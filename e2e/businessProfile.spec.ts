@@ -3,20 +3,14 @@ import {DEMO_CAFE_ID, registerBusiness} from './support/businesses';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
 import {getButton} from './support/locators';
+import {fillRequiredProfileSteps} from './support/publishing';
 
 const APPLICANT = 'firinci@example.test';
 const EDITOR_PATH = `/console/${DEMO_CAFE_ID}/profile`;
 const PROFILE_URL = `/businesses/${DEMO_CAFE_ID}/profile`;
 
 async function completeRequiredSteps(page: Page, name: string) {
-  await page.getByRole('textbox', {name: 'Business name'}).fill(name);
-  await page.getByRole('radio', {name: 'Bakery'}).click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Use my location').click();
-  await page.getByText('Location set').waitFor();
-  await page
-    .getByRole('textbox', {name: 'Address', exact: true})
-    .fill('Fırın Sokak 4');
+  await fillRequiredProfileSteps(page, name);
   await getButton(page, 'Continue').click();
 }
 
@@ -67,6 +61,15 @@ test('a registration made offline is sent on reconnect', async ({openApp}) => {
   await app.goOnline();
 
   await expect(page.getByText('We have your application')).toBeVisible();
+});
+
+test('the back key returns to the previous step', async ({openApp}) => {
+  const app = await openApp({path: '/register-business', account: APPLICANT});
+  await fillRequiredProfileSteps(app.page, 'Işık Fırını');
+
+  await app.pressBack();
+
+  await expect(app.page.getByText('Step 1 of 5')).toBeVisible();
 });
 
 test('an invalid phone number stops its step', async ({openApp}) => {

@@ -40,6 +40,21 @@ export async function completeRegistration(
   page: Page,
   name: string,
 ): Promise<void> {
+  await fillRequiredProfileSteps(page, name);
+  for (const stepNumber of [3, 4, 5]) {
+    await getButton(page, 'Continue').click();
+    await page.getByText(`Step ${stepNumber} of 5`).waitFor();
+  }
+  await getButton(page, 'Send for approval').click();
+  await getButton(page, 'Start setting up').click();
+  await page.getByText('An editor is reviewing your application').waitFor();
+}
+
+/** Fills in the details and the location of a new business, and stays on the location step. */
+export async function fillRequiredProfileSteps(
+  page: Page,
+  name: string,
+): Promise<void> {
   await page.getByRole('textbox', {name: 'Business name'}).fill(name);
   await page.getByRole('radio', {name: 'Bakery'}).click();
   await getButton(page, 'Continue').click();
@@ -48,11 +63,4 @@ export async function completeRegistration(
   await page
     .getByRole('textbox', {name: 'Address', exact: true})
     .fill('Fırın Sokak 4');
-  for (const stepNumber of [3, 4, 5]) {
-    await getButton(page, 'Continue').click();
-    await page.getByText(`Step ${stepNumber} of 5`).waitFor();
-  }
-  await getButton(page, 'Send for approval').click();
-  await getButton(page, 'Start setting up').click();
-  await page.getByText('An editor is reviewing your application').waitFor();
 }

@@ -1,4 +1,4 @@
-import {Fragment, type ReactNode, useState} from 'react';
+import {Fragment, type ReactNode, useCallback, useState} from 'react';
 import {
   type FieldErrors,
   type FieldPath,
@@ -13,6 +13,7 @@ import {OfflineBanner} from '../OfflineBanner';
 import {Screen} from '../Screen';
 import {SteppedScreen} from '../SteppedScreen';
 import {TabStrip} from '../TabStrip';
+import {useBackKey} from '../useBackKey';
 
 export interface FormSection<Values extends FieldValues> {
   /** Names the tab. */
@@ -77,6 +78,14 @@ export function SectionedForm<
     </Fragment>
   );
 
+  const showPreviousSection = useCallback(
+    () => setSectionIndex(index => index - 1),
+    [],
+  );
+  useBackKey(
+    layout === 'steps' && sectionIndex > 0 ? showPreviousSection : undefined,
+  );
+
   function showInvalidSection(errors: FieldErrors<Values>) {
     const invalidIndex = sections.findIndex(({fieldNames}) =>
       fieldNames.some(name => get(errors, name)),
@@ -126,7 +135,7 @@ export function SectionedForm<
         submitLabel={action.label}
         isSubmitting={isSubmitting}
         onNext={completeStep}
-        onPrevious={() => setSectionIndex(sectionIndex - 1)}>
+        onPrevious={showPreviousSection}>
         {content}
       </SteppedScreen>
     );

@@ -24,7 +24,7 @@ const en = {
     returning: 'Returning',
     interval: 'Days between visits',
     empty: 'Visits are counted from stamps, and none was given in this period.',
-    openPrograms: 'Stamp programs',
+    openPrograms: 'Stamp cards',
   },
   loyalty: {
     stamps: 'Stamps',
