@@ -1,6 +1,6 @@
 const en = {
   title: 'Businesses',
-  search: 'Search by name or address',
+  search: 'Name or address',
   add: 'Add a venue',
   publish: 'Publish the venue',
   added: 'Venue added. Open it to assign its owner.',
@@ -42,7 +42,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'İşletmeler',
-  search: 'Ad ya da adresle ara',
+  search: 'Ad ya da adres',
   add: 'Mekân ekle',
   publish: 'Mekânı yayınla',
   added: 'Mekân eklendi. Sahibini sayfasından atayabilirsin.',

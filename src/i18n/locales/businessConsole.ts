@@ -104,7 +104,7 @@ const en = {
       'Its profile, menu, QR codes and team are deleted. This can’t be undone.',
     done: 'Application withdrawn',
   },
-  unansweredCount: '{{count}} to answer',
+  unansweredCount: '{{count}} waiting for a reply',
   deniedTitle: 'This console isn’t yours',
   errors: {
     not_team_member:
@@ -219,7 +219,7 @@ const tr: typeof en = {
       'Profil, menü, QR kodları ve ekip silinir. Bu işlem geri alınamaz.',
     done: 'Başvurunu geri çektin',
   },
-  unansweredCount: '{{count}} yanıtsız',
+  unansweredCount: '{{count}} yorum yanıt bekliyor',
   deniedTitle: 'Bu panele erişimin yok',
   errors: {
     not_team_member:

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {useConsoleSummary} from '../../../api/businesses';
 import type {MyBusiness} from '../../../api/myBusinesses';
 import {ActionTile, ActionTileRow} from '../../../components/ActionTile';
-import {Badge} from '../../../components/Badge';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {QueryBoundary} from '../../../components/QueryBoundary';
@@ -85,14 +84,10 @@ export function ConsoleOverview({business}: {business: MyBusiness}) {
                   icon={consoleIcons[route]}
                   title={t(`links.${route}`)}
                   value={route === 'Plan' ? planText : undefined}
-                  trailing={
-                    route === 'BusinessReviews' &&
-                    unansweredCount > 0 && (
-                      <Badge
-                        label={t('unansweredCount', {count: unansweredCount})}
-                        tone="accent"
-                      />
-                    )
+                  subtitle={
+                    route === 'BusinessReviews' && unansweredCount > 0
+                      ? t('unansweredCount', {count: unansweredCount})
+                      : undefined
                   }
                   onPress={() => openRoute(route)}
                 />
