@@ -147,3 +147,12 @@ def test_concurrent_submits_give_one_entry(season, member):
 
     assert sorted(status for status, _ in responses) == [201] + [409] * 8
     assert (ContestEntry.objects.count(), Voucher.objects.count()) == (1, 1)
+
+
+def test_guest_reads_the_rules_of_the_live_season(guest_client, season):
+    season.rules = "Ödüller devredilemez."
+    season.save()
+
+    live_season = guest_client.get("/api/v1/contest").json()["live_season"]
+
+    assert live_season["rules"] == "Ödüller devredilemez."

@@ -106,3 +106,12 @@ def test_list_costs_one_query(guest_client, django_assert_num_queries):
 
     with django_assert_num_queries(1):
         guest_client.get("/api/v1/guides")
+
+
+def test_list_filters_by_kind(guest_client):
+    GuideFactory(kind="guide")
+    collection = GuideFactory(kind="collection")
+
+    page = guest_client.get("/api/v1/guides", {"kind": "collection"}).json()
+
+    assert [guide["id"] for guide in page["results"]] == [collection.id]
