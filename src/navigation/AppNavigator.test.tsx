@@ -1,8 +1,16 @@
 import {act, render, screen, userEvent} from '@testing-library/react-native';
 
+import {venue} from '../../dev/inMemoryServer/fixtures';
+import {handle} from '../../dev/inMemoryServer/handlers';
 import {startTestServices} from '../../test/testServices';
 import {AppNavigator} from './AppNavigator';
 import {AppProviders} from './AppProviders';
+
+const venueHandler = handle(
+  'get',
+  '/api/v1/venues/{venue_id}',
+  ({pathParameters: {venue_id: id}}) => ({...venue, id, name: `Venue ${id}`}),
+);
 
 async function launchWithUrl(
   initialUrl: string,
@@ -10,6 +18,7 @@ async function launchWithUrl(
 ) {
   const {platform} = await startTestServices({
     preferences: {isOnboardingComplete},
+    handlers: [venueHandler],
   });
   jest.mocked(platform.links.getInitialUrl).mockResolvedValue(initialUrl);
   await render(
@@ -47,4 +56,28 @@ test('a link received while running opens its screen', async () => {
   await act(() => receiveUrl('damga://profile'));
 
   expect(await findHeading('Profile')).toBeOnTheScreen();
+});
+
+async function openLinkOverVenueA(url: string) {
+  const {links} = await launchWithUrl('damga://venues/A');
+  await findHeading('Venue A');
+  const [receiveUrl] = jest.mocked(links.subscribeToUrls).mock.lastCall!;
+  await act(() => receiveUrl(url));
+}
+
+test('a link to another venue opens a new screen above the current venue', async () => {
+  await openLinkOverVenueA('damga://venues/B');
+  await findHeading('Venue B');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Back'}));
+
+  expect(await findHeading('Venue A')).toBeOnTheScreen();
+});
+
+test('a link to the current venue adds no screen', async () => {
+  await openLinkOverVenueA('damga://venues/A');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Back'}));
+
+  expect(await screen.findByRole('tab', {name: 'Passport'})).toBeOnTheScreen();
 });

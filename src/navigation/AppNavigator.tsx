@@ -15,6 +15,7 @@ import {createLinkingOptions} from './linking';
 import type {StackParamList} from './routeParams';
 import {stackRoutes} from './routeTable';
 import {backgroundComponents} from './screens';
+import {overrideStackRouter} from './stackRouter';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -66,6 +67,7 @@ export function AppNavigator() {
       <Stack.Navigator
         // A launch link overrides it, so a table code opens before onboarding.
         initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
+        UNSTABLE_router={overrideStackRouter}
         screenLayout={renderScreenLayout}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
