@@ -64,14 +64,23 @@ function checkPlatform(platform: string): void {
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   execFileSync(
     HERMESC_PATH,
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    [
+      '-emit-binary',
+      '-O',
+      // As in Gradle and Xcode builds: moves debug information out of the bytecode.
+      '-output-source-map',
+      '-w',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     {
       stdio: 'inherit',
     },
   );
-  const megabyteCount = (statSync(bytecodePath).size / 1e6).toFixed(2);
+  const megabyteCount = statSync(bytecodePath).size / 1e6;
   console.log(
-    `${platform}: ${modulePaths.length} modules, ${megabyteCount} MB of bytecode`,
+    `${platform}: ${modulePaths.length} modules, ${megabyteCount.toFixed(2)} MB of bytecode`,
   );
 }
 
