@@ -1,12 +1,18 @@
+import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 
-import type {PlatformServices} from '../src/platform/types';
+import type {MapViewProps, PlatformServices} from '../src/platform/types';
 
 export interface FakePlatform extends PlatformServices {
   setOnline(isOnline: boolean): void;
 }
 
 const subscribeToNothing = () => () => undefined;
+
+function FakeMapView({ref, ...props}: MapViewProps) {
+  useImperativeHandle(ref, () => ({animateToRegion: jest.fn()}));
+  return <View testID="map" {...(props as object)} />;
+}
 
 /** An online phone in English with every permission granted. Its functions are Jest mocks. */
 export function createFakePlatform(
@@ -79,7 +85,7 @@ export function createFakePlatform(
     createBillingGateway: transport => ({
       requestUpgrade: transport.createUpgradeRequest,
     }),
-    MapView: props => <View testID="map" {...(props as object)} />,
+    MapView: FakeMapView,
     QrScanner: props => <View testID="qr-scanner" {...props} />,
     DatePicker: props => <View testID="date-picker" {...props} />,
     Gradient: () => null,

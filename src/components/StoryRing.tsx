@@ -65,6 +65,7 @@ export function StoryRing({groups, style}: StoryRingProps) {
       horizontal
       data={ringGroups}
       keyExtractor={group => group.venue.id}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       style={[styles.list, style]}
       contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 
@@ -49,12 +49,18 @@ export function SearchScreen() {
     }
   }
 
-  function rememberSearch() {
+  function submitSearch() {
     Keyboard.dismiss();
     if (trimmedText !== '') {
       dispatch(addRecentSearch(trimmedText));
     }
   }
+
+  // It depends on the debounced text, so that a keystroke keeps the rows memoised.
+  const rememberSearch = useCallback(() => {
+    Keyboard.dismiss();
+    dispatch(addRecentSearch(text));
+  }, [dispatch, text]);
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetching) {
@@ -74,7 +80,7 @@ export function SearchScreen() {
             placeholder={t('placeholder')}
             maxLength={MAX_QUERY_LENGTH}
             onChangeText={changeText}
-            onSubmitEditing={rememberSearch}
+            onSubmitEditing={submitSearch}
             style={styles.field}
           />
         </View>

@@ -56,6 +56,7 @@ export function Strip<Item extends {id: string}>({
         keyExtractor={item => item.id}
         renderItem={({item}) => renderCard(item, {width, flexGrow: 1})}
         initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         snapToInterval={width + spacing.md}
         decelerationRate="fast"

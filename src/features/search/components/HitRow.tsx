@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import type {SearchHit} from '../../../api/search';
 import {LocationRow} from '../../../components/LocationRow';
 import {TargetRow} from '../../../components/TargetRow';
@@ -13,7 +14,7 @@ interface HitRowProps {
   onOpen: () => void;
 }
 
-export function HitRow({hit, position, onOpen}: HitRowProps) {
+function HitRowContent({hit, position, onOpen}: HitRowProps) {
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
 
@@ -43,3 +44,6 @@ export function HitRow({hit, position, onOpen}: HitRowProps) {
       return <TargetRow target={hit} onPress={openHit} />;
   }
 }
+
+/** Memoised, because the list renders on every keystroke. */
+export const HitRow = memo(HitRowContent);

@@ -24,6 +24,7 @@ import {
   findStartIndex,
   type Slide,
 } from '../storySequence';
+import {usePhotoPrefetch} from '../usePhotoPrefetch';
 import {ReportSheet} from './ReportSheet';
 import {StorySlide} from './StorySlide';
 
@@ -52,6 +53,8 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
   const [isPaused, setIsPaused] = useState(false);
   const [isReporting, setIsReporting] = useState(false);
   const startReport = useMemberAction(() => setIsReporting(true));
+
+  usePhotoPrefetch(slides[index + 1]?.story.photo?.large_url);
 
   function showSlide(newIndex: number) {
     if (newIndex < slides.length) {
