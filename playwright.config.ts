@@ -20,5 +20,6 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts'},
+    {name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts'},
   ],
 });

@@ -33,7 +33,7 @@ export async function startDjangoProcess(
     PYTHONDONTWRITEBYTECODE: '',
     PYTHONPYCACHEPREFIX: path.join(tmpdir(), 'damga-pycache'),
   });
-  delete environment.DATABASE_URL;
+  environment.DATABASE_URL = variables.DATABASE_URL;
   delete environment.REDIS_URL;
 
   const child = spawn(PYTHON_PATH, ['-m', 'dev.e2e'], {
