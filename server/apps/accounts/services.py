@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.accounts.sign_in_codes import consume_sign_in_code
+from apps.mail.services import discard_bulk_emails
 
 CONSENT_FIELDS = {
     "notify_email": "notify_email_consent_at",
@@ -20,7 +21,10 @@ def sign_in_with_code(*, email: str, code: str, language: str) -> User:
 
 
 def update_account(*, user: User, changes: dict[str, Any]) -> None:
-    """Apply `changes`. A consent that is already given keeps its original time."""
+    """Apply `changes`. A consent that is already given keeps its original time.
+
+    Withdrawing one also drops the promotional email that is still queued.
+    """
     field_names = []
     for name, value in changes.items():
         field_name = CONSENT_FIELDS.get(name, name)
@@ -29,3 +33,5 @@ def update_account(*, user: User, changes: dict[str, Any]) -> None:
         setattr(user, field_name, value)
         field_names.append(field_name)
     user.save(update_fields=field_names)
+    if any(changes.get(name) is False for name in CONSENT_FIELDS):
+        discard_bulk_emails(recipient=user.email)

@@ -27,3 +27,7 @@ def queue_emails(*, contents_by_recipient: dict[str, EmailContent], is_bulk: boo
         for recipient, content in contents_by_recipient.items()
     )
     enqueue_on_commit(send_due_emails)
+
+
+def discard_bulk_emails(*, recipient: str) -> None:
+    OutgoingEmail.objects.filter(is_bulk=True, recipient=recipient).delete()

@@ -122,3 +122,15 @@ def test_backlog_is_delivered_oldest_first(member, run_commit_hooks):
 
     inbox = member.notifications.order_by("created_at")
     assert [notification.message.link for notification in inbox] == links
+
+
+def test_queued_email_is_dropped_when_consent_is_withdrawn(
+    create_client, run_commit_hooks, mailoutbox
+):
+    subscriber = UserFactory(notify_email_consent_at=timezone.now())
+    notify_users(user_ids=[subscriber.id], content=PROMOTIONAL_CONTENT)
+
+    create_client(subscriber).patch("/api/v1/me", {"notify_email": False})
+    run_commit_hooks()
+
+    assert mailoutbox == []
