@@ -3,7 +3,7 @@ import {
   useFocusEffect,
   useIsFocused,
 } from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCity} from '../../api/city';
@@ -28,15 +28,17 @@ export function HomeScreen({navigation}: ScreenProps<'Discover'>) {
   const isOnboardingComplete = useAppSelector(
     state => state.preferences.isOnboardingComplete,
   );
-  // A launch link opens its screen before onboarding, which then starts on the way to Home.
+  // A launch link opens its screen above Home, so onboarding and the feed wait for a first visit.
+  const [isVisited, setIsVisited] = useState(navigation.isFocused());
   useFocusEffect(
     useCallback(() => {
+      setIsVisited(true);
       if (!isOnboardingComplete) {
         navigation.dispatch(StackActions.replace('Onboarding'));
       }
     }, [isOnboardingComplete, navigation]),
   );
-  return isOnboardingComplete ? <Home /> : null;
+  return isOnboardingComplete && isVisited ? <Home /> : null;
 }
 
 function Home() {

@@ -33,7 +33,11 @@ export function EventCalendar(state: CalendarState) {
   return (
     <View style={styles.calendar}>
       <View style={styles.toolbar}>
-        <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          role="heading"
+          variant="cardTitle"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}>
           {title}
         </Text>
         <CalendarFeedButton />
