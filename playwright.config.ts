@@ -5,7 +5,9 @@ import {findChromium} from './scripts/prerequisites';
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: process.env.CI ? 2 : 1,
+  workers: '50%',
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 20_000},
