@@ -28,6 +28,21 @@ class User(BaseModel, AbstractBaseUser):
 
     USERNAME_FIELD = "email"
 
+    class Meta:
+        # A broadcast pages through its subscribers by ID while it holds SQLite's write lock.
+        indexes = [
+            models.Index(
+                fields=["id"],
+                condition=models.Q(weekly_digest_consent_at__isnull=False),
+                name="weekly_digest_subscribers",
+            ),
+            models.Index(
+                fields=["id"],
+                condition=models.Q(contest_notify_consent_at__isnull=False),
+                name="contest_subscribers",
+            ),
+        ]
+
     @property
     def is_admin(self) -> bool:
         return self.role == Role.ADMIN

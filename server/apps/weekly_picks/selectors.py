@@ -31,7 +31,7 @@ def list_editable_week_starts() -> list[date]:
 
 
 def list_subscribers() -> QuerySet[User]:
-    return User.objects.exclude(weekly_digest_consent_at=None)
+    return User.objects.filter(weekly_digest_consent_at__isnull=False)
 
 
 def list_subscribers_by_id(user_ids: list[str]) -> QuerySet[User]:

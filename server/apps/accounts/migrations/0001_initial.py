@@ -49,7 +49,18 @@ class Migration(migrations.Migration):
                 ("contest_notify_consent_at", models.DateTimeField(null=True)),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        condition=models.Q(("weekly_digest_consent_at__isnull", False)),
+                        fields=["id"],
+                        name="weekly_digest_subscribers",
+                    ),
+                    models.Index(
+                        condition=models.Q(("contest_notify_consent_at__isnull", False)),
+                        fields=["id"],
+                        name="contest_subscribers",
+                    ),
+                ],
             },
         ),
         migrations.CreateModel(

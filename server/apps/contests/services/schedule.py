@@ -24,7 +24,7 @@ END_BODY = LocalizedText(
 
 
 def list_contest_subscribers() -> QuerySet[User]:
-    return User.objects.exclude(contest_notify_consent_at=None)
+    return User.objects.filter(contest_notify_consent_at__isnull=False)
 
 
 def list_season_entrants(*, season_id: str) -> QuerySet[User]:
