@@ -8,11 +8,8 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from apps.accounts.models import Session, User
 from apps.accounts.schemas import Tokens
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.common.errors import ApiError
 from apps.common.sockets import close_session_sockets
-
-_SESSION_USER = CompiledQuery(User.objects.filter(sessions__id=Parameter("session_id")))
 
 
 def start_session(*, user: User) -> Tokens:
@@ -52,8 +49,10 @@ def find_session_user(access_token: str) -> tuple[User, str] | None:
     token = _decode_token(AccessToken, access_token)
     if token is None:
         return None
-    user = _SESSION_USER.fetch_first_instance(session_id=token["session_id"])
-    return (user, token["session_id"]) if user else None
+    try:
+        return User.objects.get(sessions__id=token["session_id"]), token["session_id"]
+    except User.DoesNotExist:
+        return None
 
 
 def issue_tokens(session: Session) -> Tokens:

@@ -7,14 +7,12 @@ from django.db.models import QuerySet
 
 from apps.businesses.models import (
     Business,
-    BusinessPhoto,
     BusinessStatus,
     Membership,
     Role,
     get_roles_from,
 )
 from apps.businesses.schemas import BusinessDetail, VenueProfile, VenueReference, VenueSummary
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.uploads.selectors import build_image
 
 REFERENCE_COLUMNS = ("id", "name", "category", "cover_id")
@@ -26,15 +24,6 @@ SUMMARY_COLUMNS = (
     "rating_average",
     "rating_count",
     "opening_hours",
-)
-
-_MEMBERSHIP = CompiledQuery(
-    Membership.objects.filter(
-        user_id=Parameter("user_id"), business_id=Parameter("business_id")
-    ).select_related("business")
-)
-_PHOTO_IDS = CompiledQuery(
-    BusinessPhoto.objects.filter(business_id=Parameter("business_id")).values_list("upload_id")
 )
 
 
@@ -71,14 +60,14 @@ def build_venue_summary(business: Business) -> VenueSummary:
 
 def build_venue_profile(business: Business) -> VenueProfile:
     """Costs one query, for the gallery."""
-    photo_rows = _PHOTO_IDS.fetch_rows(business_id=business.id)
+    photo_ids = business.photos.values_list("upload_id", flat=True)
     return {
         **build_venue_summary(business),
         "description": business.description,
         "address": business.address,
         "phone": business.phone,
         "messaging_number": business.messaging_number,
-        "photos": [build_image(photo_id) for (photo_id,) in photo_rows],
+        "photos": [build_image(photo_id) for photo_id in photo_ids],
         "meal_helper_on": business.meal_helper_on,
     }
 
@@ -107,7 +96,8 @@ def build_summary_from_row(row: Mapping[str, Any]) -> VenueSummary:
 
 def find_membership(*, user_id: str, business_id: str) -> Membership | None:
     """Return the membership with its business loaded."""
-    return _MEMBERSHIP.fetch_first_instance(user_id=user_id, business_id=business_id)
+    memberships = Membership.objects.filter(user_id=user_id, business_id=business_id)
+    return next(iter(memberships.select_related("business")), None)
 
 
 def has_membership(*, user_id: str, business_id: str) -> bool:

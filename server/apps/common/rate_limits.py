@@ -4,19 +4,12 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db.models import DateTimeField, F
+from django.db.models import F
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.common.errors import ApiError
 from apps.common.models import RateLimitCounter
-
-_LIVE_COUNTER = CompiledQuery(
-    RateLimitCounter.objects.filter(
-        key=Parameter("key"), expires_at__gt=Parameter("now", DateTimeField())
-    )
-)
 
 
 @dataclass(frozen=True)
@@ -47,7 +40,9 @@ class RateLimit:
     def check(self, subject: str) -> None:
         """Raise a 429 if `subject` has no use left, without counting one."""
         now = timezone.now()
-        counter = _LIVE_COUNTER.fetch_first_instance(key=self._get_key(subject), now=now)
+        counter = RateLimitCounter.objects.filter(
+            key=self._get_key(subject), expires_at__gt=now
+        ).first()
         if counter and counter.count >= self.max_count:
             raise ApiError(
                 429,

@@ -1,10 +1,9 @@
 """The member's view of the contest. No correct answer leaves this module before `ends_at`."""
 
-from django.db.models import DateTimeField, Exists, OuterRef, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from apps.businesses.selectors import build_venue_reference
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.contests.models import ContestEntry, ContestPledge, ContestSeason
 from apps.contests.schemas import (
     Contest,
@@ -32,17 +31,9 @@ def get_published_seasons() -> QuerySet[ContestSeason]:
     return ContestSeason.objects.filter(is_published=True).order_by("starts_at")
 
 
-def get_live_seasons(now: Parameter | None = None) -> QuerySet[ContestSeason]:
-    instant = now or timezone.now()
-    return get_published_seasons().filter(starts_at__lte=instant, ends_at__gte=instant)
-
-
-_MEMBER_ENTRIES = ContestEntry.objects.filter(season=OuterRef("id"), user_id=Parameter("user_id"))
-_LIVE_SEASON = CompiledQuery(
-    get_live_seasons(Parameter("now", DateTimeField()))
-    .only("title", "starts_at", "ends_at")
-    .annotate(has_entered=Exists(_MEMBER_ENTRIES))
-)
+def get_live_seasons() -> QuerySet[ContestSeason]:
+    now = timezone.now()
+    return get_published_seasons().filter(starts_at__lte=now, ends_at__gte=now)
 
 
 def get_awardable_pledges(season: ContestSeason) -> list[ContestPledge]:
@@ -68,10 +59,11 @@ def get_contest(user_id: str | None) -> Contest:
 
 def get_contest_summary(user_id: str | None) -> ContestSummary | None:
     """Return None between seasons. `user_id` is None for a guest."""
-    season = _LIVE_SEASON.fetch_first_instance(now=timezone.now(), user_id=user_id)
+    season = get_live_seasons().only("title", "starts_at", "ends_at").first()
     if season is None:
         return None
-    return {**build_season_reference(season), "has_entered": season.has_entered}
+    entries = ContestEntry.objects.filter(season=season, user_id=user_id)
+    return {**build_season_reference(season), "has_entered": bool(user_id) and entries.exists()}
 
 
 def build_season_reference(season: ContestSeason) -> SeasonReference:

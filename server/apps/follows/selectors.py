@@ -2,19 +2,14 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 
 from apps.businesses.selectors import get_venue_summaries
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.follows.models import Follow
 from apps.follows.schemas import FollowedVenue
 
 FOLLOW_COLUMNS = ("id", "created_at", "business_id", "business__name")
 
-_FOLLOWED_IDS = CompiledQuery(
-    Follow.objects.filter(user_id=Parameter("user_id")).values_list("business_id")
-)
-
 
 def get_followed_venue_ids(user_id: str) -> list[str]:
-    return [venue_id for (venue_id,) in _FOLLOWED_IDS.fetch_rows(user_id=user_id)]
+    return list(Follow.objects.filter(user_id=user_id).values_list("business_id", flat=True))
 
 
 def build_followed_venues(rows: Iterable[Mapping[str, Any]]) -> list[FollowedVenue]:

@@ -5,7 +5,6 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from apps.common.compiled_queries import CompiledQuery
 from apps.search_index.documents import DocumentType
 from apps.search_index.models import IndexedDocument, IndexState
 
@@ -22,11 +21,13 @@ class IndexRevision(NamedTuple):
 
 
 EMPTY_REVISION = IndexRevision(None, 0)
-_REVISION = CompiledQuery(IndexState.objects.values_list("generation", "revision"))
+
+
+_REVISIONS = IndexState.objects.values_list("generation", "revision")
 
 
 def get_index_revision() -> IndexRevision:
-    rows = _REVISION.fetch_rows()
+    rows = list(_REVISIONS.all())
     return IndexRevision(*rows[0]) if rows else EMPTY_REVISION
 
 

@@ -7,7 +7,6 @@ from django.utils import timezone
 
 from apps.businesses.models import BusinessStatus
 from apps.businesses.selectors import build_venue_reference, get_venue_references
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.follows.selectors import get_followed_venue_ids
 from apps.stories.models import Story, StoryReport, StoryReportReason, StoryStatus
 from apps.stories.schemas import ManagedStory, ReportedStory, StoryGroup, StorySummary
@@ -15,10 +14,6 @@ from apps.uploads.selectors import build_image
 
 MAX_GROUP_COUNT = 30
 SUMMARY_COLUMNS = ("id", "business_id", "photo_id", "caption", "created_at", "expires_at")
-
-_REPORTED_IDS = CompiledQuery(
-    StoryReport.objects.filter(user_id=Parameter("user_id")).values_list("story_id")
-)
 
 
 def get_visible_stories() -> QuerySet[Story]:
@@ -58,7 +53,8 @@ def build_story_ring(groups: Sequence[StoryGroup], user_id: str | None) -> list[
     reported_ids: set[str] = set()
     if user_id and groups:
         followed_ids.update(get_followed_venue_ids(user_id))
-        reported_ids.update(story_id for (story_id,) in _REPORTED_IDS.fetch_rows(user_id=user_id))
+        reports = StoryReport.objects.filter(user_id=user_id)
+        reported_ids.update(reports.values_list("story_id", flat=True))
     now = timezone.now()
     ring: list[StoryGroup] = []
     for group in sorted(groups, key=lambda group: group["venue"]["id"] not in followed_ids):

@@ -4,9 +4,7 @@ from functools import lru_cache
 
 from django.db.models import Count, F
 
-from apps.businesses.models import Business
 from apps.businesses.selectors import build_venue_profile, get_listed_businesses
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.discovery.catalog import get_catalog
 from apps.loyalty.selectors.venue import get_venue_stamp_offers
 from apps.menus.choices import MenuKind
@@ -16,16 +14,13 @@ from apps.venue_pages.schemas import MenuOverview, VenueDetail
 
 MAX_CACHED_MENU_OVERVIEWS = 10_000
 
-_LISTED_BUSINESS = CompiledQuery(
-    get_listed_businesses().filter(id=Parameter("id")).annotate(menu_revision=F("menu__revision"))
-)
+
+_LISTED_BUSINESSES = get_listed_businesses().annotate(menu_revision=F("menu__revision"))
 
 
 def get_venue_detail(venue_id: str, viewer_id: str | None) -> VenueDetail:
     """Raise `DoesNotExist` if the venue is unknown or not listed."""
-    business = _LISTED_BUSINESS.fetch_first_instance(id=venue_id)
-    if business is None:
-        raise Business.DoesNotExist(f"No listed venue has the ID {venue_id}.")
+    business = _LISTED_BUSINESSES.get(id=venue_id)
     catalog = get_catalog()
     return {
         **build_venue_profile(business),

@@ -2,7 +2,6 @@ from django.db.models import QuerySet
 
 from apps.businesses.plans import get_effective_plan
 from apps.businesses.selectors import build_venue_reference
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.loyalty.models import (
     CardStatus,
     ProgramStatus,
@@ -19,21 +18,15 @@ from apps.vouchers.selectors import build_voucher_detail
 _VENUE_FIELDS = ("name", "category", "cover")
 _PLAN_FIELDS = ("status", "plan", "trial_ends_at", "paid_until")
 
-_OPEN_CARDS = StampCard.objects.filter(user_id=Parameter("user_id")).exclude(
-    status=CardStatus.REDEEMED
+
+_OPEN_CARDS = StampCard.objects.exclude(status=CardStatus.REDEEMED)
+_PASSPORT_CARDS = _OPEN_CARDS.select_related("program__business").only(
+    *("reward", "stamps_needed", "stamp_count", "status", "last_stamped_at", "created_at"),
+    *("program__name", "program__status"),
+    *(f"program__business__{name}" for name in (*_VENUE_FIELDS, *_PLAN_FIELDS)),
 )
-_OPEN_BUSINESS_CARDS = CompiledQuery(
-    _OPEN_CARDS.filter(program__business_id=Parameter("business_id"))
-)
-_PASSPORT_CARDS = CompiledQuery(
-    _OPEN_CARDS.select_related("program__business").only(
-        *("reward", "stamps_needed", "stamp_count", "status", "last_stamped_at", "created_at"),
-        *("program__name", "program__status"),
-        *(f"program__business__{name}" for name in (*_VENUE_FIELDS, *_PLAN_FIELDS)),
-    )
-)
-_PASSPORT_VOUCHERS = CompiledQuery(
-    Voucher.objects.filter(user_id=Parameter("user_id"), collected_at=None)
+_PASSPORT_VOUCHERS = (
+    Voucher.objects.filter(collected_at=None)
     .select_related("business")
     .only(
         *("code", "reward", "source", "created_at", "collected_at"),
@@ -44,15 +37,15 @@ _PASSPORT_VOUCHERS = CompiledQuery(
 
 
 def get_open_cards_by_program_id(*, user_id: str, business_id: str) -> dict[str, StampCard]:
-    cards = _OPEN_BUSINESS_CARDS.fetch_instances(user_id=user_id, business_id=business_id)
+    cards = _OPEN_CARDS.filter(user_id=user_id, program__business_id=business_id)
     return {card.program_id: card for card in cards}
 
 
 def get_passport(user_id: str) -> Passport:
     """Return the open cards, most recently used first, and the uncollected vouchers."""
-    cards = _PASSPORT_CARDS.fetch_instances(user_id=user_id)
+    cards = list(_PASSPORT_CARDS.filter(user_id=user_id))
     cards.sort(key=lambda card: card.last_stamped_at or card.created_at, reverse=True)
-    vouchers = _PASSPORT_VOUCHERS.fetch_instances(user_id=user_id)
+    vouchers = _PASSPORT_VOUCHERS.filter(user_id=user_id)
     return {
         "cards": [
             _build_passport_card(card)

@@ -3,20 +3,14 @@ from django.db.models import Count, Q
 from apps.businesses.models import Business, Role
 from apps.businesses.plans import get_plan_limits
 from apps.businesses.selectors import build_venue_reference
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.loyalty.models import CardStatus, ProgramStatus, StampProgram
 from apps.loyalty.schemas import CashierProgram, StampProgramDetail, StampProgramList
-
-_ACTIVE_PROGRAMS = CompiledQuery(
-    StampProgram.objects.filter(
-        business_id=Parameter("business_id"), status=ProgramStatus.ACTIVE
-    ).order_by("created_at")
-)
 
 
 def get_running_programs(business: Business) -> list[StampProgram]:
     """Return the active programs that the business's plan covers now, oldest first."""
-    return _apply_plan_limit(business, _ACTIVE_PROGRAMS.fetch_instances(business_id=business.id))
+    programs = StampProgram.objects.filter(business_id=business.id, status=ProgramStatus.ACTIVE)
+    return _apply_plan_limit(business, list(programs.order_by("created_at")))
 
 
 def get_effective_status(

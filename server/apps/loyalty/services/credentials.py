@@ -5,7 +5,6 @@ from django.db import IntegrityError
 
 from apps.accounts.models import User
 from apps.common.codes import generate_code
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.common.errors import ApiError
 from apps.loyalty.member_codes import (
     MEMBER_NUMBER_LENGTH,
@@ -18,9 +17,6 @@ from apps.loyalty.models import MemberCredential
 INVALID_CODE_ERROR = "member_code_invalid"
 
 _LOCKED_CREDENTIALS = MemberCredential.objects.select_for_update(of=("self",))
-_LOCKED_CREDENTIAL_BY_NUMBER = CompiledQuery(
-    _LOCKED_CREDENTIALS.filter(member_number=Parameter("member_number")).select_related("user")
-)
 
 
 def get_or_create_credential(*, user: User) -> MemberCredential:
@@ -53,7 +49,8 @@ def claim_member_code(*, text: str, business_id: str, now: datetime) -> User:
     if code is None:
         raise ApiError(400, "member_code_malformed", "member_code has another format.")
 
-    credential = _LOCKED_CREDENTIAL_BY_NUMBER.fetch_first_instance(member_number=code.member_number)
+    credentials = _LOCKED_CREDENTIALS.filter(member_number=code.member_number)
+    credential = next(iter(credentials.select_related("user")), None)
     step = find_password_step(credential.secret, code.password, now) if credential else None
     if credential is None or step is None:
         raise ApiError(400, INVALID_CODE_ERROR, "member_code does not match a member.")

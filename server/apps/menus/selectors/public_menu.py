@@ -1,11 +1,11 @@
 """The diner's menu. A `MenuHeader` is read on every request and determines the whole response."""
 
+from collections.abc import Iterable
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from apps.businesses.models import Business, BusinessCategory, BusinessStatus
 from apps.common.codes import normalize_code
-from apps.common.compiled_queries import CompiledQuery, Parameter
 from apps.menus.models import TableCode
 from apps.menus.schemas import MenuContent, PublicMenu
 from apps.menus.selectors.content import build_menu_content
@@ -22,13 +22,10 @@ BUSINESS_HEADER_FIELDS = (
     "menu__prices_updated_at",
 )
 
-_VENUE_HEADER = CompiledQuery(
-    Business.objects.filter(id=Parameter("id")).values_list(*BUSINESS_HEADER_FIELDS)
-)
-_TABLE_HEADER = CompiledQuery(
-    TableCode.objects.filter(code=Parameter("code")).values_list(
-        *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
-    )
+
+_VENUE_HEADERS = Business.objects.values_list(*BUSINESS_HEADER_FIELDS)
+_TABLE_HEADERS = TableCode.objects.values_list(
+    *(f"business__{field}" for field in BUSINESS_HEADER_FIELDS), "table_label"
 )
 
 
@@ -50,14 +47,14 @@ class MenuHeader(NamedTuple):
 
 
 def find_venue_menu_header(business_id: str) -> MenuHeader | None:
-    return _fetch_header(_VENUE_HEADER, id=business_id)
+    return _fetch_header(_VENUE_HEADERS.filter(id=business_id))
 
 
 def find_table_menu_header(code: str) -> MenuHeader | None:
     """Look up `code` as typed, in any letter case. Archived tables are included."""
     code = normalize_code(code)
     # PostgreSQL raises on a NUL character instead of finding no row.
-    return _fetch_header(_TABLE_HEADER, code=code) if code.isalnum() else None
+    return _fetch_header(_TABLE_HEADERS.filter(code=code)) if code.isalnum() else None
 
 
 def build_public_menu(header: MenuHeader, content: MenuContent) -> PublicMenu:
@@ -85,5 +82,5 @@ def build_menu_preview(business: Business) -> PublicMenu:
     return build_public_menu(header, build_menu_content(business.id))
 
 
-def _fetch_header(query: CompiledQuery, **values: str) -> MenuHeader | None:
-    return next((MenuHeader(*row) for row in query.fetch_rows(**values)), None)
+def _fetch_header(rows: Iterable[tuple[Any, ...]]) -> MenuHeader | None:
+    return next((MenuHeader(*row) for row in rows), None)
