@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+import redis
 from django.core.exceptions import ImproperlyConfigured
 
 from config.installed_apps import DOMAIN_APPS
@@ -113,7 +114,16 @@ REDIS_URL: str = env.str("REDIS_URL", "")
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
+        "CONFIG": {
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 1,
+                    # Reconnects once: an idle connection is dead after Redis has restarted.
+                    "retry_on_error": [redis.ConnectionError],
+                }
+            ]
+        },
     }
 }
 CELERY_BROKER_URL = REDIS_URL
