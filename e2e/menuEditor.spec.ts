@@ -43,6 +43,7 @@ test('a section and an item with a photo, created offline, are sent on reconnect
     page.getByRole('button', {name: /Add.*photo/}),
     await createPhoto(),
   );
+  await getButton(page, 'Change photo').waitFor();
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, '15 items')).toBeVisible();
 
