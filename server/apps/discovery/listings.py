@@ -31,6 +31,8 @@ class Listing:
     id: str
     summary: Any
     business_id: str | None = None
+    # A venue's category, a place's kind or an event's type.
+    category: str | None = None
     interests: tuple[Interest, ...] = ()
     rating_average: float = 0
     rating_count: int = 0
@@ -46,7 +48,6 @@ class Listing:
 class Location(Listing):
     """A venue or a place. `pin` is an encoded `MapPin`."""
 
-    category: str
     sort_key: str
     point: Point
     opening_hours: OpeningHours
@@ -77,6 +78,7 @@ def load_events(condition: Q) -> Iterator[Listing]:
             id=row["id"],
             summary=_encode_fragment(events.build_event_summary(row)),
             business_id=row["business_id"],
+            category=row["type"],
             interests=get_interests(row["type"], row["title"]),
             starts_at=row["starts_at"].timestamp(),
             ends_at=row["ends_at"].timestamp(),

@@ -7,6 +7,8 @@ from rest_framework.request import Request
 from apps.accounts.api import PublicView
 from apps.common.requests import get_installation_id, validate_body, validate_query
 from apps.common.responses import Ok
+from apps.discovery.catalog import get_catalog
+from apps.discovery.event_days import get_event_days
 from apps.discovery.feed import build_feed
 from apps.discovery.nearby import NearbyFilters, get_pin_target, list_map_pins, list_nearby
 from apps.discovery.schemas import (
@@ -25,6 +27,11 @@ from apps.discovery.serializers import (
     SearchQuerySerializer,
     SearchSerializer,
 )
+from apps.events.schemas import EventDays
+from apps.events.serializers import EventRangeSerializer
+from apps.stories.schemas import StoryGroups
+from apps.stories.selectors import build_story_ring
+from apps.stories.serializers import StoryQuerySerializer
 
 
 class FeedView(PublicView):
@@ -40,6 +47,24 @@ class FeedView(PublicView):
                 guest_interests=values.get("interests", ()),
             )
         )
+
+
+class StoryGroupListView(PublicView):
+    @extend_schema(parameters=[StoryQuerySerializer])
+    def get(self, request: Request) -> Ok[StoryGroups]:
+        venue_ids = validate_query(request, StoryQuerySerializer).get("venue_ids")
+        groups = get_catalog().story_groups
+        if venue_ids:
+            groups = [group for group in groups if group["venue"]["id"] in venue_ids]
+        return Ok({"results": build_story_ring(groups, self.viewer.id if self.viewer else None)})
+
+
+class EventDaysView(PublicView):
+    @extend_schema(parameters=[EventRangeSerializer])
+    def get(self, request: Request) -> Ok[EventDays]:
+        """The dates to mark on the calendar."""
+        days = get_event_days(**validate_query(request, EventRangeSerializer))
+        return Ok({"days": days})
 
 
 class NearbyView(PublicView):

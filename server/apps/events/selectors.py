@@ -1,6 +1,5 @@
-from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Mapping
-from datetime import UTC, date, timedelta
+from datetime import date
 from typing import Any
 
 from django.db.models import Q, QuerySet
@@ -9,7 +8,7 @@ from django.utils import timezone
 
 from apps.businesses.models import BusinessStatus
 from apps.businesses.selectors import build_venue_reference
-from apps.common.city_time import convert_to_city_time, get_city_today, get_day_start
+from apps.common.city_time import convert_to_city_time
 from apps.events.models import Event
 from apps.events.periods import build_period, get_first_day, get_last_day
 from apps.events.schemas import EventDetail, EventSummary, ManagedEvent
@@ -52,20 +51,6 @@ def get_events_between(
         ends_at__gt=max(period.starts_at, timezone.now()),
     )
     return events.filter(type=event_type) if event_type else events
-
-
-def get_event_days(start_date: date, end_date: date, event_type: str | None = None) -> list[date]:
-    """Return the dates in the range, from today on, that at least one event overlaps."""
-    start_date = max(start_date, get_city_today())
-    days = [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]
-    # Comparing with the day boundaries in UTC avoids two time zone conversions per event.
-    day_starts = [get_day_start(day).astimezone(UTC) for day in days]
-    events = get_events_between(start_date, end_date, event_type)
-    day_indexes: set[int] = set()
-    for starts_at, ends_at in events.values_list("starts_at", "ends_at").distinct():
-        first_index = bisect_right(day_starts, starts_at) - 1
-        day_indexes.update(range(first_index, bisect_left(day_starts, ends_at)))
-    return [day for index, day in enumerate(days) if index in day_indexes]
 
 
 def get_event_summaries(event_ids: Iterable[str]) -> dict[str, EventSummary]:

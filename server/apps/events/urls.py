@@ -6,7 +6,6 @@ BUSINESS_EVENTS = "businesses/<id:business_id>/events"
 
 urlpatterns = [
     path("events", views.EventListView.as_view()),
-    path("event-days", views.EventDaysView.as_view()),
     path("calendar.ics", views.CityCalendarView.as_view()),
     path("events/<id:event_id>", views.EventView.as_view()),
     path("events/<id:event_id>/calendar.ics", views.EventCalendarView.as_view()),

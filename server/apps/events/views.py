@@ -16,7 +16,7 @@ from apps.common.requests import validate_query
 from apps.common.responses import Ok
 from apps.events import selectors
 from apps.events.calendar_files import render_calendar
-from apps.events.schemas import EventDays, EventDetail, EventSummary
+from apps.events.schemas import EventDetail, EventSummary
 from apps.events.serializers import EventRangeSerializer
 
 CALENDAR_CONTENT_TYPE = "text/calendar; charset=utf-8"
@@ -39,14 +39,6 @@ class EventListView(PublicView):
                 build_results=lambda rows: [selectors.build_event_summary(row) for row in rows],
             )
         )
-
-
-class EventDaysView(PublicView):
-    @extend_schema(parameters=[EventRangeSerializer])
-    def get(self, request: Request) -> Ok[EventDays]:
-        """The dates to mark on the calendar."""
-        days = selectors.get_event_days(**validate_query(request, EventRangeSerializer))
-        return Ok({"days": days})
 
 
 class EventView(PublicView):

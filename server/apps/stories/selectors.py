@@ -24,11 +24,6 @@ def get_visible_stories() -> QuerySet[Story]:
     )
 
 
-def get_story_groups(user_id: str | None, venue_ids: Collection[str] = ()) -> list[StoryGroup]:
-    """Return the story ring. `venue_ids`, unless empty, limits the venues."""
-    return build_story_ring(sort_by_latest_story(load_story_groups(venue_ids)), user_id)
-
-
 def load_story_groups(venue_ids: Collection[str] = ()) -> list[StoryGroup]:
     """Return the visible stories by venue, for no reader in particular."""
     stories = get_visible_stories()

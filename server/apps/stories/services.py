@@ -79,7 +79,7 @@ def end_story(*, story: Story) -> Story:
 
 
 def mark_story_changed(story: Story) -> None:
-    """Make every process reload the venue's stories, which Home serves from memory."""
+    """Make every process reload the venue's stories, which are served from memory."""
     mark_document_changed(DocumentType.VENUE, story.business_id)
 
 

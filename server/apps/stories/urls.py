@@ -5,7 +5,6 @@ from apps.stories import views
 BUSINESS_STORIES = "businesses/<id:business_id>/stories"
 
 urlpatterns = [
-    path("stories", views.StoryGroupListView.as_view()),
     path("stories/<id:story_id>/reports", views.StoryReportView.as_view()),
     path(BUSINESS_STORIES, views.BusinessStoryListView.as_view()),
     path(f"{BUSINESS_STORIES}/<id:story_id>", views.BusinessStoryView.as_view()),

@@ -3,7 +3,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
-from apps.accounts.api import AdminView, MemberView, PublicView
+from apps.accounts.api import AdminView, MemberView
 from apps.businesses.api import BusinessView
 from apps.common.content_fields import PeriodQuerySerializer
 from apps.common.pagination import Page, get_cursor, paginate
@@ -11,21 +11,13 @@ from apps.common.requests import validate_body, validate_query
 from apps.common.responses import Created, NoContent, Ok
 from apps.stories import serializers
 from apps.stories.moderation import decide_story, report_story
-from apps.stories.schemas import ManagedStory, ReportedStory, StoryGroups
+from apps.stories.schemas import ManagedStory, ReportedStory
 from apps.stories.selectors import (
     build_managed_story,
     build_reported_story,
     get_reported_stories,
-    get_story_groups,
 )
 from apps.stories.services import create_story, end_story, update_story_caption
-
-
-class StoryGroupListView(PublicView):
-    @extend_schema(parameters=[serializers.StoryQuerySerializer])
-    def get(self, request: Request) -> Ok[StoryGroups]:
-        query = validate_query(request, serializers.StoryQuerySerializer)
-        return Ok({"results": get_story_groups(self.viewer.id if self.viewer else None, **query)})
 
 
 class StoryReportView(MemberView):

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from apps.businesses.indexing import update_search_index
 from apps.businesses.models import BusinessStatus
 from apps.follows.services import follow_venue
 from apps.stories.services import MAX_CURRENT_STORY_COUNT
@@ -59,9 +60,11 @@ def test_story_of_a_suspended_business_is_hidden(guest_client):
 
 
 def test_ring_query_count_is_constant(member_client, django_assert_num_queries):
-    StoryFactory.create_batch(5)
+    for story in StoryFactory.create_batch(5):
+        update_search_index(story.business)
+    list_ring_ids(member_client)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         list_ring_ids(member_client)
 
 
