@@ -1,8 +1,9 @@
-import {Fragment, type ReactNode, useCallback, useState} from 'react';
+import {type ReactNode, useCallback, useState} from 'react';
 import {
   type FieldErrors,
   type FieldPath,
   type FieldValues,
+  FormProvider,
   get,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -70,12 +71,12 @@ export function SectionedForm<
   const {isSubmitting} = form.formState;
   const section = sections[sectionIndex];
   const content = (
-    <Fragment key={sectionIndex}>
+    <FormProvider key={sectionIndex} {...form}>
       {section
         ? section.content
         : previewValues &&
           renderPreview(previewValues, () => setSectionIndex(0))}
-    </Fragment>
+    </FormProvider>
   );
 
   const showPreviousSection = useCallback(

@@ -9,9 +9,6 @@ const en = {
     description: 'Description',
     photos: 'Photos',
     photosHint: 'The first one is the cover.',
-    location: 'Location on the map',
-    address: 'Address',
-    district: 'District',
     visitInfoHint: 'Tickets, access and how to get there.',
   },
   delete: {
@@ -46,9 +43,6 @@ const tr: typeof en = {
     description: 'Tanıtım',
     photos: 'Fotoğraflar',
     photosHint: 'İlk fotoğraf kapak olur.',
-    location: 'Haritadaki yeri',
-    address: 'Adres',
-    district: 'Semt',
     visitInfoHint: 'Bilet, erişim ve ulaşım bilgileri.',
   },
   delete: {

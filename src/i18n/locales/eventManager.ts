@@ -25,8 +25,6 @@ const en = {
     endDate: 'End date',
     endDateHint: 'Only for events that last several days.',
     venueName: 'Venue name',
-    address: 'Address',
-    location: 'Location on the map',
   },
   cancel: {
     action: 'Cancel event',
@@ -75,8 +73,6 @@ const tr: typeof en = {
     endDate: 'Bitiş tarihi',
     endDateHint: 'Yalnızca birkaç gün süren etkinlikler için.',
     venueName: 'Mekânın adı',
-    address: 'Adres',
-    location: 'Haritadaki yeri',
   },
   cancel: {
     action: 'Etkinliği iptal et',

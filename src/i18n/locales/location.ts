@@ -1,4 +1,9 @@
 const en = {
+  fields: {
+    location: 'Location on the map',
+    address: 'Address',
+    district: 'Neighbourhood',
+  },
   searchPlaceholder: 'Search a street or nearby venue',
   noMatches: 'No saved address matches. Tap the map to place the pin.',
   searchFailed: 'Address search needs a connection.',
@@ -16,6 +21,11 @@ const en = {
 };
 
 const tr: typeof en = {
+  fields: {
+    location: 'Haritadaki yeri',
+    address: 'Açık adres',
+    district: 'Semt',
+  },
   searchPlaceholder: 'Sokak ya da yakın mekân ara',
   noMatches:
     'Kayıtlı adreslerde bulamadık. Konumu işaretlemek için haritaya dokun.',

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {AddressMatch} from '../../../api/addresses';
 import {ChipSelectField} from '../../../components/form/ChipSelectField';
 import {GalleryField} from '../../../components/form/GalleryField';
-import {LocationField} from '../../../components/form/LocationField';
+import {LocationFields} from '../../../components/form/LocationFields';
 import {OpeningHoursField} from '../../../components/form/OpeningHoursField';
 import {TextField} from '../../../components/form/TextField';
 import {BUSINESS_CATEGORIES, categoryVisuals} from '../../../theme/visuals';
@@ -22,7 +21,7 @@ interface SectionProps {
 
 const componentsBySection = {
   details: DetailsFields,
-  location: LocationFields,
+  location: ProfileLocationFields,
   hours: HoursFields,
   photos: PhotoFields,
 };
@@ -94,39 +93,8 @@ function DetailsFields({form: {control}}: SectionProps) {
   );
 }
 
-function LocationFields({form}: SectionProps) {
-  const {t} = useTranslation('businessProfile');
-
-  // A match is a neighbour's address: it suggests the district, but never the door number.
-  function suggestDistrict({district}: AddressMatch) {
-    if (!form.getValues('district')) {
-      form.setValue('district', district, {shouldDirty: true});
-    }
-  }
-
-  return (
-    <>
-      <LocationField
-        control={form.control}
-        name="location"
-        label={t('fields.location')}
-        onAddressSelect={suggestDistrict}
-      />
-      <TextField
-        control={form.control}
-        name="address"
-        label={t('fields.address')}
-        autoCapitalize="words"
-      />
-      <TextField
-        control={form.control}
-        name="district"
-        label={t('fields.district')}
-        autoCapitalize="words"
-        isOptional
-      />
-    </>
-  );
+function ProfileLocationFields() {
+  return <LocationFields hasDistrict />;
 }
 
 function HoursFields({form: {control}}: SectionProps) {

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ChipSelectField} from '../../../components/form/ChipSelectField';
 import {GalleryField} from '../../../components/form/GalleryField';
-import {LocationField} from '../../../components/form/LocationField';
 import {OpeningHoursField} from '../../../components/form/OpeningHoursField';
 import {TextField} from '../../../components/form/TextField';
 import {PLACE_KINDS, placeKindVisuals} from '../../../theme/visuals';
@@ -51,33 +50,6 @@ export function PlaceDetailFields({control}: PlaceFieldsProps) {
         label={t('fields.photos')}
         hint={t('fields.photosHint')}
         maxCount={MAX_PHOTO_COUNT}
-        isOptional
-      />
-    </>
-  );
-}
-
-export function PlaceLocationFields({control}: PlaceFieldsProps) {
-  const {t} = useTranslation('adminPlaces');
-  return (
-    <>
-      <LocationField
-        control={control}
-        name="location"
-        label={t('fields.location')}
-      />
-      <TextField
-        control={control}
-        name="address"
-        label={t('fields.address')}
-        autoCapitalize="words"
-        isOptional
-      />
-      <TextField
-        control={control}
-        name="district"
-        label={t('fields.district')}
-        autoCapitalize="words"
         isOptional
       />
     </>

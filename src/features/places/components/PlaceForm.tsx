@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type PlaceDetail, useSavePlace} from '../../../api/adminPlaces';
 import {Banner} from '../../../components/Banner';
+import {LocationFields} from '../../../components/form/LocationFields';
 import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
@@ -14,11 +15,7 @@ import {
   placeSchema,
   type ValidPlaceValues,
 } from '../placeForm';
-import {
-  PlaceDetailFields,
-  PlaceLocationFields,
-  PlaceVisitFields,
-} from './PlaceFields';
+import {PlaceDetailFields, PlaceVisitFields} from './PlaceFields';
 
 /** Edits `place`, or adds a place if there is none. */
 export function PlaceForm({place}: {place?: PlaceDetail}) {
@@ -60,7 +57,7 @@ export function PlaceForm({place}: {place?: PlaceDetail}) {
         {
           label: t('sections.location'),
           fieldNames: ['location', 'address', 'district'],
-          content: <PlaceLocationFields control={control} />,
+          content: <LocationFields hasDistrict isAddressOptional />,
         },
         {
           label: t('sections.visit'),

@@ -5,7 +5,7 @@ import {useCityClock} from '../../../api/useCityClock';
 import {ChipSelectField} from '../../../components/form/ChipSelectField';
 import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
 import {DateField} from '../../../components/form/DateField';
-import {LocationField} from '../../../components/form/LocationField';
+import {LocationFields} from '../../../components/form/LocationFields';
 import {SwitchField} from '../../../components/form/SwitchField';
 import {TextField} from '../../../components/form/TextField';
 import {TimeField} from '../../../components/form/TimeField';
@@ -115,18 +115,7 @@ export function EventLocationFields({control}: EventFieldsProps) {
         label={t('fields.venueName')}
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="address"
-        label={t('fields.address')}
-        autoCapitalize="words"
-        isOptional
-      />
-      <LocationField
-        control={control}
-        name="location"
-        label={t('fields.location')}
-      />
+      <LocationFields isAddressOptional />
     </>
   );
 }
