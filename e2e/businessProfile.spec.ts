@@ -1,18 +1,15 @@
-import type {Page} from '@playwright/test';
 import {DEMO_CAFE_ID, registerBusiness} from './support/businesses';
 import {expect, test} from './support/fixtures';
 import {createPhoto} from './support/images';
 import {getButton} from './support/locators';
-import {fillRequiredProfileSteps} from './support/publishing';
+import {
+  completeRequiredSteps,
+  fillRequiredProfileSteps,
+} from './support/publishing';
 
 const APPLICANT = 'firinci@example.test';
 const EDITOR_PATH = `/console/${DEMO_CAFE_ID}/profile`;
 const PROFILE_URL = `/businesses/${DEMO_CAFE_ID}/profile`;
-
-async function completeRequiredSteps(page: Page, name: string) {
-  await fillRequiredProfileSteps(page, name);
-  await getButton(page, 'Continue').click();
-}
 
 test('a member registers a business with hours and a photo', async ({
   openApp,

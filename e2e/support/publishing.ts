@@ -40,14 +40,24 @@ export async function completeRegistration(
   page: Page,
   name: string,
 ): Promise<void> {
-  await fillRequiredProfileSteps(page, name);
-  for (const stepNumber of [3, 4, 5]) {
+  await completeRequiredSteps(page, name);
+  for (const stepNumber of [4, 5]) {
     await getButton(page, 'Continue').click();
     await page.getByText(`Step ${stepNumber} of 5`).waitFor();
   }
   await getButton(page, 'Send for approval').click();
   await getButton(page, 'Start setting up').click();
   await page.getByText('An editor is reviewing your application').waitFor();
+}
+
+/** Completes the details and the location of a new business, and stops on the hours step. */
+export async function completeRequiredSteps(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await fillRequiredProfileSteps(page, name);
+  await getButton(page, 'Continue').click();
+  await page.getByText('Step 3 of 5').waitFor();
 }
 
 /** Fills in the details and the location of a new business, and stays on the location step. */
