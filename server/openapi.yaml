@@ -3434,7 +3434,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/StoryCaptionRequest'
+              $ref: '#/components/schemas/StoryUpdateRequest'
         required: true
       security:
       - bearer: []
@@ -8889,6 +8889,8 @@ components:
         expires_at:
           type: string
           format: date-time
+        version:
+          type: integer
         status:
           $ref: '#/components/schemas/StoryStatus'
         needs_moderation:
@@ -8899,6 +8901,7 @@ components:
       - caption
       - created_at
       - expires_at
+      - version
       - status
       - needs_moderation
       additionalProperties: false
@@ -9957,16 +9960,6 @@ components:
     PlaceDetail:
       type: object
       properties:
-        id:
-          type: string
-        name:
-          type: string
-        kind:
-          $ref: '#/components/schemas/PlaceKind'
-        cover:
-          anyOf:
-          - $ref: '#/components/schemas/Image'
-          - type: 'null'
         district:
           type: string
         lat:
@@ -9984,6 +9977,16 @@ components:
           type: integer
         opening_hours:
           $ref: '#/components/schemas/OpeningHours'
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
         version:
           type: integer
         description:
@@ -9997,16 +10000,16 @@ components:
           items:
             $ref: '#/components/schemas/Image'
       required:
-      - id
-      - name
-      - kind
-      - cover
       - district
       - lat
       - lng
       - rating_average
       - rating_count
       - opening_hours
+      - id
+      - name
+      - kind
+      - cover
       - version
       - description
       - visit_info
@@ -10022,16 +10025,6 @@ components:
     PlaceSummary:
       type: object
       properties:
-        id:
-          type: string
-        name:
-          type: string
-        kind:
-          $ref: '#/components/schemas/PlaceKind'
-        cover:
-          anyOf:
-          - $ref: '#/components/schemas/Image'
-          - type: 'null'
         district:
           type: string
         lat:
@@ -10049,17 +10042,27 @@ components:
           type: integer
         opening_hours:
           $ref: '#/components/schemas/OpeningHours'
+        id:
+          type: string
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PlaceKind'
+        cover:
+          anyOf:
+          - $ref: '#/components/schemas/Image'
+          - type: 'null'
       required:
-      - id
-      - name
-      - kind
-      - cover
       - district
       - lat
       - lng
       - rating_average
       - rating_count
       - opening_hours
+      - id
+      - name
+      - kind
+      - cover
       additionalProperties: false
     PlaceTarget:
       type: object
@@ -10603,6 +10606,8 @@ components:
         expires_at:
           type: string
           format: date-time
+        version:
+          type: integer
         status:
           $ref: '#/components/schemas/StoryStatus'
         needs_moderation:
@@ -10619,6 +10624,7 @@ components:
       - caption
       - created_at
       - expires_at
+      - version
       - status
       - needs_moderation
       - venue
@@ -11285,14 +11291,6 @@ components:
       - business_id
       - member_code
       - program_id
-    StoryCaptionRequest:
-      type: object
-      properties:
-        caption:
-          type: string
-          maxLength: 160
-      required:
-      - caption
     StoryCreateRequest:
       type: object
       properties:
@@ -11410,6 +11408,19 @@ components:
       - created_at
       - expires_at
       additionalProperties: false
+    StoryUpdateRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 160
+        base_version:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - base_version
+      - caption
     SuggestionKind:
       type: string
       enum:

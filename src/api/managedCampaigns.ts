@@ -4,8 +4,9 @@ import {businessKeys} from './businesses';
 import {campaignKeys} from './campaigns';
 import {api, buildRequest, type Schemas} from './client';
 import {feedKeys} from './feed';
-import {type ListPeriod, omitById, upsertById} from './listUpdates';
-import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
+import type {ListPeriod} from './listUpdates';
+import {buildPeriodUpdates} from './periodUpdates';
+import {defineWrite, useQueuedWrite} from './queuedWrites';
 import {useCursorQuery} from './useCursorQuery';
 import {venueKeys} from './venues';
 
@@ -84,21 +85,15 @@ const endCampaignWrite = defineWrite(
   }),
 );
 
-const updatesByPeriod = {
-  current: [
-    onWrite(saveCampaignWrite, (campaigns: ManagedCampaign[], {campaign}) =>
-      upsertById(campaigns, campaign),
-    ),
-    onWrite(endCampaignWrite, (campaigns: ManagedCampaign[], {campaign}) =>
-      omitById(campaigns, campaign.id),
-    ),
-  ],
-  past: [
-    onWrite(endCampaignWrite, (campaigns: ManagedCampaign[], {campaign}) =>
-      upsertById(campaigns, {...campaign, status: 'ended'}),
-    ),
-  ],
-};
+const updatesByPeriod = buildPeriodUpdates({
+  saveWrite: saveCampaignWrite,
+  getSavedItem: ({campaign}) => campaign,
+  endWrite: endCampaignWrite,
+  getEndedItem: ({campaign}): ManagedCampaign => ({
+    ...campaign,
+    status: 'ended',
+  }),
+});
 
 export function useManagedCampaigns(businessId: string, period: ListPeriod) {
   return useCursorQuery(

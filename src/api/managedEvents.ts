@@ -3,8 +3,9 @@ import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type Schemas} from './client';
 import {eventKeys} from './events';
 import {feedKeys} from './feed';
-import {type ListPeriod, omitById, upsertById} from './listUpdates';
-import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
+import type {ListPeriod} from './listUpdates';
+import {buildPeriodUpdates} from './periodUpdates';
+import {defineWrite, useQueuedWrite} from './queuedWrites';
 import {useCursorQuery} from './useCursorQuery';
 import {venueKeys} from './venues';
 
@@ -104,21 +105,12 @@ const cancelEventWrite = defineWrite(
   }),
 );
 
-const updatesByPeriod = {
-  current: [
-    onWrite(saveEventWrite, (events: ManagedEvent[], {event}) =>
-      upsertById(events, event),
-    ),
-    onWrite(cancelEventWrite, (events: ManagedEvent[], {id}) =>
-      omitById(events, id),
-    ),
-  ],
-  past: [
-    onWrite(cancelEventWrite, (events: ManagedEvent[], event) =>
-      upsertById(events, {...event, is_cancelled: true}),
-    ),
-  ],
-};
+const updatesByPeriod = buildPeriodUpdates({
+  saveWrite: saveEventWrite,
+  getSavedItem: ({event}) => event,
+  endWrite: cancelEventWrite,
+  getEndedItem: event => ({...event, is_cancelled: true}),
+});
 
 /** A business's events, or the city's when `businessId` is null. */
 export function useManagedEvents(

@@ -2,8 +2,9 @@ import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type Schemas} from './client';
 import {feedKeys} from './feed';
-import {type ListPeriod, omitById, upsertById} from './listUpdates';
-import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
+import type {ListPeriod} from './listUpdates';
+import {buildPeriodUpdates} from './periodUpdates';
+import {defineWrite, useQueuedWrite} from './queuedWrites';
 import {storyKeys} from './stories';
 import type {FormPhoto} from './uploads';
 import {useCursorQuery} from './useCursorQuery';
@@ -35,7 +36,7 @@ function buildWriteScope({businessId, story}: StoryInput) {
 const saveStoryWrite = defineWrite(
   'stories.save',
   (input: StoryInput & {story: {photo: FormPhoto}; isNew: boolean}) => {
-    const {id, caption, photo} = input.story;
+    const {id, version, caption, photo} = input.story;
     const path = {business_id: input.businessId};
     return {
       ...buildWriteScope(input),
@@ -49,7 +50,7 @@ const saveStoryWrite = defineWrite(
             '/api/v1/businesses/{business_id}/stories/{story_id}',
             {
               path: {...path, story_id: id},
-              body: {caption},
+              body: {caption, base_version: version},
             },
           ),
       description: i18n.t('storyManager:writes.save'),
@@ -70,21 +71,12 @@ const endStoryWrite = defineWrite('stories.end', (input: StoryInput) => ({
   description: i18n.t('storyManager:writes.end'),
 }));
 
-const updatesByPeriod = {
-  current: [
-    onWrite(saveStoryWrite, (stories: ManagedStory[], {story}) =>
-      upsertById(stories, story),
-    ),
-    onWrite(endStoryWrite, (stories: ManagedStory[], {story}) =>
-      omitById(stories, story.id),
-    ),
-  ],
-  past: [
-    onWrite(endStoryWrite, (stories: ManagedStory[], {story}) =>
-      upsertById(stories, story),
-    ),
-  ],
-};
+const updatesByPeriod = buildPeriodUpdates({
+  saveWrite: saveStoryWrite,
+  getSavedItem: ({story}): ManagedStory => story,
+  endWrite: endStoryWrite,
+  getEndedItem: ({story}) => story,
+});
 
 export function useManagedStories(businessId: string, period: ListPeriod) {
   return useCursorQuery(

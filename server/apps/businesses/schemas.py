@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal, TypedDict
 
 from apps.businesses.models import BusinessCategory, BusinessStatus, Plan, Role
-from apps.common.opening_hours import OpeningHours
+from apps.common.rated_locations import RatedLocation
 from apps.uploads.schemas import Image
 
 # Inlined in the OpenAPI file, where the name `Role` belongs to the account's role.
@@ -18,15 +18,8 @@ class VenueReference(TypedDict):
     cover: Image | None
 
 
-class VenueSummary(VenueReference):
+class VenueSummary(VenueReference, RatedLocation):
     """What a list or a map card shows. The app derives the open status from `opening_hours`."""
-
-    district: str
-    lat: float
-    lng: float
-    rating_average: float | None
-    rating_count: int
-    opening_hours: OpeningHours
 
 
 class VenueProfile(VenueSummary):

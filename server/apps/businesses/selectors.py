@@ -13,18 +13,11 @@ from apps.businesses.models import (
     get_roles_from,
 )
 from apps.businesses.schemas import BusinessDetail, VenueProfile, VenueReference, VenueSummary
+from apps.common.rated_locations import RATED_LOCATION_COLUMNS, build_rated_location
 from apps.uploads.selectors import build_image
 
 REFERENCE_COLUMNS = ("id", "name", "category", "cover_id")
-SUMMARY_COLUMNS = (
-    *REFERENCE_COLUMNS,
-    "district",
-    "lat",
-    "lng",
-    "rating_average",
-    "rating_count",
-    "opening_hours",
-)
+SUMMARY_COLUMNS = (*REFERENCE_COLUMNS, *RATED_LOCATION_COLUMNS)
 
 
 def get_listed_businesses() -> QuerySet[Business]:
@@ -83,15 +76,7 @@ def build_business_detail(business: Business) -> BusinessDetail:
 
 def build_summary_from_row(row: Mapping[str, Any]) -> VenueSummary:
     """`row` comes from `values(*SUMMARY_COLUMNS)`."""
-    return {
-        **_build_reference_from_row(row),
-        "district": row["district"],
-        "lat": row["lat"],
-        "lng": row["lng"],
-        "rating_average": row["rating_average"],
-        "rating_count": row["rating_count"],
-        "opening_hours": row["opening_hours"],
-    }
+    return {**_build_reference_from_row(row), **build_rated_location(row)}
 
 
 def find_membership(*, user_id: str, business_id: str) -> Membership | None:

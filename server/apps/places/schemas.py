@@ -1,21 +1,13 @@
-from typing import TypedDict
-
-from apps.common.opening_hours import OpeningHours
+from apps.common.rated_locations import RatedLocation
 from apps.places.models import PlaceKind
 from apps.uploads.schemas import Image
 
 
-class PlaceSummary(TypedDict):
+class PlaceSummary(RatedLocation):
     id: str
     name: str
     kind: PlaceKind
     cover: Image | None
-    district: str
-    lat: float
-    lng: float
-    rating_average: float | None
-    rating_count: int
-    opening_hours: OpeningHours
 
 
 class PlaceDetail(PlaceSummary):

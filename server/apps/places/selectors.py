@@ -1,23 +1,12 @@
 from collections.abc import Iterable, Mapping
 from typing import Any
 
+from apps.common.rated_locations import RATED_LOCATION_COLUMNS, build_rated_location
 from apps.places.models import Place
 from apps.places.schemas import PlaceDetail, PlaceSummary
 from apps.uploads.selectors import build_image
 
-SUMMARY_COLUMNS = (
-    "id",
-    "name",
-    "sort_key",
-    "kind",
-    "cover_id",
-    "district",
-    "lat",
-    "lng",
-    "rating_average",
-    "rating_count",
-    "opening_hours",
-)
+SUMMARY_COLUMNS = ("id", "name", "sort_key", "kind", "cover_id", *RATED_LOCATION_COLUMNS)
 
 
 def get_place_summaries(place_ids: Iterable[str]) -> dict[str, PlaceSummary]:
@@ -33,12 +22,7 @@ def build_place_summary(row: Mapping[str, Any]) -> PlaceSummary:
         "name": row["name"],
         "kind": row["kind"],
         "cover": build_image(row["cover_id"]),
-        "district": row["district"],
-        "lat": row["lat"],
-        "lng": row["lng"],
-        "rating_average": row["rating_average"],
-        "rating_count": row["rating_count"],
-        "opening_hours": row["opening_hours"],
+        **build_rated_location(row),
     }
 
 

@@ -1,7 +1,7 @@
 from django.conf import settings
 from django.db import models
 
-from apps.common.models import BaseModel
+from apps.common.models import BaseModel, VersionedModel
 
 
 class StoryStatus(models.TextChoices):
@@ -20,7 +20,7 @@ class StoryReportReason(models.TextChoices):
     OTHER = "other"
 
 
-class Story(BaseModel):
+class Story(VersionedModel):
     business = models.ForeignKey(
         "businesses.Business", on_delete=models.CASCADE, related_name="stories"
     )

@@ -27,6 +27,7 @@ class StoryGroups(TypedDict):
 
 
 class ManagedStory(StorySummary):
+    version: int
     status: StoryStatus
     # Reported and not yet decided, whether or not it is hidden.
     needs_moderation: bool

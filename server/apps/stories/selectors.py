@@ -76,6 +76,7 @@ def get_reported_stories() -> QuerySet[Story]:
 def build_managed_story(story: Story) -> ManagedStory:
     return {
         **_build_story_summary(vars(story)),
+        "version": story.version,
         "status": StoryStatus(story.status),
         "needs_moderation": story.needs_moderation,
     }

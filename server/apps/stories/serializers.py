@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.common.fields import IdField
+from apps.common.fields import IdField, VersionField
 from apps.stories.models import StoryReportReason
 from apps.stories.selectors import MAX_GROUP_COUNT
 
@@ -18,6 +18,10 @@ class StoryCaptionSerializer(serializers.Serializer):
 class StoryCreateSerializer(StoryCaptionSerializer):
     id = IdField(required=False, source="story_id")
     photo_id = IdField()
+
+
+class StoryUpdateSerializer(StoryCaptionSerializer):
+    base_version = VersionField()
 
 
 class StoryReportSerializer(serializers.Serializer):

@@ -9,6 +9,7 @@ from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
 from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
+from apps.common.versions import advance_version
 from apps.search_index.documents import DocumentType
 from apps.search_index.services import mark_document_changed
 from apps.stories.models import Story, StoryStatus
@@ -56,11 +57,12 @@ def create_story(
 
 
 @transaction.atomic
-def update_story_caption(*, story: Story, caption: str) -> Story:
+def update_story_caption(*, story: Story, caption: str, base_version: int) -> Story:
     """An edit clears the approval and the decided reports. A queued story cannot be edited."""
     story = Story.objects.select_for_update().get(id=story.id)
     if story.needs_moderation or story.status == StoryStatus.REMOVED:
         raise ApiError(409, "story_moderated", f"Story {story.id} is reported or removed.")
+    advance_version(story, base_version)
     if caption != story.caption:
         story.caption = caption
         story.status = StoryStatus.VISIBLE

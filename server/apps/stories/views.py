@@ -50,10 +50,10 @@ class BusinessStoryListView(BusinessView):
 
 
 class BusinessStoryView(BusinessView):
-    @extend_schema(request=serializers.StoryCaptionSerializer)
+    @extend_schema(request=serializers.StoryUpdateSerializer)
     def put(self, request: Request, business_id: str, story_id: str) -> Ok[ManagedStory]:
         story = self.business.stories.get(id=story_id)
-        body = validate_body(request, serializers.StoryCaptionSerializer)
+        body = validate_body(request, serializers.StoryUpdateSerializer)
         return Ok(build_managed_story(update_story_caption(story=story, **body)))
 
 

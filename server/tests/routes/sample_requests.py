@@ -101,7 +101,7 @@ def _build_console_inputs(values):
         f"PUT {CONSOLE}/team/{{membership_id}}": {"role": "staff"},
         f"POST {CONSOLE}/invitations": {"email": "new@example.com", "role": "staff"},
         f"POST {CONSOLE}/stories": {"caption": "", "photo_id": values["photo_id"]},
-        f"PUT {CONSOLE}/stories/{{story_id}}": {"caption": "Salep geldi"},
+        f"PUT {CONSOLE}/stories/{{story_id}}": {"caption": "Salep geldi", "base_version": 1},
         f"PUT {CONSOLE}/reviews/{{review_id}}/reply": {"text": "Teşekkürler"},
         f"PUT {CONSOLE}/stamp-programs/{{program_id}}/status": {"status": "paused"},
         f"PUT {CONSOLE}/menu/section-order": {"ids": [values["section_id"]]},

@@ -1,29 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {useManagedCampaigns} from '../../api/managedCampaigns';
-import {RecordLoader} from '../../components/form/RecordLoader';
 import {CampaignForm} from './components/CampaignForm';
+import {FormSourceLoader} from './components/FormSourceLoader';
 
 export function CampaignEditorScreen({route}: ScreenProps<'CampaignEditor'>) {
   const {t} = useTranslation('campaignManager');
   const {businessId, editId, copyId, period = 'current'} = route.params;
   const query = useManagedCampaigns(businessId, period);
-  const sourceId = editId ?? copyId;
-  if (!sourceId) {
-    return <CampaignForm businessId={businessId} />;
-  }
 
   return (
-    <RecordLoader
+    <FormSourceLoader
       title={t('title')}
       query={query}
-      record={query.data?.find(({id}) => id === sourceId)}>
-      {source =>
-        editId ? (
-          <CampaignForm businessId={businessId} campaign={source} />
-        ) : (
-          <CampaignForm businessId={businessId} template={source} />
-        )
-      }
-    </RecordLoader>
+      editId={editId}
+      copyId={copyId}>
+      {({record, template}) => (
+        <CampaignForm
+          businessId={businessId}
+          campaign={record}
+          template={template}
+        />
+      )}
+    </FormSourceLoader>
   );
 }

@@ -6,7 +6,6 @@ import {
   useEndCampaign,
   useManagedCampaigns,
 } from '../../api/managedCampaigns';
-import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {ManagedList} from '../../components/ManagedList';
 import {CampaignLimitNotice} from './components/CampaignLimitNotice';
@@ -21,7 +20,6 @@ export function CampaignManagerScreen({
 }: ScreenProps<'CampaignManager'>) {
   const {t} = useTranslation(['campaignManager', 'managedList', 'common']);
   const {businessId} = route.params;
-  const confirm = useConfirm();
   const endCampaign = useEndCampaign();
   const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
     navigation.navigate('CampaignEditor', {businessId, ...source}),
@@ -31,18 +29,6 @@ export function CampaignManagerScreen({
   const limit =
     useConsoleSummary(businessId, useIsFocused()).data?.campaign_limit ?? null;
   const isAtLimit = limit !== null && (currentCampaigns?.length ?? 0) >= limit;
-
-  async function confirmEnd(campaign: ManagedCampaign) {
-    const isConfirmed = await confirm({
-      title: t('end.title', {title: campaign.title}),
-      message: t('end.message'),
-      confirmLabel: t('end.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await endCampaign({businessId, campaign});
-    }
-  }
 
   function getActions(campaign: ManagedCampaign) {
     return buildActions(campaign.id, {
@@ -55,7 +41,11 @@ export function CampaignManagerScreen({
       end: {
         icon: 'stop-circle-outline',
         title: t('end.action'),
-        onPress: () => confirmEnd(campaign),
+        confirmation: {
+          title: t('end.title', {title: campaign.title}),
+          message: t('end.message'),
+        },
+        onConfirm: () => endCampaign({businessId, campaign}),
       },
     });
   }

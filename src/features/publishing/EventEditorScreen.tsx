@@ -4,6 +4,7 @@ import {useManagedEvents} from '../../api/managedEvents';
 import {useCityClock} from '../../api/useCityClock';
 import {RecordLoader} from '../../components/form/RecordLoader';
 import {EventForm} from './components/EventForm';
+import {FormSourceLoader} from './components/FormSourceLoader';
 import {
   buildDuplicateEventValues,
   buildEventValues,
@@ -20,35 +21,41 @@ export function EventEditorScreen({
     route.name === 'EventEditor' ? route.params.businessId : null;
   const {editId, copyId, period = 'current'} = route.params ?? {};
   const query = useManagedEvents(businessId, period);
-  const sourceId = editId ?? copyId;
 
-  if (!sourceId) {
-    return businessId ? (
-      <NewBusinessEventForm businessId={businessId} />
-    ) : (
-      <EventForm businessId={null} savedValues={buildNewEventValues(today)} />
-    );
-  }
   return (
-    <RecordLoader
+    <FormSourceLoader
       title={t('title')}
       query={query}
-      record={query.data?.find(({id}) => id === sourceId)}>
-      {source =>
-        editId ? (
-          <EventForm
-            businessId={businessId}
-            event={source}
-            savedValues={buildEventValues(source)}
-          />
+      editId={editId}
+      copyId={copyId}>
+      {({record, template}) => {
+        if (record) {
+          return (
+            <EventForm
+              businessId={businessId}
+              event={record}
+              savedValues={buildEventValues(record)}
+            />
+          );
+        }
+        if (template) {
+          return (
+            <EventForm
+              businessId={businessId}
+              savedValues={buildDuplicateEventValues(template, today)}
+            />
+          );
+        }
+        return businessId ? (
+          <NewBusinessEventForm businessId={businessId} />
         ) : (
           <EventForm
-            businessId={businessId}
-            savedValues={buildDuplicateEventValues(source, today)}
+            businessId={null}
+            savedValues={buildNewEventValues(today)}
           />
-        )
-      }
-    </RecordLoader>
+        );
+      }}
+    </FormSourceLoader>
   );
 }
 

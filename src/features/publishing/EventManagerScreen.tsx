@@ -5,7 +5,6 @@ import {
   useCancelEvent,
   useManagedEvents,
 } from '../../api/managedEvents';
-import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {EventRow} from '../../components/EventRow';
 import {ManagedList} from '../../components/ManagedList';
@@ -22,7 +21,6 @@ export function EventManagerScreen({
   const navigation = useNavigation();
   const businessId = route.params?.businessId ?? null;
   const business = useMyBusiness(businessId);
-  const confirm = useConfirm();
   const cancelEvent = useCancelEvent();
   const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
     businessId
@@ -30,19 +28,6 @@ export function EventManagerScreen({
       : navigation.navigate('AdminEventEditor', source),
   );
   const query = useManagedEvents(businessId, period);
-
-  async function confirmCancellation(event: ManagedEvent) {
-    const isConfirmed = await confirm({
-      title: t('cancel.title', {title: event.title}),
-      message: t('cancel.message'),
-      confirmLabel: t('cancel.action'),
-      cancelLabel: t('cancel.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await cancelEvent(event);
-    }
-  }
 
   function getActions(event: ManagedEvent) {
     return buildActions(event.id, {
@@ -54,7 +39,12 @@ export function EventManagerScreen({
       end: {
         icon: 'calendar-remove-outline',
         title: t('cancel.action'),
-        onPress: () => confirmCancellation(event),
+        confirmation: {
+          title: t('cancel.title', {title: event.title}),
+          message: t('cancel.message'),
+          cancelLabel: t('cancel.keep'),
+        },
+        onConfirm: () => cancelEvent(event),
       },
     });
   }

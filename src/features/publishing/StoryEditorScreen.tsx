@@ -1,29 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {useManagedStories} from '../../api/managedStories';
-import {RecordLoader} from '../../components/form/RecordLoader';
+import {FormSourceLoader} from './components/FormSourceLoader';
 import {StoryForm} from './components/StoryForm';
 
 export function StoryEditorScreen({route}: ScreenProps<'StoryEditor'>) {
   const {t} = useTranslation('storyManager');
   const {businessId, editId, copyId, period = 'current'} = route.params;
   const query = useManagedStories(businessId, period);
-  const sourceId = editId ?? copyId;
-  if (!sourceId) {
-    return <StoryForm businessId={businessId} />;
-  }
 
   return (
-    <RecordLoader
+    <FormSourceLoader
       title={t('title')}
       query={query}
-      record={query.data?.find(({id}) => id === sourceId)}>
-      {source =>
-        editId ? (
-          <StoryForm businessId={businessId} story={source} />
-        ) : (
-          <StoryForm businessId={businessId} template={source} />
-        )
-      }
-    </RecordLoader>
+      editId={editId}
+      copyId={copyId}>
+      {({record, template}) => (
+        <StoryForm businessId={businessId} story={record} template={template} />
+      )}
+    </FormSourceLoader>
   );
 }

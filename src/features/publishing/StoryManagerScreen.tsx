@@ -6,7 +6,6 @@ import {
   useManagedStories,
 } from '../../api/managedStories';
 import {Banner} from '../../components/Banner';
-import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {ManagedList} from '../../components/ManagedList';
 import {PeriodScreen} from './components/PeriodScreen';
@@ -21,7 +20,6 @@ export function StoryManagerScreen({
 }: ScreenProps<'StoryManager'>) {
   const {t} = useTranslation(['storyManager', 'stories']);
   const {businessId} = route.params;
-  const confirm = useConfirm();
   const endStory = useEndStory();
   const {period, setPeriod, openEditor, buildActions} = usePeriodList(source =>
     navigation.navigate('StoryEditor', {businessId, ...source}),
@@ -32,18 +30,6 @@ export function StoryManagerScreen({
   const limitMessage = t('stories:errors.story_limit_reached', {
     limit: MAX_CURRENT_STORY_COUNT,
   });
-
-  async function confirmEnd(story: ManagedStory) {
-    const isConfirmed = await confirm({
-      title: t('end.title'),
-      message: t('end.message'),
-      confirmLabel: t('end.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await endStory({businessId, story});
-    }
-  }
 
   function findRepostRefusal(story: ManagedStory): string | undefined {
     if (isModerated(story)) {
@@ -73,7 +59,8 @@ export function StoryManagerScreen({
       end: {
         icon: 'stop-circle-outline',
         title: t('end.action'),
-        onPress: () => confirmEnd(story),
+        confirmation: {title: t('end.title'), message: t('end.message')},
+        onConfirm: () => endStory({businessId, story}),
       },
     });
   }

@@ -22,6 +22,7 @@ export function createEmptyStory(): ManagedStory {
   const now = getServerNow();
   return {
     id: createId(),
+    version: 1,
     photo: null,
     caption: '',
     status: 'visible',

@@ -90,7 +90,7 @@ class TestStories:
         assert list_captions() == ["Salep"]
 
     def test_edited_caption_is_replaced(self, story):
-        update_story_caption(story=story, caption="Boza")
+        update_story_caption(story=story, caption="Boza", base_version=1)
 
         assert list_captions() == ["Boza"]
 

@@ -75,7 +75,7 @@ def test_decided_reports_do_not_count_against_an_edited_story(
 ):
     hide_story(story)
     send_decision(editor_client, story, "keep")
-    update_story_caption(story=story, caption="Yeni")
+    update_story_caption(story=story, caption="Yeni", base_version=1)
 
     send_report(member_client, story)
 
@@ -109,7 +109,8 @@ def test_editing_the_caption_does_not_unhide_a_story(story, owner_client):
     hide_story(story)
 
     response = owner_client.put(
-        f"/api/v1/businesses/{story.business_id}/stories/{story.id}", {"caption": "Yeni"}
+        f"/api/v1/businesses/{story.business_id}/stories/{story.id}",
+        {"caption": "Yeni", "base_version": 1},
     )
 
     assert response.json()["code"] == "story_moderated"

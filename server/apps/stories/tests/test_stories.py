@@ -94,3 +94,13 @@ def test_old_media_is_deleted_unless_still_needed():
 
     expected_photos = {recent_story.photo, reported_story.photo, reposted_story.photo}
     assert set(Upload.objects.all()) == expected_photos
+
+
+def test_stale_caption_edit_is_a_conflict(business, owner_client, stories_url):
+    story = StoryFactory(business=business)
+    owner_client.put(f"{stories_url}/{story.id}", {"caption": "Salep", "base_version": 1})
+
+    response = owner_client.put(f"{stories_url}/{story.id}", {"caption": "Boza", "base_version": 1})
+
+    story.refresh_from_db()
+    assert (response.json()["code"], story.caption) == ("version_conflict", "Salep")

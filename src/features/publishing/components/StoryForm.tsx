@@ -4,6 +4,7 @@ import {type ManagedStory, useSaveStory} from '../../../api/managedStories';
 import {Button} from '../../../components/Button';
 import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
 import {TextField} from '../../../components/form/TextField';
+import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {OfflineBanner} from '../../../components/OfflineBanner';
@@ -28,6 +29,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
   const pickPhotos = usePhotoPicker();
   const saveStory = useSaveStory();
   const source = story ?? template;
+  const version = useBaseVersion(story?.version, story?.caption);
   const form = useZodForm(storySchema, {
     photo: source?.photo ?? null,
     caption: source?.caption ?? '',
@@ -48,7 +50,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
       saveStory({
         businessId,
         isNew: !story,
-        story: {...(story ?? createEmptyStory()), ...values},
+        story: {...(story ?? createEmptyStory()), ...values, version},
       }),
     ),
   );
