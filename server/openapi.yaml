@@ -11514,11 +11514,14 @@ components:
             type: integer
         metric:
           $ref: '#/components/schemas/TapMetric'
+        today_count:
+          type: integer
       required:
       - total
       - previous_total
       - daily_counts
       - metric
+      - today_count
       additionalProperties: false
     TapMetric:
       type: string

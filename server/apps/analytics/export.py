@@ -8,9 +8,9 @@ HEADERS: dict[str, tuple[str, ...]] = {
     Language.TURKISH: (
         "Tarih",
         "Sayfa ziyareti",
-        "Menü açma",
+        "Menü ziyareti",
         "Yol tarifi",
-        "Telefon",
+        "Telefonla arama",
         "Soru",
         "Damga",
         "Verilen ödül",

@@ -13,7 +13,10 @@ class PeriodCounts(TypedDict):
 
 
 class TapCounts(PeriodCounts):
+    """The period ends yesterday, so `today_count` is not part of `total`."""
+
     metric: TapMetric
+    today_count: int
 
 
 class VisitFrequency(TypedDict):

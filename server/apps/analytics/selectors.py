@@ -32,8 +32,9 @@ def get_customer_activity(business: Business) -> CustomerActivity:
 
 
 def get_report_card(business: Business, day_count: int) -> ReportCard:
-    """Cover the `day_count` days that end today."""
-    start_date = get_city_today() - timedelta(days=day_count - 1)
+    """Cover the `day_count` days that end yesterday, so that both periods have only full days."""
+    today = get_city_today()
+    start_date = today - timedelta(days=day_count)
     dates = [start_date + timedelta(days=offset) for offset in range(day_count)]
     previous_start_date = start_date - timedelta(days=day_count)
 
@@ -46,10 +47,16 @@ def get_report_card(business: Business, day_count: int) -> ReportCard:
     return {
         "dates": dates,
         "taps": [
-            {"metric": metric, **_build_period_counts(tap_counts[metric], dates)}
+            {
+                "metric": metric,
+                "today_count": tap_counts[metric][today],
+                **_build_period_counts(tap_counts[metric], dates),
+            }
             for metric in TapMetric
         ],
-        "visits": get_customer_visits(stamps, start_date),
+        "visits": get_customer_visits(
+            stamps.filter(created_at__lt=get_day_start(today)), start_date
+        ),
         "stamps": count_rows(stamps, "created_at"),
         "collected_rewards": count_rows(vouchers, "collected_at"),
         "new_followers": count_rows(follows, "created_at"),

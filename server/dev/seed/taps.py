@@ -7,8 +7,8 @@ from apps.analytics.models import TapMetric, TapStat
 from apps.common.city_time import get_city_today
 from dev.seed.businesses import DEMO_CAFE_KEY, get_demo_business
 
-# Twice the longest report, so that it has a previous period.
-HISTORY_DAY_COUNT = 180
+# Today and twice the longest report, so that it has a previous period.
+HISTORY_DAY_COUNT = 181
 DAILY_VIEW_COUNTS = {DEMO_CAFE_KEY: 170, "tatarevi": 140, "lale": 90, "sahaf": 45, "usta": 30}
 SHARES_OF_VIEWS = {
     TapMetric.PROFILE_VIEW: 1.0,

@@ -3,6 +3,7 @@ const en = {
   export: 'Export as CSV',
   period: '{{count}} days',
   previousTotal: '{{total}} in the {{count}} days before',
+  todayCount: 'Today so far: {{total}}',
   busiestDay: 'Busiest day: {{date}} ({{total}})',
   noTaps:
     'Nothing in this period yet. A campaign or a story brings people to your page.',
@@ -33,7 +34,7 @@ const en = {
     followers: 'All followers',
   },
   footnote:
-    'The period includes today. Percentages compare it with the {{count}} days before. Each phone counts once a day per action, and your team isn’t counted.',
+    'The period ends yesterday. Percentages compare it with the {{count}} days before. Each phone counts once a day per action, and your team isn’t counted.',
 };
 
 const tr: typeof en = {
@@ -41,14 +42,15 @@ const tr: typeof en = {
   export: 'CSV olarak dışa aktar',
   period: '{{count}} gün',
   previousTotal: 'Önceki {{count}} günde {{total}}',
+  todayCount: 'Bugün şu ana kadar {{total}}',
   busiestDay: 'En yoğun gün: {{date}} ({{total}})',
   noTaps:
     'Bu dönemde henüz hareket yok. Bir kampanya ya da hikâye, sayfana ziyaretçi getirir.',
   metrics: {
     profile_view: 'Sayfa ziyareti',
-    menu_open: 'Menü açma',
+    menu_open: 'Menü ziyareti',
     directions: 'Yol tarifi',
-    call: 'Telefon',
+    call: 'Telefonla arama',
     ask: 'Soru',
   },
   visits: {
@@ -59,8 +61,8 @@ const tr: typeof en = {
     people_one: '{{count}} kişi',
     people_other: '{{count}} kişi',
     new: 'Yeni müşteri',
-    returning: 'Geri gelen',
-    interval: 'Günde bir geliyor',
+    returning: 'Tekrar gelen',
+    interval: 'Ortalama gün aralığı',
     empty: 'Ziyaretler damgalardan sayılır. Bu dönemde hiç damga verilmedi.',
     openPrograms: 'Damga kartları',
   },
@@ -71,7 +73,7 @@ const tr: typeof en = {
     followers: 'Tüm takipçiler',
   },
   footnote:
-    'Döneme bugün de dâhil. Yüzdeler önceki {{count}} güne göre değişimi gösterir. Aynı telefondan gelen dokunuşlar günde bir kez sayılır; ekibinin hareketleri sayılmaz.',
+    'Dönem dün biter; bugün dahil değildir. Yüzdeler önceki {{count}} güne göre değişimi gösterir. Aynı telefondan gelen dokunuşlar günde bir kez sayılır; ekibinin hareketleri sayılmaz.',
 };
 
 export const reportCard = {en, tr};

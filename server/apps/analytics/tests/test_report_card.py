@@ -48,11 +48,12 @@ def create_tap_stat(business, age_days, count, metric="profile_view"):
 
 
 def test_taps_are_split_between_the_period_and_the_one_before(business, get_report):
-    for age_days, count in {0: 5, 6: 3, 7: 20, 13: 10, 14: 900}.items():
+    for age_days, count in {1: 5, 7: 3, 8: 20, 14: 10, 15: 900}.items():
         create_tap_stat(business, age_days, count)
 
     assert get_report()["taps"][0] == {
         "metric": "profile_view",
+        "today_count": 0,
         "total": 8,
         "previous_total": 30,
         "daily_counts": [3, 0, 0, 0, 0, 0, 5],
@@ -60,10 +61,26 @@ def test_taps_are_split_between_the_period_and_the_one_before(business, get_repo
 
 
 @pytest.mark.parametrize("day_count", [7, 30, 90])
-def test_period_ends_today(get_report, day_count):
+def test_period_ends_yesterday(get_report, day_count):
     dates = get_report(day_count)["dates"]
 
-    assert (len(dates), dates[-1]) == (day_count, "2027-05-20")
+    assert (len(dates), dates[-1]) == (day_count, "2027-05-19")
+
+
+def test_taps_of_today_are_counted_outside_the_period(business, get_report):
+    create_tap_stat(business, 0, 4)
+
+    counts = get_report()["taps"][0]
+
+    assert (counts["today_count"], counts["total"], counts["previous_total"]) == (4, 0, 0)
+
+
+def test_stamps_of_today_are_outside_the_period(business, get_report):
+    create_stamps(business, [0])
+
+    report = get_report()
+
+    assert (report["stamps"]["total"], report["visits"]["new_customer_count"]) == (0, 0)
 
 
 def test_other_period_is_refused(owner_client, report_url):
@@ -81,7 +98,7 @@ def test_customer_with_an_earlier_stamp_is_returning(business, get_report):
 
 
 def test_frequency_counts_the_days_with_a_stamp(business, get_report):
-    for ages_days in ([1, 1], [1, 2], [0, 1, 2, 3], [0, 1, 2, 3, 4]):
+    for ages_days in ([1, 1], [1, 2], [1, 2, 3, 4], [1, 2, 3, 4, 5]):
         create_stamps(business, ages_days)
 
     frequencies = get_report()["visits"]["frequencies"]
@@ -90,7 +107,7 @@ def test_frequency_counts_the_days_with_a_stamp(business, get_report):
 
 
 def test_days_between_visits_is_the_mean_interval(business, get_report):
-    create_stamps(business, [0, 2, 6])
+    create_stamps(business, [1, 3, 7])
     create_stamps(business, [1, 2])
 
     assert get_report()["visits"]["average_days_between_visits"] == 2.3
@@ -120,18 +137,18 @@ def test_deleted_members_stamps_count_without_a_customer(business, get_report):
 
 
 def test_only_collected_rewards_are_counted(business, get_report):
-    VoucherFactory(business=business, collected_at=NOW)
+    VoucherFactory(business=business, collected_at=NOW - timedelta(days=1))
     VoucherFactory(business=business)
 
     assert get_report()["collected_rewards"]["total"] == 1
 
 
 def test_export_has_one_row_per_day(business, owner_client, guest_client, report_url):
-    create_tap_stat(business, 0, 4, metric="call")
-    create_stamps(business, [0])
+    create_tap_stat(business, 1, 4, metric="call")
+    create_stamps(business, [1])
     link = owner_client.get(f"{report_url}/export", headers={"Accept-Language": "en"}).json()
 
     header, *rows = guest_client.get(link["url"]).content.decode("utf-8-sig").splitlines()
 
     assert header.split(",")[4] == '"Calls"'
-    assert (len(rows), rows[-1]) == (7, '"2027-05-20",0,0,0,4,0,1,0,0')
+    assert (len(rows), rows[-1]) == (7, '"2027-05-19",0,0,0,4,0,1,0,0')

@@ -4,6 +4,8 @@ import type {ReportCard} from '../../../api/reportCard';
 import type {TapMetric} from '../../../api/taps';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {IconLabel} from '../../../components/IconLabel';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -64,6 +66,11 @@ export function TapSection({report, metric, onMetricChange}: TapSectionProps) {
         ) : (
           <Text color="textSecondary">{t('noTaps')}</Text>
         )}
+        <Divider />
+        <IconLabel
+          icon="clock-outline"
+          label={t('todayCount', {total: formatNumber(charted.today_count)})}
+        />
       </Card>
       <View style={styles.tiles}>
         {report.taps
