@@ -17,12 +17,12 @@ defineScene('editor console', async ({openApp, selectText, capture}) => {
   await capture('03-listed');
   await page.getByRole('tab').nth(3).click();
   await page
-    .getByText(selectText('No suspended businesses', 'Askıda işletme yok'))
+    .getByText(selectText('No suspended businesses', 'Askıya alınan işletme yok'))
     .waitFor();
   await capture('04-empty');
 
   await app.openLink(`/admin/businesses/${PENDING_BUSINESS_ID}`);
-  await getButton('Assign an owner', 'Sahip ata').waitFor();
+  await getButton('Assign an owner', 'İşletme sahibi ata').waitFor();
   await capture('05-application');
   await getButton('Reject', 'Reddet').click();
   await capture('06-reason');

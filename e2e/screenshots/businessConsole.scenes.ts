@@ -131,7 +131,7 @@ defineScene('plan', async ({openApp, server, selectText, capture}) => {
     .click();
   await page
     .getByText(
-      selectText('Your request is with the editor', 'Talebin editörde'),
+      selectText('Your request is with the editor', 'Talebin inceleniyor'),
     )
     .waitFor();
   await capture('15-plan-trial');

@@ -94,7 +94,7 @@ defineScene(
     await page.getByText('İki kişilik kahve').waitFor();
     await capture('pledges');
     await page
-      .getByRole('button', {name: selectText('Pledge a reward', 'Ödül ver')})
+      .getByRole('button', {name: selectText('Pledge a reward', 'Sponsor ol')})
       .click();
     await capture('pledge-form');
   },

@@ -22,7 +22,7 @@ defineScene('import', async ({openApp, selectText, capture}) => {
   await capture('source');
   await getButton(
     page,
-    selectText('Export as CSV', 'CSV dosyası al'),
+    selectText('Export as CSV', 'CSV olarak indir'),
   ).scrollIntoViewIfNeeded();
   await pasteInput.fill(PASTED_CELLS);
   await capture('export');

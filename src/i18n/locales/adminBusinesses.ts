@@ -46,12 +46,12 @@ const tr: typeof en = {
   add: 'Mekân ekle',
   publish: 'Mekânı yayınla',
   added: 'Mekân eklendi. Sahibini sayfasından atayabilirsin.',
-  appliedOn: 'başvuru {{date}}',
+  appliedOn: 'Başvuru: {{date}}',
   empty: {
     pending: 'Bekleyen başvuru yok',
     approved: 'Henüz mekân yok',
     rejected: 'Reddedilen başvuru yok',
-    suspended: 'Askıda işletme yok',
+    suspended: 'Askıya alınan işletme yok',
     message:
       'İşletme sahipleri uygulamadan başvurur. İstersen sen de mekân ekleyebilirsin.',
     adverseMessage:
@@ -62,7 +62,7 @@ const tr: typeof en = {
   owners: 'İşletme sahipleri',
   noOwner:
     'Henüz sahibi yok. Biri daveti kabul edene kadar sayfayı editörler yönetir.',
-  assignOwner: 'Sahip ata',
+  assignOwner: 'İşletme sahibi ata',
   actions: {
     approve: 'Onayla',
     reject: 'Reddet',

@@ -78,7 +78,7 @@ const tr: typeof en = {
   links: {
     AdminBusinesses: 'İşletmeler',
     AdminUpgrades: 'Pro talepleri',
-    AdminModeration: 'Moderasyon',
+    AdminModeration: 'Şikâyetler',
     AdminPlaces: 'Gezilecek yerler',
     AdminEvents: 'Şehir etkinlikleri',
     AdminGuides: 'Rehberler ve koleksiyonlar',
@@ -108,7 +108,7 @@ const tr: typeof en = {
     business_suspended: 'İşletme askıya alındı',
     business_added: 'Mekân eklendi',
     business_edited: 'Mekân düzenlendi',
-    business_owner_assigned: 'Sahip atandı',
+    business_owner_assigned: 'İşletme sahibi atandı',
     owner_invitation_cancelled: 'Sahiplik daveti geri çekildi',
     payment_recorded: 'Ödeme kaydedildi',
     upgrade_declined: 'Pro talebi reddedildi',

@@ -44,11 +44,11 @@ const en = {
 const tr: typeof en = {
   create: 'Yeni rehber',
   edit: 'Rehberi düzenle',
-  saveDraft: 'Taslak kaydet',
+  saveDraft: 'Taslağı kaydet',
   unpublish: 'Taslağa al',
   published: 'Yayında',
   draft: 'Taslak',
-  draftHint: 'Sayfası yayınlayınca açılır.',
+  draftHint: 'Taslakların henüz sayfası olmaz.',
   sections: {details: 'Bilgiler', items: 'İçerik'},
   fields: {
     kind: 'Tür',

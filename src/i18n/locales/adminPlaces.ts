@@ -48,10 +48,10 @@ const tr: typeof en = {
   delete: {
     title: '“{{name}}” silinsin mi?',
     message:
-      'Yorumları da silinir ve rehberlerden çıkar. Bu işlem geri alınamaz.',
+      'Yorumlarıyla birlikte silinir ve rehberlerden çıkarılır. Bu işlem geri alınamaz.',
   },
   empty: {
-    title: 'Şehrin ilk yerini ekle',
+    title: 'İlk gezilecek yeri ekle',
     message:
       'Müzeler, parklar ve tarihî yerler haritada ve Keşfet’te hemen görünür.',
   },

@@ -15,7 +15,7 @@ const en = {
   },
   usage: {
     campaigns: 'Active campaigns',
-    stamp_programs: 'Stamp programs',
+    stamp_programs: 'Stamp cards',
     limited: '{{used}} of {{limit}}',
     unlimited: '{{used}} · no limit',
   },
@@ -32,8 +32,8 @@ const en = {
   fallback: {
     title: 'When it ends',
     message:
-      'You move to the free plan and nothing is deleted. Published campaigns run to their last day, one stamp program stays active, and earned rewards and table codes keep working.',
-    action: 'Choose the program that stays',
+      'You move to the free plan and nothing is deleted. Published campaigns run to their last day, one stamp card stays active, and earned rewards and table codes keep working.',
+    action: 'Choose the card that stays',
   },
   trial: {
     start: 'Try Pro free for {{count}} days',
@@ -107,7 +107,7 @@ const tr: typeof en = {
   },
   usage: {
     campaigns: 'Aktif kampanya',
-    stamp_programs: 'Damga programı',
+    stamp_programs: 'Damga kartı',
     limited: '{{used}}/{{limit}}',
     unlimited: '{{used}} · sınırsız',
   },
@@ -124,8 +124,8 @@ const tr: typeof en = {
   fallback: {
     title: 'Süre bitince',
     message:
-      'Ücretsiz pakete geçersin, hiçbir şey silinmez. Yayındaki kampanyalar son gününe kadar sürer, bir damga programı açık kalır; kazanılmış ödüller ve masa kodları çalışmaya devam eder.',
-    action: 'Açık kalacak programı seç',
+      'Ücretsiz pakete geçersin, hiçbir şey silinmez. Yayındaki kampanyalar son gününe kadar sürer, bir damga kartı açık kalır; kazanılmış ödüller ve masa kodları çalışmaya devam eder.',
+    action: 'Açık kalacak kartı seç',
   },
   trial: {
     start: 'Pro’yu {{count}} gün ücretsiz dene',
@@ -147,7 +147,7 @@ const tr: typeof en = {
     noteHint: 'Unvan ve vergi numarası gibi. Kart bilgisi yazma.',
     send: 'Talebi gönder',
     sent: 'Talebin iletildi',
-    pendingTitle: 'Talebin editörde',
+    pendingTitle: 'Talebin inceleniyor',
     declinedTitle: 'Talebin onaylanmadı',
   },
   offline: 'Çevrimdışısın. Paket değişikliği için internet gerekiyor.',

@@ -122,7 +122,7 @@ const tr: typeof en = {
   },
   notices: {
     pending: {
-      title: 'Başvurun editörde',
+      title: 'Başvurun inceleniyor',
       message:
         'Ziyaretçiler seni henüz göremiyor. Şimdiden her şeyi hazırla, onayla birlikte yayına girsin.',
     },
@@ -177,7 +177,7 @@ const tr: typeof en = {
     has_hours: 'Çalışma saatlerini gir',
     has_menu: 'Menünü ya da fiyat listeni oluştur',
     has_table_codes: 'QR kodlarını yazdır',
-    has_stamp_program: 'Damga kartı başlat',
+    has_stamp_program: 'Damga kartı oluştur',
     has_campaign: 'İlk kampanyanı yayınla',
     has_team: 'Ekibini davet et',
   },

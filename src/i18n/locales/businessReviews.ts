@@ -36,9 +36,9 @@ const tr: typeof en = {
   unanswered: 'Yanıt bekleyen',
   unansweredWithCount: 'Yanıt bekleyen · {{count}}',
   hidden_one:
-    'Şikâyet edilen {{count}} yorum, editör karar verene kadar gizli. Puanına hâlâ dâhil.',
+    'Şikâyet edilen {{count}} yorum, editör karar verene kadar gizli. Puanına hâlâ dahil.',
   hidden_other:
-    'Şikâyet edilen {{count}} yorum, editör karar verene kadar gizli. Puanına hâlâ dâhil.',
+    'Şikâyet edilen {{count}} yorum, editör karar verene kadar gizli. Puanına hâlâ dahil.',
   reply: 'Yanıtla',
   editReply: 'Yanıtı düzenle',
   deleteReply: 'Yanıtı sil',

@@ -57,7 +57,7 @@ const tr: typeof en = {
     startHint:
       'Boş bırakırsan hemen başlar. Başladığında takipçilerine haber veririz.',
     lastDay: 'Son gün',
-    lastDayHint: 'Bu günün sonunda kendiliğinden biter.',
+    lastDayHint: 'Seçtiğin günün sonunda kendiliğinden biter.',
   },
   limit: {
     usage: 'Ücretsiz paket: {{usedCount}}/{{limit}} kampanya açık',

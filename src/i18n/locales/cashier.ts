@@ -112,7 +112,7 @@ const tr: typeof en = {
   },
   entry: {
     label: 'Üye ya da ödül kodu',
-    hint: 'Müşterinin telefonunda, karekodun hemen altında yazar.',
+    hint: 'Müşterinin telefonunda, QR kodun hemen altında yazar.',
     invalid: 'Üye kodu 12, ödül kodu 10 karakterdir.',
     submit: 'Kodu kontrol et',
   },
@@ -132,7 +132,7 @@ const tr: typeof en = {
     collected: 'Ödül teslim edildi',
   },
   refusals: {
-    cooldown: 'Az önce damgalandı',
+    cooldown: 'Damgası az önce basılmış',
     cooldownMessage:
       '{{name}} bu karta yeni damgayı {{count}} dk sonra alabilir.',
     full: 'Bu kart dolu',
@@ -165,7 +165,7 @@ const tr: typeof en = {
     stamp_business_unlisted:
       'Damga basmak için işletmenin yayında olması gerekiyor.',
     undo_window_expired: 'Damga yalnızca ilk 2 dakikada geri alınabilir.',
-    undo_card_redeemed: 'Müşteri bu kartın ödülünü çoktan almış.',
+    undo_card_redeemed: 'Müşteri bu kartın ödülünü zaten almış.',
     voucher_not_found: 'Bu kod senin mekânının bir ödülüne ait değil.',
   },
 };

@@ -39,15 +39,15 @@ const en = {
 const tr: typeof en = {
   title: 'Yarışma ödülleri',
   intro:
-    'Bir ödül ver, mekânın sponsor olarak görünsün. Ödüller kazananlara sırayla dağıtılır; kazananlar ödülünü almaya sana gelir.',
+    'Yarışmaya bir ödül koy, mekânın sponsor olarak görünsün. Ödüller kazananlara sırayla dağıtılır; kazananlar ödülünü almaya sana gelir.',
   emptyTitle: 'Henüz sponsor olabileceğin bir sezon yok',
   emptyMessage:
-    'Şehir editörleri yeni sezonu planladığında buradan ödül verebilirsin.',
+    'Şehir editörleri yeni sezonu planladığında buradan sponsor olabilirsin.',
   upcoming: 'Hazırlanıyor',
   issued: 'Kazanılan',
   collected: 'Teslim edilen',
   withdrawn: 'Geri çekildi',
-  pledge: 'Ödül ver',
+  pledge: 'Sponsor ol',
   scan: 'Ödül kodu okut',
   form: {
     reward: 'Ödül',
@@ -68,7 +68,7 @@ const tr: typeof en = {
   errors: {
     already_pledged: 'Bu işletmenin bu sezonda zaten bir ödülü var.',
     pledge_business_unlisted:
-      'Ödül verebilmek için işletmenin yayında olması gerekiyor.',
+      'Sponsor olmak için işletmenin yayında olması gerekiyor.',
     last_pledge:
       'Bu, sezonun tek ödülü. Başka bir ödül eklenince geri çekilebilir.',
   },

@@ -53,7 +53,7 @@ const tr: typeof en = {
   edit: 'Etkinliği düzenle',
   duplicateHint: 'Aynı bilgilerle, ileri bir tarihe',
   moveNotice:
-    'Zaman ya da yer değişirse etkinliği favorileyen herkese haber veririz.',
+    'Zaman ya da yer değişirse etkinliği favorilerine ekleyen herkese haber veririz.',
   sections: {details: 'Bilgiler', schedule: 'Zaman', location: 'Yer'},
   steps: {
     details: 'Nasıl bir etkinlik?',
@@ -78,7 +78,7 @@ const tr: typeof en = {
     action: 'Etkinliği iptal et',
     keep: 'Vazgeç',
     title: '“{{title}}” iptal edilsin mi?',
-    message: 'Favorileyen herkese haber veririz. Bu işlem geri alınamaz.',
+    message: 'Favorilerine ekleyen herkese haber veririz. Bu işlem geri alınamaz.',
   },
   empty: {
     current: {

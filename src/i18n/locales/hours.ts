@@ -80,7 +80,7 @@ const tr: typeof en = {
   editor: {
     notSet: 'Girilmedi',
     unknownHint:
-      'Saatlerini girmek için bir güne dokun. Hiç girmezsen ziyaretçiler “Saat bilgisi yok” görür.',
+      'Saatlerini girmek için bir güne dokun. Boş bırakırsan sayfada “Saat bilgisi yok” yazar.',
     opens: 'Açılış',
     closes: 'Kapanış',
     nextDay: 'Ertesi gün kapanır',

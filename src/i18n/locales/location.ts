@@ -32,7 +32,7 @@ const tr: typeof en = {
   searchFailed: 'Adres aramak için internet gerekiyor.',
   map: 'Konum seçme haritası',
   pin: 'Seçilen konum',
-  placeHint: 'İğneyi koymak için haritaya dokun.',
+  placeHint: 'Konumu işaretlemek için haritaya dokun.',
   dragHint:
     'İşareti sürükleyerek ya da haritaya dokunarak girişin önüne getir.',
   withoutMapHint: 'Yakındaki bir adresi ara ya da oradayken konumunu kullan.',

@@ -26,7 +26,7 @@ const tr: typeof en = {
   preview: 'Önizleme',
   previewStep: 'Böyle görünecek',
   unlisted:
-    'İşletmen şu an listede değil. Burada hazırladıkların editör onayından sonra görünür.',
+    'İşletmen şu an yayında değil. Burada hazırladıkların editör onayından sonra görünür.',
   missing: {
     title: 'Bu kayıt artık listede yok',
     message:

@@ -183,7 +183,7 @@ const tr: typeof en = {
   },
   helper: {
     title: '“Ne yesem?”',
-    description: 'Müşterine öğün önerir',
+    description: 'Bütçeye ve alerjenlere göre öneri sunar',
   },
   undeclared: {
     title_one: '{{count}} seçeneğin alerjen bilgisi eksik',
@@ -302,7 +302,7 @@ const tr: typeof en = {
     previewTitle_other: '{{count}} fiyat değişecek',
     previewHint: 'Basılı masa kodları aynı kalır. Sonradan geri alabilirsin.',
     noChanges: 'Hiçbir fiyat değişmiyor',
-    noChangesHint: 'Oranı artırmayı ya da daha küçük yuvarlamayı dene.',
+    noChangesHint: 'Oranı artırmayı ya da daha küçük bir yuvarlama seçmeyi dene.',
     apply: 'Yeni fiyatları uygula',
     adjust: 'Değiştir',
     needsConnection: 'Toplu fiyat değişikliği için internet gerekiyor.',

@@ -150,8 +150,8 @@ const tr: typeof en = {
   },
   export: {
     title: 'Menünü dışa aktar',
-    xlsx: 'Excel dosyası al',
-    csv: 'CSV dosyası al',
+    xlsx: 'Excel olarak indir',
+    csv: 'CSV olarak indir',
     footnote:
       'Dosyayı düzenleyip yeniden yükleyebilirsin. Menün boşsa boş bir şablon alırsın.',
   },
@@ -173,7 +173,7 @@ const tr: typeof en = {
       'Türünü değiştirmek ya da alkollü olarak işaretlemek için bölüme dokun.',
     alcoholic: 'Alkollü',
     notSuggested: 'Önerilerde çıkmaz',
-    alcoholicHint: 'Ürünleri etiketlenir; önerilerde ve aramada çıkmaz.',
+    alcoholicHint: 'Ürünler alkollü olarak işaretlenir; önerilerde ve aramada çıkmaz.',
   },
   preview: {
     title: 'Son bir kez bak',
@@ -192,7 +192,7 @@ const tr: typeof en = {
     unchanged_other: '{{count}} satır zaten güncel.',
     noAllergens: 'Alerjen içermez',
     changedFields: 'Değişen: {{fields}}',
-    previousPrice: 'önce {{price}}',
+    previousPrice: 'eskiden {{price}}',
     apply: 'İçe aktar',
     fix: 'Düzeltip yükle',
   },

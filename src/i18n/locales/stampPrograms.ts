@@ -82,7 +82,7 @@ const tr: typeof en = {
   archivedTitle: 'Arşiv',
   actions: {
     pause: 'Duraklat',
-    pauseHint: 'Yeni damga basılmaz. Biriken damgalar durur.',
+    pauseHint: 'Yeni damga basılmaz. Biriken damgalar silinmez.',
     resume: 'Yayına al',
     resumeHint: 'Müşteriler kaldığı yerden devam eder.',
     resumeBlocked: 'Ücretsiz pakette aynı anda tek kart yayında olur.',
@@ -125,7 +125,7 @@ const tr: typeof en = {
   writes: {save: '“{{name}}” damga kartını güncelle'},
   errors: {
     too_many_programs:
-      'Bir işletmenin en çok {{limit}} damga kartı olabilir. Arşivdekilerden birini kullan.',
+      'Bir işletmenin en fazla {{limit}} damga kartı olabilir. Arşivdekilerden birini kullan.',
   },
 };
 

@@ -57,7 +57,7 @@ const en = {
 const tr: typeof en = {
   title: 'Ekip',
   members: 'Ekiptekiler',
-  invitations: 'Yanıt bekleyenler',
+  invitations: 'Bekleyen davetler',
   you: '{{name}} (sen)',
   unnamed: 'İsimsiz üye',
   roles: {
