@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
-
-const LARGE_FONT_SCALE = 1.2;
 
 /** Up to four `ActionTile`s: one row, or two columns at a large font scale. */
 export function ActionTileRow({children}: {children: ReactNode}) {
@@ -21,13 +20,13 @@ interface ActionTileProps {
 
 export function ActionTile({icon, label, onPress}: ActionTileProps) {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card
       padding="none"
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, fontScale > LARGE_FONT_SCALE && styles.wideTile]}>
+      style={[styles.tile, isTextLarge && styles.wideTile]}>
       <Icon name={icon} size={22} color="accent" />
       <Text variant="badge" align="center">
         {label}

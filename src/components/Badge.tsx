@@ -2,7 +2,7 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {type Tone, toneColorNames} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 
 interface BadgeProps {
@@ -29,7 +29,7 @@ export function Badge({label, tone = 'neutral', icon, style}: BadgeProps) {
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, toneStyle]}>
-        {icon && <Icon name={icon} size={13} color={color} />}
+        {icon && <InlineIcon name={icon} size={13} color={color} />}
         <Text variant="badge" color={color} style={styles.label}>
           {label}
         </Text>

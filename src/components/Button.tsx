@@ -7,7 +7,7 @@ import {
 import type {ColorName} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
 
@@ -63,7 +63,7 @@ export function Button({
           <ActivityIndicator aria-hidden color={colors[labelColor]} />
         )}
         {icon && !isLoading && (
-          <Icon name={icon} size={isSmall ? 17 : 20} color={labelColor} />
+          <InlineIcon name={icon} size={isSmall ? 17 : 20} color={labelColor} />
         )}
         <Text
           variant={isSmall ? 'label' : 'button'}

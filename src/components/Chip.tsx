@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {applyOpacity} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import type {Visual} from '../theme/visuals';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Photo} from './Photo';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -44,7 +44,7 @@ export function Chip({
       style={styles.target}>
       <View style={styles.ground}>
         <View style={[styles.chip, isSelected && styles.selected]}>
-          {icon && <Icon name={icon} size={16} color={color} />}
+          {icon && <InlineIcon name={icon} size={16} color={color} />}
           {visual && (
             <Photo
               visual={isSelected ? {...visual, icon: 'check-bold'} : visual}

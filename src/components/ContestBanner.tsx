@@ -5,6 +5,7 @@ import type {Schemas} from '../api/client';
 import {usePlatform} from '../platform/PlatformContext';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Icon} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -17,6 +18,7 @@ export function ContestBanner({contest}: {contest: Schemas['ContestSummary']}) {
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const timeLeft = useSeasonTimeLeft(contest.ends_at);
   if (!timeLeft) {
     return null;
@@ -32,9 +34,11 @@ export function ContestBanner({contest}: {contest: Schemas['ContestSummary']}) {
         end={{x: 1, y: 1}}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.medal}>
-        <Icon name="trophy" size={26} color="onReward" />
-      </View>
+      {!isTextLarge && (
+        <View style={styles.medal}>
+          <Icon name="trophy" size={26} color="onReward" />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="overline" color="onImage">
           {`${t('title')} · ${timeLeft}`}

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormatters} from '../i18n/useFormatters';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Text} from './Text';
 
 const SEPARATOR_WIDTH = 13;
@@ -22,13 +22,15 @@ export function FactLine({
 }: FactLineProps) {
   const {formatNumber} = useFormatters();
   const color = isOnImage ? 'onImage' : 'textSecondary';
+  const separatorWidth = SEPARATOR_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View style={styles.clip}>
-      <View style={styles.line}>
+      {/* Every fact starts with a separator, and the margin clips the one that starts a row. */}
+      <View style={[styles.line, {marginLeft: -separatorWidth}]}>
         {ratingAverage !== null && (
-          <View style={styles.rating}>
-            <Icon
+          <View style={[styles.rating, {paddingLeft: separatorWidth}]}>
+            <InlineIcon
               name="star"
               size={13}
               color={isOnImage ? 'rewardFill' : 'star'}
@@ -53,7 +55,7 @@ export function FactLine({
               variant="caption"
               color={color}
               align="center"
-              style={styles.separator}>
+              style={{width: separatorWidth}}>
               ·
             </Text>
             <Text variant="caption" color={color} style={styles.text}>
@@ -68,15 +70,8 @@ export function FactLine({
 
 const styles = StyleSheet.create({
   clip: {overflow: 'hidden'},
-  // Every fact starts with a separator, and the margin clips the one that starts a row.
-  line: {flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH},
-  rating: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-    paddingLeft: SEPARATOR_WIDTH,
-  },
+  line: {flexDirection: 'row', flexWrap: 'wrap'},
+  rating: {flexDirection: 'row', alignItems: 'center', gap: 3},
   fact: {flexDirection: 'row', maxWidth: '100%'},
-  separator: {width: SEPARATOR_WIDTH},
   text: {flexShrink: 1},
 });

@@ -26,7 +26,7 @@ export function GuideRow({guide, onPress, ...options}: GuideRowProps) {
           </Text>
           <CardTitle>{guide.title}</CardTitle>
           {Boolean(guide.subtitle) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {guide.subtitle}
             </Text>
           )}

@@ -1,10 +1,17 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {StyleProp, TextStyle} from 'react-native';
+import {
+  type StyleProp,
+  type TextStyle,
+  useWindowDimensions,
+} from 'react-native';
 import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/ThemeProvider';
 import type {IconName} from '../theme/visuals';
 
 export type {IconName};
+
+const DEFAULT_SIZE = 20;
+const MAX_INLINE_SCALE = 1.6;
 
 interface IconProps {
   name: IconName;
@@ -14,7 +21,12 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside an icon carries its label. */
-export function Icon({name, size = 20, color = 'text', style}: IconProps) {
+export function Icon({
+  name,
+  size = DEFAULT_SIZE,
+  color = 'text',
+  style,
+}: IconProps) {
   const {colors} = useTheme();
   return (
     <MaterialDesignIcons
@@ -25,4 +37,10 @@ export function Icon({name, size = 20, color = 'text', style}: IconProps) {
       style={style}
     />
   );
+}
+
+/** An icon in a line of text. It grows with the font scale. */
+export function InlineIcon({size = DEFAULT_SIZE, ...iconProps}: IconProps) {
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_INLINE_SCALE);
+  return <Icon {...iconProps} size={Math.round(size * scale)} />;
 }

@@ -1,18 +1,20 @@
 import {View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
-import {Icon, type IconName} from './Icon';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
+import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 
-/** One line of secondary text after an icon. */
+/** Secondary text after an icon: one line, or two at a large font scale. */
 export function IconLabel({icon, label}: {icon: IconName; label: string}) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={14} color="textSecondary" />
+      <InlineIcon name={icon} size={14} color="textSecondary" />
       <Text
         variant="caption"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={isTextLarge ? 2 : 1}
         style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Pressable} from './Pressable';
@@ -28,7 +29,10 @@ interface ListRowProps {
   disabled?: boolean;
 }
 
-/** A row of a list or of settings, usually inside a `ListGroup`. */
+/**
+ * A row of a list or of settings, usually inside a `ListGroup`. At a large font
+ * scale it omits `icon` and puts `value` and `trailing` below its text.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -44,14 +48,27 @@ export function ListRow({
   disabled,
 }: ListRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !action && !isRadio && !isDestructive;
   const bodyStyle = [styles.body, Boolean(action) && styles.bodyBeforeAction];
 
+  const details = (
+    <>
+      {Boolean(value) && (
+        <Text color="textSecondary" style={!isTextLarge && styles.valueAtEnd}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'warning' : tone} />}
+      {icon && !isTextLarge && (
+        <IconTile icon={icon} tone={isDestructive ? 'warning' : tone} />
+      )}
       <View style={styles.texts}>
         <Text weight="semibold" color={isDestructive ? 'warning' : 'text'}>
           {title}
@@ -61,13 +78,11 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isTextLarge && Boolean(value || trailing) && (
+          <View style={styles.detailsBelow}>{details}</View>
+        )}
       </View>
-      {Boolean(value) && (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
+      {!isTextLarge && details}
       {isRadio && (
         <Icon
           name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -117,7 +132,12 @@ const useStyles = createStyles(({spacing}) => ({
   },
   bodyBeforeAction: {paddingRight: spacing.sm},
   texts: {flex: 1},
-  value: {maxWidth: '40%'},
+  valueAtEnd: {maxWidth: '40%', textAlign: 'right'},
+  detailsBelow: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   chevron: {marginHorizontal: -spacing.xs},
   action: {
     flexDirection: 'row',

@@ -1,18 +1,11 @@
 import type {ReactNode} from 'react';
-import {
-  type StyleProp,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import type {Visual} from '../theme/visuals';
 import {Card} from './Card';
 import {Photo, type PhotoSource} from './Photo';
 import {Pressable} from './Pressable';
-
-/** Above this font scale the thumbnail shrinks, which leaves the width to the text. */
-const LARGE_FONT_SCALE = 1.3;
 
 /** The props that every row of a venue, place, event, campaign or guide accepts. */
 export interface RowOptions {
@@ -32,7 +25,7 @@ interface MediaRowProps extends RowOptions {
   onPress: () => void;
 }
 
-/** A card with a thumbnail beside its text. */
+/** A card with a thumbnail beside its text, or above it at a large font scale. */
 export function MediaRow({
   image,
   visual,
@@ -43,21 +36,27 @@ export function MediaRow({
   style,
 }: MediaRowProps) {
   const styles = useStyles();
-  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <Card padding="none" style={style}>
       <View style={styles.row}>
         <Pressable
           onPress={onPress}
-          style={[
-            styles.body,
-            Boolean(action) && styles.bodyBeforeAction,
-            isTextLarge && styles.largeTextBody,
-          ]}>
-          <Photo image={image} visual={visual} size={isTextLarge ? 44 : 68} />
-          <View style={styles.texts}>{texts}</View>
+          style={
+            isTextLarge
+              ? styles.stackedBody
+              : [styles.body, Boolean(action) && styles.bodyBeforeAction]
+          }>
+          <Photo image={image} visual={visual} size={isTextLarge ? 52 : 68} />
+          <View style={[styles.texts, !isTextLarge && styles.textsBesidePhoto]}>
+            {texts}
+          </View>
         </Pressable>
-        {action ? <View style={styles.action}>{action}</View> : null}
+        {action ? (
+          <View style={isTextLarge ? styles.cornerAction : styles.action}>
+            {action}
+          </View>
+        ) : null}
       </View>
       {children ? <View style={styles.footer}>{children}</View> : null}
     </Card>
@@ -74,8 +73,10 @@ const useStyles = createStyles(({spacing}) => ({
     padding: spacing.md,
   },
   bodyBeforeAction: {paddingRight: 0},
-  largeTextBody: {alignItems: 'flex-start'},
-  texts: {flex: 1, gap: 3},
+  stackedBody: {flex: 1, gap: spacing.sm, padding: spacing.md},
+  texts: {gap: 3},
+  textsBesidePhoto: {flex: 1},
   action: {paddingRight: spacing.xs},
+  cornerAction: {position: 'absolute', top: spacing.lg, right: spacing.sm},
   footer: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
 }));

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Schemas} from '../api/client';
 import {useFormatters} from '../i18n/useFormatters';
 import {createStyles} from '../theme/createStyles';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Text} from './Text';
 
 interface RatingLabelProps {
@@ -26,7 +26,7 @@ export function RatingLabel({subject}: RatingLabelProps) {
       role="img"
       aria-label={`${t('common:rating.summary', {rating})}, ${t('count', {count})}`}
       style={styles.label}>
-      <Icon name="star" size={17} color="star" />
+      <InlineIcon name="star" size={17} color="star" />
       <Text weight="bold">{rating}</Text>
       <Text color="textSecondary">({formatNumber(count)})</Text>
     </View>

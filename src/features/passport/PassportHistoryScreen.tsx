@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {
   type PassportHistoryEntry,
   usePassportHistory,
@@ -11,16 +10,14 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {StampEventBadge} from '../../components/StampEventBadge';
 import {VenuePhoto} from '../../components/VenuePhoto';
-
-const MAX_FONT_SCALE_WITH_PHOTO = 1.3;
+import {useIsTextLarge} from '../../theme/useIsTextLarge';
 
 export function PassportHistoryScreen({
   navigation,
 }: ScreenProps<'PassportHistory'>) {
   const {t} = useTranslation('passport');
   const {formatTime} = useCityDates();
-  const hasRoomForPhoto =
-    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_PHOTO;
+  const isTextLarge = useIsTextLarge();
   const historyQuery = usePassportHistory();
 
   function renderEntry(entry: PassportHistoryEntry) {
@@ -28,9 +25,7 @@ export function PassportHistoryScreen({
     const time = formatTime(entry.created_at);
     return (
       <ListRow
-        leading={
-          hasRoomForPhoto && <VenuePhoto venue={entry.venue} size={40} />
-        }
+        leading={!isTextLarge && <VenuePhoto venue={entry.venue} size={40} />}
         title={entry.venue.name}
         subtitle={voucherId ? `${time} · ${entry.reward}` : time}
         trailing={<StampEventBadge event={entry} />}
