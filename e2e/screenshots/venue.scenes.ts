@@ -29,6 +29,8 @@ defineScene('venue', async ({openApp, selectText, capture}) => {
     .getByRole('button', {name: /Open photo 1 of 3|Fotoğrafı aç, 1\/3/})
     .click();
   await capture('photo-viewer');
+  await page.mouse.dblclick(120, 380, {delay: 20});
+  await capture('photo-viewer-zoomed');
   await page.getByRole('button', {name: selectText('Close', 'Kapat')}).click();
 
   await page

@@ -1,6 +1,7 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {FlatList, type LayoutRectangle, StyleSheet, View} from 'react-native';
 import type {Schemas} from '../api/client';
+import type {Size} from './photoZoom';
 
 type Image = Schemas['Image'];
 
@@ -9,7 +10,8 @@ interface PhotoPagerProps {
   /** The visible page. Changing it scrolls to that page. */
   index: number;
   onIndexChange: (index: number) => void;
-  renderPhoto: (photo: Image, index: number) => ReactElement;
+  isSwipeEnabled?: boolean;
+  renderPhoto: (photo: Image, index: number, pageSize: Size) => ReactElement;
 }
 
 /** Fills its parent with one swipeable page per photo. */
@@ -17,6 +19,7 @@ export function PhotoPager({
   photos,
   index,
   onIndexChange,
+  isSwipeEnabled = true,
   renderPhoto,
 }: PhotoPagerProps) {
   const [layout, setLayout] = useState<LayoutRectangle>();
@@ -54,6 +57,7 @@ export function PhotoPager({
           ref={listRef}
           horizontal
           pagingEnabled
+          scrollEnabled={isSwipeEnabled}
           showsHorizontalScrollIndicator={false}
           data={photos}
           keyExtractor={photo => photo.id}
@@ -69,7 +73,7 @@ export function PhotoPager({
           onScroll={event => trackOffset(event.nativeEvent.contentOffset.x)}
           renderItem={page => (
             <View style={{width, height}}>
-              {renderPhoto(page.item, page.index)}
+              {renderPhoto(page.item, page.index, {width, height})}
             </View>
           )}
         />

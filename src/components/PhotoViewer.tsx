@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, Modal, StatusBar, View} from 'react-native';
+import {Modal, StatusBar, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Schemas} from '../api/client';
 import {colorsByScheme} from '../theme/colors';
@@ -8,6 +9,7 @@ import {createStyles} from '../theme/createStyles';
 import {IconButton} from './IconButton';
 import {PhotoPager} from './PhotoPager';
 import {Text} from './Text';
+import {ZoomablePhoto} from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   title: string;
@@ -27,7 +29,13 @@ export function PhotoViewer({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   const count = photos.length;
+
+  function showPhoto(newIndex: number) {
+    setIndex(newIndex);
+    setIsZoomed(false);
+  }
 
   return (
     <Modal
@@ -37,7 +45,8 @@ export function PhotoViewer({
       aria-label={title}
       onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <View
+      {/* On Android a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView
         style={[
           styles.screen,
           {paddingTop: insets.top, paddingBottom: insets.bottom},
@@ -60,14 +69,15 @@ export function PhotoViewer({
         <PhotoPager
           photos={photos}
           index={index}
-          onIndexChange={setIndex}
-          renderPhoto={(photo, photoIndex) => (
-            <Image
-              source={{uri: photo.large_url}}
-              resizeMode="contain"
-              alt={t('photo', {position: photoIndex + 1, count})}
-              accessibilityIgnoresInvertColors
-              style={styles.photo}
+          onIndexChange={showPhoto}
+          isSwipeEnabled={!isZoomed}
+          renderPhoto={(photo, photoIndex, pageSize) => (
+            <ZoomablePhoto
+              uri={photo.large_url}
+              label={t('photo', {position: photoIndex + 1, count})}
+              frame={pageSize}
+              isZoomed={isZoomed && photoIndex === index}
+              onZoomChange={setIsZoomed}
             />
           )}
         />
@@ -78,7 +88,7 @@ export function PhotoViewer({
               variant="floating"
               label={t('previous')}
               disabled={index === 0}
-              onPress={() => setIndex(index - 1)}
+              onPress={() => showPhoto(index - 1)}
             />
             <Text
               variant="label"
@@ -92,11 +102,11 @@ export function PhotoViewer({
               variant="floating"
               label={t('next')}
               disabled={index === count - 1}
-              onPress={() => setIndex(index + 1)}
+              onPress={() => showPhoto(index + 1)}
             />
           </View>
         )}
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -111,5 +121,4 @@ const useStyles = createStyles(({spacing}) => ({
     paddingVertical: spacing.sm,
   },
   barText: {flex: 1},
-  photo: {width: '100%', height: '100%'},
 }));
