@@ -21,6 +21,8 @@ interface StampCardTileProps {
     'reward' | 'stamp_count' | 'stamps_needed'
   >;
   category: BusinessCategory;
+  /** Animates the last stamp on mount. */
+  isLastStampNew?: boolean;
   /** Before the title, such as the venue's photo. */
   leading?: ReactNode;
   variant?: 'default' | 'reward';
@@ -35,6 +37,7 @@ export function StampCardTile({
   title,
   card,
   category,
+  isLastStampNew,
   leading,
   variant,
   onPress,
@@ -70,6 +73,7 @@ export function StampCardTile({
         stampCount={stampCount}
         stampsNeeded={stampsNeeded}
         category={category}
+        isLastStampNew={isLastStampNew}
       />
       {children}
     </>

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../api/account';
 import {useMemberCredential} from '../../api/memberCredential';
-import {type Passport, usePassport} from '../../api/passport';
+import {usePassport} from '../../api/passport';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -11,12 +11,11 @@ import {SkeletonList} from '../../components/Skeleton';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {useIsMember} from '../../store/sessionSlice';
 import {convertNameToUpperCase} from '../../utils/text';
-import {groupCards} from './cardGroups';
-import {CardList, EmptyCardList} from './components/CardList';
+import {EmptyCardList} from './components/EmptyCardList';
 import {GuestPassport} from './components/GuestPassport';
 import {InterestsSection} from './components/InterestsSection';
 import {MemberCodeCard} from './components/MemberCodeCard';
-import {RewardList} from './components/RewardList';
+import {PassportList} from './components/PassportList';
 import {useStampFeedback} from './useStampFeedback';
 
 export function PassportScreen({navigation}: ScreenProps<'Passport'>) {
@@ -50,26 +49,29 @@ function MemberPassport({onOpenHistory}: {onOpenHistory: () => void}) {
           onPress={onOpenHistory}
         />
       }
-      onRefresh={passportQuery.refetch}>
-      {hasCode && <OfflineBanner message={t('offline')} />}
-      <MemberCodeCard isVisible={isVisible} />
-      <QueryBoundary
-        query={passportQuery}
-        skeleton={<SkeletonList rowCount={3} />}>
-        {passport => <PassportContents passport={passport} />}
-      </QueryBoundary>
-      {account && <InterestsSection interests={account.interests} />}
+      isScrollable={false}>
+      <PassportList
+        passport={passportQuery.data}
+        onRefresh={passportQuery.refetch}
+        header={
+          <>
+            {hasCode && <OfflineBanner message={t('offline')} />}
+            <MemberCodeCard isVisible={isVisible} />
+          </>
+        }
+        footer={
+          <>
+            <QueryBoundary
+              query={passportQuery}
+              skeleton={<SkeletonList rowCount={3} />}>
+              {({cards, pendingRedemptions}) =>
+                cards.length === 0 && !pendingRedemptions && <EmptyCardList />
+              }
+            </QueryBoundary>
+            {account && <InterestsSection interests={account.interests} />}
+          </>
+        }
+      />
     </Screen>
-  );
-}
-
-function PassportContents({passport}: {passport: Passport}) {
-  const {tileCards, rowCards} = groupCards(passport.cards);
-  const isEmpty = passport.cards.length === 0 && !passport.pendingRedemptions;
-  return (
-    <>
-      <RewardList passport={passport} fullCards={rowCards} />
-      {isEmpty ? <EmptyCardList /> : <CardList cards={tileCards} />}
-    </>
   );
 }

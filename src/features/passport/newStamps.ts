@@ -8,6 +8,13 @@ export function getStampKey(card: PassportCard): string {
   return `${card.id}:${card.last_stamped_at}`;
 }
 
+export function isRecentlyStamped(card: PassportCard, now: Date): boolean {
+  return (
+    card.last_stamped_at !== null &&
+    now.getTime() - Date.parse(card.last_stamped_at) < MAX_STAMP_AGE_MS
+  );
+}
+
 export function findNewlyStampedCards(
   cards: readonly PassportCard[],
   seenStampKeys: ReadonlySet<string>,
@@ -15,8 +22,6 @@ export function findNewlyStampedCards(
 ): PassportCard[] {
   return cards.filter(
     card =>
-      card.last_stamped_at !== null &&
-      now.getTime() - Date.parse(card.last_stamped_at) < MAX_STAMP_AGE_MS &&
-      !seenStampKeys.has(getStampKey(card)),
+      isRecentlyStamped(card, now) && !seenStampKeys.has(getStampKey(card)),
   );
 }

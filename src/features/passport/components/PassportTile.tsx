@@ -2,18 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {PassportCard} from '../../../api/passport';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
 import {StampCardTile} from '../../../components/StampCardTile';
 import {Text} from '../../../components/Text';
 import {VenuePhoto} from '../../../components/VenuePhoto';
+import {getServerNow} from '../../../services/serverClock';
+import {isRecentlyStamped} from '../newStamps';
 import {useRedeemAction} from '../useRedeemAction';
 
-export function CardList({cards}: {cards: PassportCard[]}) {
-  return cards.map(card => <PassportTile key={card.id} card={card} />);
-}
-
-function PassportTile({card}: {card: PassportCard}) {
+export function PassportTile({card}: {card: PassportCard}) {
   const {t} = useTranslation('passport');
   const navigation = useNavigation();
   const redeemAndOpen = useRedeemAction();
@@ -24,6 +20,7 @@ function PassportTile({card}: {card: PassportCard}) {
       title={card.venue.name}
       card={card}
       category={card.venue.category}
+      isLastStampNew={isRecentlyStamped(card, getServerNow())}
       variant={isFull ? 'reward' : 'default'}
       leading={<VenuePhoto venue={card.venue} size={40} />}
       onPress={() => navigation.navigate('Venue', {venueId: card.venue.id})}
@@ -44,24 +41,5 @@ function PassportTile({card}: {card: PassportCard}) {
         </Text>
       )}
     </StampCardTile>
-  );
-}
-
-export function EmptyCardList() {
-  const {t} = useTranslation('passport');
-  const navigation = useNavigation();
-  return (
-    <Card padding="none">
-      <EmptyState
-        icon="stamper"
-        tone="reward"
-        title={t('cards.emptyTitle')}
-        message={t('cards.emptyMessage')}
-        action={{
-          label: t('cards.emptyAction'),
-          onPress: () => navigation.navigate('Tabs', {screen: 'Nearby'}),
-        }}
-      />
-    </Card>
   );
 }
