@@ -46,3 +46,19 @@ test('a screen that was never opened loads once the connection returns', async (
     app.page.getByText('Devrim Arabası Müzesi').filter({visible: true}),
   ).toBeVisible();
 });
+
+test('a calendar that was never opened lists the feed’s events offline', async ({
+  openApp,
+}) => {
+  const app = await openApp();
+  const {page} = app;
+  await waitForStoredCache(page, 'Lületaşı Oyma Atölyesi');
+  await app.goOffline();
+
+  await app.restart('/events');
+
+  await expect(page.getByText(/connect to see them all/)).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Lületaşı Oyma Atölyesi/}),
+  ).toBeVisible();
+});

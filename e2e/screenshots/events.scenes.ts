@@ -1,3 +1,4 @@
+import {waitForStoredCache} from '../support/offline';
 import {defineScene, expect} from '../support/scenes';
 
 defineScene('events', async ({openApp, server, selectText, capture}) => {
@@ -47,4 +48,15 @@ defineScene('events', async ({openApp, server, selectText, capture}) => {
   await app.openLink('/events/anadolurock00000');
   await getButton('Add to calendar', 'Takvime ekle').waitFor();
   await capture('offline');
+});
+
+defineScene('saved events', async ({openApp, selectText, capture}) => {
+  const app = await openApp();
+  await waitForStoredCache(app.page, 'Lületaşı Oyma Atölyesi');
+  await app.goOffline();
+  await app.restart('/events');
+  await app.page
+    .getByText(selectText('connect to see them all', 'tümünü görmek için'))
+    .scrollIntoViewIfNeeded();
+  await capture('offline-calendar');
 });

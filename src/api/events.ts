@@ -16,6 +16,7 @@ interface EventRange {
 
 export const eventKeys = {
   all: ['events'] as const,
+  lists: ['events', 'list'] as const,
   list: (range: EventRange) => ['events', 'list', range] as const,
   days: (range: EventRange) => ['events', 'days', range] as const,
   detail: (eventId: string) => ['events', 'detail', eventId] as const,

@@ -20,6 +20,8 @@ interface CursorListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list, without a gutter. */
   header?: ReactNode;
+  /** Replaces the default text of the offline banner. */
+  offlineMessage?: string;
   /** Runs beside the refetch of `query` on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -33,6 +35,7 @@ export function CursorList<Item>({
   renderItem,
   emptyState,
   header,
+  offlineMessage,
   onRefresh,
 }: CursorListProps<Item>) {
   const styles = useStyles();
@@ -55,7 +58,7 @@ export function CursorList<Item>({
       ListHeaderComponent={
         <>
           {header}
-          <OfflineBanner style={styles.banner} />
+          <OfflineBanner message={offlineMessage} style={styles.banner} />
         </>
       }
       ListEmptyComponent={

@@ -1,7 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCity} from '../../api/city';
-import {useEventDays, useEvents} from '../../api/events';
 import {useCityClock} from '../../api/useCityClock';
 import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
@@ -14,7 +13,6 @@ import {
   eventTypeVisuals,
 } from '../../theme/visuals';
 import {convertNameToUpperCase} from '../../utils/text';
-import {buildAgenda} from './agenda';
 import {
   type CalendarView,
   getAdjacentPageStart,
@@ -22,6 +20,7 @@ import {
 } from './calendarRanges';
 import {AgendaItem} from './components/AgendaItem';
 import {EventCalendar} from './components/EventCalendar';
+import {useAgenda} from './useAgenda';
 
 export function EventsScreen() {
   const {t} = useTranslation(['events', 'content']);
@@ -38,12 +37,10 @@ export function EventsScreen() {
     () => ({start_date: selectedDate, end_date: listEndDate}),
     [selectedDate, listEndDate],
   );
-  const daysQuery = useEventDays({...pageRange, type});
-  const eventsQuery = useEvents({...listRange, type});
-  const {data: events, hasNextPage} = eventsQuery;
-  const rows = useMemo(
-    () => events && buildAgenda(events, listRange, hasNextPage),
-    [events, listRange, hasNextPage],
+  const {rows, eventDays, isPartial, eventsQuery, refetchDays} = useAgenda(
+    listRange,
+    pageRange,
+    type,
   );
 
   const emptyAction = type
@@ -75,7 +72,8 @@ export function EventsScreen() {
       }>
       <CursorList
         query={eventsQuery}
-        onRefresh={daysQuery.refetch}
+        onRefresh={refetchDays}
+        offlineMessage={isPartial ? t('offlinePartial') : undefined}
         items={rows}
         getKey={({day, event}) => `${day}:${event?.id}`}
         getType={({event, isRepeated}) =>
@@ -88,7 +86,7 @@ export function EventsScreen() {
               view={view}
               today={today}
               selectedDate={selectedDate}
-              eventDays={daysQuery.data?.days}
+              eventDays={eventDays}
               onSelectDate={setChosenDate}
             />
             <FilterChips

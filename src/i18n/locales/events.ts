@@ -23,6 +23,8 @@ const en = {
     month: 'There are no events on this day. Days with a dot have some.',
     filtered: 'There are no events of this type on the chosen dates.',
   },
+  offlinePartial:
+    'You’re offline. These events were saved earlier; connect to see them all.',
   organizer: 'Organiser',
   addToCalendar: 'Add to calendar',
   cancelledNotice: 'The organiser cancelled this event.',
@@ -69,6 +71,8 @@ const tr: typeof en = {
     month: 'Bu gün boş görünüyor. Takvimde altında nokta olan günlere bak.',
     filtered: 'Seçtiğin tarihlerde bu türde etkinlik yok.',
   },
+  offlinePartial:
+    'Çevrimdışısın. Bunlar önceden kaydedilen etkinlikler; tümünü görmek için internete bağlan.',
   organizer: 'Düzenleyen',
   addToCalendar: 'Takvime ekle',
   cancelledNotice: 'Bu etkinlik iptal edildi.',
