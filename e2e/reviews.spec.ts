@@ -145,17 +145,57 @@ test('a deleted review gives way to the invitation', async ({openApp}) => {
   await expect(page.getByText('Been here?')).toBeVisible();
 });
 
-test('a reported review is hidden from everyone', async ({openApp, server}) => {
-  const {page} = await openApp({path: CAFE_PATH, account: 'member'});
-
+async function reportNewestReview(page: Page) {
   await openOptions(page);
   await page.getByRole('button', {name: /Report this review/}).click();
   await page.getByRole('button', {name: 'Not a real visit'}).click();
+}
 
+test('a reported review is hidden from everyone', async ({openApp, server}) => {
+  const {page} = await openApp({path: CAFE_PATH, account: 'member'});
+
+  await reportNewestReview(page);
+
+  await expect(page.getByText(/^Thanks/)).toBeVisible();
   await expect(getReview(page, NEWEST_REVIEW_TEXT)).toHaveCount(0);
   await expect
     .poll(async () => JSON.stringify(await server.api.get(CAFE_OVERVIEW_PATH)))
     .not.toContain(NEWEST_REVIEW_TEXT);
+});
+
+test('a report is not thanked for before the server refuses it', async ({
+  openApp,
+}) => {
+  const {page} = await openApp({path: CAFE_PATH, account: 'member'});
+  let wasThanked: boolean | undefined;
+  await page.route('**/reports', async route => {
+    await expect(getReview(page, NEWEST_REVIEW_TEXT)).toHaveCount(0);
+    wasThanked = await page.getByText(/^Thanks/).isVisible();
+    await route.fulfill({
+      status: 409,
+      json: {
+        code: 'report_limit_reached',
+        message: '',
+        params: {limit: 5},
+        fields: [],
+      },
+    });
+  });
+
+  await reportNewestReview(page);
+
+  await expect(page.getByText('Not sent: Report a review')).toBeVisible();
+  expect(wasThanked).toBe(false);
+});
+
+test('an offline report says that it is waiting', async ({openApp}) => {
+  const app = await openApp({path: CAFE_PATH, account: 'member'});
+  await getReview(app.page, NEWEST_REVIEW_TEXT).waitFor();
+  await app.goOffline();
+
+  await reportNewestReview(app.page);
+
+  await expect(app.page.getByText(/^Your report is waiting/)).toBeVisible();
 });
 
 test('a blocked author is hidden until unblocked in settings', async ({

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
+import {waitForDelivery} from '../services/writeQueue/waitForDelivery';
 import {
   enqueueWrite,
   isWriteNewerThan,
@@ -24,6 +25,9 @@ export interface WriteDefinition<Input> {
   type: string;
   buildDetails: (input: Input) => WriteDetails;
 }
+
+/** Receives the server's verdict, or `pending` if the phone is offline or the verdict is late. */
+export type DeliveryListener = (status: QueuedWrite['status']) => void;
 
 export interface OptimisticUpdate<Data> {
   type: string;
@@ -46,21 +50,35 @@ export function defineWrite<Input>(
   return {type, buildDetails};
 }
 
-/** Resolves once the write is stored. Components call `useQueuedWrite` instead. */
-export function queueWrite<Input>(
+function buildWrite<Input>(
   {type, buildDetails}: WriteDefinition<Input>,
   input: Input,
-): Promise<void> {
+): NewWrite {
   const {photos = [], dependsOn = [], ...details} = buildDetails(input);
   const uploads = getPendingUploads(photos);
-  return enqueueWrite({...details, type, input, dependsOn, uploads});
+  return {...details, type, input, dependsOn, uploads};
+}
+
+/** Resolves once the write is stored. Components call `useQueuedWrite` instead. */
+export async function queueWrite<Input>(
+  definition: WriteDefinition<Input>,
+  input: Input,
+  onDelivery?: DeliveryListener,
+): Promise<void> {
+  const writeId = await enqueueWrite(buildWrite(definition, input));
+  if (onDelivery) {
+    waitForDelivery(writeId).then(onDelivery);
+  }
 }
 
 /** Returns a stable function that stores a write and resolves before it is sent. */
 export function useQueuedWrite<Input>(
   definition: WriteDefinition<Input>,
-): (input: Input) => Promise<void> {
-  return useCallback(input => queueWrite(definition, input), [definition]);
+): (input: Input, onDelivery?: DeliveryListener) => Promise<void> {
+  return useCallback(
+    (input, onDelivery) => queueWrite(definition, input, onDelivery),
+    [definition],
+  );
 }
 
 /** Returns the inputs of the `definition` writes that wait to be sent, oldest first. */

@@ -9,19 +9,19 @@ import {
 } from '../../api/reviews';
 import {useMemberAction} from '../../services/useMemberAction';
 import {useToast} from '../Toast';
+import {useReportToast} from '../useReportToast';
 
 /** Returns the report and block actions, each confirmed by a toast. A guest signs in first. */
 export function useReviewActions() {
   const {t} = useTranslation(['reviews', 'common']);
   const showToast = useToast();
   const queueReport = useReportReview();
+  const showReportToast = useReportToast(t('report.sent'));
   const setBlock = useSetBlock();
 
   const reportReview = useMemberAction(
-    async (review: Review, reason: ReviewReportReason) => {
-      await queueReport({reviewId: review.id, reason});
-      showToast({tone: 'success', message: t('report.sent')});
-    },
+    (review: Review, reason: ReviewReportReason) =>
+      queueReport({reviewId: review.id, reason}, showReportToast),
   );
 
   const blockAuthor = useMemberAction(async (member: ReviewAuthor) => {

@@ -55,6 +55,8 @@ const en = {
     'Your version will overwrite what was saved in the meantime.',
   failureToast: 'Not sent: {{description}}',
   review: 'Review',
+  reportQueued:
+    'Your report is waiting. It goes out once there’s a connection.',
 };
 
 const tr: typeof en = {
@@ -113,6 +115,7 @@ const tr: typeof en = {
     'Bu arada kaydedilen bilgilerin yerini senin girdiklerin alacak.',
   failureToast: 'Gönderilemedi: {{description}}',
   review: 'İncele',
+  reportQueued: 'Şikâyetin sırada. Bağlantı gelince gönderilecek.',
 };
 
 export const pendingWrites = {en, tr};

@@ -70,8 +70,8 @@ export async function loadWriteQueue(): Promise<void> {
   }
 }
 
-/** Resolves once the write is in storage. It is sent in the background. */
-export function enqueueWrite(newWrite: NewWrite): Promise<void> {
+/** Resolves with the write's ID once it is in storage. It is sent in the background. */
+export async function enqueueWrite(newWrite: NewWrite): Promise<string> {
   const queuedWrite: QueuedWrite = {
     ...newWrite,
     id: createId(),
@@ -79,12 +79,13 @@ export function enqueueWrite(newWrite: NewWrite): Promise<void> {
     status: 'pending',
     serverErrorCount: 0,
   };
-  return updateOwnWrites(writes => [
+  await updateOwnWrites(writes => [
     ...pruneSentWrites(writes),
     ...writes
       .filter(write => write.status === 'sent')
       .reduce(rebaseOnSentWrite, [queuedWrite]),
   ]);
+  return queuedWrite.id;
 }
 
 function resetFailedWrite(write: QueuedWrite): QueuedWrite {

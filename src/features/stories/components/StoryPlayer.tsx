@@ -11,7 +11,7 @@ import {
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {getVisibleGroups} from '../../../components/storyGroups';
-import {useToast} from '../../../components/Toast';
+import {useReportToast} from '../../../components/useReportToast';
 import {getServerNow} from '../../../services/serverClock';
 import {useMemberAction} from '../../../services/useMemberAction';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -41,7 +41,7 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showReportToast = useReportToast(t('report.done'));
   const reportStory = useReportStory();
   const views = useAppSelector(state => state.storyViews);
   const [slides, setSlides] = useState(() =>
@@ -73,13 +73,11 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
 
   async function submitReport(slide: Slide, reason: StoryReportReason) {
     setIsReporting(false);
-    await reportStory({
-      storyId: slide.story.id,
-      venueName: slide.venue.name,
-      reason,
-    });
+    await reportStory(
+      {storyId: slide.story.id, venueName: slide.venue.name, reason},
+      showReportToast,
+    );
     recordView(slide, true);
-    showToast({message: t('report.done'), tone: 'success'});
     if (index === slides.length - 1) {
       navigation.goBack();
     } else {
