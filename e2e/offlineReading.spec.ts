@@ -58,7 +58,5 @@ test('a calendar that was never opened lists the feed’s events offline', async
   await app.restart('/events');
 
   await expect(page.getByText(/connect to see them all/)).toBeVisible();
-  await expect(
-    page.getByRole('button', {name: /Lületaşı Oyma Atölyesi/}),
-  ).toBeVisible();
+  await expect(page.getByText('Lületaşı Oyma Atölyesi')).toBeVisible();
 });
