@@ -42,22 +42,29 @@ class MemberView(BaseView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        key = request.META.get("HTTP_IDEMPOTENCY_KEY")
-        if key and self.uses_idempotency_key and request.method not in SAFE_METHODS:
+        if request.method not in SAFE_METHODS:
             # DRF looks the handler up by method name after `initial` returns.
             handler_name = str(request.method).lower()
             if handler := getattr(self, handler_name, None):
-                setattr(self, handler_name, partial(self._run_handler_once, handler, key))
+                setattr(self, handler_name, partial(self._run_write_handler, handler))
 
-    def _run_handler_once(
-        self, handler: Callable[..., Response], key: str, request: Request, **path_values: str
+    def prepare_write(self) -> None:
+        """Override to read and check before the write's transaction takes SQLite's one lock."""
+
+    def _run_write_handler(
+        self, handler: Callable[..., Response], request: Request, **path_values: str
     ) -> Response:
+        key = request.META.get("HTTP_IDEMPOTENCY_KEY")
+        if not (key and self.uses_idempotency_key):
+            self.prepare_write()
+            return handler(request, **path_values)
         # Reading the body now keeps a slow client from holding the transaction open.
         _ = request.data
         return run_write_once(
             user=self.user,
             key=key,
             request_line=f"{request.method} {request.path}",
+            prepare_write=self.prepare_write,
             run_write=partial(handler, request, **path_values),
         )
 

@@ -1,10 +1,12 @@
 """Makes a write with an Idempotency-Key take effect once, however often it is sent."""
 
 import re
+import threading
 from collections.abc import Callable
+from contextlib import AbstractContextManager, nullcontext
 
 import orjson
-from django.db import IntegrityError, transaction
+from django.db import connection, transaction
 from rest_framework.response import Response
 
 from apps.accounts.models import IdempotencyRecord, User
@@ -13,32 +15,49 @@ from apps.common.renderers import encode_json
 
 KEY_PATTERN = re.compile(r"[\w.:-]{1,64}", re.ASCII)
 
+_sqlite_write_lock = threading.Lock()
+
 
 def run_write_once(
-    *, user: User, key: str, request_line: str, run_write: Callable[[], Response]
+    *,
+    user: User,
+    key: str,
+    request_line: str,
+    prepare_write: Callable[[], None],
+    run_write: Callable[[], Response],
 ) -> Response:
     """Run `run_write` and store its response in one transaction, or replay the stored response.
 
-    A refusal rolls the transaction back and stores nothing.
+    `prepare_write` runs before the transaction. A refusal by either stores nothing.
     """
     if not KEY_PATTERN.fullmatch(key):
         raise ApiError(
             400, "invalid_idempotency_key", f"Idempotency-Key must match {KEY_PATTERN.pattern}."
         )
-    record = IdempotencyRecord(user=user, key=key, request_line=request_line, status=0, body=b"")
     try:
-        with transaction.atomic():
-            # Inserting first makes a concurrent request with the same key wait, then replay.
-            record.save()
-            response = run_write()
-            record.status = response.status_code
-            record.body = encode_json(response.data)
-            record.save(update_fields=["status", "body"])
-            return response
-    except IntegrityError:
-        if record.pk:
+        with _get_write_lock():
+            prepare_write()
+            with transaction.atomic():
+                response = run_write()
+                IdempotencyRecord.objects.create(
+                    user=user,
+                    key=key,
+                    request_line=request_line,
+                    status=response.status_code,
+                    body=encode_json(response.data),
+                )
+                return response
+    except Exception:
+        # A repeat is refused by its own checks or by the key's unique constraint, and rolls back.
+        earlier_record = IdempotencyRecord.objects.filter(user=user, key=key).first()
+        if earlier_record is None:
             raise
-    return _replay_response(IdempotencyRecord.objects.get(user=user, key=key), request_line)
+    return _replay_response(earlier_record, request_line)
+
+
+def _get_write_lock() -> AbstractContextManager[object]:
+    """SQLite runs one write at a time and makes the others poll, so a worker's threads queue."""
+    return _sqlite_write_lock if connection.vendor == "sqlite" else nullcontext()
 
 
 def _replay_response(record: IdempotencyRecord, request_line: str) -> Response:

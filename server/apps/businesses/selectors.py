@@ -19,6 +19,8 @@ from apps.uploads.selectors import build_image
 REFERENCE_COLUMNS = ("id", "name", "category", "cover_id")
 SUMMARY_COLUMNS = (*REFERENCE_COLUMNS, *RATED_LOCATION_COLUMNS)
 
+_MEMBERSHIP_BUSINESS_IDS = Membership.objects.values_list("business_id", flat=True)
+
 
 def get_listed_businesses() -> QuerySet[Business]:
     return Business.objects.filter(status=BusinessStatus.APPROVED)
@@ -86,7 +88,7 @@ def find_membership(*, user_id: str, business_id: str) -> Membership | None:
 
 
 def has_membership(*, user_id: str, business_id: str) -> bool:
-    return find_membership(user_id=user_id, business_id=business_id) is not None
+    return business_id in _MEMBERSHIP_BUSINESS_IDS.filter(user_id=user_id)
 
 
 def get_team_user_ids(business_id: str, minimum_role: Role) -> list[str]:

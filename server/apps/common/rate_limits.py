@@ -40,10 +40,8 @@ class RateLimit:
     def check(self, subject: str) -> None:
         """Raise a 429 if `subject` has no use left, without counting one."""
         now = timezone.now()
-        counter = RateLimitCounter.objects.filter(
-            key=self._get_key(subject), expires_at__gt=now
-        ).first()
-        if counter and counter.count >= self.max_count:
+        counter = next(iter(RateLimitCounter.objects.filter(key=self._get_key(subject))), None)
+        if counter and counter.expires_at > now and counter.count >= self.max_count:
             raise ApiError(
                 429,
                 self.error_code,

@@ -24,6 +24,8 @@ class MemberCredential(models.Model):
     secret = models.CharField(max_length=32)
     # Maps each recently used time step to the ID of the business that used it first.
     business_id_by_step = models.JSONField(default=dict)
+    # Advances each time the lock is taken, so an equal value means that no card has changed.
+    revision = models.PositiveIntegerField(default=0)
 
 
 class ProgramStatus(models.TextChoices):

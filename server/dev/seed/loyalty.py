@@ -14,6 +14,7 @@ from apps.loyalty.models import CardStatus, StampProgram
 from apps.loyalty.services.cards import redeem_card
 from apps.loyalty.services.credentials import get_or_create_credential
 from apps.loyalty.services.programs import create_program
+from apps.loyalty.services.scans import verify_scan
 from apps.loyalty.services.stamps import add_stamp
 from apps.vouchers.services import collect_voucher
 from dev.seed.accounts import CASHIER_EMAIL, MEMBER_EMAIL, get_demo_user, list_residents
@@ -88,9 +89,9 @@ def _record_visit(program: StampProgram, member: User, staff: User, visit_time: 
         if full_card := program.cards.filter(user=member, status=CardStatus.FULL).first():
             voucher = redeem_card(user=member, card_id=full_card.id)
             collect_voucher(business=program.business, staff=staff, code=voucher.code)
-        add_stamp(
+        scan = verify_scan(
             business=program.business,
-            staff=staff,
             program_id=program.id,
             member_code=credential.member_number + pyotp.TOTP(credential.secret).at(visit_time),
         )
+        add_stamp(scan=scan, staff=staff)

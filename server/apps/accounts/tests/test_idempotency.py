@@ -48,3 +48,9 @@ def test_key_of_another_route_is_refused(member_client):
 
 def test_overlong_key_is_refused(member_client):
     assert rename_account(member_client, "Ada", "k" * 65).status_code == 400
+
+
+def test_repeated_key_returns_the_original_response_although_the_repeat_is_refused(member_client):
+    rename_account(member_client, "Ada", "key-1")
+
+    assert rename_account(member_client, "", "key-1").json()["display_name"] == "Ada"

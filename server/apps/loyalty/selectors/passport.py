@@ -36,6 +36,10 @@ _PASSPORT_VOUCHERS = (
 )
 
 
+def find_open_card(*, user_id: str, program_id: str) -> StampCard | None:
+    return next(iter(_OPEN_CARDS.filter(user_id=user_id, program_id=program_id)), None)
+
+
 def get_open_cards_by_program_id(*, user_id: str, business_id: str) -> dict[str, StampCard]:
     cards = _OPEN_CARDS.filter(user_id=user_id, program__business_id=business_id)
     return {card.program_id: card for card in cards}

@@ -1,5 +1,4 @@
-import math
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
@@ -8,44 +7,38 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.accounts.selectors import abbreviate_name
 from apps.businesses.models import Business
-from apps.businesses.selectors import has_membership
 from apps.common.errors import ApiError
-from apps.loyalty.models import CardStatus, StampCard, StampEvent, StampEventKind, StampProgram
+from apps.loyalty.models import CardStatus, StampCard, StampEvent, StampEventKind
 from apps.loyalty.schemas import StampReceipt
-from apps.loyalty.selectors.passport import build_card_progress, get_open_cards_by_program_id
-from apps.loyalty.selectors.programs import get_running_programs
+from apps.loyalty.selectors.passport import build_card_progress
 from apps.loyalty.services.cards import start_card
-from apps.loyalty.services.credentials import claim_member_code, lock_member_cards
+from apps.loyalty.services.credentials import lock_member_cards, try_save_credential
+from apps.loyalty.services.scans import VerifiedScan, verify_scan
 from apps.vouchers.services import send_passport_change
 
-STAMP_COOLDOWN = timedelta(minutes=10)
 UNDO_WINDOW = timedelta(minutes=2)
 
 
-@transaction.atomic
-def add_stamp(
-    *, business: Business, staff: User, program_id: str, member_code: str
-) -> StampReceipt:
-    """Stamp the card of the member who shows `member_code`. The first stamp creates the card."""
-    program = _get_running_program(business, program_id)
-    member = claim_member_code(text=member_code, business_id=business.id, now=timezone.now())
-    if has_membership(user_id=member.id, business_id=business.id):
-        raise ApiError(409, "team_member_stamp", "The member is on this business's team.")
+@transaction.atomic(savepoint=False)
+def add_stamp(*, scan: VerifiedScan, staff: User) -> StampReceipt:
+    """Stamp the card of `scan`. The first stamp creates the card.
 
-    # Read the clock under the member's lock, so that it never precedes a concurrent stamp.
-    now = timezone.now()
-    card = get_open_cards_by_program_id(user_id=member.id, business_id=business.id).get(program.id)
-    if card is None:
-        card = start_card(user=member, program=program)
-    _check_card_accepts_stamp(card, member, now)
+    If the member's cards have changed since `scan` was verified, it is verified again.
+    """
+    while not try_save_credential(scan.credential):
+        scan = verify_scan(
+            business=scan.business, program_id=scan.program.id, member_code=scan.member_code
+        )
 
+    member = scan.credential.user
+    card = scan.card or start_card(user=member, program=scan.program)
     card.stamp_count += 1
-    card.last_stamped_at = now
+    card.last_stamped_at = timezone.now()
     if card.stamp_count == card.stamps_needed:
         card.status = CardStatus.FULL
     card.save(update_fields=["stamp_count", "status", "last_stamped_at"])
     stamp = StampEvent.objects.create(
-        card=card, business=business, user=member, staff=staff, kind=StampEventKind.STAMP
+        card=card, business=scan.business, user=member, staff=staff, kind=StampEventKind.STAMP
     )
     send_passport_change(member.id)
     return _build_receipt(stamp, card, undo_window=UNDO_WINDOW)
@@ -79,35 +72,6 @@ def undo_stamp(*, business: Business, staff: User, stamp_id: str) -> StampReceip
     if stamp.user_id:
         send_passport_change(stamp.user_id)
     return _build_receipt(stamp, card)
-
-
-def _get_running_program(business: Business, program_id: str) -> StampProgram:
-    if not business.is_listed:
-        raise ApiError(409, "stamp_business_unlisted", "Only a listed business can give stamps.")
-    for program in get_running_programs(business):
-        if program.id == program_id:
-            return program
-    raise ApiError(409, "program_not_running", "program_id is not a running program here.")
-
-
-def _check_card_accepts_stamp(card: StampCard, member: User, now: datetime) -> None:
-    if card.last_stamped_at and now < card.last_stamped_at + STAMP_COOLDOWN:
-        remaining_time = card.last_stamped_at + STAMP_COOLDOWN - now
-        raise ApiError(
-            409,
-            "stamp_cooldown",
-            "The card accepts its next stamp in remaining_seconds.",
-            remaining_seconds=math.ceil(remaining_time.total_seconds()),
-            member_name=abbreviate_name(member.display_name),
-        )
-    if card.status == CardStatus.FULL:
-        raise ApiError(
-            409,
-            "card_full",
-            "The card is full. The member must redeem it first.",
-            reward=card.reward,
-            member_name=abbreviate_name(member.display_name),
-        )
 
 
 def _build_receipt(

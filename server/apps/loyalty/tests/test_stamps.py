@@ -131,7 +131,7 @@ def test_stamp_query_count_is_fixed(scan_code, member, program, django_assert_ma
     StampCardFactory(user=member, program=program)
     member_code = build_member_code(member)
 
-    with django_assert_max_num_queries(11):
+    with django_assert_max_num_queries(10):
         assert scan_code(member_code).status_code == 201
 
 

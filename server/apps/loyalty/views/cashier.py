@@ -14,6 +14,7 @@ from apps.loyalty.schemas import CashierSession, StampReceipt
 from apps.loyalty.selectors.cashier import get_cashier_session
 from apps.loyalty.serializers import StampSerializer
 from apps.loyalty.services.credentials import INVALID_CODE_ERROR
+from apps.loyalty.services.scans import verify_scan
 from apps.loyalty.services.stamps import add_stamp, undo_stamp
 
 INVALID_CODE_LIMIT = RateLimit(
@@ -38,16 +39,17 @@ class StampView(BusinessView):
         self.body = validate_body(self.request, StampSerializer)
         return str(self.body["business_id"])
 
-    @extend_schema(request=StampSerializer)
-    def post(self, request: Request) -> Created[StampReceipt]:
+    def prepare_write(self) -> None:
         INVALID_CODE_LIMIT.check(self.user.id)
-        receipt = add_stamp(
+        self.scan = verify_scan(
             business=self.business,
-            staff=self.user,
             program_id=self.body["program_id"],
             member_code=self.body["member_code"],
         )
-        return Created(receipt)
+
+    @extend_schema(request=StampSerializer)
+    def post(self, request: Request) -> Created[StampReceipt]:
+        return Created(add_stamp(scan=self.scan, staff=self.user))
 
     def handle_exception(self, exc: Exception) -> Response:
         # The write's transaction has rolled back by now, so this count is kept.
