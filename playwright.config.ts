@@ -22,6 +22,17 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.scenes.ts'},
+    {
+      name: 'accessibility',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.scenes.ts',
+    },
+    {
+      name: 'route-coverage',
+      testDir: 'e2e/screenshots',
+      testMatch: 'routes.coverage.ts',
+      dependencies: ['accessibility'],
+    },
     {name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts'},
   ],
 });

@@ -6,6 +6,7 @@ import {simulateBackButton} from './browser/backButton';
 import {simulateConnectivity} from './browser/connectivity';
 import {simulateFontScale} from './browser/fontScale';
 import {renderRoot} from './browser/renderRoot';
+import {createRouteInspector} from './browser/routes';
 import {deviceControls} from './device/controls';
 import {applyLaunchOptions} from './device/launch';
 import {getSettings} from './device/settings';
@@ -22,6 +23,7 @@ async function startPreview(): Promise<void> {
   await Promise.all([...document.fonts].map(font => font.load()));
 
   renderRoot(<App platformServices={platformServices} />);
+  window.previewRoutes = createRouteInspector(platformServices);
   window.previewDevice = deviceControls;
 }
 

@@ -1,4 +1,4 @@
-/** Usage: `screenshots.ts [FILE_FILTER…] [--grep TITLE] [--variants A,B|all] [--axe]`. */
+/** Usage: `screenshots.ts [FILE_FILTER…] [--grep TITLE] [--variants A,B|all]`. */
 import {spawnSync} from 'node:child_process';
 import {mkdirSync, readdirSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
@@ -43,7 +43,6 @@ async function main(): Promise<void> {
       grep: {type: 'string', default: '.'},
       variants: {type: 'string', default: DEFAULT_VARIANTS.join(',')},
       workers: {type: 'string', default: '1'},
-      axe: {type: 'boolean', default: false},
     },
   });
   const variantNames = parseVariantNames(values.variants);
@@ -63,11 +62,7 @@ async function main(): Promise<void> {
     {
       cwd: PROJECT_ROOT,
       stdio: 'inherit',
-      env: {
-        ...process.env,
-        SCREENSHOT_VARIANTS: variantNames.join(','),
-        SCREENSHOT_AXE: String(values.axe),
-      },
+      env: {...process.env, SCREENSHOT_VARIANTS: variantNames.join(',')},
     },
   );
 

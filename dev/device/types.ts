@@ -53,9 +53,16 @@ export interface DeviceControls {
   openNotification(message: PushMessage): void;
 }
 
+/** What the accessibility check reads of the navigator. */
+export interface RouteInspector {
+  names: string[];
+  getFocusedName(): string | undefined;
+}
+
 declare global {
   interface Window {
     previewApiBaseUrl: string;
     previewDevice: DeviceControls;
+    previewRoutes?: RouteInspector;
   }
 }

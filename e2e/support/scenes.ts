@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 
+import {checkAccessibility} from './accessibility';
 import type {AppOptions} from './appOptions';
+import {recordCheckedRoute} from './checkedRoutes';
 import {expect, test, type OpenApp} from './fixtures';
 import {
   DEFAULT_VARIANTS,
@@ -15,7 +16,6 @@ import type {TestServer} from './TestServer';
 
 const QUIET_PERIOD_MS = 400;
 const MAX_SETTLE_MS = 4000;
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 interface SceneContext {
   /** Opens the app in the variant's theme, language and size. */
@@ -23,7 +23,7 @@ interface SceneContext {
   server: TestServer;
   /** Returns the text in the variant's language. */
   selectText(english: string, turkish: string): string;
-  /** Saves the screen of `app` (default: the app opened last) as `name`. */
+  /** Saves or checks the screen of `app` (default: the app opened last). */
   capture(name: string, app?: TestApp): Promise<void>;
 }
 
@@ -49,22 +49,10 @@ async function waitForStableScreen(page: Page): Promise<void> {
   );
 }
 
-async function checkAccessibility(page: Page, name: string): Promise<void> {
-  const {violations} = await new AxeBuilder({page})
-    .withTags(WCAG_TAGS)
-    // A phone scrolls by touch and screen reader, not by keyboard focus.
-    .disableRules(['scrollable-region-focusable'])
-    .exclude('.system-bar')
-    .analyze();
-  const findings = violations.flatMap(({id, nodes}) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-  );
-  expect.soft(findings, `accessibility violations in ${name}`).toEqual([]);
-}
-
 /**
- * Declares a flow that `npm run screenshots` runs once per variant. `run` waits
- * for the content of each state, then calls `capture`.
+ * Declares a flow that `npm run screenshots` runs once per variant, and
+ * `npm run test:accessibility` once. `run` waits for the content of each state,
+ * then calls `capture`.
  */
 export function defineScene(
   title: string,
@@ -91,15 +79,17 @@ export function defineScene(
             throw new Error(`capture('${name}') was called before openApp.`);
           }
           await waitForStableScreen(app.page);
-          await app.page.screenshot({
-            path: path.join(
-              SCREENSHOT_DIRECTORY,
-              feature,
-              `${name}.${variantName}.png`,
-            ),
-          });
-          if (process.env.SCREENSHOT_AXE === 'true') {
+          if (testInfo.project.name === 'accessibility') {
+            await recordCheckedRoute(app.page);
             await checkAccessibility(app.page, name);
+          } else {
+            await app.page.screenshot({
+              path: path.join(
+                SCREENSHOT_DIRECTORY,
+                feature,
+                `${name}.${variantName}.png`,
+              ),
+            });
           }
         },
       });
