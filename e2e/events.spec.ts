@@ -25,7 +25,9 @@ test('the next week moves the day strip and the list', async ({openApp}) => {
   await page.getByRole('button', {name: 'Next week'}).click();
 
   await expect(getEventRow(page, 'Çocuklarla Kukla Yapımı')).toBeVisible();
-  await expect(page.getByRole('button', {pressed: true})).toBeInViewport();
+  await expect(
+    page.getByRole('radio', {name: /day \d/, checked: true}),
+  ).toBeInViewport();
 });
 
 test('a day of the month lists its events', async ({openApp, server}) => {
@@ -43,7 +45,7 @@ test('a day of the month lists its events', async ({openApp, server}) => {
     await page.getByRole('button', {name: 'Next month'}).click();
   }
 
-  await page.getByRole('button', {name: `day ${laterDay}, has events`}).click();
+  await page.getByRole('radio', {name: `day ${laterDay}, has events`}).click();
 
   await expect(getEventRow(page, 'Bozkırda Kış')).toHaveCount(1);
 });

@@ -71,6 +71,7 @@ export function createFakePlatform(
       isOnline = value;
       networkListeners.forEach(listener => listener(value));
     },
+    screenReader: {subscribeToStatus: subscribeToNothing},
     directionsPlatform: 'google',
     isMapAvailable: true,
     getDeviceLanguage: () => 'en',

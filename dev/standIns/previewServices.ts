@@ -8,6 +8,7 @@ import type {
   PlatformServices,
   PushGateway,
   PushTransport,
+  ScreenReader,
 } from '../../src/platform/types';
 import {buildAppUrl} from '../device/controls';
 import {
@@ -62,6 +63,14 @@ const network: Network = {
         listener(isOnline);
       }
     });
+  },
+};
+
+/** A browser does not reveal whether a screen reader is running. */
+const screenReader: ScreenReader = {
+  subscribeToStatus(listener) {
+    listener(false);
+    return () => undefined;
   },
 };
 
@@ -128,6 +137,7 @@ export function createPreviewServices(launchPath: string): PlatformServices {
       },
     },
     network,
+    screenReader,
     directionsPlatform: 'google',
     isMapAvailable: getSettings().isMapAvailable,
     getDeviceLanguage: () => getSettings().language,

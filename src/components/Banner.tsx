@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -26,7 +27,7 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An inline notice. A `warning` is exposed to screen readers as an alert. */
+/** An inline notice. A `warning` is announced to screen readers. */
 export function Banner({
   message,
   title,
@@ -40,11 +41,12 @@ export function Banner({
   const styles = useStyles();
   const {tones} = useTheme();
   const color = toneColorNames[tone];
+  const text = title ? `${title}. ${message}` : message;
+  useAnnouncement(tone === 'warning' ? text : undefined);
 
   return (
     <View
       role={tone === 'warning' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.banner, {borderColor: tones[tone].border}, style]}>
       <View
         style={[

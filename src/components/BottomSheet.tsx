@@ -1,12 +1,13 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, View} from 'react-native';
+import {type HostInstance, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './IconButton';
+import {ModalWindow} from './ModalWindow';
 import {SlideIn} from './SlideIn';
 import {Text} from './Text';
 import {SheetToastOutlet} from './Toast';
@@ -34,17 +35,13 @@ export function BottomSheet({
   const styles = useStyles();
   const {spacing} = useTheme();
   const insets = useSafeAreaInsets();
+  const titleRef = useRef<HostInstance>(null);
   if (!isVisible) {
     return null;
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <ModalWindow title={title} titleRef={titleRef} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
@@ -57,7 +54,7 @@ export function BottomSheet({
           ]}>
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="section">
+              <Text ref={titleRef} role="heading" variant="section">
                 {title}
               </Text>
               {Boolean(subtitle) && (
@@ -82,7 +79,7 @@ export function BottomSheet({
         </SlideIn>
       </KeyboardAvoidingView>
       <SheetToastOutlet />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -7,13 +7,20 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Modal, Platform, ScrollView, View} from 'react-native';
-import {FullWindowOverlay} from 'react-native-screens';
+import {
+  type HostInstance,
+  Keyboard,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {Backdrop} from './Backdrop';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
+import {ModalWindow} from './ModalWindow';
+import {OverlayWindow} from './OverlayWindow';
 import {Text} from './Text';
 
 export interface ConfirmOptions {
@@ -85,64 +92,59 @@ function ConfirmDialog({
   const {t} = useTranslation();
   const styles = useStyles();
   const cancel = () => onAnswer(false);
-
-  const dialog = (
-    <View style={styles.container} onAccessibilityEscape={cancel}>
-      <Backdrop onPress={cancel} />
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView
-          style={styles.scroller}
-          contentContainerStyle={styles.content}>
-          <IconTile
-            icon={icon}
-            tone={isDestructive ? 'warning' : 'accent'}
-            size={48}
-            isRound
-          />
-          <Text role="heading" variant="section" align="center">
-            {title}
-          </Text>
-          {Boolean(message) && (
-            <Text color="textSecondary" align="center">
-              {message}
-            </Text>
-          )}
-          {items.length > 0 && (
-            <View style={styles.items}>
-              {items.map((item, index) => (
-                <Text key={index} variant="label">
-                  {item}
-                </Text>
-              ))}
-            </View>
-          )}
-        </ScrollView>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          onPress={() => onAnswer(true)}
-        />
-        <Button
-          label={cancelLabel ?? t('actions.cancel')}
-          variant="secondary"
-          onPress={cancel}
-        />
-      </View>
-    </View>
-  );
-
+  const titleRef = useRef<HostInstance>(null);
   // iOS cannot present a second modal from the root while a sheet is open.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay>{dialog}</FullWindowOverlay>
-  ) : (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}>
-      {dialog}
-    </Modal>
+  const Window = Platform.OS === 'ios' ? OverlayWindow : ModalWindow;
+
+  return (
+    <Window title={title} titleRef={titleRef} onClose={cancel}>
+      <View style={styles.container}>
+        <Backdrop onPress={cancel} />
+        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.content}>
+            <IconTile
+              icon={icon}
+              tone={isDestructive ? 'warning' : 'accent'}
+              size={48}
+              isRound
+            />
+            <Text
+              ref={titleRef}
+              role="heading"
+              variant="section"
+              align="center">
+              {title}
+            </Text>
+            {Boolean(message) && (
+              <Text color="textSecondary" align="center">
+                {message}
+              </Text>
+            )}
+            {items.length > 0 && (
+              <View style={styles.items}>
+                {items.map((item, index) => (
+                  <Text key={index} variant="label">
+                    {item}
+                  </Text>
+                ))}
+              </View>
+            )}
+          </ScrollView>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="secondary"
+            onPress={cancel}
+          />
+        </View>
+      </View>
+    </Window>
   );
 }
 

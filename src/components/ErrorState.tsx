@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from './EmptyState';
 import type {IconName} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 
 interface ErrorStateProps {
   onRetry: () => void;
@@ -18,11 +19,14 @@ export function ErrorState({
   isRetrying,
 }: ErrorStateProps) {
   const {t} = useTranslation();
+  const heading = title ?? t('errorState.title');
+  useAnnouncement(heading);
+
   return (
     <EmptyState
       icon={icon}
       tone="warning"
-      title={title ?? t('errorState.title')}
+      title={heading}
       message={message ?? t('errorState.message')}
       action={{
         label: t('actions.retry'),

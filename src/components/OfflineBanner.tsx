@@ -5,6 +5,7 @@ import {useIsOnline} from '../services/connectivity';
 import {useAppSelector} from '../store/hooks';
 import {countWrites} from '../store/writeQueueSlice';
 import {Banner} from './Banner';
+import {useAnnouncement} from './useAnnouncement';
 
 interface OfflineBannerProps {
   /** Replaces the default text, to say what needs a connection on this screen. */
@@ -17,6 +18,7 @@ export function OfflineBanner({message, style}: OfflineBannerProps) {
   const {t} = useTranslation('app');
   const isOnline = useIsOnline();
   const count = useAppSelector(state => countWrites(state, 'pending'));
+  useAnnouncement(isOnline ? undefined : t('offline.message'));
   if (isOnline) {
     return null;
   }

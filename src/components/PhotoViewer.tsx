@@ -1,12 +1,13 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, View} from 'react-native';
+import {type HostInstance, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Schemas} from '../api/client';
 import {colorsByScheme} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {IconButton} from './IconButton';
+import {ModalWindow} from './ModalWindow';
 import {PhotoPager} from './PhotoPager';
 import {Text} from './Text';
 import {ZoomablePhoto} from './ZoomablePhoto';
@@ -30,6 +31,7 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const titleRef = useRef<HostInstance>(null);
   const count = photos.length;
 
   function showPhoto(newIndex: number) {
@@ -38,12 +40,7 @@ export function PhotoViewer({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <ModalWindow title={title} titleRef={titleRef} onClose={onClose}>
       <StatusBar barStyle="light-content" />
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView
@@ -53,6 +50,8 @@ export function PhotoViewer({
         ]}>
         <View style={styles.bar}>
           <Text
+            ref={titleRef}
+            role="heading"
             variant="cardTitle"
             color="onImage"
             numberOfLines={1}
@@ -107,7 +106,7 @@ export function PhotoViewer({
           </View>
         )}
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

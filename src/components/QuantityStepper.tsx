@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {announceMessage} from './useAnnouncement';
 
 interface QuantityStepperProps {
   /** What is counted, for the buttons' accessible names. */
@@ -27,6 +28,11 @@ export function QuantityStepper({
   const styles = useStyles();
   const isExpanded = value > 0;
 
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    announceMessage(`${name}: ${nextValue}`);
+  }
+
   return (
     <View style={styles.stepper}>
       <View style={[styles.pill, isExpanded && styles.expandedPill]} />
@@ -38,10 +44,9 @@ export function QuantityStepper({
             color="accent"
             label={t('quantity.decrease', {name})}
             disabled={disabled || value <= min}
-            onPress={() => onChange(value - 1)}
+            onPress={() => changeValue(value - 1)}
           />
           <Text
-            aria-live="polite"
             variant="button"
             color="accent"
             align="center"
@@ -57,7 +62,7 @@ export function QuantityStepper({
         color="accent"
         label={t('quantity.increase', {name})}
         disabled={disabled || value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import {moveItem} from '../utils/arrays';
 import {Card} from './Card';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {announceMessage} from './useAnnouncement';
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -31,6 +32,9 @@ export function ReorderableList<Item>({
 
   function handleMove(fromIndex: number, toIndex: number) {
     onReorder(moveItem(items, fromIndex, toIndex), fromIndex, toIndex);
+    announceMessage(
+      t('reorder.moved', {position: toIndex + 1, total: items.length}),
+    );
   }
 
   return (

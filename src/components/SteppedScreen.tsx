@@ -6,6 +6,7 @@ import {Button} from './Button';
 import {Screen} from './Screen';
 import {StepIndicator} from './StepIndicator';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface SteppedScreenProps {
   title: string;
@@ -42,6 +43,8 @@ export function SteppedScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const isLastStep = stepIndex === stepCount - 1;
+  // The focus stays on the footer's button while the content above it changes.
+  useAnnouncement(stepTitle, {skipsFirst: true});
 
   return (
     <Screen

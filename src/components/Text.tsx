@@ -1,5 +1,6 @@
-import {Children, type ReactNode} from 'react';
+import {Children, type ReactNode, type Ref} from 'react';
 import {
+  type HostInstance,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -23,6 +24,7 @@ function getMaxFontScale(fontSize: number): number {
 }
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<HostInstance>;
   variant?: TextVariant;
   color?: ColorName;
   /** Selects a font file. Never set `fontWeight`: Android would substitute the system font. */

@@ -7,12 +7,14 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
-import {FullWindowOverlay} from 'react-native-screens';
 import {type ToastOptions, ToastView} from './ToastView';
+import {announceMessage} from './useAnnouncement';
+import {useIsScreenReaderEnabled} from './useIsScreenReaderEnabled';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
+/** The action is the screen's last element, which takes several gestures to reach. */
+const SCREEN_READER_DURATION_WITH_ACTION_MS = 30_000;
 
 type ShowToast = (options: ToastOptions) => void;
 
@@ -47,38 +49,27 @@ export function ToastProvider({children}: {children: ReactNode}) {
     [toast, dismiss, changeSheetCount],
   );
 
+  const actionDurationMs = useIsScreenReaderEnabled()
+    ? SCREEN_READER_DURATION_WITH_ACTION_MS
+    : DURATION_WITH_ACTION_MS;
+
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      dismiss,
-      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-    );
+    const {message, action} = toast;
+    announceMessage(action ? `${message}, ${action.label}` : message);
+    const timer = setTimeout(dismiss, action ? actionDurationMs : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, dismiss]);
+  }, [toast, dismiss, actionDurationMs]);
 
   return (
     <ShowToastContext value={setToast}>
       <OutletContext value={outletState}>{children}</OutletContext>
       {toast && sheetCount === 0 && (
-        <AboveModalScreens>
-          <ToastView {...toast} position="bottom" onDismiss={dismiss} />
-        </AboveModalScreens>
+        <ToastView {...toast} position="bottom" onDismiss={dismiss} />
       )}
     </ShowToastContext>
-  );
-}
-
-/** On iOS a screen presented as a modal covers the root view. */
-function AboveModalScreens({children}: {children: ReactNode}) {
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {children}
-    </FullWindowOverlay>
-  ) : (
-    children
   );
 }
 

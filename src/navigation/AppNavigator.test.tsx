@@ -45,7 +45,9 @@ test('Back from a linked screen leads to the tabs', async () => {
 
   await userEvent.press(await screen.findByRole('button', {name: 'Back'}));
 
-  expect(await screen.findByRole('tab', {name: 'Passport'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Passport'}),
+  ).toBeOnTheScreen();
 });
 
 test('a link received while running opens its screen', async () => {
@@ -79,5 +81,7 @@ test('a link to the current venue adds no screen', async () => {
 
   await userEvent.press(screen.getByRole('button', {name: 'Back'}));
 
-  expect(await screen.findByRole('tab', {name: 'Passport'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Passport'}),
+  ).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Icon, type IconName} from '../components/Icon';
+import {Pressable} from '../components/Pressable';
 import {Text} from '../components/Text';
 import {createStyles} from '../theme/createStyles';
 import type {TabParamList} from './routeParams';
@@ -65,7 +66,7 @@ function TabButton({name, isSelected, onPress}: TabButtonProps) {
       aria-label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       onPress={onPress}
-      style={({pressed}) => [styles.tab, pressed && styles.pressed]}>
+      style={styles.tab}>
       {name === 'Scan' ? (
         <View style={styles.scanButton}>
           <Icon name={icon} size={26} color="onAccent" />
@@ -102,7 +103,6 @@ const useStyles = createStyles(theme => ({
     justifyContent: 'center',
     gap: 2,
   },
-  pressed: {opacity: 0.6},
   label: {fontSize: 11},
   scanButton: {
     width: 50,

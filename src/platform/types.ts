@@ -189,6 +189,11 @@ export interface Network {
   subscribeToStatus(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface ScreenReader {
+  /** Calls `listener` with the current status, then with each change. */
+  subscribeToStatus(listener: (isEnabled: boolean) => void): Unsubscribe;
+}
+
 export interface PushMessage {
   /** The ID of the inbox notification. */
   id: string;
@@ -248,6 +253,7 @@ export interface PlatformServices {
   links: Links;
   keepAwake: KeepAwake;
   network: Network;
+  screenReader: ScreenReader;
   /** The maps app that directions open in. */
   directionsPlatform: 'apple' | 'google';
   /** `false` on an Android build without a maps key: do not mount `MapView`. */

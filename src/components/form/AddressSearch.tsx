@@ -13,6 +13,7 @@ import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';
 import {SearchField} from '../SearchField';
 import {Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 /** Searches the addresses that the server already stores. */
 export function AddressSearch({
@@ -28,6 +29,11 @@ export function AddressSearch({
   );
   const isSearching = text.trim().length >= MIN_ADDRESS_QUERY_LENGTH;
   const hasFailed = isError || !isOnline;
+  const notice =
+    isSearching && (hasFailed || matches?.length === 0)
+      ? t(hasFailed ? 'searchFailed' : 'noMatches')
+      : undefined;
+  useAnnouncement(notice);
 
   function selectMatch(match: AddressMatch) {
     Keyboard.dismiss();
@@ -43,9 +49,9 @@ export function AddressSearch({
         maxLength={100}
         onChangeText={setText}
       />
-      {isSearching && (hasFailed || matches?.length === 0) && (
-        <Text variant="caption" color="textSecondary" aria-live="polite">
-          {t(hasFailed ? 'searchFailed' : 'noMatches')}
+      {Boolean(notice) && (
+        <Text variant="caption" color="textSecondary">
+          {notice}
         </Text>
       )}
       {isSearching && matches && matches.length > 0 && (

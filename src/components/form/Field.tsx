@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 export interface FieldLabelProps {
   label: string;
@@ -57,7 +58,7 @@ export function Field({
         )}
       </View>
       {children}
-      <FieldError message={error} />
+      <FieldError label={label} message={error} />
       {!error && Boolean(hint) && (
         <Text variant="caption" color="textSecondary">
           {hint}
@@ -67,12 +68,19 @@ export function Field({
   );
 }
 
-export function FieldError({message}: {message?: string}) {
+interface FieldErrorProps {
+  /** Names the field in the announcement. */
+  label?: string;
+  message?: string;
+}
+
+export function FieldError({label, message}: FieldErrorProps) {
+  useAnnouncement(message && label ? `${label}: ${message}` : message);
   if (!message) {
     return null;
   }
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View role="alert" style={styles.row}>
       <Icon
         name="alert-circle"
         size={16}

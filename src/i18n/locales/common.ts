@@ -59,6 +59,7 @@ const en = {
   reorder: {
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
+    moved: 'Moved to position {{position}} of {{total}}',
   },
   form: {
     chooseDate: 'Choose a date',
@@ -200,6 +201,7 @@ const tr: typeof en = {
   reorder: {
     moveUp: '{{name}}: yukarı taşı',
     moveDown: '{{name}}: aşağı taşı',
+    moved: '{{position}}. sıraya taşındı, toplam {{total}}',
   },
   form: {
     chooseDate: 'Tarih seç',

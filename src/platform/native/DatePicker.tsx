@@ -39,7 +39,10 @@ function IosDatePicker(props: DatePickerProps) {
   return (
     <Modal transparent animationType="fade" onRequestClose={props.onCancel}>
       <View style={styles.backdrop}>
-        <View accessibilityViewIsModal style={styles.sheet}>
+        <View
+          accessibilityViewIsModal
+          onAccessibilityEscape={props.onCancel}
+          style={styles.sheet}>
           <View style={styles.header}>
             <Button title={props.cancelLabel} onPress={props.onCancel} />
             <Text role="heading" numberOfLines={1} style={styles.title}>

@@ -5,6 +5,7 @@ import NativeMap, {
   Marker,
   type Region,
 } from 'react-native-maps';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import type {Coordinates, MapMarker, MapRegion, MapViewProps} from '../types';
 
@@ -68,11 +69,12 @@ export function MapView({
   style,
 }: MapViewProps) {
   const mapRef = useRef<NativeMap>(null);
+  const isMotionReduced = useReducedMotion();
   useImperativeHandle(ref, () => ({
     animateToRegion: region =>
       mapRef.current?.animateToRegion(
         toNativeRegion(region),
-        REGION_ANIMATION_MS,
+        isMotionReduced ? 0 : REGION_ANIMATION_MS,
       ),
   }));
 

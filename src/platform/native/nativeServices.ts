@@ -19,6 +19,7 @@ import {createNetwork} from './network';
 import {createPermissions} from './permissions';
 import {createPushGateway} from './pushGateway';
 import {QrScanner} from './QrScanner';
+import {screenReader} from './screenReader';
 import {sharing} from './sharing';
 
 interface BuildConfiguration {
@@ -43,6 +44,7 @@ export function createNativeServices({
     links: createLinks(),
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetwork(configuration.apiBaseUrl),
+    screenReader,
     directionsPlatform: Platform.OS === 'ios' ? 'apple' : 'google',
     isMapAvailable,
     getDeviceLanguage: () => getLocales()[0]?.languageCode ?? 'tr',

@@ -1,8 +1,8 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import type {Tone} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 
@@ -20,9 +20,7 @@ export function OutcomeHeading({
   message,
 }: OutcomeHeadingProps) {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.heading}>

@@ -42,8 +42,9 @@ export function CalendarDay({date}: {date?: DateData}) {
 
   return (
     <Pressable
+      role="radio"
       aria-label={hasEvents ? t('dayWithEvents', {date: label}) : label}
-      aria-pressed={isSelected}
+      aria-checked={isSelected}
       disabled={day < state.today}
       onPress={() => state.onSelectDate(day)}
       style={[styles.day, styles[state.view], isSelected && styles.selected]}>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {getTargetTitle} from '../../../api/targets';
 import {MapPin} from '../../../components/MapPin';
+import {MarkerHitArea} from '../../../components/MarkerHitArea';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {MapViewHandle} from '../../../platform/types';
 import {useTheme} from '../../../theme/ThemeProvider';
@@ -38,11 +39,13 @@ export function StopsMap({
       id: `${key}:${label}:${size}`,
       coordinates,
       content: (
-        <MapPin
-          visual={isSelected ? {...visual, color: colors.accentFill} : visual}
-          label={label}
-          size={size}
-        />
+        <MarkerHitArea>
+          <MapPin
+            visual={isSelected ? {...visual, color: colors.accentFill} : visual}
+            label={label}
+            size={size}
+          />
+        </MarkerHitArea>
       ),
       accessibilityLabel: getTargetTitle(target),
       zIndex: Number(isSelected),

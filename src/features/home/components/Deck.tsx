@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Feed} from '../../../api/feed';
+import {getTargetTitle} from '../../../api/targets';
 import {SectionHeader} from '../../../components/SectionHeader';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {usePosition} from '../../../services/usePosition';
 import {createStyles} from '../../../theme/createStyles';
@@ -20,6 +22,9 @@ export function Deck({feed}: {feed: Feed}) {
   const {cards, index, favouriteCards, decideCard, undoDecision} =
     useDeck(feed);
   const [topCard, secondCard, thirdCard] = cards.slice(index);
+  useAnnouncement(topCard && getTargetTitle(topCard.target), {
+    skipsFirst: true,
+  });
 
   if (cards.length === 0) {
     return null;

@@ -13,6 +13,7 @@ import {BottomSheet} from '../../../components/BottomSheet';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {MapPin} from '../../../components/MapPin';
+import {MarkerHitArea} from '../../../components/MarkerHitArea';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {
   Coordinates,
@@ -99,7 +100,11 @@ export function NearbyMap({
     return {
       id: `cluster:${clusterId}:${pinCount}:${scheme}:${isSelected}`,
       coordinates: cluster,
-      content: <ClusterBubble pinCount={pinCount} isSelected={isSelected} />,
+      content: (
+        <MarkerHitArea>
+          <ClusterBubble pinCount={pinCount} isSelected={isSelected} />
+        </MarkerHitArea>
+      ),
       accessibilityLabel: t('map.cluster', {count: pinCount}),
       zIndex: isSelected ? 2 : 0,
       onPress: () => expandCluster(cluster),
@@ -118,7 +123,9 @@ export function NearbyMap({
           size={SELECTED_MARKER_SIZE}
         />
       ) : (
-        <MapPin visual={visual} />
+        <MarkerHitArea>
+          <MapPin visual={visual} />
+        </MarkerHitArea>
       ),
       accessibilityLabel: pin.name,
       zIndex: isSelected ? 2 : 1,

@@ -11,6 +11,7 @@ import {
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {getVisibleGroups} from '../../../components/storyGroups';
+import {useIsScreenReaderEnabled} from '../../../components/useIsScreenReaderEnabled';
 import {useReportToast} from '../../../components/useReportToast';
 import {getServerNow} from '../../../services/serverClock';
 import {useMemberAction} from '../../../services/useMemberAction';
@@ -50,7 +51,10 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
   const [index, setIndex] = useState(() =>
     findStartIndex(slides, startVenueId, views),
   );
-  const [isPaused, setIsPaused] = useState(false);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const [pauseOverride, setPauseOverride] = useState<boolean>();
+  // A screen reader needs longer for a story than the timer allows.
+  const isPaused = pauseOverride ?? isScreenReaderEnabled;
   const [isReporting, setIsReporting] = useState(false);
   const startReport = useMemberAction(() => setIsReporting(true));
 
@@ -115,7 +119,7 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
             storyIndex={venueSlides.indexOf(slide)}
             storyCount={venueSlides.length}
             isPaused={isPaused || isReporting}
-            onTogglePause={() => setIsPaused(!isPaused)}
+            onTogglePause={() => setPauseOverride(!isPaused)}
             onShow={() => recordView(slide, false)}
             onPrevious={() => showSlide(index - 1)}
             onNext={() => showSlide(index + 1)}

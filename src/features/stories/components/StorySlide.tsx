@@ -7,9 +7,11 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Pressable} from '../../../components/Pressable';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {joinDetails} from '../../../utils/text';
 import type {Slide} from '../storySequence';
 import {useStoryProgress} from '../useStoryProgress';
 import {StoryHeader} from './StoryHeader';
@@ -56,6 +58,7 @@ export function StorySlide({
     photoStatus !== 'loading' && !isPaused && !isHeld,
     onNext,
   );
+  useAnnouncement(joinDetails([venue.name, story.caption]));
 
   // A long press suppresses `onPress`, so releasing a hold does not change the story.
   const holdProps = {
