@@ -1,4 +1,5 @@
 import {CAFE_ID} from '../support/demoMenu';
+import {refuseWrites} from '../support/failedWrites';
 import {createPhoto} from '../support/images';
 import {defineScene} from '../support/scenes';
 import {revokeSession} from '../support/session';
@@ -67,4 +68,27 @@ defineScene('queued upload', async ({openApp, selectText, capture}) => {
     .getByRole('button', {name: selectText('Send again', 'Tekrar gönder')})
     .waitFor();
   await capture('upload-failed');
+
+  await page
+    .getByRole('button', {name: selectText('Edit', 'Düzenle'), exact: true})
+    .click();
+  await page.getByRole('textbox').waitFor();
+  await capture('correct-review');
+});
+
+defineScene('refused edit', async ({openApp, selectText, capture}) => {
+  const app = await openApp({
+    path: `/console/${CAFE_ID}/profile`,
+    account: 'owner',
+  });
+  const {page} = app;
+  const getButton = (english: string, turkish: string) =>
+    page.getByRole('button', {name: selectText(english, turkish), exact: true});
+  await refuseWrites(page, 'Köprübaşı Kahve Evi');
+  await page.getByRole('textbox').first().fill('Köprübaşı Kahve Evi');
+  await getButton('Save', 'Kaydet').click();
+  await getButton('Review', 'İncele').click();
+  await getButton('Edit', 'Düzenle').click();
+  await page.getByRole('textbox').first().waitFor();
+  await capture('correct-profile');
 });

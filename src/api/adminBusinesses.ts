@@ -78,7 +78,7 @@ const decideWrite = defineWrite(
   }),
 );
 
-const addVenueWrite = defineWrite(
+export const addVenueWrite = defineWrite(
   'adminBusinesses.add',
   ({businessId, profile}: NewBusiness) => ({
     request: buildRequest('post', '/api/v1/admin/businesses', {
@@ -91,7 +91,7 @@ const addVenueWrite = defineWrite(
   }),
 );
 
-const editVenueWrite = defineWrite(
+export const editVenueWrite = defineWrite(
   'adminBusinesses.edit',
   ({businessId, profile, version}: ProfileEdit) => ({
     request: buildRequest('put', '/api/v1/admin/businesses/{business_id}', {
@@ -203,8 +203,6 @@ export function useAdminBusiness(businessId: string) {
 }
 
 export const useDecideBusiness = () => useQueuedWrite(decideWrite);
-export const useAddVenue = () => useQueuedWrite(addVenueWrite);
-export const useEditVenue = () => useQueuedWrite(editVenueWrite);
 export const useAssignOwner = () => useQueuedWrite(assignOwnerWrite);
 export const useRevokeOwnerInvitation = () =>
   useQueuedWrite(revokeOwnerInvitationWrite);

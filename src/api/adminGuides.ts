@@ -45,7 +45,7 @@ export function buildGuideBody(guide: ManagedGuide) {
   };
 }
 
-const saveGuideWrite = defineWrite(
+export const saveGuideWrite = defineWrite(
   'guides.save',
   ({guide, isNew}: {guide: ManagedGuide; isNew: boolean}) => ({
     ...buildWriteScope(guide.id),
@@ -122,5 +122,4 @@ export function useAdminGuide(guideId: string) {
   return {...query, data: query.data ?? pendingInput?.guide};
 }
 
-export const useSaveGuide = () => useQueuedWrite(saveGuideWrite);
 export const useDeleteGuide = () => useQueuedWrite(deleteGuideWrite);

@@ -24,7 +24,7 @@ function buildWriteScope(placeId: string) {
   };
 }
 
-const savePlaceWrite = defineWrite(
+export const savePlaceWrite = defineWrite(
   'places.save',
   ({place, isNew}: {place: PlaceDetail; isNew: boolean}) => {
     const content = {
@@ -128,5 +128,4 @@ export function useAdminPlace(placeId: string) {
   return {...query, data: savedPlace ?? pendingInput?.place};
 }
 
-export const useSavePlace = () => useQueuedWrite(savePlaceWrite);
 export const useDeletePlace = () => useQueuedWrite(deletePlaceWrite);

@@ -14,7 +14,7 @@ import {useCursorQuery} from './useCursorQuery';
 
 interface SetReplyInput {
   businessId: string;
-  review: Pick<Review, 'id' | 'author'>;
+  review: Review;
   /** Null deletes the reply. */
   reply: Review['reply'];
 }
@@ -29,7 +29,7 @@ const businessReviewKeys = {
 const REPLY_ROUTE =
   '/api/v1/businesses/{business_id}/reviews/{review_id}/reply';
 
-const setReplyWrite = defineWrite(
+export const setReplyWrite = defineWrite(
   'businessReviews.setReply',
   ({businessId, review, reply}: SetReplyInput) => {
     const path = {business_id: businessId, review_id: review.id};

@@ -55,7 +55,7 @@ export function applyProfileEdit<Business extends BusinessDetail>(
     : business;
 }
 
-const registerWrite = defineWrite(
+export const registerWrite = defineWrite(
   'businesses.register',
   ({businessId, profile}: NewBusiness) => ({
     request: buildRequest('post', '/api/v1/me/businesses', {
@@ -70,7 +70,7 @@ const registerWrite = defineWrite(
   }),
 );
 
-const saveProfileWrite = defineWrite(
+export const saveProfileWrite = defineWrite(
   'businesses.saveProfile',
   ({businessId, profile, version}: ProfileEdit) => ({
     request: buildRequest('put', '/api/v1/businesses/{business_id}/profile', {
@@ -156,8 +156,6 @@ export function useWithdrawApplication(businessId: string) {
   });
 }
 
-export const useRegisterBusiness = () => useQueuedWrite(registerWrite);
-export const useSaveBusinessProfile = () => useQueuedWrite(saveProfileWrite);
 export const useResubmitBusiness = () => useQueuedWrite(resubmitWrite);
 export const useIsResubmitting = (businessId: string) =>
   usePendingInputs(resubmitWrite).some(({id}) => id === businessId);

@@ -34,7 +34,7 @@ function buildWriteScope({businessId, campaign}: CampaignInput) {
   };
 }
 
-const saveCampaignWrite = defineWrite(
+export const saveCampaignWrite = defineWrite(
   'campaigns.save',
   (input: CampaignInput & {isNew: boolean}) => {
     const {id, version, title, body, photo, starts_at, last_day} =
@@ -112,5 +112,4 @@ export function useManagedCampaigns(businessId: string, period: ListPeriod) {
   );
 }
 
-export const useSaveCampaign = () => useQueuedWrite(saveCampaignWrite);
 export const useEndCampaign = () => useQueuedWrite(endCampaignWrite);

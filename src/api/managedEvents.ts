@@ -86,7 +86,7 @@ function buildCancelRequest(event: ManagedEvent) {
       });
 }
 
-const saveEventWrite = defineWrite(
+export const saveEventWrite = defineWrite(
   'events.save',
   ({event, isNew}: {event: ManagedEvent; isNew: boolean}) => ({
     ...buildWriteScope(event),
@@ -135,5 +135,4 @@ export function useManagedEvents(
   );
 }
 
-export const useSaveEvent = () => useQueuedWrite(saveEventWrite);
 export const useCancelEvent = () => useQueuedWrite(cancelEventWrite);

@@ -33,7 +33,7 @@ function buildWriteScope({businessId, story}: StoryInput) {
   };
 }
 
-const saveStoryWrite = defineWrite(
+export const saveStoryWrite = defineWrite(
   'stories.save',
   (input: StoryInput & {story: {photo: FormPhoto}; isNew: boolean}) => {
     const {id, version, caption, photo} = input.story;
@@ -95,5 +95,4 @@ export function useManagedStories(businessId: string, period: ListPeriod) {
   );
 }
 
-export const useSaveStory = () => useQueuedWrite(saveStoryWrite);
 export const useEndStory = () => useQueuedWrite(endStoryWrite);

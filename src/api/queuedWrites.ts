@@ -11,6 +11,7 @@ import {waitForDelivery} from '../services/writeQueue/waitForDelivery';
 import {
   enqueueWrite,
   isWriteNewerThan,
+  replaceWrite,
 } from '../services/writeQueue/writeQueue';
 import {useAppSelector} from '../store/hooks';
 import type {NewWrite, QueuedWrite} from '../store/writeQueueSlice';
@@ -69,6 +70,15 @@ export async function queueWrite<Input>(
   if (onDelivery) {
     waitForDelivery(writeId).then(onDelivery);
   }
+}
+
+/** Queues `input` instead of the failed write `failedWriteId`. Forms call `useFormWrite`. */
+export function correctWrite<Input>(
+  failedWriteId: string,
+  definition: WriteDefinition<Input>,
+  input: Input,
+): Promise<void> {
+  return replaceWrite(failedWriteId, buildWrite(definition, input));
 }
 
 /** Returns a stable function that stores a write and resolves before it is sent. */

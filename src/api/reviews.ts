@@ -78,7 +78,7 @@ function getRatingKeys(target: ReviewTarget) {
   ];
 }
 
-const saveReviewWrite = defineWrite(
+export const saveReviewWrite = defineWrite(
   'reviews.save',
   ({target, targetName, content: {stars, text, photos}}: SaveReviewInput) => ({
     request: buildRequest(
@@ -239,7 +239,6 @@ export function useBlockedMembers() {
   );
 }
 
-export const useSaveReview = () => useQueuedWrite(saveReviewWrite);
 export const useDeleteReview = () => useQueuedWrite(deleteReviewWrite);
 export const useReportReview = () => useQueuedWrite(reportReviewWrite);
 export const useSetBlock = () => useQueuedWrite(setBlockWrite);

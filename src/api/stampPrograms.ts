@@ -47,7 +47,7 @@ function buildProgramPath({businessId, id}: ProgramInput) {
   return {business_id: businessId, program_id: id};
 }
 
-const createProgramWrite = defineWrite(
+export const createProgramWrite = defineWrite(
   'stampPrograms.create',
   (input: ProgramInput & ProgramTerms) => {
     const {businessId, ...body} = input;
@@ -65,7 +65,7 @@ const createProgramWrite = defineWrite(
   },
 );
 
-const updateProgramWrite = defineWrite(
+export const updateProgramWrite = defineWrite(
   'stampPrograms.update',
   (input: ProgramInput & ProgramTerms & {version: number}) => ({
     ...buildWriteDetails(input),
@@ -196,8 +196,6 @@ export function useStampPrograms(
   );
 }
 
-export const useCreateStampProgram = () => useQueuedWrite(createProgramWrite);
-export const useUpdateStampProgram = () => useQueuedWrite(updateProgramWrite);
 export const useSetStampProgramStatus = () =>
   useQueuedWrite(setProgramStatusWrite);
 export const useChoosePrimaryStampProgram = () =>

@@ -15,6 +15,8 @@ import {Screen} from '../Screen';
 import {SteppedScreen} from '../SteppedScreen';
 import {TabStrip} from '../TabStrip';
 import {useBackKey} from '../useBackKey';
+import {FailedWriteNotice} from './FailedWriteNotice';
+import {useFailedWrite} from './useFormWrite';
 
 export interface FormSection<Values extends FieldValues> {
   /** Names the tab. */
@@ -37,7 +39,7 @@ interface SectionedFormProps<
 > {
   form: UseFormReturn<Values, unknown, Output>;
   title: string;
-  /** `steps` leads through a new record; `tabs` reaches any field of a saved one at once. */
+  /** `steps` leads through a new record; `tabs` reaches any field at once, and is always used to correct a failed write. */
   layout: 'steps' | 'tabs';
   sections: readonly FormSection<Values>[];
   /** The last section, shown once the form is valid. `showFirstSection` is for a tap on a card. */
@@ -69,6 +71,8 @@ export function SectionedForm<
   const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
   const [previewValues, setPreviewValues] = useState<Output>();
   const {isSubmitting} = form.formState;
+  const isCorrection = useFailedWrite() !== undefined;
+  const isStepped = layout === 'steps' && !isCorrection;
   const section = sections[sectionIndex];
   const content = (
     <FormProvider key={sectionIndex} {...form}>
@@ -83,9 +87,7 @@ export function SectionedForm<
     () => setSectionIndex(index => index - 1),
     [],
   );
-  useBackKey(
-    layout === 'steps' && sectionIndex > 0 ? showPreviousSection : undefined,
-  );
+  useBackKey(isStepped && sectionIndex > 0 ? showPreviousSection : undefined);
 
   function showInvalidSection(errors: FieldErrors<Values>) {
     const invalidIndex = sections.findIndex(({fieldNames}) =>
@@ -123,7 +125,7 @@ export function SectionedForm<
     }
   }
 
-  if (layout === 'steps') {
+  if (isStepped) {
     return (
       <SteppedScreen
         title={title}
@@ -176,6 +178,7 @@ export function SectionedForm<
         </ButtonRow>
       }>
       <OfflineBanner />
+      <FailedWriteNotice form={form} />
       {content}
     </Screen>
   );

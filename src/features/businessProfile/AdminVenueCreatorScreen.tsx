@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useAddVenue} from '../../api/adminBusinesses';
+import {addVenueWrite} from '../../api/adminBusinesses';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useToast} from '../../components/Toast';
 import {createId} from '../../utils/ids';
 import {ProfileWizard} from './components/ProfileWizard';
@@ -8,7 +9,7 @@ export function AdminVenueCreatorScreen({
   navigation,
 }: ScreenProps<'AdminVenueCreator'>) {
   const {t} = useTranslation('adminBusinesses');
-  const addVenue = useAddVenue();
+  const {failedInput, saveInput: addVenue} = useFormWrite(addVenueWrite);
   const showToast = useToast();
 
   function showListedVenues() {
@@ -21,7 +22,10 @@ export function AdminVenueCreatorScreen({
       title={t('add')}
       submitLabel={t('publish')}
       audience="editor"
-      onSubmit={profile => addVenue({businessId: createId(), profile})}
+      initialProfile={failedInput?.profile}
+      onSubmit={profile =>
+        addVenue({businessId: failedInput?.businessId ?? createId(), profile})
+      }
       onFinish={showListedVenues}
     />
   );

@@ -1,10 +1,9 @@
-import {useAdminBusiness, useEditVenue} from '../../api/adminBusinesses';
+import {editVenueWrite, useAdminBusiness} from '../../api/adminBusinesses';
 import {ProfileEditorBoundary} from './components/ProfileEditorBoundary';
 
 export function AdminVenueEditorScreen({
   route,
 }: ScreenProps<'AdminVenueEditor'>) {
   const query = useAdminBusiness(route.params.businessId);
-  const editVenue = useEditVenue();
-  return <ProfileEditorBoundary query={query} onSave={editVenue} />;
+  return <ProfileEditorBoundary query={query} write={editVenueWrite} />;
 }

@@ -1,4 +1,4 @@
-import {useBusinessProfile, useSaveBusinessProfile} from '../../api/businesses';
+import {saveProfileWrite, useBusinessProfile} from '../../api/businesses';
 import {ProfileEditorBoundary} from './components/ProfileEditorBoundary';
 import {PROFILE_SECTIONS} from './profileForm';
 
@@ -6,7 +6,6 @@ export function BusinessProfileEditorScreen({
   route: {params},
 }: ScreenProps<'BusinessProfileEditor'>) {
   const query = useBusinessProfile(params.businessId);
-  const saveProfile = useSaveBusinessProfile();
   // A link can carry any text as `section`.
   const initialSection = PROFILE_SECTIONS.find(
     section => section === params.section,
@@ -15,7 +14,7 @@ export function BusinessProfileEditorScreen({
     <ProfileEditorBoundary
       query={query}
       initialSection={initialSection}
-      onSave={saveProfile}
+      write={saveProfileWrite}
     />
   );
 }

@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   type BusinessProfile,
-  useRegisterBusiness,
+  registerWrite,
   useRegistrationWrite,
 } from '../../api/businesses';
 import {EmptyState} from '../../components/EmptyState';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {Screen} from '../../components/Screen';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {ApiError} from '../../services/ApiError';
@@ -19,8 +20,9 @@ export function BusinessRegistrationScreen({
 }: ScreenProps<'BusinessRegistration'>) {
   const {t} = useTranslation(['businessProfile', 'common']);
   const isMember = useIsMember();
-  const registerBusiness = useRegisterBusiness();
-  const [businessId] = useState(createId);
+  const {failedInput, saveInput: registerBusiness} =
+    useFormWrite(registerWrite);
+  const [businessId] = useState(failedInput?.businessId ?? createId);
   const [businessName, setBusinessName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {getErrorMessage} = useApiErrors();
@@ -48,6 +50,7 @@ export function BusinessRegistrationScreen({
         title={t('registrationTitle')}
         submitLabel={t('submit')}
         audience="owner"
+        initialProfile={failedInput?.profile}
         onSubmit={submitProfile}
         onFinish={() => setIsSubmitted(true)}
       />

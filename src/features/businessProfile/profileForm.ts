@@ -1,6 +1,6 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
-import type {BusinessDetail, BusinessProfile} from '../../api/businesses';
+import type {BusinessProfile} from '../../api/businesses';
 import {formPhotoSchema} from '../../api/uploads';
 import {locationSchema} from '../../components/form/LocationField';
 import {openingHoursSchema} from '../../components/form/OpeningHoursField';
@@ -69,7 +69,7 @@ export const EMPTY_PROFILE_VALUES: Partial<ProfileValues> = {
   photos: [],
 };
 
-export function buildProfileValues(business: BusinessDetail): ProfileValues {
+export function buildProfileValues(business: BusinessProfile): ProfileValues {
   return {
     name: business.name,
     category: business.category,

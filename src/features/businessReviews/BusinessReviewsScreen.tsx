@@ -2,32 +2,44 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
+  setReplyWrite,
   useBusinessReviews,
   useBusinessReviewSummary,
 } from '../../api/businessReviews';
-import type {Review} from '../../api/reviews';
 import {Banner} from '../../components/Banner';
 import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
 import {FilterChips} from '../../components/FilterChips';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {RatingBreakdown} from '../../components/reviews/RatingBreakdown';
 import {Screen} from '../../components/Screen';
 import {createStyles} from '../../theme/createStyles';
 import {BusinessReviewCard} from './components/BusinessReviewCard';
 import {ReplySheet} from './components/ReplySheet';
 
-export function BusinessReviewsScreen({route}: ScreenProps<'BusinessReviews'>) {
+export function BusinessReviewsScreen({
+  navigation,
+  route,
+}: ScreenProps<'BusinessReviews'>) {
   const {businessId} = route.params;
   const {t} = useTranslation(['businessReviews', 'reviews']);
   const styles = useStyles();
   const [filter, setFilter] = useState<'unanswered'>();
-  const [reviewToAnswer, setReviewToAnswer] = useState<Review>();
+  const {failedInput} = useFormWrite(setReplyWrite);
+  const [reviewToAnswer, setReviewToAnswer] = useState(failedInput?.review);
   const {data: summary, refetch} = useBusinessReviewSummary(businessId);
   const query = useBusinessReviews(businessId, filter === 'unanswered');
   const hasReviews = summary?.star_counts.some(count => count > 0);
   const unansweredLabel = summary?.unanswered_count
     ? t('unansweredWithCount', {count: summary.unanswered_count})
     : t('unanswered');
+
+  function closeReplySheet() {
+    setReviewToAnswer(undefined);
+    if (failedInput) {
+      navigation.goBack();
+    }
+  }
 
   return (
     <Screen
@@ -92,7 +104,7 @@ export function BusinessReviewsScreen({route}: ScreenProps<'BusinessReviews'>) {
         <ReplySheet
           businessId={businessId}
           review={reviewToAnswer}
-          onClose={() => setReviewToAnswer(undefined)}
+          onClose={closeReplySheet}
         />
       )}
     </Screen>

@@ -7,9 +7,11 @@ import {useQueuedWrite} from '../../api/queuedWrites';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmDialog';
+import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
 import {PriceField} from '../../components/form/PriceField';
 import {StepperField} from '../../components/form/StepperField';
 import {TextField} from '../../components/form/TextField';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {Screen} from '../../components/Screen';
 import {createId} from '../../utils/ids';
@@ -46,19 +48,17 @@ interface ComboFormProps {
 function ComboForm({businessId, comboId, menu}: ComboFormProps) {
   const {t} = useTranslation(['menuEditor', 'common']);
   const confirm = useConfirm();
-  const saveCombo = useQueuedWrite(saveComboWrite);
+  const {failedInput, saveInput: saveCombo} = useFormWrite(saveComboWrite);
   const deleteCombo = useQueuedWrite(deleteComboWrite);
-  const [id] = useState(() => comboId ?? createId());
+  const [id] = useState(() => comboId ?? failedInput?.combo.id ?? createId());
   const combo = menu.combos.find(entry => entry.id === comboId);
-  const savedValues = buildComboValues(combo);
-  const version = useBaseVersion(combo?.version, savedValues);
-  const {control, handleSubmit, formState} = useZodForm(
-    comboSchema,
-    savedValues,
-  );
+  const version = useBaseVersion(combo?.version, buildComboValues(combo));
+  const startingCombo = failedInput?.combo ?? combo;
+  const form = useZodForm(comboSchema, buildComboValues(startingCombo));
+  const {control, handleSubmit, formState} = form;
   const leaveAfter = useFormExit(formState.isDirty);
   const products = listProductSizes(menu);
-  const deletedLines = (combo?.lines ?? []).filter(line =>
+  const deletedLines = (startingCombo?.lines ?? []).filter(line =>
     products.every(({size}) => size.id !== line.size_id),
   );
 
@@ -106,6 +106,7 @@ function ComboForm({businessId, comboId, menu}: ComboFormProps) {
           onPress={submitForm}
         />
       }>
+      <FailedWriteNotice form={form} />
       {deletedLines.map((line, index) => (
         <Banner
           key={index}

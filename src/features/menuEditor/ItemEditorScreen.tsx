@@ -7,8 +7,10 @@ import type {MenuItem} from '../../api/menus';
 import {useQueuedWrite} from '../../api/queuedWrites';
 import {Button} from '../../components/Button';
 import {ChipSelectField} from '../../components/form/ChipSelectField';
+import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
 import {SwitchField} from '../../components/form/SwitchField';
 import {TextField} from '../../components/form/TextField';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {PhotoField} from '../../components/PhotoField';
 import {Screen} from '../../components/Screen';
@@ -54,9 +56,9 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
   const {businessId, itemId} = params;
   const {t} = useTranslation(['menuEditor', 'common']);
   const confirmDeletion = useConfirmDeletion();
-  const saveItem = useQueuedWrite(saveItemWrite);
+  const {failedInput, saveInput: saveItem} = useFormWrite(saveItemWrite);
   const deleteItem = useQueuedWrite(deleteItemWrite);
-  const [id] = useState(() => itemId ?? createId());
+  const [id] = useState(() => itemId ?? failedInput?.item.id ?? createId());
   const savedSection = findSection(menu, params);
   const item = savedSection?.items.find(entry => entry.id === itemId);
   const savedValues = buildItemValues(savedSection, item);
@@ -64,7 +66,15 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
     ...savedValues,
     photo: item?.photo?.id,
   });
-  const form = useZodForm(buildItemSchema(menu.sections, id), savedValues);
+  const failedSection = menu.sections.find(
+    section => section.id === failedInput?.sectionId,
+  );
+  const form = useZodForm(
+    buildItemSchema(menu.sections, id),
+    failedInput
+      ? buildItemValues(failedSection ?? savedSection, failedInput.item)
+      : savedValues,
+  );
   const {control, formState} = form;
   const leaveAfter = useFormExit(formState.isDirty);
   const chosenSectionId = useWatch({control, name: 'sectionId'});
@@ -106,6 +116,7 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
           onPress={submitForm}
         />
       }>
+      <FailedWriteNotice form={form} />
       <TextField control={control} name="name" label={t('item.name')} />
       {menu.sections.length > 1 && (
         <ChipSelectField

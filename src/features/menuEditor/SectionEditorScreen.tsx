@@ -8,7 +8,9 @@ import type {MenuSection} from '../../api/menus';
 import {useQueuedWrite} from '../../api/queuedWrites';
 import {Button} from '../../components/Button';
 import {ChipSelectField} from '../../components/form/ChipSelectField';
+import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
 import {TextField} from '../../components/form/TextField';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {Screen} from '../../components/Screen';
 import {i18n} from '../../i18n/i18n';
@@ -67,9 +69,11 @@ interface SectionFormProps {
 function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
   const {t} = useTranslation(['menuEditor', 'common']);
   const confirmDeletion = useConfirmDeletion();
-  const saveSection = useQueuedWrite(saveSectionWrite);
+  const {failedInput, saveInput: saveSection} = useFormWrite(saveSectionWrite);
   const deleteSection = useQueuedWrite(deleteSectionWrite);
-  const [id] = useState(() => sectionId ?? createId());
+  const [id] = useState(
+    () => sectionId ?? failedInput?.section.id ?? createId(),
+  );
   const section = menu.sections.find(entry => entry.id === sectionId);
   const savedValues = {
     name: section?.name ?? '',
@@ -77,10 +81,11 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
     course: section?.course ?? 'main',
   };
   const version = useBaseVersion(section?.version, savedValues);
-  const {control, handleSubmit, formState} = useZodForm(
+  const form = useZodForm(
     buildSectionSchema(menu.sections.filter(entry => entry.id !== id)),
-    savedValues,
+    failedInput?.section ?? savedValues,
   );
+  const {control, handleSubmit, formState} = form;
   const leaveAfter = useFormExit(formState.isDirty);
   const kind = useWatch({control, name: 'kind'});
 
@@ -127,6 +132,7 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
           onPress={submitForm}
         />
       }>
+      <FailedWriteNotice form={form} />
       <TextField
         control={control}
         name="name"

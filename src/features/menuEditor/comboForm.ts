@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {Combo} from '../../api/menus';
+import type {EditedCombo} from '../../api/menuEditorWrites';
 import {i18n} from '../../i18n/i18n';
 import type {ProductSize} from './editorMenu';
 import {buildNameSchema, priceSchema} from './fieldSchemas';
@@ -24,7 +24,9 @@ export const comboSchema = z.object({
     ),
 });
 
-export function buildComboValues(combo?: Combo): z.input<typeof comboSchema> {
+export function buildComboValues(
+  combo?: EditedCombo,
+): z.input<typeof comboSchema> {
   return {
     name: combo?.name ?? '',
     price_kurus: combo?.price_kurus ?? null,

@@ -1,6 +1,8 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
+import {ErrorResponse, handle} from '../../../dev/inMemoryServer/handlers';
 import {renderWithProviders} from '../../../test/renderWithProviders';
+import storedValues from '../../../test/storageFormat1.json';
 import {enqueueWrite} from '../../services/writeQueue/writeQueue';
 import {PendingWritesScreen} from './PendingWritesScreen';
 
@@ -33,4 +35,26 @@ test('the typed input of a failed write can be copied, with its nested values', 
   expect(platform.sharing.shareText).toHaveBeenCalledWith(
     'Name: Latte\nSize: Büyük\nPrice: ₺60.50',
   );
+});
+
+test('a review that was stored in format 1 opens in its form', async () => {
+  const [, storedReview] = storedValues['damga:v1:writes:member0000000000'];
+  await renderWithProviders(<PendingWritesScreen />, {
+    isMember: true,
+    handlers: [
+      handle('post', '/api/v1/me/reviews/{target_type}/{target_id}', () => {
+        throw new ErrorResponse(400, 'validation_failed');
+      }),
+      handle('get', '/api/v1/review-targets/{target_type}/{target_id}', () => ({
+        target_name: 'Köprübaşı Kahve',
+        can_review: true,
+        own_review: null,
+      })),
+    ],
+  });
+  await act(() => enqueueWrite(storedReview));
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Edit'}));
+
+  expect(await screen.findByDisplayValue('Salep harika')).toBeOnTheScreen();
 });

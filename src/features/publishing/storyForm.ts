@@ -18,10 +18,10 @@ export const storySchema = z.object({
   caption: z.string().trim().max(MAX_CAPTION_LENGTH),
 });
 
-export function createEmptyStory(): ManagedStory {
+export function createEmptyStory(id: string = createId()): ManagedStory {
   const now = getServerNow();
   return {
-    id: createId(),
+    id,
     version: 1,
     photo: null,
     caption: '',

@@ -5,15 +5,17 @@ import {z} from 'zod';
 import {
   type StampProgram,
   type StampProgramList,
-  useCreateStampProgram,
+  createProgramWrite,
   useStampPrograms,
-  useUpdateStampProgram,
+  updateProgramWrite,
 } from '../../api/stampPrograms';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
 import {TextField} from '../../components/form/TextField';
 import {useFormExit} from '../../components/form/useFormExit';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {ListRow} from '../../components/ListRow';
 import {QuantityStepper} from '../../components/QuantityStepper';
@@ -62,14 +64,15 @@ interface ProgramFormProps {
 
 function ProgramForm({venue, program}: ProgramFormProps) {
   const {t} = useTranslation(['stampPrograms', 'common']);
-  const createProgram = useCreateStampProgram();
-  const updateProgram = useUpdateStampProgram();
+  const creation = useFormWrite(createProgramWrite);
+  const update = useFormWrite(updateProgramWrite);
+  const startingTerms = creation.failedInput ?? update.failedInput ?? program;
   // The edit is based on the version that filled the form, not on a later refetch.
   const [baseProgram] = useState(program);
   const form = useZodForm(programSchema, {
-    name: program?.name ?? '',
-    reward: program?.reward ?? '',
-    stamps_needed: program?.stamps_needed ?? DEFAULT_STAMPS_NEEDED,
+    name: startingTerms?.name ?? '',
+    reward: startingTerms?.reward ?? '',
+    stamps_needed: startingTerms?.stamps_needed ?? DEFAULT_STAMPS_NEEDED,
   });
   const {control, formState} = form;
   const [reward, stampsNeeded] = useWatch({
@@ -82,13 +85,17 @@ function ProgramForm({venue, program}: ProgramFormProps) {
     const businessId = venue.id;
     return exitAfterWrite(
       baseProgram
-        ? updateProgram({
+        ? update.saveInput({
             ...terms,
             businessId,
             id: baseProgram.id,
             version: baseProgram.version,
           })
-        : createProgram({...terms, businessId, id: createId()}),
+        : creation.saveInput({
+            ...terms,
+            businessId,
+            id: creation.failedInput?.id ?? createId(),
+          }),
     );
   });
 
@@ -103,6 +110,7 @@ function ProgramForm({venue, program}: ProgramFormProps) {
           onPress={saveProgram}
         />
       }>
+      <FailedWriteNotice form={form} />
       <Text variant="overline">{t('form.preview')}</Text>
       <StampCardTile
         variant="reward"

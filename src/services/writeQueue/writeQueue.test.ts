@@ -6,7 +6,12 @@ import {startTestServices} from '../../../test/testServices';
 import {store} from '../../store/store';
 import type {NewWrite} from '../../store/writeQueueSlice';
 import {isSessionExpired, signOut} from '../session';
-import {discardWrite, enqueueWrite, resendWrite} from './writeQueue';
+import {
+  discardWrite,
+  enqueueWrite,
+  replaceWrite,
+  resendWrite,
+} from './writeQueue';
 
 jest.mock('../backoff', () => ({getBackoffDelayMs: () => 1}));
 
@@ -58,8 +63,8 @@ async function startNoteServer() {
   return {...services, notes, waitForAccepted};
 }
 
-function enqueueNote(body: NoteBody, overrides: Partial<NewWrite> = {}) {
-  return enqueueWrite({
+function buildNote(body: NoteBody, overrides: Partial<NewWrite> = {}) {
+  return {
     type: 'notes.save',
     input: body,
     request: {method: 'put', url: '/notes', body},
@@ -69,7 +74,11 @@ function enqueueNote(body: NoteBody, overrides: Partial<NewWrite> = {}) {
     invalidates: [],
     uploads: [],
     ...overrides,
-  });
+  };
+}
+
+function enqueueNote(body: NoteBody, overrides?: Partial<NewWrite>) {
+  return enqueueWrite(buildNote(body, overrides));
 }
 
 const getWrites = () => store.getState().writeQueue.writes;
@@ -295,5 +304,59 @@ describe('photos', () => {
       error: {code: 'upload_failed'},
     });
     expect(server.getRequests('post', '/api/v1/uploads')).toHaveLength(3);
+  });
+});
+
+describe('corrections', () => {
+  const refusal = new ErrorResponse(400, 'validation_failed');
+
+  test('a correction is sent before the writes that the failure blocked', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('parent', refusal);
+    await enqueueNote({text: 'parent'});
+    await enqueueNote({text: 'child'}, {dependsOn: ['parent']});
+
+    await replaceWrite(
+      (await waitForFailedWrite()).id,
+      buildNote({text: 'corrected'}, {resourceKey: 'parent'}),
+    );
+
+    await waitForAccepted(['corrected', 'child']);
+  });
+
+  test('a correction does not overwrite an edit that was saved in the meantime', async () => {
+    const {notes} = await startNoteServer();
+    notes.errorsByText.set('a', refusal);
+    await enqueueNote({text: 'a', base_version: 1});
+    const {id} = await waitForFailedWrite();
+    notes.version = 2;
+
+    await replaceWrite(id, buildNote({text: 'b', base_version: 2}));
+
+    expect((await waitForFailedWrite()).error?.code).toBe('version_conflict');
+  });
+
+  test('a correction does not upload a photo again', async () => {
+    const {server, notes, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('a', refusal);
+    await enqueueNote({text: 'a'}, {uploads: [PHOTO]});
+
+    await replaceWrite(
+      (await waitForFailedWrite()).id,
+      buildNote({text: 'b'}, {uploads: [PHOTO]}),
+    );
+
+    await waitForAccepted(['b']);
+    expect(
+      server.requests.filter(({path}) => path === '/api/v1/uploads'),
+    ).toHaveLength(1);
+  });
+
+  test('a correction of a discarded write is still sent', async () => {
+    const {waitForAccepted} = await startNoteServer();
+
+    await replaceWrite('discarded0000000', buildNote({text: 'b'}));
+
+    await waitForAccepted(['b']);
   });
 });

@@ -5,6 +5,7 @@ import {queryClient} from '../queryClient';
 import {getAccountId} from '../session';
 import {updateStoredWrites} from './writeStorage';
 import {
+  copyBaseVersion,
   getConflictingVersion,
   rebaseOnSentWrite,
   rebaseWrites,
@@ -70,21 +71,32 @@ export async function loadWriteQueue(): Promise<void> {
   }
 }
 
-/** Resolves with the write's ID once it is in storage. It is sent in the background. */
-export async function enqueueWrite(newWrite: NewWrite): Promise<string> {
-  const queuedWrite: QueuedWrite = {
+function createQueuedWrite(newWrite: NewWrite): QueuedWrite {
+  return {
     ...newWrite,
     id: createId(),
     createdAt: Date.now(),
     status: 'pending',
     serverErrorCount: 0,
   };
-  await updateOwnWrites(writes => [
+}
+
+function appendWrite(
+  writes: QueuedWrite[],
+  newWrite: QueuedWrite,
+): QueuedWrite[] {
+  return [
     ...pruneSentWrites(writes),
     ...writes
       .filter(write => write.status === 'sent')
-      .reduce(rebaseOnSentWrite, [queuedWrite]),
-  ]);
+      .reduce(rebaseOnSentWrite, [newWrite]),
+  ];
+}
+
+/** Resolves with the write's ID once it is in storage. It is sent in the background. */
+export async function enqueueWrite(newWrite: NewWrite): Promise<string> {
+  const queuedWrite = createQueuedWrite(newWrite);
+  await updateOwnWrites(writes => appendWrite(writes, queuedWrite));
   return queuedWrite.id;
 }
 
@@ -114,6 +126,34 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
         : write,
     ),
   );
+}
+
+/**
+ * Puts `newWrite` at the queue position of the failed write `failedWriteId`, so that
+ * the writes which it blocked still follow it. It keeps that write's base version
+ * and finished uploads. If that write is gone, `newWrite` is appended.
+ */
+export function replaceWrite(
+  failedWriteId: string,
+  newWrite: NewWrite,
+): Promise<void> {
+  return updateOwnWrites(writes => {
+    const failedWrite = writes.find(
+      ({id, status}) => id === failedWriteId && status === 'failed',
+    );
+    if (!failedWrite) {
+      return appendWrite(writes, createQueuedWrite(newWrite));
+    }
+    const earlierUploads = resetFailedWrite(failedWrite).uploads;
+    const uploads = newWrite.uploads.map(
+      upload => earlierUploads.find(({id}) => id === upload.id) ?? upload,
+    );
+    const replacement = copyBaseVersion(
+      createQueuedWrite({...newWrite, uploads}),
+      failedWrite,
+    );
+    return writes.map(write => (write === failedWrite ? replacement : write));
+  });
 }
 
 export async function discardWrite(discardedWrite: QueuedWrite): Promise<void> {

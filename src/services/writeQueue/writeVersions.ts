@@ -5,6 +5,20 @@ function getBaseVersion(write: QueuedWrite): number | undefined {
   return body?.base_version;
 }
 
+function setBaseVersion(write: QueuedWrite, version: number): QueuedWrite {
+  const body = {...write.request.body, base_version: version};
+  return {...write, request: {...write.request, body}};
+}
+
+/** Bases `write` on the same version as `sourceWrite`, if that has one. */
+export function copyBaseVersion(
+  write: QueuedWrite,
+  sourceWrite: QueuedWrite,
+): QueuedWrite {
+  const version = getBaseVersion(sourceWrite);
+  return version === undefined ? write : setBaseVersion(write, version);
+}
+
 /**
  * Sets `base_version` to `version` in the unsent writes that were based on the
  * same version of the same record as `referenceWrite`.
@@ -18,13 +32,7 @@ export function rebaseWrites(
     write.status !== 'sent' &&
     write.resourceKey === referenceWrite.resourceKey &&
     getBaseVersion(write) === getBaseVersion(referenceWrite)
-      ? {
-          ...write,
-          request: {
-            ...write.request,
-            body: {...write.request.body, base_version: version},
-          },
-        }
+      ? setBaseVersion(write, version)
       : write,
   );
 }

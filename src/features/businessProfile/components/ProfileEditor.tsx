@@ -1,8 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {BusinessDetail, ProfileEdit} from '../../../api/businesses';
+import type {WriteDefinition} from '../../../api/queuedWrites';
 import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {useToast} from '../../../components/Toast';
 import {
@@ -19,33 +21,38 @@ import {ProfilePreview} from './ProfilePreview';
 interface ProfileEditorProps {
   business: BusinessDetail;
   initialSection?: ProfileSection;
-  onSave: (edit: ProfileEdit) => Promise<void>;
+  write: WriteDefinition<ProfileEdit>;
 }
 
 export function ProfileEditor({
   business,
   initialSection = 'details',
-  onSave,
+  write,
 }: ProfileEditorProps) {
   const {t} = useTranslation(['businessProfile', 'common']);
   const showToast = useToast();
+  const {failedInput, saveInput} = useFormWrite(write);
   const [baseBusiness, setBaseBusiness] = useState(business);
-  const form = useZodForm(profileSchema, buildProfileValues(business));
+  const form = useZodForm(
+    profileSchema,
+    buildProfileValues(failedInput?.profile ?? business),
+  );
   const sections = useProfileSections(form);
   const {isDirty} = form.formState;
+  const hasChanges = isDirty || failedInput !== undefined;
   const exitAfter = useFormExit(isDirty);
 
   // An untouched form follows a refetch. An edited one keeps its base, so a conflict is detected.
   useEffect(() => {
-    if (!isDirty && business !== baseBusiness) {
+    if (!hasChanges && business !== baseBusiness) {
       setBaseBusiness(business);
       form.reset(buildProfileValues(business));
     }
-  }, [business, baseBusiness, isDirty, form]);
+  }, [business, baseBusiness, hasChanges, form]);
 
   async function saveChanges(values: ValidProfileValues) {
-    if (isDirty) {
-      await onSave({
+    if (hasChanges) {
+      await saveInput({
         businessId: business.id,
         profile: buildProfile(values),
         version: baseBusiness.version,

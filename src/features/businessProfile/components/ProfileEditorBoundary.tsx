@@ -1,6 +1,7 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import type {BusinessDetail, ProfileEdit} from '../../../api/businesses';
+import type {WriteDefinition} from '../../../api/queuedWrites';
 import {QueryBoundary} from '../../../components/QueryBoundary';
 import {Screen} from '../../../components/Screen';
 import {hasErrorStatus} from '../../../services/ApiError';
@@ -10,7 +11,7 @@ import {ProfileEditor} from './ProfileEditor';
 interface ProfileEditorBoundaryProps {
   query: UseQueryResult<BusinessDetail>;
   initialSection?: ProfileSection;
-  onSave: (edit: ProfileEdit) => Promise<void>;
+  write: WriteDefinition<ProfileEdit>;
 }
 
 /** The editor once the profile is available, and the query's state until then. */

@@ -8,6 +8,7 @@ import {useZodForm} from '../../../components/form/useZodForm';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {
   buildProfile,
+  buildProfileValues,
   EMPTY_PROFILE_VALUES,
   profileSchema,
   type ValidProfileValues,
@@ -20,6 +21,8 @@ interface ProfileWizardProps {
   submitLabel: string;
   /** An owner is addressed about their own business; an editor gets plain section titles. */
   audience: 'owner' | 'editor';
+  /** Default: an empty form. */
+  initialProfile?: BusinessProfile;
   onSubmit: (profile: BusinessProfile) => Promise<void>;
   /** Called after `onSubmit`, when the screen may be left without a question. */
   onFinish: () => void;
@@ -30,12 +33,16 @@ export function ProfileWizard({
   title,
   submitLabel,
   audience,
+  initialProfile,
   onSubmit,
   onFinish,
 }: ProfileWizardProps) {
   const {t} = useTranslation('businessProfile');
   const {setFormErrors} = useApiErrors();
-  const form = useZodForm(profileSchema, EMPTY_PROFILE_VALUES);
+  const form = useZodForm(
+    profileSchema,
+    initialProfile ? buildProfileValues(initialProfile) : EMPTY_PROFILE_VALUES,
+  );
   const {allowLeave} = useDiscardGuard(form.formState.isDirty);
   const sections = useProfileSections(form);
   const ownerSections = sections.map(section => ({

@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useSetReply} from '../../../api/businessReviews';
+import {setReplyWrite} from '../../../api/businessReviews';
 import {
   getAuthorName,
   MAX_REVIEW_LENGTH,
   type Review,
 } from '../../../api/reviews';
 import {Card} from '../../../components/Card';
+import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {RatingStars} from '../../../components/RatingStars';
 import {Text} from '../../../components/Text';
@@ -30,8 +32,10 @@ export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
   const {t} = useTranslation('businessReviews');
   const styles = useStyles();
   const showToast = useToast();
-  const setReply = useSetReply();
-  const form = useZodForm(replySchema, {text: review.reply?.text ?? ''});
+  const {failedInput, saveInput: setReply} = useFormWrite(setReplyWrite);
+  const form = useZodForm(replySchema, {
+    text: (failedInput ?? review).reply?.text ?? '',
+  });
 
   async function saveReply({text}: z.output<typeof replySchema>) {
     const createdAt = review.reply?.created_at ?? getServerNow().toISOString();
@@ -46,6 +50,7 @@ export function ReplySheet({businessId, review, onClose}: ReplySheetProps) {
       submitLabel={t('sheet.submit')}
       onSubmit={saveReply}
       onClose={onClose}>
+      <FailedWriteNotice form={form} />
       <Card padding="compact" style={styles.quote}>
         <RatingStars rating={review.stars} />
         {Boolean(review.text) && (

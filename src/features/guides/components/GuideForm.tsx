@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {
   buildGuideBody,
   type ManagedGuide,
-  useSaveGuide,
+  saveGuideWrite,
 } from '../../../api/adminGuides';
 import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {useToast} from '../../../components/Toast';
 import {createId} from '../../../utils/ids';
@@ -20,13 +21,16 @@ import {GuidePreview} from './GuidePreview';
 export function GuideForm({guide}: {guide?: ManagedGuide}) {
   const {t} = useTranslation(['adminGuides', 'guides', 'common']);
   const showToast = useToast();
-  const saveGuide = useSaveGuide();
-  const [id] = useState(guide?.id ?? createId);
+  const {failedInput, saveInput: saveGuide} = useFormWrite(saveGuideWrite);
+  const [id] = useState(guide?.id ?? failedInput?.guide.id ?? createId);
   const version = useBaseVersion(
     guide?.version,
     guide && buildGuideBody(guide),
   );
-  const form = useZodForm(guideSchema, buildGuideValues(guide));
+  const form = useZodForm(
+    guideSchema,
+    buildGuideValues(failedInput?.guide ?? guide),
+  );
   const {control} = form;
   const leaveAfter = useFormExit(form.formState.isDirty);
 

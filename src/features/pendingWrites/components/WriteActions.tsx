@@ -1,14 +1,17 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
+import type {CorrectionParams} from '../../../components/form/useFormWrite';
 import {
   discardWrite,
   resendWrite,
 } from '../../../services/writeQueue/writeQueue';
 import type {QueuedWrite} from '../../../store/writeQueueSlice';
 import {createStyles} from '../../../theme/createStyles';
+import {type FormRoute, getFormRoute} from '../formRoutes';
 import type {DisplayStatus} from './WriteStatusBadge';
 
 interface WriteActionsProps {
@@ -20,6 +23,13 @@ export function WriteActions({write, status}: WriteActionsProps) {
   const {t} = useTranslation('pendingWrites');
   const styles = useStyles();
   const confirm = useConfirm();
+  const navigation = useNavigation();
+  const formRoute = status === 'failed' ? getFormRoute(write) : undefined;
+
+  function openForm([name, params]: FormRoute) {
+    const correction: CorrectionParams = {failedWriteId: write.id};
+    navigation.dispatch(StackActions.push(name, {...params, ...correction}));
+  }
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
@@ -56,6 +66,15 @@ export function WriteActions({write, status}: WriteActionsProps) {
       />
       {status === 'conflict' && (
         <Button size="small" label={t('keepMine')} onPress={confirmOverwrite} />
+      )}
+      {formRoute && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="pencil-outline"
+          label={t('correct')}
+          onPress={() => openForm(formRoute)}
+        />
       )}
       {status === 'failed' && (
         <Button

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type PlaceDetail, useSavePlace} from '../../../api/adminPlaces';
+import {type PlaceDetail, savePlaceWrite} from '../../../api/adminPlaces';
 import {Banner} from '../../../components/Banner';
 import {LocationFields} from '../../../components/form/LocationFields';
 import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {PlaceCard} from '../../../components/PlaceCard';
 import {Text} from '../../../components/Text';
@@ -20,14 +21,16 @@ import {PlaceDetailFields, PlaceVisitFields} from './PlaceFields';
 /** Edits `place`, or adds a place if there is none. */
 export function PlaceForm({place}: {place?: PlaceDetail}) {
   const {t} = useTranslation(['adminPlaces', 'places', 'common']);
-  const savePlace = useSavePlace();
-  const [id] = useState(place?.id ?? createId);
-  const savedValues = buildPlaceValues(place);
+  const {failedInput, saveInput: savePlace} = useFormWrite(savePlaceWrite);
+  const [id] = useState(place?.id ?? failedInput?.place.id ?? createId);
   const version = useBaseVersion(place?.version, {
-    ...savedValues,
+    ...buildPlaceValues(place),
     photos: place?.photos.map(photo => photo.id),
   });
-  const form = useZodForm(placeSchema, savedValues);
+  const form = useZodForm(
+    placeSchema,
+    buildPlaceValues(failedInput?.place ?? place),
+  );
   const {control} = form;
   const leaveAfter = useFormExit(form.formState.isDirty);
 

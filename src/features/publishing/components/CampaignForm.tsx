@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   type ManagedCampaign,
-  useSaveCampaign,
+  saveCampaignWrite,
 } from '../../../api/managedCampaigns';
 import {useCityClock} from '../../../api/useCityClock';
 import {Button} from '../../../components/Button';
@@ -10,10 +10,12 @@ import {CampaignRow} from '../../../components/CampaignRow';
 import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
 import {DateField} from '../../../components/form/DateField';
 import {DateTimeField} from '../../../components/form/DateTimeField';
+import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
 import {Field} from '../../../components/form/Field';
 import {TextField} from '../../../components/form/TextField';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
@@ -43,8 +45,9 @@ export function CampaignForm({
   const {t} = useTranslation(['campaignManager', 'managedList', 'common']);
   const {date: today, timeZone} = useCityClock();
   const business = useMyBusiness(businessId);
-  const saveCampaign = useSaveCampaign();
-  const [id] = useState(campaign?.id ?? createId);
+  const {failedInput, saveInput: saveCampaign} =
+    useFormWrite(saveCampaignWrite);
+  const [id] = useState(campaign?.id ?? failedInput?.campaign.id ?? createId);
   const savedValues = campaign
     ? buildCampaignValues(campaign)
     : buildNewCampaignValues(today, template);
@@ -52,7 +55,10 @@ export function CampaignForm({
     ...savedValues,
     photo: savedValues.photo?.id,
   });
-  const form = useZodForm(buildCampaignSchema(timeZone), savedValues);
+  const form = useZodForm(
+    buildCampaignSchema(timeZone),
+    failedInput ? buildCampaignValues(failedInput.campaign) : savedValues,
+  );
   const {control, formState} = form;
   const leaveAfter = useFormExit(formState.isDirty);
   const draft = buildCampaignContent(form.watch());
@@ -81,6 +87,7 @@ export function CampaignForm({
         />
       }>
       <OfflineBanner />
+      <FailedWriteNotice form={form} />
       {business && (
         <Field label={t('managedList:preview')}>
           <CampaignRow

@@ -1,16 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type ManagedEvent, useSaveEvent} from '../../../api/managedEvents';
+import {type ManagedEvent, saveEventWrite} from '../../../api/managedEvents';
 import {useTimeZone} from '../../../api/useCityClock';
 import {Banner} from '../../../components/Banner';
 import {SectionedForm} from '../../../components/form/SectionedForm';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {createId} from '../../../utils/ids';
 import {
   buildEventContent,
   buildEventSchema,
+  buildEventValues,
   type EventValues,
   type ValidEventValues,
 } from '../eventForm';
@@ -32,13 +34,16 @@ interface EventFormProps {
 export function EventForm({businessId, event, savedValues}: EventFormProps) {
   const {t} = useTranslation(['eventManager', 'common']);
   const timeZone = useTimeZone();
-  const saveEvent = useSaveEvent();
-  const [id] = useState(event?.id ?? createId);
+  const {failedInput, saveInput: saveEvent} = useFormWrite(saveEventWrite);
+  const [id] = useState(event?.id ?? failedInput?.event.id ?? createId);
   const version = useBaseVersion(event?.version, {
     ...savedValues,
     photo: savedValues.photo?.id,
   });
-  const form = useZodForm(buildEventSchema(timeZone), savedValues);
+  const form = useZodForm(
+    buildEventSchema(timeZone),
+    failedInput ? buildEventValues(failedInput.event) : savedValues,
+  );
   const {control} = form;
   const leaveAfter = useFormExit(form.formState.isDirty);
   const moveNotice = event && (

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useBusinessName} from '../../../api/businesses';
-import {type ManagedStory, useSaveStory} from '../../../api/managedStories';
+import {type ManagedStory, saveStoryWrite} from '../../../api/managedStories';
 import {Button} from '../../../components/Button';
 import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
+import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
 import {TextField} from '../../../components/form/TextField';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Screen} from '../../../components/Screen';
@@ -27,8 +29,8 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
   const styles = useStyles();
   const businessName = useBusinessName(businessId);
   const pickPhotos = usePhotoPicker();
-  const saveStory = useSaveStory();
-  const source = story ?? template;
+  const {failedInput, saveInput: saveStory} = useFormWrite(saveStoryWrite);
+  const source = failedInput?.story ?? story ?? template;
   const version = useBaseVersion(story?.version, story?.caption);
   const form = useZodForm(storySchema, {
     photo: source?.photo ?? null,
@@ -50,7 +52,11 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
       saveStory({
         businessId,
         isNew: !story,
-        story: {...(story ?? createEmptyStory()), ...values, version},
+        story: {
+          ...(story ?? createEmptyStory(failedInput?.story.id)),
+          ...values,
+          version,
+        },
       }),
     ),
   );
@@ -67,6 +73,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
         />
       }>
       <OfflineBanner />
+      <FailedWriteNotice form={form} />
       {photo ? (
         <StoryFrame photo={photo} venueName={businessName} caption={caption} />
       ) : (

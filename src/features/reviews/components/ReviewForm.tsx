@@ -6,15 +6,17 @@ import {
   MAX_REVIEW_LENGTH,
   type ReviewOverview,
   type ReviewTarget,
+  saveReviewWrite,
   useDeleteReview,
-  useSaveReview,
 } from '../../../api/reviews';
 import {formPhotoSchema} from '../../../api/uploads';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
+import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
 import {FormError} from '../../../components/form/FormError';
 import {TextField} from '../../../components/form/TextField';
 import {useDiscardGuard} from '../../../components/form/useDiscardGuard';
+import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {PhotoListField} from '../../../components/PhotoListField';
 import {ModerationNotice} from '../../../components/reviews/OwnReview';
@@ -50,13 +52,16 @@ export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
   const confirm = useConfirm();
   const showToast = useToast();
   const {setFormErrors} = useApiErrors();
-  const saveReview = useSaveReview();
+  const {failedInput, saveInput: saveReview} = useFormWrite(saveReviewWrite);
   const deleteReview = useDeleteReview();
-  const form = useZodForm(reviewSchema, {
-    stars: review?.stars ?? initialStars ?? 0,
-    text: review?.text ?? '',
-    photos: review?.photos ?? [],
-  });
+  const form = useZodForm(
+    reviewSchema,
+    failedInput?.content ?? {
+      stars: review?.stars ?? initialStars ?? 0,
+      text: review?.text ?? '',
+      photos: review?.photos ?? [],
+    },
+  );
   const {isDirty, isSubmitting} = form.formState;
   const {allowLeave} = useDiscardGuard(isDirty);
 
@@ -109,6 +114,7 @@ export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
           />
         </>
       }>
+      <FailedWriteNotice form={form} />
       {review && <ModerationNotice status={review.status} />}
       <Controller
         control={form.control}

@@ -1,0 +1,34 @@
+import {useEffect, useEffectEvent} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ApiError} from '../../services/ApiError';
+import {useApiErrors} from '../../services/useApiErrors';
+import {Banner} from '../Banner';
+import {useFailedWrite} from './useFormWrite';
+
+/** In a form that corrects a failed write, shows why it failed and marks the refused fields. */
+export function FailedWriteNotice<
+  Values extends FieldValues,
+  Output extends FieldValues,
+>({form}: {form: UseFormReturn<Values, unknown, Output>}) {
+  const {t} = useTranslation('pendingWrites');
+  const {getErrorMessage, setFormErrors} = useApiErrors();
+  const error = useFailedWrite()?.error;
+
+  // A change of tab mounts the notice again, by when a field may be corrected.
+  const markRefusedFields = useEffectEvent(() => {
+    if (error && !form.formState.isDirty) {
+      setFormErrors(new ApiError(error), form);
+      form.clearErrors('root');
+    }
+  });
+  useEffect(() => markRefusedFields(), []);
+
+  return error ? (
+    <Banner
+      tone="warning"
+      title={t('correctionTitle')}
+      message={getErrorMessage(new ApiError(error))}
+    />
+  ) : null;
+}

@@ -1,0 +1,50 @@
+import {useRoute} from '@react-navigation/native';
+import {useState} from 'react';
+import {
+  correctWrite,
+  queueWrite,
+  type WriteDefinition,
+} from '../../api/queuedWrites';
+import {store} from '../../store/store';
+import type {QueuedWrite} from '../../store/writeQueueSlice';
+
+/** Added to the params of a form's screen to open a failed write in it. */
+export interface CorrectionParams {
+  failedWriteId?: string;
+}
+
+interface FormWrite<Input> {
+  /** What the form starts with, if its screen was opened to correct a failed write. */
+  failedInput: Input | undefined;
+  /** Queues `input`, instead of the failed write if there is one. */
+  saveInput: (input: Input) => Promise<void>;
+}
+
+/** Returns the failed write that the screen was opened to correct, also after it is replaced. */
+export function useFailedWrite(): QueuedWrite | undefined {
+  const params: CorrectionParams | undefined = useRoute().params;
+  const [failedWrite] = useState(() =>
+    store
+      .getState()
+      .writeQueue.writes.find(
+        ({id, status}) => id === params?.failedWriteId && status === 'failed',
+      ),
+  );
+  return failedWrite;
+}
+
+/** `useQueuedWrite` for a form that can reopen a failed `definition` write. */
+export function useFormWrite<Input>(
+  definition: WriteDefinition<Input>,
+): FormWrite<Input> {
+  const failedWrite = useFailedWrite();
+  return failedWrite?.type === definition.type
+    ? {
+        failedInput: failedWrite.input as Input,
+        saveInput: input => correctWrite(failedWrite.id, definition, input),
+      }
+    : {
+        failedInput: undefined,
+        saveInput: input => queueWrite(definition, input),
+      };
+}
