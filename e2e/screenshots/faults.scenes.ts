@@ -92,3 +92,12 @@ defineScene('refused edit', async ({openApp, selectText, capture}) => {
   await page.getByRole('textbox').first().waitFor();
   await capture('correct-profile');
 });
+
+defineScene('denied form', async ({openApp, selectText, capture}) => {
+  const {page} = await openApp({
+    path: `/console/${CAFE_ID}/campaign-editor`,
+    account: 'cashier',
+  });
+  await page.getByText(selectText('This page is for', 'Bu sayfa')).waitFor();
+  await capture('denied-form');
+});

@@ -12,6 +12,7 @@ import {useAppSelector} from '../store/hooks';
 import type {Theme} from '../theme/theme';
 import {useTheme} from '../theme/ThemeProvider';
 import {createLinkingOptions} from './linking';
+import {RoleGate} from './RoleGate';
 import type {StackParamList} from './routeParams';
 import {stackRoutes} from './routeTable';
 import {backgroundComponents} from './screens';
@@ -43,9 +44,10 @@ interface ScreenLayoutProps {
 
 function renderScreenLayout({children, route, navigation}: ScreenLayoutProps) {
   const isRoot = route.name === 'Tabs' || route.name === 'Onboarding';
+  const role = stackRoutes.find(({name}) => name === route.name)?.requiredRole;
   return (
     <ErrorBoundary onBack={isRoot ? undefined : navigation.goBack}>
-      {children}
+      {role ? <RoleGate role={role}>{children}</RoleGate> : children}
     </ErrorBoundary>
   );
 }

@@ -41,7 +41,8 @@ export type StackParamList = {
     itemId?: string;
   };
   TableMenu: {tableCode: string};
-  OrderList: {venueId: string} | {tableCode: string} | BusinessParams;
+  OrderList:
+    {venueId: string} | {tableCode: string} | BusinessParams | undefined;
   MealHelper: {venueId: string};
 
   Place: {placeId: string};
@@ -143,6 +144,11 @@ declare global {
   interface FeatureRoute {
     /** The link path without a leading slash, such as `venues/:venueId`. */
     path?: string;
+    /**
+     * For a console screen that loads nothing which the server could refuse, such
+     * as an empty form. `staff` means staff or owner of the route's `businessId`.
+     */
+    requiredRole?: 'editor' | 'staff';
     /** Requires the screen's module on first use, which keeps start-up short. */
     getComponent: () => ComponentType<object>;
     options?: NativeStackNavigationOptions;

@@ -6,9 +6,20 @@ import {TextField} from '../../components/form/TextField';
 import {useFormExit} from '../../components/form/useFormExit';
 import {useZodForm} from '../../components/form/useZodForm';
 import {Screen} from '../../components/Screen';
+import {QUESTION_COUNT} from '../../utils/contestSeasons';
 import {OptionFields} from './components/OptionFields';
 import {SeasonBoundary} from './components/SeasonBoundary';
 import {buildQuestionValues, questionSchema} from './questionForm';
+
+/** A link can carry any text. One that names no saved or next question opens the first. */
+function parseQuestionIndex(
+  questionNumber: string,
+  season: AdminSeason,
+): number {
+  const index = Number(questionNumber) - 1;
+  const maxIndex = Math.min(season.questions.length, QUESTION_COUNT - 1);
+  return Number.isInteger(index) && index >= 0 && index <= maxIndex ? index : 0;
+}
 
 export function QuestionEditorScreen({
   route,
@@ -17,7 +28,10 @@ export function QuestionEditorScreen({
   return (
     <SeasonBoundary seasonId={seasonId}>
       {season => (
-        <QuestionForm season={season} index={Number(questionNumber) - 1} />
+        <QuestionForm
+          season={season}
+          index={parseQuestionIndex(questionNumber, season)}
+        />
       )}
     </SeasonBoundary>
   );

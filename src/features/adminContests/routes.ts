@@ -5,6 +5,7 @@ export const adminContestRoutes: FeatureRoutes = {
   },
   AdminSeasonEditor: {
     path: 'admin/contests/edit',
+    requiredRole: 'editor',
     getComponent: () => require('./SeasonEditorScreen').SeasonEditorScreen,
   },
   AdminSeason: {

@@ -20,6 +20,7 @@ export const businessProfileRoutes: FeatureRoutes = {
   },
   AdminVenueCreator: {
     path: 'admin/new-venue',
+    requiredRole: 'editor',
     getComponent: () =>
       require('./AdminVenueCreatorScreen').AdminVenueCreatorScreen,
   },

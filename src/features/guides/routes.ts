@@ -17,6 +17,7 @@ export const guideRoutes: FeatureRoutes = {
   },
   AdminGuideEditor: {
     path: 'admin/guide-editor',
+    requiredRole: 'editor',
     getComponent: () =>
       require('./AdminGuideEditorScreen').AdminGuideEditorScreen,
   },

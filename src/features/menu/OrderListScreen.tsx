@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {type PublicMenu, useMenu} from '../../api/menus';
+import {type MenuSource, type PublicMenu, useMenu} from '../../api/menus';
 import {Banner} from '../../components/Banner';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
@@ -21,7 +21,19 @@ import {useOrderEstimate} from './useOrderEstimate';
 
 export function OrderListScreen({route}: ScreenProps<'OrderList'>) {
   const {t} = useTranslation('menu');
-  const query = useMenu(route.params);
+  // A link can omit the venue.
+  return route.params ? (
+    <OrderListLoader source={route.params} />
+  ) : (
+    <Screen title={t('order.title')}>
+      <EmptyOrderList />
+    </Screen>
+  );
+}
+
+function OrderListLoader({source}: {source: MenuSource}) {
+  const {t} = useTranslation('menu');
+  const query = useMenu(source);
   useKeepAwake();
 
   return query.data ? (
@@ -90,14 +102,22 @@ function OrderList({menu}: {menu: PublicMenu}) {
           {t('order.notAnOrder')}
         </Text>
       ) : (
-        <EmptyState
-          icon="playlist-plus"
-          title={t('order.emptyTitle')}
-          message={t('order.emptyMessage')}
-          action={{label: t('order.backToMenu'), onPress: navigation.goBack}}
-        />
+        <EmptyOrderList />
       )}
     </Screen>
+  );
+}
+
+function EmptyOrderList() {
+  const {t} = useTranslation('menu');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="playlist-plus"
+      title={t('order.emptyTitle')}
+      message={t('order.emptyMessage')}
+      action={{label: t('order.backToMenu'), onPress: navigation.goBack}}
+    />
   );
 }
 

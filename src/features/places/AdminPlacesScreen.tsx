@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../api/account';
 import {useAdminPlaces, useDeletePlace} from '../../api/adminPlaces';
 import type {PlaceSummary} from '../../api/places';
 import type {SheetAction} from '../../components/ActionSheet';
@@ -11,7 +10,6 @@ import {ManagedList} from '../../components/ManagedList';
 import {PlaceRow} from '../../components/PlaceRow';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
-import {useIsMember} from '../../store/sessionSlice';
 import {createStyles} from '../../theme/createStyles';
 
 export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
@@ -28,8 +26,6 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
   const searchText = text.trim();
   const query = useAdminPlaces(searchText);
   const emptyReason = searchText ? 'noResults' : 'empty';
-  const role = useAccount().data?.role;
-  const isMember = useIsMember();
 
   async function confirmDeletion({id, name}: PlaceSummary) {
     const isConfirmed = await confirm({
@@ -63,20 +59,6 @@ export function AdminPlacesScreen({navigation}: ScreenProps<'AdminPlaces'>) {
         onPress: () => confirmDeletion(place),
       },
     ];
-  }
-
-  // The list of places is public, so the server's refusal would come only with the first write.
-  if (!isMember || role === 'member') {
-    return (
-      <Screen title={t('places:title')}>
-        <EmptyState
-          icon="lock-outline"
-          tone="neutral"
-          title={t('editorsOnly.title')}
-          message={t('editorsOnly.message')}
-        />
-      </Screen>
-    );
   }
 
   return (

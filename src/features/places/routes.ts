@@ -9,10 +9,12 @@ export const placeRoutes: FeatureRoutes = {
   },
   AdminPlaces: {
     path: 'admin/places',
+    requiredRole: 'editor',
     getComponent: () => require('./AdminPlacesScreen').AdminPlacesScreen,
   },
   AdminPlaceEditor: {
     path: 'admin/place-editor',
+    requiredRole: 'editor',
     getComponent: () =>
       require('./AdminPlaceEditorScreen').AdminPlaceEditorScreen,
   },

@@ -10,6 +10,7 @@ export const publishingRoutes: FeatureRoutes = {
   },
   CampaignEditor: {
     path: 'console/:businessId/campaign-editor',
+    requiredRole: 'staff',
     getComponent: () => require('./CampaignEditorScreen').CampaignEditorScreen,
   },
   StoryManager: {
@@ -18,6 +19,7 @@ export const publishingRoutes: FeatureRoutes = {
   },
   StoryEditor: {
     path: 'console/:businessId/story-editor',
+    requiredRole: 'staff',
     getComponent: () => require('./StoryEditorScreen').StoryEditorScreen,
   },
   EventManager: {
@@ -26,8 +28,13 @@ export const publishingRoutes: FeatureRoutes = {
   },
   EventEditor: {
     path: 'console/:businessId/event-editor',
+    requiredRole: 'staff',
     getComponent: getEventEditor,
   },
   AdminEvents: {path: 'admin/events', getComponent: getEventManager},
-  AdminEventEditor: {path: 'admin/event-editor', getComponent: getEventEditor},
+  AdminEventEditor: {
+    path: 'admin/event-editor',
+    requiredRole: 'editor',
+    getComponent: getEventEditor,
+  },
 };

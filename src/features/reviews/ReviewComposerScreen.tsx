@@ -9,6 +9,8 @@ import {ReviewForm} from './components/ReviewForm';
 
 export function ReviewComposerScreen({route}: ScreenProps<'ReviewComposer'>) {
   const {targetType, targetId, stars} = route.params;
+  // A link carries `stars` as text, which can be any text.
+  const initialStars = [1, 2, 3, 4, 5].find(value => value === Number(stars));
   const target = {targetType, targetId};
   const {t} = useTranslation('reviews');
   const isMember = useIsMember();
@@ -18,7 +20,11 @@ export function ReviewComposerScreen({route}: ScreenProps<'ReviewComposer'>) {
   // A member who joined the team keeps the form, to delete an earlier review.
   if (isMember && overview && (overview.can_review || overview.own_review)) {
     return (
-      <ReviewForm target={target} overview={overview} initialStars={stars} />
+      <ReviewForm
+        target={target}
+        overview={overview}
+        initialStars={initialStars}
+      />
     );
   }
   return (

@@ -13,13 +13,13 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
+import {RecordLoader} from '../../components/form/RecordLoader';
 import {TextField} from '../../components/form/TextField';
 import {useFormExit} from '../../components/form/useFormExit';
 import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {ListRow} from '../../components/ListRow';
 import {QuantityStepper} from '../../components/QuantityStepper';
-import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {StampCardTile} from '../../components/StampCardTile';
 import {Text} from '../../components/Text';
@@ -44,16 +44,20 @@ export function StampProgramEditorScreen({
   const {businessId, programId} = route.params;
   const programsQuery = useStampPrograms(businessId);
   const list = programsQuery.data;
+  const isFound = !programId || list?.programs.some(({id}) => id === programId);
 
-  return list ? (
-    <ProgramForm
-      venue={list.venue}
-      program={list.programs.find(({id}) => id === programId)}
-    />
-  ) : (
-    <Screen title={t('title')}>
-      <QueryBoundary query={programsQuery}>{() => null}</QueryBoundary>
-    </Screen>
+  return (
+    <RecordLoader
+      title={t('title')}
+      query={programsQuery}
+      record={isFound ? list : undefined}>
+      {({venue, programs}) => (
+        <ProgramForm
+          venue={venue}
+          program={programs.find(({id}) => id === programId)}
+        />
+      )}
+    </RecordLoader>
   );
 }
 

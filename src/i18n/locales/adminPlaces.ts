@@ -25,10 +25,6 @@ const en = {
     title: 'No such place',
     message: 'Try another word, or add it as a new place.',
   },
-  editorsOnly: {
-    title: 'For city editors only',
-    message: 'Sign in with an editor’s account to manage places.',
-  },
   writes: {save: 'Save place “{{name}}”', delete: 'Delete place “{{name}}”'},
 };
 
@@ -58,10 +54,6 @@ const tr: typeof en = {
   noResults: {
     title: 'Böyle bir yer bulamadık',
     message: 'Başka bir kelime dene ya da yeni yer olarak ekle.',
-  },
-  editorsOnly: {
-    title: 'Yalnızca şehir editörleri için',
-    message: 'Yerleri yönetmek için bir editör hesabıyla giriş yap.',
   },
   writes: {save: 'Yeri kaydet: {{name}}', delete: 'Yeri sil: {{name}}'},
 };

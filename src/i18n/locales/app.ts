@@ -33,6 +33,10 @@ const en = {
     pendingWrites_other:
       'You’re offline. {{count}} changes are waiting to be sent.',
   },
+  requiredRoles: {
+    editor: 'This page is for the city’s editors.',
+    staff: 'This page is for the owners and staff of the business.',
+  },
   noAppForLink: 'No app on this phone can open that.',
   writes: {updateAccount: 'Update your account details'},
   photos: {
@@ -101,6 +105,10 @@ const tr: typeof en = {
       'Çevrimdışısın. {{count}} değişiklik gönderilmeyi bekliyor.',
     pendingWrites_other:
       'Çevrimdışısın. {{count}} değişiklik gönderilmeyi bekliyor.',
+  },
+  requiredRoles: {
+    editor: 'Bu sayfa şehir editörleri içindir.',
+    staff: 'Bu sayfa işletmenin sahipleri ve çalışanları içindir.',
   },
   noAppForLink: 'Telefonunda bunu açabilecek bir uygulama yok.',
   writes: {updateAccount: 'Hesap bilgilerini güncelle'},
