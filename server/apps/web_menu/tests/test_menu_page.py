@@ -47,8 +47,9 @@ def test_links_to_the_same_table_in_the_app(client, business):
     assert 'href="damga://t/DEM0CAFE"' in client.get("/t/DEM0CAFE").text
 
 
-def test_markup_in_a_name_stays_text(client, business):
-    MenuSizeFactory(item__business=business, item__name="<script>alert(1)</script>")
+@pytest.mark.parametrize("field_name", ["item__name", "item__description", "label"])
+def test_markup_stays_text(client, business, field_name):
+    MenuSizeFactory(item__business=business, **{field_name: "<script>alert(1)</script>"})
 
     html = client.get("/t/DEM0CAFE").text
 

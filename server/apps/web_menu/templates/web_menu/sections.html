@@ -10,7 +10,7 @@
   {% for section in sections %}
   <section id="section-{{ forloop.counter }}">
     <h2>{{ section.name }}</h2>
-    {% for item in section.items %}{% include "web_menu/item.html" %}{% endfor %}
+    {% for item_html in section.item_htmls %}{{ item_html }}{% endfor %}
   </section>
   {% empty %}
   <section class="card">
