@@ -14,7 +14,7 @@ MAX_SERVING_COUNT = 50
 
 
 class Menu(models.Model):
-    """Change tracking for one business's menu. Only `mark_menu_changed` writes it."""
+    """Change tracking for one business's menu. Only `services.changes` writes it."""
 
     business = models.OneToOneField(
         "businesses.Business", primary_key=True, on_delete=models.CASCADE, related_name="menu"

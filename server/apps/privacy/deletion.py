@@ -22,8 +22,23 @@ def list_solely_owned_businesses(user: User) -> list[Business]:
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Delete `user`. Stamps, vouchers and contest entries stay as statistics without a member."""
+    _leave_businesses(user)
+    delete_member_reviews(user=user)
+    end_all_sessions(user=user)
+    Invitation.objects.filter(email=user.email).delete()
+    SignInCode.objects.filter(email=user.email).delete()
+    OutgoingEmail.objects.filter(recipient=user.email).delete()
+    delete_unattached_uploads(Upload.objects.filter(owner=user))
+    user.delete()
+
+
+def _leave_businesses(user: User) -> None:
+    """Raise if a listed business would have no owner, and withdraw the ownerless applications."""
+    business_ids = user.memberships.order_by("business").values_list("business", flat=True)
+    if not business_ids:
+        return
     # The locks keep two owners of one business from both leaving at once.
-    for business_id in user.memberships.order_by("business").values_list("business", flat=True):
+    for business_id in business_ids:
         lock_business(business_id)
     if businesses := list_solely_owned_businesses(user):
         raise ApiError(
@@ -33,10 +48,3 @@ def delete_account(*, user: User) -> None:
             business_names=", ".join(business.name for business in businesses),
         )
     withdraw_solely_owned_applications(user=user)
-    delete_member_reviews(user=user)
-    end_all_sessions(user=user)
-    Invitation.objects.filter(email=user.email).delete()
-    SignInCode.objects.filter(email=user.email).delete()
-    OutgoingEmail.objects.filter(recipient=user.email).delete()
-    delete_unattached_uploads(Upload.objects.filter(owner=user))
-    user.delete()

@@ -75,8 +75,14 @@ class Review(VersionedModel):
             ),
         )
         indexes = (
-            models.Index(fields=("business", "-created_at", "id"), name="review_venue_order"),
-            models.Index(fields=("place", "-created_at", "id"), name="review_place_order"),
+            # With `status` and `stars`, a rating is computed from the index alone.
+            models.Index(
+                fields=("business", "-created_at", "id", "status", "stars"),
+                name="review_venue_order",
+            ),
+            models.Index(
+                fields=("place", "-created_at", "id", "status", "stars"), name="review_place_order"
+            ),
             models.Index(
                 fields=("queued_at", "id"),
                 condition=Q(queued_at__isnull=False),

@@ -1,5 +1,6 @@
 """The venue or place that a review is about."""
 
+from collections.abc import Collection
 from typing import Literal, cast
 
 from django.db.models import Avg, Count
@@ -10,10 +11,13 @@ from apps.businesses.selectors import get_listed_business, has_membership
 from apps.places.models import Place
 from apps.reviews.models import RATED_STATUSES, Review
 from apps.search_index.documents import DocumentType
-from apps.search_index.services import mark_document_changed
+from apps.search_index.services import mark_documents_changed
 
 ReviewTarget = Business | Place
 ReviewTargetType = Literal["venue", "place"]
+
+TARGET_MODELS: dict[ReviewTargetType, type[ReviewTarget]] = {"venue": Business, "place": Place}
+TARGET_COLUMNS: dict[ReviewTargetType, str] = {"venue": "business_id", "place": "place_id"}
 
 
 def get_public_target(target_type: str, target_id: str) -> ReviewTarget:
@@ -42,10 +46,24 @@ def lock_target(target: ReviewTarget) -> None:
     type(target).objects.select_for_update(no_key=True).values("id").get(id=target.id)
 
 
+def lock_targets(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
+    """`lock_target` for several targets. The fixed order prevents deadlocks."""
+    targets = TARGET_MODELS[target_type].objects.filter(id__in=target_ids).order_by("id")
+    list(targets.select_for_update(no_key=True).values("id"))
+
+
 def update_rating(target: ReviewTarget) -> None:
-    """Recompute the stored rating. The caller holds `lock_target`."""
-    rating = target.reviews.filter(status__in=RATED_STATUSES).aggregate(
-        rating_average=Avg("stars"), rating_count=Count("*")
-    )
-    type(target).objects.filter(id=target.id).update(**rating)
-    mark_document_changed(DocumentType(get_target_type(target)), target.id)
+    update_ratings(get_target_type(target), [target.id])
+
+
+def update_ratings(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
+    """Recompute the stored ratings. The caller holds the targets' locks."""
+    column = TARGET_COLUMNS[target_type]
+    reviews = Review.objects.filter(**{f"{column}__in": target_ids}, status__in=RATED_STATUSES)
+    rows = reviews.values_list(column).annotate(Avg("stars"), review_count=Count("*"))
+    ratings = {target_id: (average, count) for target_id, average, count in rows}
+    for target_id in target_ids:
+        average, count = ratings.get(target_id, (None, 0))
+        target = TARGET_MODELS[target_type].objects.filter(id=target_id)
+        target.update(rating_average=average, rating_count=count)
+    mark_documents_changed(DocumentType(target_type), target_ids)

@@ -1,9 +1,10 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from apps.common.bulk_writes import update_field_by_key
 from apps.common.text import get_sort_key
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
 from apps.search_index.models import IndexedDocument, IndexState
@@ -33,6 +34,19 @@ def index_documents(documents: Sequence[SearchDocument]) -> None:
     )
 
 
+@transaction.atomic(savepoint=False)
+def update_product_variants(variants_by_id: Mapping[str, Sequence[ProductVariant]]) -> None:
+    """Replace the variants of indexed products. Unknown and removed IDs are ignored."""
+    if variants_by_id:
+        update_field_by_key(
+            IndexedDocument.objects.filter(document_type=DocumentType.PRODUCT, is_removed=False),
+            "variants",
+            {key: _select_cheapest_variants(variants) for key, variants in variants_by_id.items()},
+            key_column="target_id",
+            revision=_advance_revision(),
+        )
+
+
 def remove_documents(document_type: DocumentType, ids: Collection[str]) -> None:
     """Remove the documents of `document_type` with `ids`. Unknown IDs are ignored."""
     if ids:
@@ -42,9 +56,9 @@ def remove_documents(document_type: DocumentType, ids: Collection[str]) -> None:
 
 
 @transaction.atomic(savepoint=False)
-def mark_document_changed(document_type: DocumentType, target_id: str) -> None:
-    """Make every process reload a target after a change to an unindexed field, such as a rating."""
-    IndexedDocument.objects.filter(document_type=document_type, target_id=target_id).update(
+def mark_documents_changed(document_type: DocumentType, ids: Collection[str]) -> None:
+    """Make every process reload `ids` after a change to an unindexed field, such as a rating."""
+    IndexedDocument.objects.filter(document_type=document_type, target_id__in=ids).update(
         revision=_advance_revision()
     )
 

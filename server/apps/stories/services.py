@@ -11,7 +11,7 @@ from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
 from apps.search_index.documents import DocumentType
-from apps.search_index.services import mark_document_changed
+from apps.search_index.services import mark_documents_changed
 from apps.stories.models import Story, StoryStatus
 from apps.uploads.models import Upload
 from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
@@ -82,7 +82,7 @@ def end_story(*, story: Story) -> Story:
 
 def mark_story_changed(story: Story) -> None:
     """Make every process reload the venue's stories, which are served from memory."""
-    mark_document_changed(DocumentType.VENUE, story.business_id)
+    mark_documents_changed(DocumentType.VENUE, [story.business_id])
 
 
 @transaction.atomic

@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from apps.businesses.services.listing import suspend_business
@@ -12,7 +14,9 @@ from apps.discovery.tests.factories import (
     create_product,
     create_venue,
 )
+from apps.menus.selectors.editor_menu import get_menu_revision
 from apps.menus.services.changes import mark_menu_changed
+from apps.menus.services.repricing import RepricingRule, apply_repricing
 from apps.menus.tests.factories import MenuItemFactory, MenuSizeFactory
 
 pytestmark = pytest.mark.django_db
@@ -83,6 +87,44 @@ def test_price_change_shows_in_the_next_search(guest_client, venue):
     mark_menu_changed(business_id=venue.id)
 
     assert get_values(search_products(guest_client), "price_kurus") == [15000]
+
+
+def reprice_section(business, section_id, percent):
+    rule = RepricingRule(
+        percent=Decimal(percent), step_kurus=100, section_ids=[section_id], include_combos=False
+    )
+    apply_repricing(business=business, rule=rule, menu_revision=get_menu_revision(business.id))
+
+
+def test_repricing_changes_the_prices_and_their_order(guest_client, venue):
+    create_product(business=venue, name="Çibörek", price_kurus=14000)
+    size = create_product(business=venue, name="Mini çibörek", price_kurus=10000)
+    search_products(guest_client)
+
+    reprice_section(venue, size.item.section_id, 50)
+
+    assert get_values(search_products(guest_client, order="price"), "price_kurus") == [14000, 15000]
+
+
+def test_repricing_does_not_rank_by_a_sold_out_size(guest_client, venue):
+    create_product(business=venue, name="Çibörek", price_kurus=14000)
+    item = create_product(business=venue, name="Mini çibörek", price_kurus=10000).item
+    MenuSizeFactory(item=item, label="Yarım", price_kurus=1000, sold_out=True)
+
+    reprice_section(venue, item.section_id, 50)
+
+    assert get_values(search_products(guest_client, order="price"), "price_kurus") == [14000, 15000]
+
+
+def test_repricing_does_not_list_a_hidden_product(guest_client, venue):
+    item = create_product(business=venue, name="Çibörek", price_kurus=14000).item
+    item.is_active = False
+    item.save()
+    mark_menu_changed(business_id=venue.id)
+
+    reprice_section(venue, item.section_id, 50)
+
+    assert search_products(guest_client) == []
 
 
 def test_products_sort_by_price(guest_client, venue):

@@ -1,6 +1,6 @@
 import secrets
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Mapping, Sequence
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from apps.menus.models import Menu, MenuItem, MenuSize
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
-from apps.search_index.services import index_documents, remove_documents
+from apps.search_index.services import index_documents, remove_documents, update_product_variants
 
 
 @transaction.atomic(savepoint=False)
@@ -20,11 +20,32 @@ def mark_menu_changed(
     `item_ids` limits indexing to those items, which may have been deleted. By default every
     existing item is indexed again.
     """
+    _advance_menu_revision(business_id, prices_changed=prices_changed)
+    _index_items(business_id, item_ids)
+
+
+@transaction.atomic(savepoint=False)
+def mark_menu_repriced(
+    *, business_id: str, variants_by_item: Mapping[str, Sequence[ProductVariant]]
+) -> None:
+    """A cheaper `mark_menu_changed` for a write that changed only prices.
+
+    `variants_by_item` has every size that is not sold out of each repriced item.
+    """
+    _advance_menu_revision(business_id, prices_changed=True)
+    update_product_variants(variants_by_item)
+
+
+def _advance_menu_revision(business_id: str, *, prices_changed: bool) -> None:
     values: dict[str, object] = {"revision": secrets.token_hex(8)}
     if prices_changed:
         values["prices_updated_at"] = timezone.now()
-    Menu.objects.update_or_create(business_id=business_id, defaults=values)
-    _index_items(business_id, item_ids)
+    Menu.objects.bulk_create(
+        [Menu(business_id=business_id, **values)],
+        update_conflicts=True,
+        unique_fields=["business"],
+        update_fields=list(values),
+    )
 
 
 def _index_items(business_id: str, item_ids: Collection[str] | None) -> None:

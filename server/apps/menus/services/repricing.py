@@ -1,7 +1,8 @@
-from collections.abc import Collection, Iterable, Mapping
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import TypeVar
+from typing import NamedTuple
 
 from django.db import transaction
 from django.db.models import F
@@ -9,16 +10,32 @@ from django.utils import timezone
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.bulk_writes import upsert_instances
+from apps.common.bulk_writes import update_field_by_key
 from apps.common.errors import ApiError
 from apps.menus.models import Combo, MenuItem, MenuSize, Repricing
 from apps.menus.pricing import calculate_new_price
 from apps.menus.schemas import PriceChange, RepricingPreview, RepricingUndoResult
-from apps.menus.selectors.content import build_full_menu_content, index_sizes
+from apps.menus.selectors.content import DISPLAY_ORDER
 from apps.menus.selectors.editor_menu import find_undoable_repricing, get_menu_revision
-from apps.menus.services.changes import mark_menu_changed
+from apps.menus.services.changes import mark_menu_repriced
+from apps.search_index.documents import ProductVariant
 
-Priced = TypeVar("Priced", MenuSize, Combo)
+SIZE_ORDER = [
+    f"{path}{name}" for path in ("item__section__", "item__", "") for name in DISPLAY_ORDER
+]
+
+
+class PricedEntry(NamedTuple):
+    """A size of the item `item_id`, or a combo."""
+
+    id: str
+    name: str
+    price_kurus: int
+    size_label: str = ""
+    item_id: str | None = None
+    section_id: str | None = None
+    allergens: list[str] | None = None
+    sold_out: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -32,55 +49,23 @@ class RepricingRule:
 def preview_repricing(*, business: Business, rule: RepricingRule) -> RepricingPreview:
     # Read before the prices, so that an edit in between invalidates the preview.
     menu_revision = get_menu_revision(business.id)
-    content = build_full_menu_content(business.id)
-    sections = [section for section in content["sections"] if section["id"] in rule.section_ids]
-    prices = [
-        (size["id"], False, item["name"], size["label"], size["price_kurus"])
-        for item, size in index_sizes(sections).values()
-    ]
-    if rule.include_combos:
-        prices += [
-            (combo["id"], True, combo["name"], "", combo["price_kurus"])
-            for combo in content["combos"]
-        ]
-    changes = [
-        PriceChange(
-            id=target_id,
-            is_combo=is_combo,
-            name=name,
-            size_label=size_label,
-            old_price_kurus=price_kurus,
-            new_price_kurus=calculate_new_price(price_kurus, rule.percent, rule.step_kurus),
-        )
-        for target_id, is_combo, name, size_label, price_kurus in prices
-    ]
-    return {
-        "menu_revision": menu_revision,
-        "changes": [
-            change for change in changes if change["new_price_kurus"] != change["old_price_kurus"]
-        ],
-    }
+    changes = _calculate_changes(_list_priced_entries(business), rule)
+    return {"menu_revision": menu_revision, "changes": changes}
 
 
 @transaction.atomic
 def apply_repricing(*, business: Business, rule: RepricingRule, menu_revision: str) -> Repricing:
     """Apply exactly the changes that the preview with `menu_revision` listed."""
     lock_business(business.id)
-    preview = preview_repricing(business=business, rule=rule)
-    if preview["menu_revision"] != menu_revision:
+    if get_menu_revision(business.id) != menu_revision:
         raise ApiError(
             409, "repricing_outdated", f"The menu changed after menu_revision={menu_revision!r}."
         )
-    changes = preview["changes"]
+    entries = _list_priced_entries(business)
+    changes = _calculate_changes(entries, rule)
     if not changes:
         raise ApiError(400, "repricing_empty", f"percent={rule.percent} changes no price.")
-    _replace_prices(
-        business,
-        {
-            change["id"]: (change["old_price_kurus"], change["new_price_kurus"])
-            for change in changes
-        },
-    )
+    _save_prices(business, entries, {change["id"]: change["new_price_kurus"] for change in changes})
     return Repricing.objects.create(business=business, percent=float(rule.percent), changes=changes)
 
 
@@ -95,43 +80,72 @@ def undo_repricing(*, business: Business, repricing_id: str) -> RepricingUndoRes
             "repricing_not_undoable",
             f"repricing_id={repricing_id!r} is not the latest repricing or is already undone.",
         )
-    changes: list[PriceChange] = repricing.changes
-    restored_count = _replace_prices(
-        business,
-        {
-            change["id"]: (change["new_price_kurus"], change["old_price_kurus"])
-            for change in changes
-        },
-    )
+    changes: dict[str, PriceChange] = {change["id"]: change for change in repricing.changes}
+    entries = _list_priced_entries(business)
+    old_prices = {
+        entry.id: changes[entry.id]["old_price_kurus"]
+        for entry in entries
+        if entry.id in changes and entry.price_kurus == changes[entry.id]["new_price_kurus"]
+    }
+    if old_prices:
+        _save_prices(business, entries, old_prices)
     repricing.undone_at = timezone.now()
     repricing.save(update_fields=["undone_at"])
-    return {"restored_count": restored_count, "skipped_count": len(changes) - restored_count}
+    return {"restored_count": len(old_prices), "skipped_count": len(changes) - len(old_prices)}
 
 
-def _replace_prices(business: Business, transitions: Mapping[str, tuple[int, int]]) -> int:
-    """Apply each `(expected, replacement)` whose size or combo still has the expected price.
+def _list_priced_entries(business: Business) -> list[PricedEntry]:
+    """Return the sizes, then the combos, in the menu's order."""
+    sizes = (
+        MenuSize.objects.filter(item__business=business)
+        .order_by(*SIZE_ORDER)
+        .values_list(
+            "id",
+            "item__name",
+            "price_kurus",
+            "label",
+            "item_id",
+            "item__section_id",
+            "allergens",
+            "sold_out",
+        )
+    )
+    combos = business.combos.order_by("created_at").values_list("id", "name", "price_kurus")
+    return [PricedEntry(*row) for row in sizes] + [PricedEntry(*row) for row in combos]
 
-    Versions advance, so that a queued edit based on the previous price conflicts.
-    """
-    sizes = _assign_prices(MenuSize.objects.filter(item__business=business), transitions)
-    combos = _assign_prices(business.combos.all(), transitions)
-    upsert_instances(MenuSize, sizes, ["price_kurus"])
-    upsert_instances(Combo, combos, ["price_kurus"])
 
-    item_ids = {size.item_id for size in sizes}
-    MenuItem.objects.filter(id__in=item_ids).update(version=F("version") + 1)
-    Combo.objects.filter(id__in=[combo.id for combo in combos]).update(version=F("version") + 1)
-    changed_count = len(sizes) + len(combos)
-    mark_menu_changed(business_id=business.id, prices_changed=changed_count > 0, item_ids=item_ids)
-    return changed_count
+def _calculate_changes(entries: Sequence[PricedEntry], rule: RepricingRule) -> list[PriceChange]:
+    changes = (
+        PriceChange(
+            id=entry.id,
+            is_combo=entry.item_id is None,
+            name=entry.name,
+            size_label=entry.size_label,
+            old_price_kurus=entry.price_kurus,
+            new_price_kurus=calculate_new_price(entry.price_kurus, rule.percent, rule.step_kurus),
+        )
+        for entry in entries
+        if (entry.section_id in rule.section_ids if entry.item_id else rule.include_combos)
+    )
+    return [change for change in changes if change["new_price_kurus"] != change["old_price_kurus"]]
 
 
-def _assign_prices(
-    rows: Iterable[Priced], transitions: Mapping[str, tuple[int, int]]
-) -> list[Priced]:
-    changed_rows = []
-    for row in rows:
-        if row.id in transitions and row.price_kurus == transitions[row.id][0]:
-            row.price_kurus = transitions[row.id][1]
-            changed_rows.append(row)
-    return changed_rows
+def _save_prices(
+    business: Business, entries: Sequence[PricedEntry], prices_by_id: Mapping[str, int]
+) -> None:
+    """`entries` is the whole menu. Versions advance, so that a queued edit conflicts."""
+    changed_entries = [entry for entry in entries if entry.id in prices_by_id]
+    size_prices = {entry.id: prices_by_id[entry.id] for entry in changed_entries if entry.item_id}
+    combo_prices = {key: price for key, price in prices_by_id.items() if key not in size_prices}
+    item_ids = {entry.item_id for entry in changed_entries if entry.item_id}
+    next_version = F("version") + 1
+    update_field_by_key(MenuSize.objects.all(), "price_kurus", size_prices)
+    update_field_by_key(Combo.objects.all(), "price_kurus", combo_prices, version=next_version)
+    MenuItem.objects.filter(id__in=item_ids).update(version=next_version)
+
+    variants_by_item: defaultdict[str, list[ProductVariant]] = defaultdict(list)
+    for entry in entries:
+        if entry.item_id in item_ids and not entry.sold_out:
+            price_kurus = size_prices.get(entry.id, entry.price_kurus)
+            variants_by_item[entry.item_id].append(ProductVariant(price_kurus, entry.allergens))
+    mark_menu_repriced(business_id=business.id, variants_by_item=variants_by_item)

@@ -63,6 +63,23 @@ def test_repricing_changes_the_chosen_section_and_combos(apply_rule, scan_menu, 
     assert list_prices(scan_menu()) == [4500, 6500, 9000, 14000]
 
 
+def test_repricing_writes_every_batch(apply_rule, scan_menu, monkeypatch):
+    monkeypatch.setattr("apps.common.bulk_writes.MAX_CASE_BRANCH_COUNT", 1)
+
+    apply_rule()
+
+    assert list_prices(scan_menu()) == [4500, 6500]
+
+
+def test_undo_restores_a_combos_price(apply_rule, staff_client, editor_url, scan_menu, large):
+    create_combo_of(large, price_kurus=12000)
+    repricing = apply_rule()
+
+    staff_client.post(f"{editor_url}/repricings/{repricing['id']}/undo")
+
+    assert list_prices(scan_menu()) == [4000, 5500, 12000]
+
+
 def test_outdated_preview_is_refused(staff_client, editor_url, rule, business):
     preview = staff_client.post(f"{editor_url}/repricing-preview", rule).json()
     MenuSizeFactory(item__business=business)

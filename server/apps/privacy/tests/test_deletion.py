@@ -2,6 +2,7 @@ from apps.accounts.models import User
 from apps.accounts.tests.factories import UserFactory
 from apps.businesses.models import Business, BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
+from apps.discovery.tests.factories import create_venue
 from apps.loyalty.models import StampCard
 from apps.loyalty.tests.factories import StampCardFactory
 from apps.reviews.services.authoring import save_review
@@ -30,6 +31,28 @@ def test_rating_is_recomputed(member, member_client):
 
     business.refresh_from_db()
     assert (business.rating_average, business.rating_count) == (5, 1)
+
+
+def test_review_photo_is_deleted(member, member_client):
+    photo_ids = [UploadFactory(owner=member).id]
+    save_review(user=member, target=BusinessFactory(), stars=4, text="", photo_ids=photo_ids)
+
+    delete_account(member_client)
+
+    assert not Upload.objects.exists()
+
+
+def test_each_reviewed_venue_is_listed_with_its_new_rating(member, member_client, guest_client):
+    shared_venue, other_venue = create_venue(name="A"), create_venue(name="B")
+    for venue in (shared_venue, other_venue):
+        save_review(user=member, target=venue, stars=1, text="", photo_ids=[])
+    save_review(user=UserFactory(), target=shared_venue, stars=5, text="", photo_ids=[])
+    guest_client.get("/api/v1/venues")
+
+    delete_account(member_client)
+
+    targets = guest_client.get("/api/v1/venues").json()["results"]
+    assert [target["summary"]["rating_average"] for target in targets] == [5, None]
 
 
 def test_stamp_card_stays_without_its_member(member, member_client):

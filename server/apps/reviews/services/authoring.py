@@ -17,11 +17,13 @@ from apps.reviews.models import (
 )
 from apps.reviews.notifications import notify_new_review
 from apps.reviews.targets import (
+    TARGET_COLUMNS,
     ReviewTarget,
-    get_review_target,
     is_team_member,
     lock_target,
+    lock_targets,
     update_rating,
+    update_ratings,
 )
 from apps.uploads.models import Upload
 from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
@@ -81,18 +83,23 @@ def delete_review(*, user: User, target: ReviewTarget) -> None:
     update_rating(target)
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def delete_member_reviews(*, user: User) -> None:
-    """Delete every review by `user` and recompute the ratings. Call it before deleting `user`."""
-    reviews = list(user.reviews.select_related("business", "place").order_by("business", "place"))
-    targets = [get_review_target(review) for review in reviews]
-    for target in targets:
-        lock_target(target)
-    for review in reviews:
-        _replace_photos(review, [])
-        review.delete()
-    for target in targets:
-        update_rating(target)
+    """Delete every review by `user` and recompute the ratings. Call it before deleting `user`.
+
+    The reviews' photos stay as unattached uploads of `user`.
+    """
+    rows = list(user.reviews.values(*TARGET_COLUMNS.values()))
+    ids_by_type = {
+        target_type: target_ids
+        for target_type, column in TARGET_COLUMNS.items()
+        if (target_ids := [row[column] for row in rows if row[column]])
+    }
+    for target_type, target_ids in ids_by_type.items():
+        lock_targets(target_type, target_ids)
+    user.reviews.all().delete()
+    for target_type, target_ids in ids_by_type.items():
+        update_ratings(target_type, target_ids)
 
 
 def _apply_edit(review: Review, *, stars: int, text: str) -> None:
