@@ -1,7 +1,9 @@
 """Cursor pagination: a page costs the same at any depth and is stable while rows are added."""
 
-from collections.abc import Callable, Sequence
+from bisect import bisect_right
+from collections.abc import Callable, Iterable, Sequence
 from datetime import date
+from operator import attrgetter
 from typing import Any, Generic, TypedDict, TypeVar
 
 from django.core import signing
@@ -37,16 +39,47 @@ def paginate(
     `ordering` names non-null fields of each row (a model or a `values()` dict) and ends with a
     unique one, such as `("-created_at", "id")`.
     """
-    salt = f"cursor:{queryset.model._meta.label}:{','.join(ordering)}"
+    salt = _build_salt(queryset.model._meta.label, ordering)
     if cursor:
         queryset = queryset.filter(_build_after_filter(ordering, _decode_cursor(cursor, salt)))
     rows = list(queryset.order_by(*ordering)[: page_size + 1])
-    next_cursor = None
-    if len(rows) > page_size:
-        rows.pop()
-        values = [_get_cursor_value(rows[-1], field.lstrip("-")) for field in ordering]
-        next_cursor = signing.Signer(salt=salt).sign_object(values)
-    return {"results": build_results(rows), "next_cursor": next_cursor}
+    return {
+        "results": build_results(rows[:page_size]),
+        "next_cursor": _encode_next_cursor(rows, page_size, ordering, salt),
+    }
+
+
+def paginate_in_memory(
+    objects: Iterable[Any],
+    *,
+    list_name: str,
+    ordering: tuple[str, str],
+    cursor: str | None,
+    build_results: Callable[[list[Any]], list[Item]],
+) -> Page[Item]:
+    """`paginate` for loaded `objects`. `ordering` names two string attributes, both ascending."""
+    salt = _build_salt(list_name, ordering)
+    get_key = attrgetter(*ordering)
+    rows = sorted(objects, key=get_key)
+    if cursor:
+        rows = rows[bisect_right(rows, tuple(_decode_cursor(cursor, salt)), key=get_key) :]
+    return {
+        "results": build_results(rows[:PAGE_SIZE]),
+        "next_cursor": _encode_next_cursor(rows, PAGE_SIZE, ordering, salt),
+    }
+
+
+def _build_salt(list_name: str, ordering: Sequence[str]) -> str:
+    return f"cursor:{list_name}:{','.join(ordering)}"
+
+
+def _encode_next_cursor(
+    rows: Sequence[Any], page_size: int, ordering: Sequence[str], salt: str
+) -> str | None:
+    if len(rows) <= page_size:
+        return None
+    values = [_get_cursor_value(rows[page_size - 1], field.lstrip("-")) for field in ordering]
+    return signing.Signer(salt=salt).sign_object(values)
 
 
 def _decode_cursor(cursor: str, salt: str) -> list[Any]:

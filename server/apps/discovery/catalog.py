@@ -20,6 +20,7 @@ from apps.common.opening_hours import is_open_at
 from apps.discovery import listings
 from apps.discovery.geometry import Point
 from apps.discovery.listings import Listing, Location
+from apps.discovery.spatial_index import SpatialIndex
 from apps.search_index.documents import DocumentType
 from apps.search_index.revisions import (
     EMPTY_REVISION,
@@ -54,9 +55,9 @@ class Catalog:
         return sorted(locations, key=attrgetter("sort_key", "id"))
 
     @cached_property
-    def points(self) -> list[Point]:
-        """The position of each element of `locations`."""
-        return [location.point for location in self.locations]
+    def spatial_index(self) -> SpatialIndex:
+        """Finds indexes into `locations`."""
+        return _build_spatial_index(tuple(location.point for location in self.locations))
 
     @cached_property
     def listings_by_type(self) -> dict[str, Mapping[str, Listing]]:
@@ -169,6 +170,12 @@ def _reload_story_groups(
 
 def _index_by_id(loaded_listings: Iterable[ListingType]) -> dict[str, ListingType]:
     return {listing.id: listing for listing in loaded_listings}
+
+
+@lru_cache(maxsize=1)
+def _build_spatial_index(points: tuple[Point, ...]) -> SpatialIndex:
+    """Cached, because most changes to the catalog move nothing."""
+    return SpatialIndex(points)
 
 
 @lru_cache(maxsize=1)

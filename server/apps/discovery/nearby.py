@@ -1,14 +1,15 @@
 """Venues and places around a position."""
 
-import math
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from itertools import repeat
+from itertools import islice
 
 from django.conf import settings
 from django.http import Http404
 
 from apps.discovery.catalog import Catalog, get_catalog
-from apps.discovery.geometry import convert_to_chord_length, convert_to_point
+from apps.discovery.geometry import Point, convert_to_chord_length, convert_to_point
+from apps.discovery.listings import Location
 from apps.discovery.schemas import LocationTarget, MapPins, NearbyPage
 
 PAGE_SIZE = 50
@@ -24,25 +25,33 @@ class NearbyFilters:
     lng: float | None = None
     category: str | None = None
 
+    @property
+    def origin(self) -> Point:
+        if self.lat is None or self.lng is None:
+            return convert_to_point(settings.CITY_LAT, settings.CITY_LNG)
+        return convert_to_point(self.lat, self.lng)
+
 
 def list_nearby(filters: NearbyFilters, *, offset: int) -> NearbyPage:
     """Order by distance, or by name when `filters` has no position."""
     catalog = get_catalog()
-    distances = _measure_distances(catalog, filters)
-    indexes = _filter_indexes(catalog, filters, distances)
-    if filters.lat is not None:
-        indexes.sort(key=distances.__getitem__)
+    max_distance = convert_to_chord_length(filters.radius_km)
+    indexes: Iterable[int]
+    if filters.lat is None:
+        indexes = sorted(catalog.spatial_index.list_within(filters.origin, max_distance))
+    else:
+        indexes = catalog.spatial_index.iterate_nearest(filters.origin, max_distance)
+    locations = _filter_locations(catalog, filters, indexes)
     end_index = offset + PAGE_SIZE
-    return {
-        "results": [catalog.locations[index].build_target() for index in indexes[offset:end_index]],
-        "next_cursor": str(end_index) if end_index < len(indexes) else None,
-    }
+    results = [location.build_target() for location in islice(locations, offset, end_index)]
+    return {"results": results, "next_cursor": str(end_index) if next(locations, None) else None}
 
 
 def list_map_pins(filters: NearbyFilters) -> MapPins:
     catalog = get_catalog()
-    indexes = _filter_indexes(catalog, filters, _measure_distances(catalog, filters))
-    return {"results": [catalog.locations[index].pin for index in indexes]}
+    max_distance = convert_to_chord_length(filters.radius_km)
+    indexes = catalog.spatial_index.list_within(filters.origin, max_distance)
+    return {"results": [location.pin for location in _filter_locations(catalog, filters, indexes)]}
 
 
 def get_pin_target(pin_id: str) -> LocationTarget:
@@ -54,22 +63,13 @@ def get_pin_target(pin_id: str) -> LocationTarget:
     return target
 
 
-def _measure_distances(catalog: Catalog, filters: NearbyFilters) -> list[float]:
-    """Return the chord length from the origin to each element of `catalog.locations`."""
-    if filters.lat is None or filters.lng is None:
-        origin = convert_to_point(settings.CITY_LAT, settings.CITY_LNG)
-    else:
-        origin = convert_to_point(filters.lat, filters.lng)
-    return list(map(math.dist, catalog.points, repeat(origin)))
-
-
-def _filter_indexes(catalog: Catalog, filters: NearbyFilters, distances: list[float]) -> list[int]:
-    max_distance = convert_to_chord_length(filters.radius_km)
-    locations = catalog.locations
-    indexes = [index for index, distance in enumerate(distances) if distance <= max_distance]
+def _filter_locations(
+    catalog: Catalog, filters: NearbyFilters, indexes: Iterable[int]
+) -> Iterator[Location]:
+    locations: Iterator[Location] = map(catalog.locations.__getitem__, indexes)
     if filters.category:
-        indexes = [index for index in indexes if locations[index].category == filters.category]
+        locations = (location for location in locations if location.category == filters.category)
     if filters.open_now:
         open_ids = catalog.get_open_ids()
-        indexes = [index for index in indexes if locations[index].id in open_ids]
-    return indexes
+        locations = (location for location in locations if location.id in open_ids)
+    return locations

@@ -67,7 +67,7 @@ def _build_request(
         order=filters.order,
         origin=filters.origin,
         excluded_allergens=filters.excluded_allergens,
-        business_filter=catalog.get_open_ids().__contains__ if filters.open_now else None,
+        business_ids=catalog.get_open_ids() if filters.open_now else None,
     )
 
 

@@ -5,12 +5,14 @@ from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 
 from apps.accounts.api import PublicView
+from apps.common.pagination import Page, get_cursor
 from apps.common.requests import get_installation_id, validate_body, validate_query
 from apps.common.responses import Ok
 from apps.discovery.catalog import get_catalog
 from apps.discovery.event_days import get_event_days
 from apps.discovery.feed import build_feed
 from apps.discovery.nearby import NearbyFilters, get_pin_target, list_map_pins, list_nearby
+from apps.discovery.places import list_places
 from apps.discovery.schemas import (
     Feed,
     LocationTarget,
@@ -29,6 +31,8 @@ from apps.discovery.serializers import (
 )
 from apps.events.schemas import EventDays
 from apps.events.serializers import EventRangeSerializer
+from apps.places.schemas import PlaceSummary
+from apps.places.serializers import PlaceQuerySerializer
 from apps.stories.schemas import StoryGroups
 from apps.stories.selectors import build_story_ring
 from apps.stories.serializers import StoryQuerySerializer
@@ -65,6 +69,13 @@ class EventDaysView(PublicView):
         """The dates to mark on the calendar."""
         days = get_event_days(**validate_query(request, EventRangeSerializer))
         return Ok({"days": days})
+
+
+class PlaceListView(PublicView):
+    @extend_schema(parameters=[PlaceQuerySerializer])
+    def get(self, request: Request) -> Ok[Page[PlaceSummary]]:
+        query = validate_query(request, PlaceQuerySerializer)
+        return Ok(list_places(cursor=get_cursor(request), **query))
 
 
 class NearbyView(PublicView):

@@ -2,32 +2,16 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
 from apps.accounts.api import AdminView, PublicView
-from apps.common.pagination import Page, get_cursor, paginate
-from apps.common.requests import validate_body, validate_query
+from apps.common.requests import validate_body
 from apps.common.responses import Created, NoContent, Ok
 from apps.places.models import Place
-from apps.places.schemas import PlaceDetail, PlaceSummary
-from apps.places.selectors import SUMMARY_COLUMNS, build_place_detail, build_place_summary
+from apps.places.schemas import PlaceDetail
+from apps.places.selectors import build_place_detail
 from apps.places.serializers import (
     PlaceCreateSerializer,
-    PlaceQuerySerializer,
     PlaceUpdateSerializer,
 )
 from apps.places.services import create_place, delete_place, update_place
-
-
-class PlaceListView(PublicView):
-    @extend_schema(parameters=[PlaceQuerySerializer])
-    def get(self, request: Request) -> Ok[Page[PlaceSummary]]:
-        places = Place.objects.filter(**validate_query(request, PlaceQuerySerializer))
-        return Ok(
-            paginate(
-                places.values(*SUMMARY_COLUMNS),
-                ordering=("sort_key", "id"),
-                cursor=get_cursor(request),
-                build_results=lambda rows: [build_place_summary(row) for row in rows],
-            )
-        )
 
 
 class PlaceView(PublicView):

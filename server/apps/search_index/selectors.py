@@ -4,7 +4,7 @@ import heapq
 import math
 import threading
 import time
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain, islice
 from typing import Literal
@@ -32,6 +32,7 @@ class SearchRequest:
 
     `order="distance"` needs `origin` as (lat, lng) and returns only documents that have a
     business. `excluded_allergens` also excludes variants whose allergens are undeclared.
+    `business_ids`, unless None, limits the documents to those of these businesses.
     """
 
     types: Sequence[DocumentType]
@@ -40,7 +41,7 @@ class SearchRequest:
     order: Literal["relevance", "price", "distance"] = "relevance"
     origin: tuple[float, float] | None = None
     excluded_allergens: frozenset[str] = frozenset()
-    business_filter: Callable[[str], bool] | None = None
+    business_ids: frozenset[str] | None = None
 
 
 @dataclass(frozen=True)
@@ -119,10 +120,27 @@ def _iterate_by_rank(
         key=lambda lists: sum(map(len, chain(*lists))),
     )
     if request.order == "price":
-        candidates: Iterable[Entry] = heapq.merge(*title_lists, *keyword_lists)
+        candidates = _merge_posting_lists(title_lists + keyword_lists, request.business_ids)
     else:
-        candidates = chain(heapq.merge(*title_lists), heapq.merge(*keyword_lists))
+        candidates = chain(
+            _merge_posting_lists(title_lists, request.business_ids),
+            _merge_posting_lists(keyword_lists, request.business_ids),
+        )
     return _filter_entries(index, _match_terms(candidates, terms), request)
+
+
+def _merge_posting_lists(
+    posting_lists: list[list[Entry]], business_ids: frozenset[str] | None
+) -> Iterable[Entry]:
+    if business_ids is None:
+        return heapq.merge(*posting_lists)
+    # Filtered before the merge: early or late in the day, most businesses are closed.
+    return heapq.merge(
+        *(
+            (entry for entry in entries if entry.business_id in business_ids)
+            for entries in posting_lists
+        )
+    )
 
 
 def _get_posting_lists(fields: list[PostingLists], term: Term) -> list[list[Entry]]:
@@ -142,14 +160,15 @@ def _iterate_by_distance(
         for name in request.types
         for postings in (index.title_postings, index.keyword_postings)
     ]
-    business_ids = set(index.venue_positions).intersection(
-        *(_get_business_ids(fields, term) for term in terms)
-    )
+    business_ids = request.business_ids
+    for term in terms:
+        business_ids = _find_business_ids(fields, term, among=business_ids)
     origin_lat, origin_lng = origin
     lng_scale = math.cos(math.radians(origin_lat))
     distances = [
         (math.hypot(lat - origin_lat, (lng - origin_lng) * lng_scale), business_id)
-        for business_id in business_ids
+        for business_id in business_ids or ()
+        if business_id in index.venue_positions
         for lat, lng in (index.venue_positions[business_id],)
     ]
     heapq.heapify(distances)
@@ -160,15 +179,17 @@ def _iterate_by_distance(
         yield from _filter_entries(index, entries, request)
 
 
-def _get_business_ids(fields: list[PostingLists], term: Term) -> set[str]:
-    return set().union(
-        *(
-            field.get_business_ids(word)
-            for field in fields
-            for word in term
-            if word in field.entries_by_word
-        )
+def _find_business_ids(
+    fields: list[PostingLists], term: Term, *, among: frozenset[str] | None
+) -> frozenset[str]:
+    """Return the businesses with a document that matches `term`. `among` can limit them."""
+    id_sets = (
+        field.get_business_ids(word)
+        for field in fields
+        for word in term
+        if word in field.entries_by_word
     )
+    return frozenset().union(*(ids if among is None else ids & among for ids in id_sets))
 
 
 def _match_terms(entries: Iterable[Entry], terms: list[Term]) -> Iterator[Entry]:
@@ -193,8 +214,6 @@ def _filter_entries(
         if entry.business_id and entry.business_id not in index.venue_positions:
             continue
         if excluded_allergens and (entry.allergens is None or entry.allergens & excluded_allergens):
-            continue
-        if request.business_filter and not request.business_filter(entry.business_id):
             continue
         seen_ids.add(entry.target_id)
         yield entry

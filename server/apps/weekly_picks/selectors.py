@@ -1,6 +1,6 @@
 from collections.abc import Collection, Iterable
 from datetime import date, timedelta
-from heapq import nsmallest
+from itertools import islice
 
 from django.db.models import QuerySet
 from django.utils import timezone
@@ -9,10 +9,9 @@ from apps.accounts.models import User
 from apps.common.city_time import get_city_today
 from apps.common.interests import Interest
 from apps.discovery.catalog import Catalog, get_catalog
-from apps.discovery.deck import is_top_rated
 from apps.discovery.listings import Listing
-from apps.discovery.sections import get_daily_sections
 from apps.guides.targets import resolve_targets
+from apps.weekly_picks.candidates import get_candidate_pools, get_listing_interests
 from apps.weekly_picks.models import PinList
 from apps.weekly_picks.schemas import ManagedPinList, PinSchedule, WeeklyPick, WeeklyPicks
 
@@ -58,22 +57,17 @@ def choose_listings(
     pinned_ids = {listing.id for listing in pinned}
 
     def choose_best(listings: Iterable[Listing]) -> list[Listing]:
-        # The sort is stable, so equal matches keep their order: soonest or best rated first.
-        return nsmallest(
-            PICK_COUNT_PER_TYPE,
-            (row for row in listings if now < row.ends_at and row.id not in pinned_ids),
-            key=lambda row: not _list_matching_interests(catalog, row, interests),
-        )
+        candidates = (row for row in listings if now < row.ends_at and row.id not in pinned_ids)
+        return list(islice(candidates, PICK_COUNT_PER_TYPE))
 
-    sections = get_daily_sections(catalog, get_city_today())
-    top_venues = sorted(
-        filter(is_top_rated, catalog.venues.values()),
-        key=lambda venue: (-venue.rating_average, -venue.rating_count, venue.id),
+    events, campaigns, venues = (
+        pool.iterate_matches_first(interests)
+        for pool in get_candidate_pools(catalog, get_city_today())
     )
     return pinned, [
-        *choose_best(sections.week_events),
-        *choose_best(campaign for campaign in sections.campaigns if campaign.starts_at <= now),
-        *choose_best(top_venues),
+        *choose_best(events),
+        *choose_best(campaign for campaign in campaigns if campaign.starts_at <= now),
+        *choose_best(venues),
     ]
 
 
@@ -123,7 +117,5 @@ def _build_pick(
 def _list_matching_interests(
     catalog: Catalog, listing: Listing, interests: Collection[str]
 ) -> list[Interest]:
-    """A campaign has no interests of its own and takes those of its venue."""
-    venue = catalog.venues.get(listing.business_id or "")
-    listing_interests = listing.interests or (venue.interests if venue else ())
+    listing_interests = get_listing_interests(catalog, listing)
     return [interest for interest in listing_interests if interest in interests]

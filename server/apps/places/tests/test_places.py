@@ -1,4 +1,6 @@
 from apps.audit.models import Decision
+from apps.common.pagination import PAGE_SIZE
+from apps.discovery.tests.factories import create_place
 from apps.places.tests.factories import PlaceFactory, build_place_body
 from apps.uploads.tests.factories import UploadFactory
 from tests.search import search_ids
@@ -21,6 +23,30 @@ def test_list_filters_by_kind(guest_client):
     PlaceFactory(name="OMM", kind="museum")
 
     assert list_place_names(guest_client, kind="museum") == ["OMM"]
+
+
+def test_next_page_is_unaffected_by_a_place_added_before_it(guest_client):
+    for index in range(PAGE_SIZE + 1):
+        PlaceFactory(name=f"Park {index:02}")
+    cursor = guest_client.get("/api/v1/places").json()["next_cursor"]
+
+    PlaceFactory(name="Adalar")
+
+    assert list_place_names(guest_client, cursor=cursor) == [f"Park {PAGE_SIZE}"]
+
+
+def test_list_refuses_a_cursor_that_it_did_not_issue(guest_client):
+    assert guest_client.get("/api/v1/places", {"cursor": "30"}).json()["code"] == "invalid_cursor"
+
+
+def test_list_shows_an_edit_at_once(editor_client):
+    place_id = editor_client.post("/api/v1/admin/places", build_place_body()).json()["id"]
+    list_place_names(editor_client)
+
+    body = build_place_body(base_version=1, name="Kentpark")
+    editor_client.put(f"/api/v1/admin/places/{place_id}", body)
+
+    assert list_place_names(editor_client) == ["Kentpark"]
 
 
 def test_edit_reorders_the_gallery_and_its_cover(editor, editor_client):
@@ -57,8 +83,10 @@ def test_deleted_place_is_not_searchable(editor_client):
     assert search_ids("sazova", "place") == []
 
 
-def test_list_costs_one_query(guest_client, django_assert_num_queries):
-    PlaceFactory.create_batch(5)
+def test_repeated_list_costs_one_query(guest_client, django_assert_num_queries):
+    for _ in range(5):
+        create_place()
+    list_place_names(guest_client)
 
     with django_assert_num_queries(1):
         list_place_names(guest_client)

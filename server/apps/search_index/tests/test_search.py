@@ -165,10 +165,20 @@ def test_distance_order_puts_the_nearest_venue_first():
     assert ids == ["near", "far"]
 
 
-def test_business_filter_drops_products():
-    index_documents([build_venue("Lale"), build_product("soup", (100, []))])
+@pytest.mark.parametrize("order", ["relevance", "price", "distance"])
+@pytest.mark.parametrize(("business_ids", "expected_ids"), [([], []), (["Gül"], ["second"])])
+def test_business_ids_limit_the_products(order, business_ids, expected_ids):
+    index_documents(
+        [
+            build_venue("Lale"),
+            build_venue("Gül"),
+            build_product("first", (100, []), business_id="Lale"),
+            build_product("second", (200, []), business_id="Gül"),
+        ]
+    )
+    options = {"order": order, "origin": (39.77, 30.52), "business_ids": frozenset(business_ids)}
 
-    assert search_ids("corba", DocumentType.PRODUCT, business_filter=lambda _: False) == []
+    assert search_ids("corba", DocumentType.PRODUCT, **options) == expected_ids
 
 
 def test_count_is_capped_and_paging_continues_past_the_cap():
