@@ -89,9 +89,7 @@ test('an address search result moves the pin', async ({openApp, server}) => {
     path: `${EDITOR_PATH}?section=location`,
     account: 'owner',
   });
-  await page
-    .getByPlaceholder('Search a street or nearby venue')
-    .fill('beyler tatar');
+  await page.getByPlaceholder('Street or venue').fill('beyler tatar');
   await getButton(page, /Tatar Evi/).click();
 
   await getButton(page, 'Save').click();

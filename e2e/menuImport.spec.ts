@@ -23,7 +23,7 @@ test('an owner corrects a column of pasted cells and the table code shows the ne
   await expect(page.getByText('was ₺55')).toBeVisible();
   await page.getByRole('button', {name: 'Import', exact: true}).click();
 
-  await expect(page.getByText(/0 added, 1 changed/)).toBeVisible();
+  await expect(page.getByTestId('import-counts')).toHaveText(/^0Added1Changed/);
   const webMenu = await fetch(`${server.baseUrl}/t/DEM0CAFE?lang=tr`);
   expect(await webMenu.text()).toContain('₺62,50');
 });

@@ -12,7 +12,9 @@ defineScene(
     const app = await openApp({path: '/admin/places', account: EDITOR_EMAIL});
     const {page} = app;
 
-    await page.getByText(selectText('first place', 'ilk yerini')).waitFor();
+    await page
+      .getByText(selectText('first place', 'İlk gezilecek yeri'))
+      .waitFor();
     await capture('places');
     await page
       .getByRole('button', {name: selectText('New place', 'Yeni yer')})

@@ -41,7 +41,7 @@ defineScene('items', async ({openApp, selectText, capture}) => {
   await capture('section-deletion');
   await getButton(page, selectText('Cancel', 'Vazgeç')).click();
   await getButton(page, selectText('Back', 'Geri')).click();
-  await getButton(page, selectText('Reorder', 'Sırayı değiştir')).click();
+  await getButton(page, selectText('Reorder', 'Menüyü sırala')).click();
   await capture('reorder');
   await getButton(page, selectText('Back', 'Geri')).click();
   await getButton(
@@ -83,7 +83,7 @@ defineScene('repricing', async ({openApp, selectText, capture}) => {
   await applyButton.waitFor();
   await capture('repricing-preview');
   await applyButton.click();
-  await getButton(page, selectText('Reorder', 'Sırayı değiştir')).waitFor();
+  await getButton(page, selectText('Reorder', 'Menüyü sırala')).waitFor();
   await capture('repricing-applied');
 });
 

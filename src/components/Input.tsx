@@ -3,6 +3,7 @@ import {
   type StyleProp,
   TextInput,
   type TextInputProps,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -10,6 +11,10 @@ import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+
+/** About four lines at the default font scale. */
+const MULTILINE_MIN_HEIGHT = 112;
+const MAX_FONT_SCALE = 2;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -37,6 +42,7 @@ export function Input({
 }: InputProps) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -57,7 +63,7 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);
@@ -69,7 +75,10 @@ export function Input({
         }}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            {minHeight: MULTILINE_MIN_HEIGHT * fontScale},
+          ],
           inputStyle,
         ]}
       />
@@ -103,7 +112,6 @@ const useStyles = createStyles(
       color: colors.text,
     },
     multiline: {
-      minHeight: 112,
       paddingVertical: spacing.md,
       textAlignVertical: 'top',
     },

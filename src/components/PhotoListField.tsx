@@ -11,8 +11,8 @@ interface PhotoListFieldProps extends FieldLabelProps {
   onChange: (photos: FormPhoto[]) => void;
   maxCount: number;
   error?: string;
-  /** Lets the user move a photo to the front, for a gallery whose first photo is its cover. */
-  isReorderable?: boolean;
+  /** Shows the first photo at full width as the cover, and lets the user move another to the front. */
+  hasCover?: boolean;
 }
 
 /** Picks several photos. The write that carries them uploads them. */
@@ -20,11 +20,12 @@ export function PhotoListField({
   value,
   onChange,
   maxCount,
-  isReorderable = false,
+  hasCover = false,
   ...fieldProps
 }: PhotoListFieldProps) {
   const styles = useStyles();
   const pickPhotos = usePhotoPicker();
+  const isCoverMissing = hasCover && value.length === 0;
   const getOtherPhotos = (photo: FormPhoto) =>
     value.filter(({id}) => id !== photo.id);
 
@@ -38,25 +39,35 @@ export function PhotoListField({
   return (
     <Field {...fieldProps} detail={`${value.length}/${maxCount}`}>
       <View style={styles.grid}>
-        {value.map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
-            <PhotoTile
-              photo={photo}
-              position={index + 1}
-              resolution="small"
-              onRemove={() => onChange(getOtherPhotos(photo))}
-              onMoveToFront={
-                isReorderable && index > 0
-                  ? () => onChange([photo, ...getOtherPhotos(photo)])
-                  : undefined
-              }
-              style={styles.tile}
-            />
-          </View>
-        ))}
+        {value.map((photo, index) => {
+          const isCover = hasCover && index === 0;
+          return (
+            <View
+              key={photo.id}
+              style={isCover ? styles.coverCell : styles.cell}>
+              <PhotoTile
+                photo={photo}
+                position={index + 1}
+                resolution={isCover ? 'medium' : 'small'}
+                isCover={isCover}
+                onRemove={() => onChange(getOtherPhotos(photo))}
+                onMoveToFront={
+                  hasCover && !isCover
+                    ? () => onChange([photo, ...getOtherPhotos(photo)])
+                    : undefined
+                }
+                style={isCover ? styles.coverTile : styles.tile}
+              />
+            </View>
+          );
+        })}
         {value.length < maxCount && (
-          <View style={styles.cell}>
-            <AddPhotoTile onPress={addPhotos} style={styles.tile} />
+          <View style={isCoverMissing ? styles.coverCell : styles.cell}>
+            <AddPhotoTile
+              isLarge={isCoverMissing}
+              onPress={addPhotos}
+              style={isCoverMissing ? styles.coverTile : styles.tile}
+            />
           </View>
         )}
       </View>
@@ -68,4 +79,6 @@ const useStyles = createStyles(({spacing}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
   cell: {width: '33.33%', padding: spacing.xs},
   tile: {width: '100%', aspectRatio: 1},
+  coverCell: {width: '100%', padding: spacing.xs},
+  coverTile: {width: '100%', aspectRatio: 16 / 9},
 }));

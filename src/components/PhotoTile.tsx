@@ -5,7 +5,9 @@ import type {FormPhoto} from '../api/uploads';
 import {useAppSelector} from '../store/hooks';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {Badge} from './Badge';
 import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
 import {Photo} from './Photo';
 import {Pressable} from './Pressable';
 import {ProgressBar} from './ProgressBar';
@@ -18,6 +20,8 @@ interface PhotoTileProps {
   resolution: 'small' | 'medium';
   onRemove: () => void;
   onMoveToFront?: () => void;
+  /** Labels the photo as its gallery's cover. */
+  isCover?: boolean;
   /** Sets the dimensions. */
   style: StyleProp<ViewStyle>;
 }
@@ -29,6 +33,7 @@ export function PhotoTile({
   resolution,
   onRemove,
   onMoveToFront,
+  isCover = false,
   style,
 }: PhotoTileProps) {
   const {t} = useTranslation('app');
@@ -51,6 +56,14 @@ export function PhotoTile({
         onPress={onRemove}
         style={styles.removeButton}
       />
+      {isCover && (
+        <Badge
+          tone="image"
+          icon="star"
+          label={t('photos.cover')}
+          style={styles.coverBadge}
+        />
+      )}
       {onMoveToFront && (
         <TileButton
           icon="arrow-collapse-left"
@@ -95,10 +108,16 @@ function TileButton({icon, label, onPress, style}: TileButtonProps) {
 
 interface AddPhotoTileProps {
   onPress: () => void;
+  /** For a tile that stands in for a cover or a story. */
+  isLarge?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function AddPhotoTile({onPress, style}: AddPhotoTileProps) {
+export function AddPhotoTile({
+  onPress,
+  isLarge = false,
+  style,
+}: AddPhotoTileProps) {
   const {t} = useTranslation('app');
   const styles = useStyles();
   return (
@@ -106,10 +125,14 @@ export function AddPhotoTile({onPress, style}: AddPhotoTileProps) {
       role="button"
       aria-label={t('photos.add')}
       onPress={onPress}
-      style={[styles.addTile, style]}>
-      <Icon name="camera-plus-outline" size={26} color="accent" />
+      style={[styles.addTile, isLarge && styles.largeAddTile, style]}>
+      {isLarge ? (
+        <IconTile icon="camera-plus-outline" size={64} isRound />
+      ) : (
+        <Icon name="camera-plus-outline" size={26} color="accent" />
+      )}
       <Text
-        variant="badge"
+        variant={isLarge ? 'cardTitle' : 'badge'}
         color="accent"
         align="center"
         maxFontSizeMultiplier={1.4}>
@@ -134,6 +157,7 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     backgroundColor: colors.imageScrim,
   },
   removeButton: {top: 0, right: 0},
+  coverBadge: {position: 'absolute', top: spacing.md, left: spacing.md},
   moveButton: {bottom: 0, left: 0},
   progress: {
     position: 'absolute',
@@ -151,5 +175,9 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
+  },
+  largeAddTile: {
+    gap: spacing.md,
+    borderColor: colors.accent,
   },
 }));

@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {PledgeSeason} from '../api/contestPledges';
 import {useCityDates} from '../api/useCityDates';
 import {createStyles} from '../theme/createStyles';
 import {Badge} from './Badge';
+import {IconTile} from './IconTile';
 import {Text} from './Text';
+
+const MIN_TEXT_WIDTH = 160;
 
 const phaseTones = {
   draft: 'neutral',
@@ -23,19 +26,30 @@ interface SeasonHeadingProps {
 export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
   const {t} = useTranslation('contest');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const {formatDateTime} = useCityDates();
   return (
     <View style={styles.heading}>
-      <Badge
-        tone={phaseTones[season.phase]}
-        label={phaseLabel ?? t(`phases.${season.phase}`)}
+      <IconTile
+        icon="trophy"
+        tone={season.phase === 'live' ? 'reward' : 'neutral'}
+        size={48}
       />
-      <Text variant="section">{season.title}</Text>
-      <Text variant="caption" color="textSecondary">
-        {`${formatDateTime(season.starts_at)} – ${formatDateTime(season.ends_at)}`}
-      </Text>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+        <Badge
+          tone={phaseTones[season.phase]}
+          label={phaseLabel ?? t(`phases.${season.phase}`)}
+        />
+        <Text variant="section">{season.title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {`${formatDateTime(season.starts_at)} – ${formatDateTime(season.ends_at)}`}
+        </Text>
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({heading: {gap: spacing.xs}}));
+const useStyles = createStyles(({spacing}) => ({
+  heading: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  texts: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
+}));

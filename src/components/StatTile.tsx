@@ -59,6 +59,7 @@ export function StatTile({
 const useStyles = createStyles(({spacing}) => ({
   tile: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,

@@ -6,8 +6,7 @@ import {contentVisuals} from '../theme/visuals';
 import type {PhotoSource} from './Photo';
 import {Text} from './Text';
 
-const FRAME_WIDTH = 200;
-const FRAME_HEIGHT = 340;
+export const STORY_FRAME_SIZE = {width: 200, height: 340};
 const MAX_FRAME_SCALE = 1.5;
 
 interface StoryFrameProps {
@@ -27,7 +26,10 @@ export function StoryFrame({photo, venueName, caption}: StoryFrameProps) {
     <View
       style={[
         styles.frame,
-        {width: FRAME_WIDTH * scale, minHeight: FRAME_HEIGHT * scale},
+        {
+          width: STORY_FRAME_SIZE.width * scale,
+          minHeight: STORY_FRAME_SIZE.height * scale,
+        },
       ]}>
       {photo && (
         <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -10,7 +10,7 @@ HEADERS: dict[str, tuple[str, ...]] = {
         "Sayfa ziyareti",
         "Menü ziyareti",
         "Yol tarifi",
-        "Telefonla arama",
+        "Telefon",
         "Soru",
         "Damga",
         "Verilen ödül",

@@ -47,14 +47,14 @@ export function DateTimeField<Values extends FieldValues>({
           isInvalid={fieldState.invalid}
           onChange={nextDate => handleChange(nextDate, time)}
           onClear={isOptional ? () => field.onChange(null) : undefined}
-          style={styles.button}
+          style={styles.date}
         />
         <TimeButton
           label={t('form.timeOf', {label})}
           value={time}
           isInvalid={fieldState.invalid}
           onChange={nextTime => handleChange(date, nextTime)}
-          style={styles.button}
+          style={styles.time}
         />
       </View>
     </Field>
@@ -63,5 +63,6 @@ export function DateTimeField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  button: {flexGrow: 1},
+  date: {flexGrow: 1},
+  time: {minWidth: 112},
 });

@@ -42,8 +42,8 @@ export function Field({
   const {t} = useTranslation();
   return (
     <View style={[styles.field, style]}>
-      <View style={styles.row}>
-        <Text variant="label" style={styles.fill}>
+      <View style={styles.labelRow}>
+        <Text variant="label" style={styles.label}>
           {label}
           {isOptional && (
             <Text
@@ -97,6 +97,15 @@ export function FieldError({label, message}: FieldErrorProps) {
 const styles = StyleSheet.create({
   field: {gap: 6},
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  // A detail that does not fit moves to a line of its own instead of squeezing the label.
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  label: {flexGrow: 1, flexShrink: 1},
   fill: {flex: 1},
   errorIcon: {marginTop: 1},
 });

@@ -14,7 +14,7 @@ export function GalleryField<Values extends FieldValues>({
       {...fieldProps}
       value={field.value}
       error={fieldState.error?.message}
-      isReorderable
+      hasCover
       onChange={field.onChange}
     />
   );

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useHoursText} from '../../i18n/useHoursText';
 import {createStyles} from '../../theme/createStyles';
 import {hasOverlap, type TimeInterval} from '../../utils/openingHours';
@@ -14,6 +14,7 @@ import {TimeButton} from './PickerButtons';
 export const DEFAULT_INTERVAL: TimeInterval = {open: '09:00', close: '18:00'};
 const EVENING_INTERVAL: TimeInterval = {open: '19:00', close: '23:00'};
 const MAX_INTERVAL_COUNT = 12;
+const MIN_TIME_WIDTH = 104;
 
 const MODES = ['custom', 'allDay', 'closed'] as const;
 type Mode = (typeof MODES)[number];
@@ -42,6 +43,7 @@ export function IntervalsEditor({intervals, onChange}: IntervalsEditorProps) {
   const {t} = useTranslation('hours');
   const styles = useStyles();
   const {formatInterval} = useHoursText();
+  const {fontScale} = useWindowDimensions();
   const [mode, setMode] = useState(() => getMode(intervals));
 
   function changeMode(nextMode: Mode) {
@@ -73,20 +75,32 @@ export function IntervalsEditor({intervals, onChange}: IntervalsEditorProps) {
         intervals.map((interval, index) => (
           <View key={index} style={styles.interval}>
             <View style={styles.row}>
-              <Field label={t('editor.opens')} style={styles.time}>
-                <TimeButton
+              <View style={styles.times}>
+                <Field
                   label={t('editor.opens')}
-                  value={interval.open}
-                  onChange={open => changeInterval(index, {open})}
-                />
-              </Field>
-              <Field label={t('editor.closes')} style={styles.time}>
-                <TimeButton
+                  style={[
+                    styles.time,
+                    {flexBasis: MIN_TIME_WIDTH * fontScale},
+                  ]}>
+                  <TimeButton
+                    label={t('editor.opens')}
+                    value={interval.open}
+                    onChange={open => changeInterval(index, {open})}
+                  />
+                </Field>
+                <Field
                   label={t('editor.closes')}
-                  value={interval.close}
-                  onChange={close => changeInterval(index, {close})}
-                />
-              </Field>
+                  style={[
+                    styles.time,
+                    {flexBasis: MIN_TIME_WIDTH * fontScale},
+                  ]}>
+                  <TimeButton
+                    label={t('editor.closes')}
+                    value={interval.close}
+                    onChange={close => changeInterval(index, {close})}
+                  />
+                </Field>
+              </View>
               {intervals.length > 1 && (
                 <IconButton
                   icon="trash-can-outline"
@@ -129,12 +143,8 @@ export function IntervalsEditor({intervals, onChange}: IntervalsEditorProps) {
 const useStyles = createStyles(({spacing}) => ({
   editor: {gap: spacing.md},
   interval: {gap: spacing.xs},
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
-  },
-  time: {flexGrow: 1, minWidth: 112},
+  row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs},
+  times: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  time: {flexGrow: 1},
   addButton: {alignSelf: 'flex-start'},
 }));

@@ -4,7 +4,7 @@ import {i18n} from '../../i18n/i18n';
 import {OPTION_LETTERS} from '../../utils/contestSeasons';
 import {convertToUpperCase} from '../../utils/text';
 
-export const MIN_OPTION_COUNT = 2;
+const MIN_OPTION_COUNT = 2;
 
 /** The form always has four option fields. Blank ones are dropped from the question. */
 export const questionSchema = z

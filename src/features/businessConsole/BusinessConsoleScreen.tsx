@@ -2,12 +2,12 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {businessKeys} from '../../api/businesses';
 import {type MyBusiness, useMyBusinesses} from '../../api/myBusinesses';
+import {BusinessHeading} from '../../components/BusinessHeading';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {BusinessHeading} from './components/BusinessHeading';
 import {BusinessSwitcher} from './components/BusinessSwitcher';
 import {CashierGuide} from './components/CashierGuide';
 import {ConsoleOverview} from './components/ConsoleOverview';
@@ -48,23 +48,12 @@ export function BusinessConsoleScreen({
       scrollKey={businessId}
       onRefresh={refreshConsole}
       actions={
-        business && (
-          <>
-            {business.status === 'approved' && (
-              <IconButton
-                icon="eye-outline"
-                label={t('viewVenue')}
-                onPress={() =>
-                  navigation.navigate('Venue', {venueId: businessId})
-                }
-              />
-            )}
-            <BusinessSwitcher
-              businesses={businesses}
-              selectedId={businessId}
-              onSelect={id => navigation.setParams({businessId: id})}
-            />
-          </>
+        business?.status === 'approved' && (
+          <IconButton
+            icon="eye-outline"
+            label={t('viewVenue')}
+            onPress={() => navigation.navigate('Venue', {venueId: businessId})}
+          />
         )
       }>
       <OfflineBanner />
@@ -73,7 +62,16 @@ export function BusinessConsoleScreen({
         {() =>
           business ? (
             <>
-              <BusinessHeading business={business} />
+              <BusinessHeading
+                business={business}
+                action={
+                  <BusinessSwitcher
+                    businesses={businesses}
+                    selectedId={businessId}
+                    onSelect={id => navigation.setParams({businessId: id})}
+                  />
+                }
+              />
               <StatusNotice business={business} />
               {hasCustomers(business) && (
                 <ScannerCard

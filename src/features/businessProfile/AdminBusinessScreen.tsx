@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useAdminBusiness} from '../../api/adminBusinesses';
 import {Banner} from '../../components/Banner';
-import {BusinessBadges} from '../../components/BusinessBadges';
+import {BusinessHeading} from '../../components/BusinessHeading';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -21,7 +21,7 @@ export function AdminBusinessScreen({
 
   return (
     <Screen
-      title={query.data?.name ?? t('title')}
+      title={t('detailTitle')}
       onRefresh={query.refetch}
       actions={
         query.data && (
@@ -39,7 +39,9 @@ export function AdminBusinessScreen({
       <QueryBoundary query={query}>
         {business => (
           <>
-            <BusinessBadges status={business.status} plan={business.plan} />
+            <BusinessHeading
+              business={{...business, cover: business.photos[0] ?? null}}
+            />
             {Boolean(business.status_reason) && (
               <Banner
                 tone="warning"

@@ -7,6 +7,7 @@ import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {useBottomInset} from '../../components/useBottomInset';
 import {hasErrorStatus} from '../../services/ApiError';
+import {useCameraAccess} from '../../services/useCameraAccess';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {selectProgram} from '../../store/cashierSlice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -49,12 +50,14 @@ function Scanner({session}: {session: CashierSession}) {
     session.programs.find(({id}) => id === savedProgramId) ??
     session.programs[0];
   const cashier = useCashier(businessId, program?.id);
+  const camera = useCameraAccess();
   const [isTyping, setIsTyping] = useState(false);
   useKeepAwake();
 
   return (
     <View style={styles.screen}>
       <CashierCamera
+        camera={camera}
         subtitle={
           program
             ? t('subtitle', {
@@ -84,6 +87,7 @@ function Scanner({session}: {session: CashierSession}) {
           <ReadyPanel
             session={session}
             cashier={cashier}
+            isCameraReady={camera.status === 'ready'}
             programId={program?.id}
             onSelectProgram={programId =>
               dispatch(selectProgram({businessId, programId}))

@@ -6,8 +6,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {PledgeSeasonCard} from './components/PledgeSeasonCard';
+import {SponsorshipSteps} from './components/SponsorshipSteps';
 
 export function ContestPledgesScreen({
   route,
@@ -47,7 +47,7 @@ export function ContestPledgesScreen({
             />
           ) : (
             <>
-              <Text color="textSecondary">{t('intro')}</Text>
+              <SponsorshipSteps />
               {!isListed && (
                 <Banner
                   tone="warning"

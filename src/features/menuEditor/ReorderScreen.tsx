@@ -1,13 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {EditorMenu} from '../../api/menuEditor';
 import {reorderWrite} from '../../api/menuEditorWrites';
 import {useQueuedWrite} from '../../api/queuedWrites';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {OfflineBanner} from '../../components/OfflineBanner';
+import {Photo} from '../../components/Photo';
 import {ReorderableList} from '../../components/ReorderableList';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {getSectionVisual} from '../../theme/menuVisuals';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 
 export function ReorderScreen({route}: ScreenProps<'MenuReorder'>) {
@@ -25,7 +29,19 @@ function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
   const reorder = useQueuedWrite(reorderWrite);
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const section = menu.sections.find(({id}) => id === chosenSectionId);
-  const entries: {id: string; name: string}[] = section?.items ?? menu.sections;
+  const entries = section
+    ? section.items.map(({id, name, photo}) => ({
+        id,
+        name,
+        photo,
+        visual: getSectionVisual(section),
+      }))
+    : menu.sections.map(entry => ({
+        id: entry.id,
+        name: entry.name,
+        photo: null,
+        visual: getSectionVisual(entry),
+      }));
 
   return (
     <Screen
@@ -58,6 +74,14 @@ function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
         items={entries}
         getKey={entry => entry.id}
         getLabel={entry => entry.name}
+        renderItem={({name, photo, visual}) => (
+          <View style={styles.entry}>
+            <Photo image={photo} visual={visual} size={40} />
+            <Text weight="semibold" style={styles.name}>
+              {name}
+            </Text>
+          </View>
+        )}
         onReorder={ordered =>
           reorder({
             businessId,
@@ -69,3 +93,8 @@ function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  name: {flex: 1},
+});

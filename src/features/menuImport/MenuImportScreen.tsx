@@ -28,14 +28,13 @@ export function MenuImportScreen({route}: ScreenProps<'MenuImport'>) {
       : flow.showPreviousStep,
   );
 
-  if (!isMember || appliedCounts) {
+  if (appliedCounts) {
+    return <ImportResult businessId={businessId} counts={appliedCounts} />;
+  }
+  if (!isMember) {
     return (
       <Screen title={t('title')}>
-        {appliedCounts ? (
-          <ImportResult businessId={businessId} counts={appliedCounts} />
-        ) : (
-          <SignInPrompt />
-        )}
+        <SignInPrompt />
       </Screen>
     );
   }

@@ -1,5 +1,6 @@
 const en = {
   title: 'Businesses',
+  detailTitle: 'Business',
   search: 'Name or address',
   add: 'Add a venue',
   publish: 'Publish the venue',
@@ -42,6 +43,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'İşletmeler',
+  detailTitle: 'İşletme',
   search: 'Ad ya da adres',
   add: 'Mekân ekle',
   publish: 'Mekânı yayınla',
@@ -79,7 +81,7 @@ const tr: typeof en = {
     suspended: '{{name}} askıya alındı',
   },
   writes: {
-    add: 'Yeni mekân: {{name}}',
+    add: '“{{name}}” mekânını ekleme',
   },
 };
 

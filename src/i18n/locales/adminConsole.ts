@@ -70,7 +70,7 @@ const tr: typeof en = {
   title: 'Editör paneli',
   waiting_one: '{{count}} karar seni bekliyor',
   waiting_other: '{{count}} karar seni bekliyor',
-  waitingMessage: 'En uzun bekleyen en üstte.',
+  waitingMessage: 'Listeler en uzun bekleyenle başlar.',
   clearTitle: 'Bekleyen iş yok',
   clearMessage: 'Yeni başvurular ve şikâyetler burada görünecek.',
   pendingCount: '{{count}} bekliyor',

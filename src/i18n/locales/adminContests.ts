@@ -4,10 +4,6 @@ const en = {
   emptyTitle: 'No seasons yet',
   emptyMessage:
     'Write five questions about the city, gather rewards from businesses and publish.',
-  entries_one: '{{count}} entry',
-  entries_other: '{{count}} entries',
-  winners_one: '{{count}} winner',
-  winners_other: '{{count}} winners',
   season: {
     title: 'Season',
     entries: 'Entries',
@@ -31,7 +27,8 @@ const en = {
     option: 'Option {{letter}}',
     correct: 'Correct answer',
     options: 'Options',
-    optionsHint: 'Tap the letter of the correct answer.',
+    optionsHint:
+      'Fill in at least two, then tap the letter of the correct one.',
     markCorrect: '{{letter}} is correct',
     duplicate: 'Two options are the same.',
     blankCorrect: 'Mark a filled-in option as correct.',
@@ -98,10 +95,6 @@ const tr: typeof en = {
   emptyTitle: 'Henüz sezon yok',
   emptyMessage:
     'Şehirle ilgili beş soru yaz, işletmelerden ödül topla ve yayınla.',
-  entries_one: '{{count}} katılım',
-  entries_other: '{{count}} katılım',
-  winners_one: '{{count}} kazanan',
-  winners_other: '{{count}} kazanan',
   season: {
     title: 'Sezon',
     entries: 'Katılım',
@@ -125,7 +118,7 @@ const tr: typeof en = {
     option: '{{letter}} şıkkı',
     correct: 'Doğru cevap',
     options: 'Şıklar',
-    optionsHint: 'Doğru cevabın harfine dokun.',
+    optionsHint: 'En az iki şık yaz, sonra doğru cevabın harfine dokun.',
     markCorrect: 'Doğru cevap {{letter}}',
     duplicate: 'İki şık birbirinin aynısı.',
     blankCorrect: 'Doldurduğun şıklardan doğru olanı işaretle.',
@@ -169,10 +162,10 @@ const tr: typeof en = {
     message: 'Soruları ve eklenen ödülleri de silinir.',
   },
   writes: {
-    save: '“{{title}}” sezonunu kaydet',
-    publish: '“{{title}}” sezonunu yayınla',
-    end: '“{{title}}” sezonunu bitir',
-    delete: '“{{title}}” sezonunu sil',
+    save: '“{{title}}” sezonu',
+    publish: '“{{title}}” sezonunu yayınlama',
+    end: '“{{title}}” sezonunu bitirme',
+    delete: '“{{title}}” sezonunu silme',
   },
   errors: {
     season_needs_questions: 'Bir sezonda beş soru olmalı.',

@@ -81,8 +81,8 @@ const tr: typeof en = {
       'Bir günlük rota çiz ya da bir temanın en iyilerini topla. Sen yayınlayana kadar taslak kalır.',
   },
   writes: {
-    save: '“{{title}}” rehberini kaydet',
-    delete: '“{{title}}” rehberini sil',
+    save: '“{{title}}” rehberi',
+    delete: '“{{title}}” rehberini silme',
   },
 };
 

@@ -55,7 +55,7 @@ const tr: typeof en = {
     title: 'Böyle bir yer bulamadık',
     message: 'Başka bir kelime dene ya da yeni yer olarak ekle.',
   },
-  writes: {save: 'Yeri kaydet: {{name}}', delete: 'Yeri sil: {{name}}'},
+  writes: {save: '“{{name}}” bilgileri', delete: '“{{name}}” kaydını silme'},
 };
 
 export const adminPlaces = {en, tr};

@@ -41,6 +41,7 @@ const en = {
   writes: {updateAccount: 'Update your account details'},
   photos: {
     add: 'Add photo',
+    cover: 'Cover',
     replace: 'Change photo',
     remove: 'Remove photo {{position}}',
     moveToFront: 'Move photo {{position}} to the front',
@@ -114,6 +115,7 @@ const tr: typeof en = {
   writes: {updateAccount: 'Hesap bilgilerini güncelle'},
   photos: {
     add: 'Fotoğraf ekle',
+    cover: 'Kapak',
     replace: 'Fotoğrafı değiştir',
     remove: '{{position}}. fotoğrafı kaldır',
     moveToFront: '{{position}}. fotoğrafı başa al',

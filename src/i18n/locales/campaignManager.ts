@@ -86,8 +86,8 @@ const tr: typeof en = {
     },
   },
   writes: {
-    save: '“{{title}}” kampanyasını kaydet',
-    end: '“{{title}}” kampanyasını bitir',
+    save: '“{{title}}” kampanyası',
+    end: '“{{title}}” kampanyasını bitirme',
   },
 };
 

@@ -85,7 +85,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Damga bas',
-  subtitle: '{{program}} · bugün {{count}}',
+  subtitle: '{{program}} · bugün\u00a0{{count}}',
   rewardsOnly: 'Yalnızca ödül teslimi',
   torchOn: 'Feneri aç',
   torchOff: 'Feneri kapat',

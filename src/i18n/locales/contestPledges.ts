@@ -1,7 +1,11 @@
 const en = {
   title: 'Contest rewards',
-  intro:
-    'Pledge a reward and your venue is shown as a sponsor. Winners get the sponsors’ rewards in turn and come to you to collect them.',
+  intro: {
+    title: 'Bring the winners to your door',
+    pledge: 'Pledge a reward, and your venue is shown as a sponsor.',
+    win: 'Winners get the sponsors’ rewards in turn.',
+    collect: 'They come to you, and you scan their code at the till.',
+  },
   emptyTitle: 'No season to sponsor yet',
   emptyMessage:
     'When the city editors plan the next contest season, you can pledge a reward here.',
@@ -38,8 +42,12 @@ const en = {
 
 const tr: typeof en = {
   title: 'Yarışma ödülleri',
-  intro:
-    'Yarışmaya bir ödül koy, mekânın sponsor olarak görünsün. Ödüller kazananlara sırayla dağıtılır; kazananlar ödülünü almaya sana gelir.',
+  intro: {
+    title: 'Kazananlar sana gelsin',
+    pledge: 'Bir ödül koy, mekânın yarışmada sponsor olarak görünsün.',
+    win: 'Sponsorların ödülleri kazananlara sırayla dağıtılır.',
+    collect: 'Kazanan mekânına gelir, kodunu kasada okutursun.',
+  },
   emptyTitle: 'Henüz sponsor olabileceğin bir sezon yok',
   emptyMessage:
     'Şehir editörleri yeni sezonu planladığında buradan sponsor olabilirsin.',
@@ -62,8 +70,8 @@ const tr: typeof en = {
       'Yeni kazananlara verilmez. Daha önce verilen kodlar geçerli kalır.',
   },
   writes: {
-    create: 'Yarışmaya “{{reward}}” ödülünü ekle',
-    withdraw: '“{{reward}}” ödülünü yarışmadan çek',
+    create: 'Yarışmaya “{{reward}}” ödülünü ekleme',
+    withdraw: '“{{reward}}” ödülünü yarışmadan çekme',
   },
   errors: {
     already_pledged: 'Bu işletmenin bu sezonda zaten bir ödülü var.',

@@ -78,7 +78,8 @@ const tr: typeof en = {
     action: 'Etkinliği iptal et',
     keep: 'Vazgeç',
     title: '“{{title}}” iptal edilsin mi?',
-    message: 'Favorilerine ekleyen herkese haber veririz. Bu işlem geri alınamaz.',
+    message:
+      'Favorilerine ekleyen herkese haber veririz. Bu işlem geri alınamaz.',
   },
   empty: {
     current: {
@@ -93,8 +94,8 @@ const tr: typeof en = {
     },
   },
   writes: {
-    save: '“{{title}}” etkinliğini kaydet',
-    cancel: '“{{title}}” etkinliğini iptal et',
+    save: '“{{title}}” etkinliği',
+    cancel: '“{{title}}” etkinliğinin iptali',
   },
 };
 

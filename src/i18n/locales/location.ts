@@ -4,7 +4,7 @@ const en = {
     address: 'Address',
     district: 'Neighbourhood',
   },
-  searchPlaceholder: 'Search a street or nearby venue',
+  searchPlaceholder: 'Street or venue',
   noMatches: 'No saved address matches. Tap the map to place the pin.',
   searchFailed: 'Address search needs a connection.',
   map: 'Map for choosing the location',
@@ -26,7 +26,7 @@ const tr: typeof en = {
     address: 'Açık adres',
     district: 'Semt',
   },
-  searchPlaceholder: 'Sokak ya da yakın mekân ara',
+  searchPlaceholder: 'Sokak ya da mekân',
   noMatches:
     'Kayıtlı adreslerde bulamadık. Konumu işaretlemek için haritaya dokun.',
   searchFailed: 'Adres aramak için internet gerekiyor.',

@@ -95,8 +95,8 @@ const en = {
   },
   result: {
     title: 'Your menu is up to date',
-    message:
-      '{{newCount}} added, {{changedCount}} changed, {{unchangedCount}} unchanged. Printed codes show the new prices at once.',
+    message: 'Printed codes show the new prices at once.',
+    counts: {new: 'Added', changed: 'Changed', unchanged: 'Unchanged'},
     tableCodes: 'Go to table codes',
     editor: 'Open the menu editor',
   },
@@ -137,7 +137,7 @@ const tr: typeof en = {
     title: 'Fiyat listeni yükle',
     description: 'Her satırda bir ad ve bir fiyat olması yeterli.',
     pickFile: 'Dosya seç',
-    limits: 'XLSX ya da CSV · en fazla 5 MB, 5.000 satır',
+    limits: 'XLSX ya da CSV · en fazla 5 MB, 5.000\u00a0satır',
     pasteLabel: 'Ya da hücreleri yapıştır',
     pasteHint: 'Tablonu başlık satırıyla birlikte kopyala.',
     unreadableFile: 'Dosyayı açamadık. Yeniden seç.',
@@ -173,7 +173,8 @@ const tr: typeof en = {
       'Türünü değiştirmek ya da alkollü olarak işaretlemek için bölüme dokun.',
     alcoholic: 'Alkollü',
     notSuggested: 'Önerilerde çıkmaz',
-    alcoholicHint: 'Ürünler alkollü olarak işaretlenir; önerilerde ve aramada çıkmaz.',
+    alcoholicHint:
+      'Ürünler alkollü olarak işaretlenir; önerilerde ve aramada çıkmaz.',
   },
   preview: {
     title: 'Son bir kez bak',
@@ -198,8 +199,8 @@ const tr: typeof en = {
   },
   result: {
     title: 'Menün güncel',
-    message:
-      '{{newCount}} satır eklendi, {{changedCount}} satır değişti, {{unchangedCount}} satır aynı kaldı. Basılı kodlar yeni fiyatları hemen gösterir.',
+    message: 'Basılı kodlar yeni fiyatları hemen gösterir.',
+    counts: {new: 'Eklendi', changed: 'Değişti', unchanged: 'Aynı kaldı'},
     tableCodes: 'Masa kodlarına git',
     editor: 'Menüyü düzenle',
   },

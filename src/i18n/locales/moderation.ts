@@ -62,12 +62,12 @@ const tr: typeof en = {
   },
   writes: {
     review: {
-      keep: '{{name}} yorumunu yayında tut',
-      remove: '{{name}} yorumunu kaldır',
+      keep: '{{name}} yorumunu yayında tutma',
+      remove: '{{name}} yorumunu kaldırma',
     },
     story: {
-      keep: '{{name}} hikâyesini yayında tut',
-      remove: '{{name}} hikâyesini kaldır',
+      keep: '{{name}} hikâyesini yayında tutma',
+      remove: '{{name}} hikâyesini kaldırma',
     },
   },
 };

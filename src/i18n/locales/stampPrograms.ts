@@ -7,10 +7,10 @@ const en = {
   limit:
     'The free plan runs one stamp card at a time. Pause it to start another, or change your plan.',
   seePlans: 'See plans',
-  openCards_one: '{{count}} customer',
-  openCards_other: '{{count}} customers',
-  redeemedCards_one: '{{count}} reward earned',
-  redeemedCards_other: '{{count}} rewards earned',
+  openCards_one: 'Customer',
+  openCards_other: 'Customers',
+  redeemedCards_one: 'Reward earned',
+  redeemedCards_other: 'Rewards earned',
   summary: '{{count}} stamps: {{reward}}',
   primary: 'Main card',
   archivedTitle: 'Archive',
@@ -73,10 +73,10 @@ const tr: typeof en = {
   limit:
     'Ücretsiz pakette aynı anda tek kart yayında olur. Yenisi için bu kartı duraklat ya da paketini değiştir.',
   seePlans: 'Paketleri gör',
-  openCards_one: '{{count}} müşteri',
-  openCards_other: '{{count}} müşteri',
-  redeemedCards_one: '{{count}} ödül kazanıldı',
-  redeemedCards_other: '{{count}} ödül kazanıldı',
+  openCards_one: 'Müşteri',
+  openCards_other: 'Müşteri',
+  redeemedCards_one: 'Kazanılan ödül',
+  redeemedCards_other: 'Kazanılan ödül',
   summary: '{{count}} damga: {{reward}}',
   primary: 'Ana kart',
   archivedTitle: 'Arşiv',
@@ -122,7 +122,7 @@ const tr: typeof en = {
     emptyTitle: 'Henüz damga basılmadı',
     emptyMessage: 'Her damga, basan kasiyerin adıyla burada listelenir.',
   },
-  writes: {save: '“{{name}}” damga kartını güncelle'},
+  writes: {save: '“{{name}}” damga kartı'},
   errors: {
     too_many_programs:
       'Bir işletmenin en fazla {{limit}} damga kartı olabilir. Arşivdekilerden birini kullan.',

@@ -76,7 +76,7 @@ const tr: typeof en = {
         'Biten hikâyeleri bir hafta boyunca buradan yeniden paylaşabilirsin.',
     },
   },
-  writes: {save: 'Hikâyeyi kaydet', end: 'Hikâyeyi bitir'},
+  writes: {save: 'Hikâye paylaşımı', end: 'Hikâyeyi bitirme'},
 };
 
 export const storyManager = {en, tr};

@@ -108,7 +108,7 @@ const tr: typeof en = {
   writes: {
     create_one: '{{count}} masa ekleme',
     create_other: '{{count}} masa ekleme',
-    update: 'Masa güncelleme: {{label}}',
+    update: '“{{label}}” değişikliği',
   },
   errors: {
     table_label_taken:

@@ -99,7 +99,7 @@ const tr: typeof en = {
     invite: '{{email}} daveti',
     revoke: '{{email}} davetini geri çekme',
     changeRole: '{{name}} için rol değişikliği',
-    remove: 'Ekipten çıkarma: {{name}}',
+    remove: '{{name}} adlı üyeyi ekipten çıkarma',
   },
   errors: {
     already_team_member: 'Bu kişi zaten ekipte.',

@@ -15,6 +15,14 @@ import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 import {QUESTION_COUNT} from '../../../utils/contestSeasons';
 
+const QUESTION_ICONS = [
+  'numeric-1-circle',
+  'numeric-2-circle',
+  'numeric-3-circle',
+  'numeric-4-circle',
+  'numeric-5-circle',
+] as const;
+
 /** Editable questions until the first entry, and the distribution of answers after it. */
 export function QuestionList({season}: {season: AdminSeason}) {
   const {t} = useTranslation('adminContests');
@@ -42,6 +50,7 @@ export function QuestionList({season}: {season: AdminSeason}) {
         ) : (
           <ListRow
             key={index}
+            icon={QUESTION_ICONS[index]}
             title={question.text}
             subtitle={question.options[question.correct_index]}
             onPress={() => openQuestion(index)}

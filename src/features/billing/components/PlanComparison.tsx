@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {PlanStatus} from '../../../api/billing';
+import {Icon} from '../../../components/Icon';
 import {ListGroup} from '../../../components/ListGroup';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
@@ -60,24 +61,40 @@ export function PlanComparison({status}: {status: PlanStatus}) {
           <Text variant="label" style={labelStyle}>
             {label}
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            style={styles.cell}>
-            {free}
-          </Text>
-          <Text
-            variant="caption"
-            weight={paid === free ? 'regular' : 'bold'}
-            color={paid === free ? 'textSecondary' : 'reward'}
-            align="center"
-            style={styles.cell}>
-            {paid}
-          </Text>
+          <PlanCell text={free} isIncluded={free === included} />
+          <PlanCell
+            text={paid}
+            isIncluded={paid === included}
+            isHighlighted={paid !== free}
+          />
         </View>
       ))}
     </ListGroup>
+  );
+}
+
+interface PlanCellProps {
+  text: string;
+  /** Shows a check mark in place of `text`. */
+  isIncluded: boolean;
+  isHighlighted?: boolean;
+}
+
+function PlanCell({text, isIncluded, isHighlighted = false}: PlanCellProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cell, styles.centered]}>
+      {isIncluded ? (
+        <Icon name="check-circle" color="success" />
+      ) : (
+        <Text
+          variant="caption"
+          weight="bold"
+          color={isHighlighted ? 'reward' : 'text'}>
+          {text}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -90,7 +107,8 @@ const useStyles = createStyles(({spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  label: {flex: 2},
+  label: {flex: 1.6},
   fullWidthLabel: {width: '100%'},
   cell: {flex: 1},
+  centered: {alignItems: 'center'},
 }));

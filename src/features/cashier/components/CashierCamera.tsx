@@ -10,10 +10,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {Viewfinder} from '../../../components/Viewfinder';
 import {usePlatform} from '../../../platform/PlatformContext';
-import {
-  type CameraAccess,
-  useCameraAccess,
-} from '../../../services/useCameraAccess';
+import type {CameraAccess} from '../../../services/useCameraAccess';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
 import type {ScanOutcome} from '../scanOutcome';
@@ -30,6 +27,7 @@ const viewfinderTones = {
 } as const;
 
 interface CashierCameraProps {
+  camera: CameraAccess;
   subtitle: string;
   outcome: ScanOutcome | null;
   isPaused: boolean;
@@ -38,6 +36,7 @@ interface CashierCameraProps {
 }
 
 export function CashierCamera({
+  camera,
   subtitle,
   outcome,
   isPaused,
@@ -49,7 +48,6 @@ export function CashierCamera({
   const {gradients} = useTheme();
   const insets = useSafeAreaInsets();
   const {Gradient, QrScanner} = usePlatform();
-  const camera = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isCameraReady = camera.status === 'ready';

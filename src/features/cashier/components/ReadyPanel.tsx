@@ -9,12 +9,14 @@ import {ChipRow} from '../../../components/ChipRow';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Text} from '../../../components/Text';
 import {VenuePhoto} from '../../../components/VenuePhoto';
+import {useIsOnline} from '../../../services/connectivity';
 import {createStyles} from '../../../theme/createStyles';
 import type {Cashier} from '../useCashier';
 
 interface ReadyPanelProps {
   session: CashierSession;
   cashier: Cashier;
+  isCameraReady: boolean;
   programId: string | undefined;
   onSelectProgram: (programId: string) => void;
 }
@@ -22,13 +24,16 @@ interface ReadyPanelProps {
 export function ReadyPanel({
   session,
   cashier,
+  isCameraReady,
   programId,
   onSelectProgram,
 }: ReadyPanelProps) {
   const {t} = useTranslation(['cashier', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const {venue, programs} = session;
+  const canScan = isCameraReady && isOnline;
   const manageAction = {
     label: t('managePrograms'),
     onPress: () => navigation.navigate('StampPrograms', {businessId: venue.id}),
@@ -48,10 +53,14 @@ export function ReadyPanel({
       <View style={styles.row}>
         <VenuePhoto venue={venue} size={48} />
         <View style={styles.texts}>
-          <Text variant="cardTitle">{t('ready.title')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('ready.message')}
+          <Text variant="cardTitle">
+            {canScan ? t('ready.title') : venue.name}
           </Text>
+          {canScan && (
+            <Text variant="caption" color="textSecondary">
+              {t('ready.message')}
+            </Text>
+          )}
         </View>
       </View>
       {programs.length > 1 && (

@@ -11,10 +11,10 @@ import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
+import {FigureRow} from '../../../components/FigureRow';
 import {IconTile} from '../../../components/IconTile';
 import {PledgeSheet} from '../../../components/PledgeSheet';
 import {SeasonHeading} from '../../../components/SeasonHeading';
-import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useConfirmWithdrawal} from '../../../components/useConfirmWithdrawal';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -96,7 +96,7 @@ function PledgeSummary({
       <Divider />
       <View style={styles.row}>
         <IconTile icon="gift" tone="reward" />
-        <Text variant="cardTitle" style={styles.cell}>
+        <Text variant="cardTitle" style={styles.reward}>
           {reward}
         </Text>
         {pledge.is_withdrawn && <Badge label={t('withdrawn')} />}
@@ -110,18 +110,15 @@ function PledgeSummary({
         )}
       </View>
       {(season.phase === 'live' || season.phase === 'ended') && (
-        <View style={styles.row}>
-          <StatTile
-            label={t('issued')}
-            value={formatNumber(pledge.issued_count)}
-            style={styles.cell}
-          />
-          <StatTile
-            label={t('collected')}
-            value={formatNumber(pledge.collected_count)}
-            style={styles.cell}
-          />
-        </View>
+        <FigureRow
+          figures={[
+            {value: formatNumber(pledge.issued_count), label: t('issued')},
+            {
+              value: formatNumber(pledge.collected_count),
+              label: t('collected'),
+            },
+          ]}
+        />
       )}
     </>
   );
@@ -135,5 +132,5 @@ const useStyles = createStyles(({spacing}) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  cell: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
+  reward: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
 }));

@@ -66,52 +66,55 @@ export function EditorItemCard({
       {item.sizes.map((size, index) => {
         const name = formatSizeName(item.name, size.label);
         return (
-          <View key={index} style={styles.row}>
-            <View style={styles.labels}>
-              <Text variant="button">{formatPrice(size.price_kurus)}</Text>
-              {Boolean(size.label) && (
+          <View key={index}>
+            <View style={styles.row}>
+              <View style={styles.labels}>
+                <Text variant="button">{formatPrice(size.price_kurus)}</Text>
+                {Boolean(size.label) && (
+                  <Text
+                    variant="label"
+                    weight="regular"
+                    style={styles.shrinkingText}
+                    color="textSecondary">
+                    {size.label}
+                  </Text>
+                )}
+              </View>
+              <Pressable
+                role="switch"
+                aria-checked={size.sold_out}
+                aria-label={t('soldOutLabel', {name})}
+                onPress={() =>
+                  setSoldOut({
+                    businessId,
+                    sizeId: size.id,
+                    name,
+                    isSoldOut: !size.sold_out,
+                  })
+                }
+                style={styles.toggle}>
                 <Text
                   variant="label"
-                  weight="regular"
-                  style={styles.shrinkingText}
-                  color="textSecondary">
-                  {size.label}
+                  color={size.sold_out ? 'warning' : 'textSecondary'}>
+                  {t('menu:soldOut')}
                 </Text>
-              )}
-              {section.kind === 'product' && size.allergens === null && (
-                <Badge
-                  tone="warning"
-                  icon="help-circle-outline"
-                  label={t('allergens:undeclared')}
+                <Icon
+                  name={
+                    size.sold_out ? 'checkbox-marked' : 'checkbox-blank-outline'
+                  }
+                  size={22}
+                  color={size.sold_out ? 'warning' : 'textSecondary'}
                 />
-              )}
+              </Pressable>
             </View>
-            <Pressable
-              role="switch"
-              aria-checked={size.sold_out}
-              aria-label={t('soldOutLabel', {name})}
-              onPress={() =>
-                setSoldOut({
-                  businessId,
-                  sizeId: size.id,
-                  name,
-                  isSoldOut: !size.sold_out,
-                })
-              }
-              style={styles.toggle}>
-              <Text
-                variant="label"
-                color={size.sold_out ? 'warning' : 'textSecondary'}>
-                {t('menu:soldOut')}
-              </Text>
-              <Icon
-                name={
-                  size.sold_out ? 'checkbox-marked' : 'checkbox-blank-outline'
-                }
-                size={22}
-                color={size.sold_out ? 'warning' : 'textSecondary'}
+            {section.kind === 'product' && size.allergens === null && (
+              <Badge
+                tone="warning"
+                icon="help-circle-outline"
+                label={t('allergens:undeclared')}
+                style={styles.undeclaredBadge}
               />
-            </Pressable>
+            )}
           </View>
         );
       })}
@@ -131,6 +134,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
     paddingVertical: 4,
   },
+  undeclaredBadge: {marginBottom: 8},
   hiddenPhoto: {opacity: 0.45},
   toggle: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 6},
   shrinkingText: {flexShrink: 1},

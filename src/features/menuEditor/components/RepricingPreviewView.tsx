@@ -1,27 +1,21 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {RepricingPreview} from '../../../api/menuEditor';
-import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {Divider} from '../../../components/Divider';
+import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
-import {Icon} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useBackKey} from '../../../components/useBackKey';
-import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 import {usePercentChangeFormatter} from '../usePercentChangeFormatter';
-
-/** Fits four digits, so that the old and the new prices form two columns. */
-const PRICE_COLUMN_WIDTH = 56;
-
-type PriceChange = RepricingPreview['changes'][number];
+import {PriceChangeRow} from './PriceChangeRow';
 
 interface RepricingPreviewViewProps {
   percent: number;
-  changes: PriceChange[];
+  changes: RepricingPreview['changes'];
   isApplying: boolean;
   onApply: () => void;
   onAdjust: () => void;
@@ -36,7 +30,6 @@ export function RepricingPreviewView({
 }: RepricingPreviewViewProps) {
   const {t} = useTranslation('menuEditor');
   const styles = useStyles();
-  const formatChange = usePercentChangeFormatter();
   useBackKey(onAdjust);
 
   if (changes.length === 0) {
@@ -54,8 +47,8 @@ export function RepricingPreviewView({
   }
   return (
     <Screen
-      title={t('repricing.previewTitle', {count: changes.length})}
-      subtitle={formatChange(percent)}
+      title={t('repricing.title')}
+      subtitle={t('repricing.subtitle')}
       isScrollable={false}
       onBack={onAdjust}
       footer={
@@ -68,10 +61,15 @@ export function RepricingPreviewView({
       <FlashList
         data={changes}
         keyExtractor={change => change.id}
-        renderItem={({item}) => <PriceChangeRow change={item} />}
-        ItemSeparatorComponent={RowSeparator}
+        renderItem={({item, index}) => (
+          <PriceChangeRow
+            change={item}
+            isFirst={index === 0}
+            isLast={index === changes.length - 1}
+          />
+        )}
         ListHeaderComponent={
-          <Banner icon="qrcode" message={t('repricing.previewHint')} />
+          <RepricingSummary percent={percent} changeCount={changes.length} />
         }
         contentContainerStyle={styles.list}
       />
@@ -79,61 +77,42 @@ export function RepricingPreviewView({
   );
 }
 
-function RowSeparator() {
-  return <Divider />;
-}
-
-function PriceChangeRow({change}: {change: PriceChange}) {
-  const {t} = useTranslation('menu');
+function RepricingSummary({
+  percent,
+  changeCount,
+}: {
+  percent: number;
+  changeCount: number;
+}) {
+  const {t} = useTranslation('menuEditor');
   const styles = useStyles();
-  const {formatPrice} = useFormatters();
-  const {fontScale} = useWindowDimensions();
-  const priceColumn = {minWidth: PRICE_COLUMN_WIDTH * fontScale};
-  const detail = change.is_combo ? t('combos') : change.size_label;
-
+  const formatChange = usePercentChangeFormatter();
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.names}>
-        <Text variant="label">{change.name}</Text>
-        {Boolean(detail) && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
+    <Card variant="highlighted" style={styles.summary}>
+      <View style={styles.summaryHeading}>
+        <IconTile
+          icon={percent > 0 ? 'trending-up' : 'trending-down'}
+          size={48}
+        />
+        <View style={styles.summaryTexts}>
+          <Text role="heading" variant="figure">
+            {formatChange(percent)}
           </Text>
-        )}
+          <Text variant="label" color="accent">
+            {t('repricing.previewTitle', {count: changeCount})}
+          </Text>
+        </View>
       </View>
-      <View style={styles.prices}>
-        <Text
-          color="textSecondary"
-          align="right"
-          style={[styles.oldPrice, priceColumn]}>
-          {formatPrice(change.old_price_kurus)}
-        </Text>
-        <Icon name="arrow-right" size={16} color="textSecondary" />
-        <Text variant="cardTitle" align="right" style={priceColumn}>
-          {formatPrice(change.new_price_kurus)}
-        </Text>
-      </View>
-    </View>
+      <Text variant="caption" color="textSecondary">
+        {t('repricing.previewHint')}
+      </Text>
+    </Card>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
   list: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg},
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  names: {flexGrow: 1, flexBasis: 120},
-  prices: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    marginLeft: 'auto',
-  },
-  oldPrice: {textDecorationLine: 'line-through'},
+  summary: {gap: spacing.md, marginBottom: spacing.lg},
+  summaryHeading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  summaryTexts: {flex: 1},
 }));

@@ -1,17 +1,20 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useBusinessName} from '../../../api/businesses';
 import {type ManagedStory, saveStoryWrite} from '../../../api/managedStories';
 import {Button} from '../../../components/Button';
-import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
 import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
+import {FieldError} from '../../../components/form/Field';
 import {TextField} from '../../../components/form/TextField';
 import {useBaseVersion} from '../../../components/form/useBaseVersion';
 import {useFormExit} from '../../../components/form/useFormExit';
 import {useFormWrite} from '../../../components/form/useFormWrite';
 import {useZodForm} from '../../../components/form/useZodForm';
 import {OfflineBanner} from '../../../components/OfflineBanner';
+import {AddPhotoTile} from '../../../components/PhotoTile';
 import {Screen} from '../../../components/Screen';
-import {StoryFrame} from '../../../components/StoryFrame';
+import {STORY_FRAME_SIZE, StoryFrame} from '../../../components/StoryFrame';
+import {Text} from '../../../components/Text';
 import {usePhotoPicker} from '../../../components/usePhotoPicker';
 import {createStyles} from '../../../theme/createStyles';
 import {createEmptyStory, MAX_CAPTION_LENGTH, storySchema} from '../storyForm';
@@ -25,7 +28,7 @@ interface StoryFormProps {
 }
 
 export function StoryForm({businessId, story, template}: StoryFormProps) {
-  const {t} = useTranslation(['storyManager', 'managedList', 'common', 'app']);
+  const {t} = useTranslation(['storyManager', 'common', 'app']);
   const styles = useStyles();
   const businessName = useBusinessName(businessId);
   const pickPhotos = usePhotoPicker();
@@ -40,10 +43,13 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
   const leaveAfter = useFormExit(formState.isDirty);
   const {photo, caption} = form.watch();
 
-  async function replacePhoto() {
+  async function choosePhoto() {
     const [pickedPhoto] = await pickPhotos(1);
     if (pickedPhoto) {
-      form.setValue('photo', pickedPhoto, {shouldDirty: true});
+      form.setValue('photo', pickedPhoto, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
@@ -77,12 +83,13 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
       {photo ? (
         <StoryFrame photo={photo} venueName={businessName} caption={caption} />
       ) : (
-        <ControlledPhotoField
-          control={control}
-          name="photo"
-          label={t('managedList:photo')}
-          hint={t('photoHint')}
-        />
+        <View style={styles.photoPrompt}>
+          <AddPhotoTile isLarge onPress={choosePhoto} style={styles.addTile} />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('photoHint')}
+          </Text>
+          <FieldError message={formState.errors.photo?.message} />
+        </View>
       )}
       {photo && !story && (
         <Button
@@ -90,7 +97,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
           icon="image-edit-outline"
           variant="secondary"
           size="small"
-          onPress={replacePhoto}
+          onPress={choosePhoto}
           style={styles.replaceButton}
         />
       )}
@@ -107,4 +114,8 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
   );
 }
 
-const useStyles = createStyles(() => ({replaceButton: {alignSelf: 'center'}}));
+const useStyles = createStyles(({radii, spacing}) => ({
+  photoPrompt: {gap: spacing.sm},
+  addTile: {...STORY_FRAME_SIZE, alignSelf: 'center', borderRadius: radii.hero},
+  replaceButton: {alignSelf: 'center'},
+}));

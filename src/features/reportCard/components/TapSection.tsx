@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ReportCard} from '../../../api/reportCard';
 import type {TapMetric} from '../../../api/taps';
+import {useTimeZone} from '../../../api/useCityClock';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
@@ -9,7 +10,9 @@ import {IconLabel} from '../../../components/IconLabel';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
+import {useLanguage} from '../../../i18n/useLanguage';
 import {createStyles} from '../../../theme/createStyles';
+import {formatDate} from '../../../utils/cityTime';
 import {useChangeBadge} from '../useChangeBadge';
 import {DailyBars} from './DailyBars';
 
@@ -32,20 +35,30 @@ export function TapSection({report, metric, onMetricChange}: TapSectionProps) {
   const {t} = useTranslation('reportCard');
   const styles = useStyles();
   const {formatNumber} = useFormatters();
+  const language = useLanguage();
+  const timeZone = useTimeZone();
   const getChangeBadge = useChangeBadge();
   const charted = report.taps.find(counts => counts.metric === metric);
   if (!charted) {
     return null;
   }
   const badge = getChangeBadge(charted);
+  const periodText = [...report.dates.slice(0, 1), ...report.dates.slice(-1)]
+    .map(date => formatDate(date, 'dayMonth', language, timeZone))
+    .join(' – ');
 
   return (
     <View style={styles.section}>
       <Card testID="tap-chart" style={styles.chart}>
         <View>
-          <Text role="heading" variant="overline">
-            {t(`metrics.${metric}`)}
-          </Text>
+          <View style={styles.heading}>
+            <Text role="heading" variant="overline">
+              {t(`metrics.${metric}`)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {periodText}
+            </Text>
+          </View>
           <View style={styles.total}>
             <Text variant="screenTitle">{formatNumber(charted.total)}</Text>
             {badge && (
@@ -93,6 +106,13 @@ export function TapSection({report, metric, onMetricChange}: TapSectionProps) {
 const useStyles = createStyles(({spacing}) => ({
   section: {gap: spacing.md},
   chart: {gap: spacing.md},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,6 +5,7 @@ import type {Schemas} from '../../../api/client';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
+import {type Figure, FigureRow} from '../../../components/FigureRow';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
@@ -26,6 +27,16 @@ export function VisitsCard({businessId, visits}: VisitsCardProps) {
     average_days_between_visits: intervalDays,
   } = visits;
   const customerCount = newCount + returningCount;
+  const figures: Figure[] = [
+    {value: formatNumber(newCount), label: t('visits.new')},
+    {value: formatNumber(returningCount), label: t('visits.returning')},
+  ];
+  if (intervalDays !== null) {
+    figures.push({
+      value: formatNumber(intervalDays, 1),
+      label: t('visits.interval'),
+    });
+  }
 
   return (
     <Card style={styles.card}>
@@ -52,19 +63,7 @@ export function VisitsCard({businessId, visits}: VisitsCardProps) {
             />
           ))}
           <Divider />
-          <View style={styles.figures}>
-            <Figure value={formatNumber(newCount)} label={t('visits.new')} />
-            <Figure
-              value={formatNumber(returningCount)}
-              label={t('visits.returning')}
-            />
-            {intervalDays !== null && (
-              <Figure
-                value={formatNumber(intervalDays, 1)}
-                label={t('visits.interval')}
-              />
-            )}
-          </View>
+          <FigureRow figures={figures} />
         </>
       )}
     </Card>
@@ -105,18 +104,6 @@ function FrequencyRow({frequency, customerCount}: FrequencyRowProps) {
   );
 }
 
-function Figure({value, label}: {value: string; label: string}) {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.figure}>
-      <Text variant="figure">{value}</Text>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createStyles(({spacing}) => ({
   card: {gap: spacing.md},
   frequency: {gap: spacing.xs},
@@ -126,6 +113,4 @@ const useStyles = createStyles(({spacing}) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  figure: {flexGrow: 1, flexShrink: 1},
 }));

@@ -3,10 +3,12 @@ import {View} from 'react-native';
 import type {StampProgram} from '../../../api/stampPrograms';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
+import {FigureRow} from '../../../components/FigureRow';
 import {Icon} from '../../../components/Icon';
-import {IconLabel} from '../../../components/IconLabel';
 import {StampGrid} from '../../../components/StampGrid';
 import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
 import type {BusinessCategory} from '../../../theme/visuals';
 
@@ -19,7 +21,15 @@ interface ProgramCardProps {
 export function ProgramCard({program, category, onPress}: ProgramCardProps) {
   const {t} = useTranslation(['stampPrograms', 'stamps']);
   const styles = useStyles();
-  const {name, reward, status, stamps_needed: stampsNeeded} = program;
+  const {formatNumber} = useFormatters();
+  const {
+    name,
+    reward,
+    status,
+    stamps_needed: stampsNeeded,
+    open_card_count: customerCount,
+    redeemed_card_count: rewardCount,
+  } = program;
   const isActive = status === 'active';
 
   return (
@@ -53,16 +63,19 @@ export function ProgramCard({program, category, onPress}: ProgramCardProps) {
           category={category}
         />
       </View>
-      <View style={styles.figures}>
-        <IconLabel
-          icon="account-multiple"
-          label={t('openCards', {count: program.open_card_count})}
-        />
-        <IconLabel
-          icon="gift-outline"
-          label={t('redeemedCards', {count: program.redeemed_card_count})}
-        />
-      </View>
+      <Divider />
+      <FigureRow
+        figures={[
+          {
+            value: formatNumber(customerCount),
+            label: t('openCards', {count: customerCount}),
+          },
+          {
+            value: formatNumber(rewardCount),
+            label: t('redeemedCards', {count: rewardCount}),
+          },
+        ]}
+      />
     </Card>
   );
 }
@@ -70,6 +83,5 @@ export function ProgramCard({program, category, onPress}: ProgramCardProps) {
 const useStyles = createStyles(({spacing}) => ({
   card: {gap: spacing.md},
   header: {flexDirection: 'row', gap: spacing.md},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg},
   badges: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 }));

@@ -9,7 +9,8 @@ import {createStyles} from '../../../theme/createStyles';
 import {TargetPhoto} from './TargetPhoto';
 
 const THUMBNAIL_SIZE = 44;
-const MIN_TEXT_WIDTH = 96;
+/** On a narrower screen, or with larger text, the title needs the thumbnail's width. */
+const MIN_THUMBNAIL_SCREEN_WIDTH = 360;
 
 interface PinRowProps {
   pin: Pin;
@@ -20,15 +21,21 @@ interface PinRowProps {
 export function PinRow({pin, title, onRemove}: PinRowProps) {
   const {t} = useTranslation(['weeklyPicks', 'common']);
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= MIN_THUMBNAIL_SCREEN_WIDTH;
   return (
     <View style={styles.row}>
-      {pin.target ? (
-        <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
-      ) : (
-        <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
-      )}
-      <View style={[styles.texts, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
+      {hasThumbnail &&
+        (pin.target ? (
+          <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
+        ) : (
+          <IconTile
+            icon="eye-off-outline"
+            tone="warning"
+            size={THUMBNAIL_SIZE}
+          />
+        ))}
+      <View style={[styles.texts, hasThumbnail && styles.textsAfterThumbnail]}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {pin.target
@@ -41,14 +48,13 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
         variant="plain"
         label={t('admin.removePin', {name: title})}
         onPress={onRemove}
-        style={styles.removeButton}
       />
     </View>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  texts: {flex: 1, paddingLeft: spacing.md},
-  removeButton: {marginLeft: 'auto'},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  texts: {flex: 1},
+  textsAfterThumbnail: {paddingLeft: spacing.md},
 }));
