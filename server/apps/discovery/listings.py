@@ -3,7 +3,8 @@
 import math
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
-from typing import Any
+from functools import lru_cache
+from typing import Any, Unpack
 
 from django.db.models import Q
 from orjson import Fragment
@@ -11,7 +12,7 @@ from orjson import Fragment
 from apps.businesses import selectors as venues
 from apps.campaigns import selectors as campaigns
 from apps.common.interests import Interest
-from apps.common.opening_hours import OpeningHours
+from apps.common.opening_hours import OpeningHours, WeeklyInterval
 from apps.common.renderers import encode_json
 from apps.common.targets import TargetType
 from apps.discovery.geometry import Point, convert_to_point
@@ -127,9 +128,20 @@ def _build_location(
         category=row["category"],
         sort_key=row["sort_key"],
         point=convert_to_point(row["lat"], row["lng"]),
-        opening_hours=row["opening_hours"],
+        opening_hours=_share_opening_hours(row["opening_hours"]),
         pin=_encode_fragment(pin),
     )
+
+
+def _share_opening_hours(hours: OpeningHours) -> OpeningHours:
+    """Equal intervals become one object, because a venue's own copies take 3 KB."""
+    weekly = [_build_interval(**interval) for interval in hours["weekly"]]
+    return {"weekly": weekly, "overrides": hours["overrides"]}
+
+
+@lru_cache(maxsize=2_000)
+def _build_interval(**interval: Unpack[WeeklyInterval]) -> WeeklyInterval:
+    return interval
 
 
 def _encode_fragment(value: object) -> Fragment:

@@ -15,10 +15,10 @@ from apps.discovery.schemas import ProductTarget
 from apps.menus.allergens import passes_exclusions
 from apps.menus.choices import MenuKind
 from apps.menus.models import MenuSize
-from apps.search_index.entries import Entry
+from apps.search_index.entries import Entry, intern_allergens
 from apps.uploads.selectors import build_image
 
-# An item takes about 1 KB.
+# An item takes about 0.5 KB.
 MAX_CACHED_ITEMS = 20_000
 
 # An item's ID and revision.
@@ -28,10 +28,9 @@ ItemKey = tuple[str, int]
 class SizeRow(NamedTuple):
     """The field names are the lookups that load an available size."""
 
-    item_id: str
+    allergens: frozenset[str] | None
     label: str
     price_kurus: int
-    allergens: list[str] | None
     item__name: str
     item__photo_id: str | None
     item__section__kind: MenuKind
@@ -76,7 +75,7 @@ def build_product_targets(
             yield {
                 "type": "product",
                 "summary": {
-                    "id": size.item_id,
+                    "id": entry.target_id,
                     "name": size.item__name,
                     "kind": size.item__section__kind,
                     "photo": build_image(size.item__photo_id),
@@ -90,8 +89,9 @@ def build_product_targets(
 def _load_sizes(item_ids: Collection[str]) -> defaultdict[str, list[SizeRow]]:
     sizes = MenuSize.objects.filter(item_id__in=item_ids, sold_out=False)
     sizes_by_item: defaultdict[str, list[SizeRow]] = defaultdict(list)
-    for values in sizes.order_by("price_kurus", "position").values_list(*SizeRow._fields):
+    rows = sizes.order_by("price_kurus", "position").values_list("item_id", *SizeRow._fields)
+    for item_id, allergens, *values in rows:
         # Names and labels repeat across sizes and venues, so the cache shares one string for each.
-        size = SizeRow._make(intern(value) if isinstance(value, str) else value for value in values)
-        sizes_by_item[size.item_id].append(size)
+        shared_values = (intern(value) if isinstance(value, str) else value for value in values)
+        sizes_by_item[item_id].append(SizeRow(intern_allergens(allergens), *shared_values))
     return sizes_by_item

@@ -26,11 +26,18 @@ class DocumentRow(NamedTuple):
 
 
 class DocumentWords(NamedTuple):
-    """No word occurs twice. Tuples take a quarter of the memory of sets."""
+    """The title's words, then the keywords. A tuple takes a quarter of the memory of a set."""
 
-    title: tuple[str, ...]
-    keywords: tuple[str, ...]
     combined: tuple[str, ...]
+    title_word_count: int
+
+    @property
+    def title(self) -> tuple[str, ...]:
+        return self.combined[: self.title_word_count]
+
+    @property
+    def keywords(self) -> tuple[str, ...]:
+        return self.combined[self.title_word_count :]
 
 
 class Entry(NamedTuple):
@@ -64,13 +71,18 @@ def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
             variant_index,
             intern(row.business_id),
             _parse_words(row.title_words, row.keyword_words),
-            None if allergens is None else _build_allergen_set(*allergens),
+            intern_allergens(allergens),
             row.visible_from.timestamp() if row.visible_from else MIN_TIMESTAMP,
             row.visible_until.timestamp() if row.visible_until else MAX_TIMESTAMP,
             _intern_integer(row.revision),
         )
         for variant_index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
     )
+
+
+def intern_allergens(allergens: list[str] | None) -> frozenset[str] | None:
+    """Return `allergens` as a set that equal lists share. None means undeclared."""
+    return None if allergens is None else _build_allergen_set(*allergens)
 
 
 @lru_cache(maxsize=2_000)
@@ -80,9 +92,8 @@ def _intern_integer(value: int) -> int:
 
 @lru_cache(maxsize=5_000)
 def _parse_words(title_words: str, keyword_words: str) -> DocumentWords:
-    title = tuple(map(intern, title_words.split()))
-    keywords = tuple(map(intern, keyword_words.split()))
-    return DocumentWords(title, keywords, title + keywords)
+    title = title_words.split()
+    return DocumentWords(tuple(map(intern, title + keyword_words.split())), len(title))
 
 
 @lru_cache(maxsize=2_000)
