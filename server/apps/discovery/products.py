@@ -65,7 +65,7 @@ def build_product_targets(
     catalog: Catalog, entries: Sequence[Entry], excluded_allergens: frozenset[str]
 ) -> Iterator[ProductTarget]:
     """Yield each entry's item with its cheapest size that passes `excluded_allergens`."""
-    keys = [(entry.target_id, entry.revision) for entry in entries]
+    keys = [(entry.target_id, entry.publication.revision) for entry in entries]
     for entry, sizes in zip(entries, _size_cache.get_sizes(keys), strict=True):
         venue = catalog.venues.get(entry.business_id)
         allowed_sizes = (

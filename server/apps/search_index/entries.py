@@ -40,20 +40,43 @@ class DocumentWords(NamedTuple):
         return self.combined[self.title_word_count :]
 
 
+class Variant(NamedTuple):
+    """`position` is in the document's variants. `allergens` is None while undeclared."""
+
+    document_type: str
+    position: int
+    allergens: frozenset[str] | None
+
+
+class Publication(NamedTuple):
+    """What the documents of one write to a menu have in common. Times are POSIX timestamps."""
+
+    business_id: str
+    visible_from: float
+    visible_until: float
+    revision: int
+
+
 class Entry(NamedTuple):
-    """A document, or one variant of a product. Tuple order is result order."""
+    """A document, or one variant of a product. Tuple order is result order.
+
+    A large city has 170,000 entries, so values that repeat are grouped in shared tuples.
+    """
 
     price_kurus: int
     sort_key: str
     target_id: str
-    document_type: str
-    variant_index: int
-    business_id: str
+    variant: Variant
     words: DocumentWords
-    allergens: frozenset[str] | None
-    visible_from: float
-    visible_until: float
-    revision: int
+    publication: Publication
+
+    @property
+    def document_type(self) -> str:
+        return self.variant.document_type
+
+    @property
+    def business_id(self) -> str:
+        return self.publication.business_id
 
 
 MIN_TIMESTAMP = -math.inf
@@ -62,21 +85,19 @@ MAX_TIMESTAMP = math.inf
 
 def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
     """Build one entry per variant. Values that repeat across documents share one object."""
+    publication = _build_publication(
+        row.business_id, row.visible_from, row.visible_until, row.revision
+    )
     return tuple(
         Entry(
             _intern_integer(price_kurus),
             intern(row.sort_key),
             row.target_id,
-            intern(row.document_type),
-            variant_index,
-            intern(row.business_id),
+            _build_variant(row.document_type, position, intern_allergens(allergens)),
             _parse_words(row.title_words, row.keyword_words),
-            intern_allergens(allergens),
-            row.visible_from.timestamp() if row.visible_from else MIN_TIMESTAMP,
-            row.visible_until.timestamp() if row.visible_until else MAX_TIMESTAMP,
-            _intern_integer(row.revision),
+            publication,
         )
-        for variant_index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
+        for position, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
     )
 
 
@@ -88,6 +109,23 @@ def intern_allergens(allergens: list[str] | None) -> frozenset[str] | None:
 @lru_cache(maxsize=2_000)
 def _intern_integer(value: int) -> int:
     return value
+
+
+@lru_cache(maxsize=2_000)
+def _build_variant(document_type: str, position: int, allergens: frozenset[str] | None) -> Variant:
+    return Variant(document_type, position, allergens)
+
+
+@lru_cache(maxsize=100)
+def _build_publication(
+    business_id: str, visible_from: datetime | None, visible_until: datetime | None, revision: int
+) -> Publication:
+    return Publication(
+        intern(business_id),
+        visible_from.timestamp() if visible_from else MIN_TIMESTAMP,
+        visible_until.timestamp() if visible_until else MAX_TIMESTAMP,
+        revision,
+    )
 
 
 @lru_cache(maxsize=5_000)

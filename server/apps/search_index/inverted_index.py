@@ -46,7 +46,7 @@ class PostingLists:
     def get_business_ids(self, word: str) -> frozenset[str]:
         if word not in self._business_ids_by_word:
             self._business_ids_by_word[word] = frozenset(
-                entry.business_id for entry in self.entries_by_word[word]
+                entry.publication.business_id for entry in self.entries_by_word[word]
             )
         return self._business_ids_by_word[word]
 
@@ -101,8 +101,9 @@ class InvertedIndex:
     def _add_postings(self, entries: list[Entry]) -> None:
         # In sorted order, the initial load only appends.
         for entry in sorted(entries):
-            self.title_postings[entry.document_type].add_entry(entry, entry.words.title)
-            self.keyword_postings[entry.document_type].add_entry(entry, entry.words.keywords)
+            document_type = entry.document_type
+            self.title_postings[document_type].add_entry(entry, entry.words.title)
+            self.keyword_postings[document_type].add_entry(entry, entry.words.keywords)
             self.entries_by_business[entry.business_id].append(entry)
         words: set[str] = set()
         for postings in (*self.title_postings.values(), *self.keyword_postings.values()):

@@ -137,7 +137,7 @@ def _merge_posting_lists(
     # Filtered before the merge: early or late in the day, most businesses are closed.
     return heapq.merge(
         *(
-            (entry for entry in entries if entry.business_id in business_ids)
+            (entry for entry in entries if entry.publication.business_id in business_ids)
             for entries in posting_lists
         )
     )
@@ -209,11 +209,13 @@ def _filter_entries(
     excluded_allergens = request.excluded_allergens
     seen_ids: set[str] = set()
     for entry in entries:
-        if entry.target_id in seen_ids or not entry.visible_from <= now < entry.visible_until:
+        business_id, visible_from, visible_until, _ = entry.publication
+        if entry.target_id in seen_ids or not visible_from <= now < visible_until:
             continue
-        if entry.business_id and entry.business_id not in index.venue_positions:
+        if business_id and business_id not in index.venue_positions:
             continue
-        if excluded_allergens and (entry.allergens is None or entry.allergens & excluded_allergens):
+        allergens = entry.variant.allergens
+        if excluded_allergens and (allergens is None or allergens & excluded_allergens):
             continue
         seen_ids.add(entry.target_id)
         yield entry
