@@ -1,4 +1,4 @@
-/** Builds each phone's release bundle, checks its modules and compiles it to bytecode. */
+/** Builds each phone's release bundle and checks its modules and the size of its bytecode. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
@@ -13,6 +13,7 @@ const HERMESC_PATH = path.join(
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
+const MAX_BYTECODE_MEGABYTES = 7;
 const DEVELOPMENT_MODULE_PATTERN =
   /^(dev|e2e|scripts|test|node_modules\/(react-dom|react-native-web))\/|^src\/.*\.test\.tsx?$/;
 
@@ -26,6 +27,8 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--dev=false',
       // As in Gradle and Xcode builds: Hermes gains nothing from minification.
       '--minify=false',
+      // As in Gradle and Xcode builds: Metro's cache key omits babel.config.js.
+      '--reset-cache',
       `--platform=${platform}`,
       `--bundle-output=${bundlePath}`,
       `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
@@ -82,6 +85,11 @@ function checkPlatform(platform: string): void {
   console.log(
     `${platform}: ${modulePaths.length} modules, ${megabyteCount.toFixed(2)} MB of bytecode`,
   );
+  if (megabyteCount > MAX_BYTECODE_MEGABYTES) {
+    exitWithMessage(
+      `The ${platform} bytecode exceeds ${MAX_BYTECODE_MEGABYTES} MB. ${bundlePath}.map lists its modules.`,
+    );
+  }
 }
 
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+// Pinned to 6.3.1: later releases bundle a CSS parser or a TextEncoder polyfill.
 import QRCodeSvg from 'react-native-qrcode-svg';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
