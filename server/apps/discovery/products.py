@@ -93,5 +93,5 @@ def _load_sizes(item_ids: Collection[str]) -> defaultdict[str, list[SizeRow]]:
     for item_id, allergens, *values in rows:
         # Names and labels repeat across sizes and venues, so the cache shares one string for each.
         shared_values = (intern(value) if isinstance(value, str) else value for value in values)
-        sizes_by_item[item_id].append(SizeRow(intern_allergens(allergens), *shared_values))
+        sizes_by_item[item_id].append(SizeRow._make((intern_allergens(allergens), *shared_values)))
     return sizes_by_item
