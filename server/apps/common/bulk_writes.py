@@ -10,6 +10,9 @@ MAX_CASE_BRANCH_COUNT = 250
 
 ModelType = TypeVar("ModelType", bound=Model)
 
+# Bounds the memory of a large write. A worker rarely returns its peak to the operating system.
+BATCH_SIZE = 500
+
 
 def upsert_instances(
     model: type[ModelType], instances: Iterable[ModelType], update_fields: list[str]
@@ -17,7 +20,11 @@ def upsert_instances(
     """Insert or update by ID. Hold a lock against deletion, or a deleted row would return."""
     # bulk_update builds one CASE branch per row and field, which takes seconds for 5,000 rows.
     model._default_manager.bulk_create(
-        instances, update_conflicts=True, unique_fields=["id"], update_fields=update_fields
+        instances,
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=update_fields,
     )
 
 

@@ -2,11 +2,13 @@ import pytest
 
 from apps.businesses.models import BusinessCategory
 from apps.businesses.tests.factories import BusinessFactory
+from apps.common.bulk_writes import BATCH_SIZE
 from apps.menu_import.previews import count_rows
 from apps.menu_import.section_settings import SectionSettings, suggest_section_settings
 from apps.menu_import.services import apply_import, read_menu_layout
 from apps.menus.choices import Course, MenuKind
 from apps.menus.models import Menu, MenuItem, MenuSection, MenuSize
+from apps.search_index.models import IndexedDocument
 from apps.spreadsheets.tables import InvalidRowsError
 
 pytestmark = pytest.mark.django_db
@@ -40,6 +42,15 @@ def test_reimport_advances_the_item_version(business):
     import_lines(business, HEADER, "Kahveler,Latte,Büyük,60,", "Kahveler,Latte,Küçük,40,")
 
     assert MenuItem.objects.get().version == version + 1
+
+
+def test_import_larger_than_one_batch_indexes_every_item(business):
+    lines = [f"Çaylar,Çay {number},,20," for number in range(BATCH_SIZE + 1)]
+
+    import_lines(business, HEADER, *lines)
+
+    documents = IndexedDocument.objects.filter(title_words__startswith="cay", is_removed=False)
+    assert documents.count() == BATCH_SIZE + 1
 
 
 def test_unchanged_import_keeps_the_menu_revision(business):

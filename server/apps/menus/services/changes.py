@@ -6,6 +6,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from apps.common.bulk_writes import BATCH_SIZE
 from apps.menus.models import Menu, MenuItem, MenuSize
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
 from apps.search_index.services import index_documents, remove_documents, update_product_variants
@@ -50,15 +51,14 @@ def _advance_menu_revision(business_id: str, *, prices_changed: bool) -> None:
 
 def _index_items(business_id: str, item_ids: Collection[str] | None) -> None:
     items = MenuItem.objects.filter(business_id=business_id)
-    if item_ids is not None:
-        items = items.filter(id__in=item_ids)
-    affected_ids = items.values_list("id", flat=True) if item_ids is None else item_ids
-
-    documents = _build_documents(items)
-    index_documents(documents)
-    remove_documents(
-        DocumentType.PRODUCT, set(affected_ids) - {document.id for document in documents}
-    )
+    affected_ids = list(items.values_list("id", flat=True) if item_ids is None else item_ids)
+    for offset in range(0, len(affected_ids), BATCH_SIZE):
+        batch_ids = affected_ids[offset : offset + BATCH_SIZE]
+        documents = _build_documents(items.filter(id__in=batch_ids))
+        index_documents(documents)
+        remove_documents(
+            DocumentType.PRODUCT, set(batch_ids) - {document.id for document in documents}
+        )
 
 
 def _build_documents(items: QuerySet[MenuItem]) -> list[SearchDocument]:
