@@ -5,7 +5,7 @@ from decimal import Decimal
 from apps.common.localization import LocalizedText
 from apps.menu_import.parsing.columns import ImportField
 from apps.menus.choices import Allergen
-from apps.menus.labels import list_allergen_labels
+from apps.menus.labels import DIET_TAG_LABELS, list_allergen_labels
 from apps.menus.schemas import MenuItemDetail, MenuSizeDetail
 from apps.menus.selectors.content import build_full_menu_content
 from apps.spreadsheets.writer import OutputCell, write_csv, write_xlsx
@@ -24,6 +24,8 @@ TITLES_BY_FIELD = {
     ImportField.DURATION_MINUTES: LocalizedText("Süre (dk)", "Duration (min)"),
     ImportField.CONTAINS_ALCOHOL: LocalizedText("Alkol", "Alcohol"),
     ImportField.CONTAINS_PORK: LocalizedText("Domuz ürünü", "Pork"),
+    ImportField.TAGS: LocalizedText("Beslenme etiketleri", "Diet tags"),
+    ImportField.IS_ACTIVE: LocalizedText("Menüde görünür", "Shown on menu"),
 }
 LABELS_BY_FLAG = {True: LocalizedText("evet", "yes"), False: LocalizedText("hayır", "no")}
 
@@ -57,6 +59,10 @@ def _build_cells(
         ImportField.DURATION_MINUTES: item["duration_minutes"],
         ImportField.CONTAINS_ALCOHOL: LABELS_BY_FLAG[item["contains_alcohol"]].get_text(language),
         ImportField.CONTAINS_PORK: LABELS_BY_FLAG[item["contains_pork"]].get_text(language),
+        ImportField.TAGS: ", ".join(
+            DIET_TAG_LABELS[tag].get_text(language) for tag in item["tags"]
+        ),
+        ImportField.IS_ACTIVE: LABELS_BY_FLAG[item["is_active"]].get_text(language),
     }
 
 

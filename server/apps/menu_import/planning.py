@@ -19,7 +19,14 @@ DEFAULT_SECTION_NAME = "Menü"
 SECTION_ATTRIBUTES = ("kind", "course")
 SIZE_ATTRIBUTES = ("price_kurus", "allergens", "serving_count")
 ITEM_FLAG_ATTRIBUTES = ("contains_alcohol", "contains_pork")
-ITEM_DETAIL_ATTRIBUTES = ("description", "ingredients", "calories", "duration_minutes")
+ITEM_DETAIL_ATTRIBUTES = (
+    "description",
+    "ingredients",
+    "calories",
+    "duration_minutes",
+    "tags",
+    "is_active",
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -206,7 +213,8 @@ class _Planner:
             for name in ITEM_DETAIL_ATTRIBUTES + ITEM_FLAG_ATTRIBUTES
             if getattr(row, name) is not None
             and (
-                (item.id, name) not in self._assigned_item_attributes or getattr(row, name) is True
+                (item.id, name) not in self._assigned_item_attributes
+                or (name in ITEM_FLAG_ATTRIBUTES and getattr(row, name))
             )
         ]
         self._assigned_item_attributes.update((item.id, name) for name in names)

@@ -48,6 +48,9 @@ const en = {
     text_too_long: '“{{value}}…” is longer than {{max_length}} characters.',
     invalid_integer:
       '“{{value}}” should be a whole number from {{minimum}} to {{maximum}}.',
+    unknown_sheet: 'That sheet isn’t in the file. Choose another one.',
+    unknown_diet_tag:
+      '“{{value}}” isn’t a diet tag. Use vegetarian, vegan, spicy, sugar-free or local.',
     invalid_flag: 'Write “yes” or “no” instead of “{{value}}”.',
   },
 };
@@ -101,6 +104,9 @@ const tr: typeof en = {
     text_too_long: '“{{value}}…” {{max_length}} karakterden uzun.',
     invalid_integer:
       '“{{value}}” yerine {{minimum}} ile {{maximum}} arasında bir tam sayı yaz.',
+    unknown_sheet: 'Dosyada böyle bir sayfa yok. Başka bir sayfa seç.',
+    unknown_diet_tag:
+      '“{{value}}” bir beslenme etiketi değil. Vejetaryen, vegan, acılı, şekersiz ya da yöresel yaz.',
     invalid_flag: '“{{value}}” yerine “evet” ya da “hayır” yaz.',
   },
 };

@@ -24,6 +24,8 @@ const en = {
     duration_minutes: 'Duration',
     contains_alcohol: 'Alcohol',
     contains_pork: 'Pork',
+    tags: 'Diet tags',
+    is_active: 'Shown on menu',
   },
   fieldHints: {
     size_price: 'The column’s title becomes the size, such as Small or Large',
@@ -49,7 +51,7 @@ const en = {
     xlsx: 'Export for Excel',
     csv: 'Export as CSV',
     footnote:
-      'Edit the file and import it again. If your menu is empty, you get a blank template.',
+      'Edit the file and import it again. Photos and combos aren’t in the file and stay as they are. If your menu is empty, you get a blank template.',
   },
   columns: {
     title: 'Check the columns',
@@ -128,6 +130,8 @@ const tr: typeof en = {
     duration_minutes: 'Süre',
     contains_alcohol: 'Alkol',
     contains_pork: 'Domuz ürünü',
+    tags: 'Beslenme etiketleri',
+    is_active: 'Menüde görünür',
   },
   fieldHints: {
     size_price: 'Sütunun başlığı boyun adı olur: Küçük, Büyük gibi',
@@ -153,7 +157,7 @@ const tr: typeof en = {
     xlsx: 'Excel olarak indir',
     csv: 'CSV olarak indir',
     footnote:
-      'Dosyayı düzenleyip yeniden yükleyebilirsin. Menün boşsa boş bir şablon alırsın.',
+      'Dosyayı düzenleyip yeniden yükleyebilirsin. Fotoğraflar ve set menüler dosyada yer almaz, olduğu gibi kalır. Menün boşsa boş bir şablon alırsın.',
   },
   columns: {
     title: 'Sütunları kontrol et',

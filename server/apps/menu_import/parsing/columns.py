@@ -22,6 +22,8 @@ class ImportField(models.TextChoices):
     DURATION_MINUTES = "duration_minutes"
     CONTAINS_ALCOHOL = "contains_alcohol"
     CONTAINS_PORK = "contains_pork"
+    TAGS = "tags"
+    IS_ACTIVE = "is_active"
 
 
 # The zero-based indexes of the columns that hold, or could hold, each field.
@@ -74,6 +76,8 @@ MENU_VOCABULARY = HeaderVocabulary(
         ImportField.DURATION_MINUTES: ["duration, duration minutes, minutes, sure, sure dk"],
         ImportField.CONTAINS_ALCOHOL: ["alcohol, contains alcohol, alkol, alkollu, alkol icerir"],
         ImportField.CONTAINS_PORK: ["pork, contains pork, domuz, domuz urunu, domuz eti"],
+        ImportField.TAGS: ["diet tags, beslenme etiketleri"],
+        ImportField.IS_ACTIVE: ["shown on menu, menude gorunur"],
     },
     ignored_words={"tl", "try", "lira", "kdv", "dahil", "incl", "vat"},
 )

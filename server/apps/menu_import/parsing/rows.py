@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from apps.common.text import split_folded_words
 from apps.menu_import.parsing.allergens import parse_allergens_with_traces
 from apps.menu_import.parsing.columns import ImportField
+from apps.menu_import.parsing.diet_tags import parse_diet_tags
 from apps.menu_import.parsing.layout import Layout
 from apps.menu_import.parsing.prices import parse_price_kurus
 from apps.menu_import.parsing.size_columns import get_size_label
@@ -46,6 +47,8 @@ class MenuRow:
     duration_minutes: int | None
     contains_alcohol: bool | None
     contains_pork: bool | None
+    tags: list[str] | None
+    is_active: bool | None
 
 
 def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:
@@ -142,6 +145,8 @@ def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> list[Men
             ),
             contains_alcohol=parse_flag(get_text(ImportField.CONTAINS_ALCOHOL)),
             contains_pork=parse_flag(get_text(ImportField.CONTAINS_PORK)),
+            tags=parse_diet_tags(get_text(ImportField.TAGS)),
+            is_active=parse_flag(get_text(ImportField.IS_ACTIVE)),
         )
         for size, price_cell in _list_price_cells(row, layout)
     ]

@@ -9,15 +9,22 @@ from apps.menu_import.export import render_menu_export
 from apps.menu_import.previews import count_rows
 from apps.menu_import.services import apply_import, preview_import, read_menu_layout
 from apps.menus.allergens import sort_allergens
-from apps.menus.choices import Allergen
+from apps.menus.choices import Allergen, DietTag
 from apps.menus.models import MAX_PRICE_KURUS, MenuSize
-from apps.menus.tests.factories import MenuItemFactory, MenuSectionFactory, MenuSizeFactory
+from apps.menus.tests.factories import (
+    MenuItemFactory,
+    MenuSectionFactory,
+    MenuSizeFactory,
+    create_combo_of,
+)
+from apps.uploads.tests.factories import UploadFactory
 
 pytestmark = pytest.mark.django_db
 
 EXPORTED_FIELDS = (
     *("item__section__name", "item__name", "label", "price_kurus", "allergens", "serving_count"),
     *("item__description", "item__calories", "item__contains_alcohol", "item__contains_pork"),
+    *("item__tags", "item__is_active"),
 )
 
 words = st.text(alphabet="abçğıİşÖ019=+-@'\",;|<>&#", min_size=1, max_size=8)
@@ -35,6 +42,10 @@ item_details = st.fixed_dictionaries(
         "calories": st.none() | st.integers(0, 3000),
         "contains_alcohol": st.booleans(),
         "contains_pork": st.booleans(),
+        "tags": st.sets(st.sampled_from(DietTag)).map(
+            lambda tags: [tag for tag in DietTag if tag in tags]
+        ),
+        "is_active": st.booleans(),
     }
 )
 
@@ -92,6 +103,20 @@ def test_reimporting_an_export_changes_nothing_even_when_names_differ_only_in_ca
     plan = preview_import(business=item.business, layout=read_export(item.business))
 
     assert count_rows(plan)["unchanged"] == 2
+
+
+def test_importing_an_earlier_export_keeps_what_the_file_omits():
+    size = MenuSizeFactory(item__photo=UploadFactory(), price_kurus=2000, sold_out=True)
+    combo = create_combo_of(size)
+    layout = read_export(size.item.business)
+    MenuSize.objects.update(price_kurus=2500)
+
+    apply_import(business=size.item.business, layout=layout)
+
+    stored_values = MenuSize.objects.values_list(
+        "price_kurus", "item__photo", "sold_out", "combo_lines__combo"
+    )
+    assert list(stored_values) == [(2000, size.item.photo_id, True, combo.id)]
 
 
 def test_formula_name_is_escaped_in_csv():

@@ -22,6 +22,8 @@ const FIELD_CHOICES: readonly (ImportField | null)[] = [
   'duration_minutes',
   'contains_alcohol',
   'contains_pork',
+  'tags',
+  'is_active',
 ];
 
 interface FieldSheetProps {
