@@ -68,6 +68,12 @@ const en = {
       'That file can’t be read. Use a JPEG, PNG, WebP or HEIC photo.',
     image_too_many_pixels: 'That photo is larger than 64 megapixels.',
     body_too_large: 'That file is too large.',
+    parse_error: 'That couldn’t be sent. Update the app and try again.',
+    invalid_cursor: 'This list has changed. Refresh it to see the rest.',
+    download_expired: 'The download has expired. Start it again.',
+    invalid_idempotency_key:
+      'That couldn’t be sent. Update the app and try again.',
+    idempotency_key_reused: 'This change couldn’t be saved. Make it again.',
     session_expired: 'Your session has ended. Sign in again.',
   },
 };
@@ -142,6 +148,12 @@ const tr: typeof en = {
       'Bu dosya okunamıyor. JPEG, PNG, WebP ya da HEIC bir fotoğraf seç.',
     image_too_many_pixels: 'Bu fotoğraf 64 megapikselden büyük.',
     body_too_large: 'Bu dosya çok büyük.',
+    parse_error: 'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
+    invalid_cursor: 'Bu liste değişti. Devamını görmek için yenile.',
+    download_expired: 'İndirmenin süresi doldu. Yeniden başlat.',
+    invalid_idempotency_key:
+      'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
+    idempotency_key_reused: 'Bu değişiklik kaydedilemedi. Yeniden yap.',
     session_expired: 'Oturumun sona erdi. Yeniden giriş yap.',
   },
 };
