@@ -99,3 +99,21 @@ for (const title of ['Table cards', 'Price list']) {
     expect(await (await fetch(file!.url)).text()).toMatch(/^%PDF/);
   });
 }
+
+test('a text that the PDF cannot print is shown before sharing', async ({
+  openApp,
+  server,
+}) => {
+  const api = await server.signIn('owner');
+  await api.post('/businesses/koprubasi0000000/table-codes', {
+    table_labels: ['Bahçe 🌿'],
+  });
+  const app = await openApp({path: TABLE_CODES_PATH, account: 'owner'});
+
+  await app.page.getByRole('button', {name: 'Table cards'}).click();
+
+  await expect(app.page.getByRole('dialog')).toContainText('Bahçe 🌿');
+  expect(await app.readDeviceLog('sharedFiles')).toEqual([]);
+  await app.page.getByRole('button', {name: 'Print without them'}).click();
+  await expect.poll(() => app.readDeviceLog('sharedFiles')).toHaveLength(1);
+});

@@ -2744,7 +2744,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DownloadLink'
+                $ref: '#/components/schemas/PdfLink'
           description: ''
         4XX:
           content:
@@ -3537,7 +3537,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/DownloadLink'
+                $ref: '#/components/schemas/PdfLink'
           description: ''
         4XX:
           content:
@@ -8209,6 +8209,8 @@ components:
           - duration_minutes
           - contains_alcohol
           - contains_pork
+          - tags
+          - is_active
           type: string
           description: |-
             * `section` - Section
@@ -8225,7 +8227,9 @@ components:
             * `duration_minutes` - Duration Minutes
             * `contains_alcohol` - Contains Alcohol
             * `contains_pork` - Contains Pork
-          x-spec-enum-id: 61c909158c7ea998
+            * `tags` - Tags
+            * `is_active` - Is Active
+          x-spec-enum-id: b812ff32370fa576
       required:
       - field
       - index
@@ -8266,6 +8270,8 @@ components:
       - duration_minutes
       - contains_alcohol
       - contains_pork
+      - tags
+      - is_active
     ImportOptionsRequest:
       type: object
       properties:
@@ -9820,6 +9826,26 @@ components:
           format: date
       required:
       - paid_until
+    PdfLink:
+      type: object
+      properties:
+        url:
+          type: string
+        file_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+        unprintable_texts:
+          type: array
+          items:
+            type: string
+      required:
+      - url
+      - file_name
+      - expires_at
+      - unprintable_texts
+      additionalProperties: false
     PeriodCounts:
       type: object
       properties:

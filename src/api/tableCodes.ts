@@ -9,6 +9,7 @@ import {
   useQueuedWrite,
 } from './queuedWrites';
 
+export type PdfLink = Schemas['PdfLink'];
 export type TableCode = Schemas['TableCodeDetail'];
 
 export interface TableList {

@@ -19,10 +19,10 @@ function getMimeType(fileName: string): string {
 
 /**
  * Returns a mutation that fetches a download link and opens the share sheet
- * with its file. A failure is shown as a toast.
+ * with its file. A failure is shown as a toast. A null link shares nothing.
  */
 export function useShareDownload<Input = void>(
-  fetchLink: (input: Input) => Promise<Schemas['DownloadLink']>,
+  fetchLink: (input: Input) => Promise<Schemas['DownloadLink'] | null>,
 ) {
   const {sharing} = usePlatform();
   const showToast = useToast();
@@ -30,8 +30,15 @@ export function useShareDownload<Input = void>(
 
   return useMutation({
     mutationFn: async (input: Input) => {
-      const {url, file_name: fileName} = await fetchLink(input);
-      await sharing.shareFile({url, fileName, mimeType: getMimeType(fileName)});
+      const link = await fetchLink(input);
+      if (link) {
+        const {url, file_name: fileName} = link;
+        await sharing.shareFile({
+          url,
+          fileName,
+          mimeType: getMimeType(fileName),
+        });
+      }
     },
     onError: error =>
       showToast({message: getErrorMessage(error), tone: 'warning'}),

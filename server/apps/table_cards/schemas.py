@@ -1,5 +1,7 @@
 from typing import TypedDict
 
+from apps.common.schemas import DownloadLink
+
 
 class TableCodeDetail(TypedDict):
     id: str
@@ -12,3 +14,8 @@ class TableCodeDetail(TypedDict):
 
 class TableCodeList(TypedDict):
     tables: list[TableCodeDetail]
+
+
+class PdfLink(DownloadLink):
+    # The first texts of the document that have characters which its font lacks.
+    unprintable_texts: list[str]

@@ -8,11 +8,15 @@ from apps.common.file_names import build_file_name
 from apps.common.localization import LocalizedText
 from apps.common.requests import get_request_language, validate_body, validate_query
 from apps.common.responses import Created, Ok
-from apps.common.schemas import DownloadLink
 from apps.menus.models import MenuItem, TableCode
 from apps.table_cards.pdf.cards import render_table_cards
-from apps.table_cards.pdf.price_list import PRICE_LIST_TITLE, render_price_list
-from apps.table_cards.schemas import TableCodeDetail, TableCodeList
+from apps.table_cards.pdf.glyphs import find_unprintable_texts
+from apps.table_cards.pdf.price_list import (
+    PRICE_LIST_TITLE,
+    list_price_list_texts,
+    render_price_list,
+)
+from apps.table_cards.schemas import PdfLink, TableCodeDetail, TableCodeList
 from apps.table_cards.selectors import build_table_code, list_printable_tables, list_table_codes
 from apps.table_cards.serializers import (
     TableCardsSerializer,
@@ -45,9 +49,10 @@ class TableCodeDetailView(BusinessView):
 
 class TableCardsView(BusinessView):
     @extend_schema(parameters=[TableCardsSerializer])
-    def get(self, request: Request, business_id: str) -> Ok[DownloadLink]:
+    def get(self, request: Request, business_id: str) -> Ok[PdfLink]:
         table_id = validate_query(request, TableCardsSerializer).get("table_id")
-        if not list_printable_tables(self.business.id, table_id):
+        tables = list_printable_tables(self.business.id, table_id)
+        if not tables:
             raise ApiError(409, "no_tables_to_print", "The business has no such active table.")
         title = TABLE_CARDS_TITLE.get_text(get_request_language(request))
         link = create_download_link(
@@ -56,11 +61,12 @@ class TableCardsView(BusinessView):
             business_id=self.business.id,
             table_id=table_id,
         )
-        return Ok(link)
+        texts = [self.business.name, *(table["table_label"] for table in tables)]
+        return Ok({**link, "unprintable_texts": find_unprintable_texts(texts)})
 
 
 class PriceListView(BusinessView):
-    def get(self, request: Request, business_id: str) -> Ok[DownloadLink]:
+    def get(self, request: Request, business_id: str) -> Ok[PdfLink]:
         if not MenuItem.objects.filter(business=self.business, is_active=True).exists():
             raise ApiError(409, "no_prices_to_print", "The menu has no visible item.")
         language = get_request_language(request)
@@ -71,4 +77,5 @@ class PriceListView(BusinessView):
             business_id=self.business.id,
             language=language,
         )
-        return Ok(link)
+        texts = list_price_list_texts(self.business, language)
+        return Ok({**link, "unprintable_texts": find_unprintable_texts(texts)})

@@ -22,6 +22,12 @@ const en = {
     cardsPending: 'Ready once your changes are sent',
     priceList: 'Price list',
     priceListDetail: 'PDF with allergens, to hand to guests',
+    unprintable: {
+      title: 'Some characters can’t be printed',
+      message:
+        'The PDF covers Latin, Greek and Cyrillic letters. Other letters and emoji are left out of texts such as these:',
+      action: 'Print without them',
+    },
   },
   add: {
     title: 'Add tables',
@@ -83,6 +89,12 @@ const tr: typeof en = {
     cardsPending: 'Değişikliklerin gönderilince hazır',
     priceList: 'Fiyat listesi',
     priceListDetail: 'PDF · fiyatlar ve alerjenler',
+    unprintable: {
+      title: 'Bazı karakterler yazdırılamıyor',
+      message:
+        'PDF’te Latin, Yunan ve Kiril harfleri kullanılabilir. Şunlar gibi metinlerdeki diğer harfler ve emojiler çıkmaz:',
+      action: 'Yine de yazdır',
+    },
   },
   add: {
     title: 'Masa ekle',

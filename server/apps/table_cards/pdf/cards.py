@@ -12,6 +12,7 @@ from reportlab.pdfgen.canvas import Canvas
 
 from apps.businesses.models import Business
 from apps.table_cards.pdf import style
+from apps.table_cards.pdf.glyphs import remove_unprintable_characters
 from apps.table_cards.schemas import TableCodeDetail
 from apps.table_cards.selectors import list_printable_tables
 
@@ -29,7 +30,7 @@ VENUE_NAME_FONT_SIZE = 19
 
 def render_table_cards(*, business_id: str, table_id: str | None) -> bytes:
     style.register_fonts()
-    venue_name = style.remove_unprintable_characters(Business.objects.get(id=business_id).name)
+    venue_name = remove_unprintable_characters(Business.objects.get(id=business_id).name)
     tables = list_printable_tables(business_id, table_id)
     output = io.BytesIO()
     canvas = Canvas(output, pagesize=A4, initialFontName=style.REGULAR_FONT, lang="tr")
@@ -63,7 +64,7 @@ def _draw_card(canvas: Canvas, venue_name: str, table: TableCodeDetail) -> None:
     canvas.roundRect(CARD_MARGIN, CARD_MARGIN, *frame_size, radius=6 * mm)
 
     _draw_venue_name(canvas, venue_name)
-    _draw_table_label(canvas, style.remove_unprintable_characters(table["table_label"]))
+    _draw_table_label(canvas, remove_unprintable_characters(table["table_label"]))
 
     canvas.setFillColor(black)
     qr_code = QrCode(

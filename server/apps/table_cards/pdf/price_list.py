@@ -31,6 +31,7 @@ from apps.menus.display import (
 from apps.menus.models import Menu
 from apps.menus.selectors.content import build_menu_content
 from apps.table_cards.pdf import style
+from apps.table_cards.pdf.glyphs import remove_unprintable_characters
 
 PRICE_LIST_TITLE = LocalizedText("Fiyat listesi", "Price list")
 PAGE_MARGIN = 16 * mm
@@ -87,9 +88,19 @@ def render_price_list(*, business_id: str, language: str) -> bytes:
     return output.getvalue()
 
 
+def list_price_list_texts(business: Business, language: str) -> list[str]:
+    """Return the texts of the price list that the business wrote."""
+    texts = [business.name, business.address]
+    for section in build_displayed_sections(build_menu_content(business.id), language):
+        texts.append(section.name)
+        for item in section.items:
+            texts += [item.name, *item.paragraphs, *(size.label for size in item.sizes)]
+    return texts
+
+
 def _build_paragraph(text: str, paragraph_style: ParagraphStyle) -> Paragraph:
     # Paragraph parses its text as markup.
-    return Paragraph(escape(style.remove_unprintable_characters(text)), paragraph_style)
+    return Paragraph(escape(remove_unprintable_characters(text)), paragraph_style)
 
 
 def _build_section(section: DisplayedSection) -> list[Flowable]:

@@ -2,7 +2,6 @@
 
 from functools import cache
 from pathlib import Path
-from typing import cast
 
 from reportlab.lib.colors import HexColor
 from reportlab.pdfbase import pdfmetrics
@@ -24,10 +23,3 @@ RULE_COLOR = HexColor("#D5D8DE")
 def register_fonts() -> None:
     for font_name in (REGULAR_FONT, BOLD_FONT):
         pdfmetrics.registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
-
-
-def remove_unprintable_characters(text: str) -> str:
-    """Return `text` on one line, without the characters that Inter lacks, such as emoji."""
-    glyphs = cast(TTFont, pdfmetrics.getFont(REGULAR_FONT)).face.charToGlyph
-    words = ("".join(letter for letter in word if ord(letter) in glyphs) for word in text.split())
-    return " ".join(filter(None, words))

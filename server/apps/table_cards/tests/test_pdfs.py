@@ -5,6 +5,7 @@ import pytest
 import zxingcpp
 from django.test import Client
 from django.utils import timezone
+from PIL import ImageOps
 
 from apps.businesses.tests.factories import MembershipFactory
 from apps.menus.models import MenuSize
@@ -61,6 +62,34 @@ def test_printed_qr_code_opens_the_web_menu(business, download_pdf):
     [url] = decode_qr_codes(download_pdf("table-cards"))
 
     assert "Şöbiyet" in Client().get(urlsplit(url).path).text
+
+
+def test_printed_qr_code_has_a_white_margin_of_four_modules(business, download_pdf):
+    TableCodeFactory(business=business)
+    image = download_pdf("table-cards")[0].render(scale=4).to_pil().convert("L")
+    [barcode] = zxingcpp.read_barcodes(image)
+    start, end = barcode.position.top_left, barcode.position.bottom_right
+    module_count = 17 + 4 * int(barcode.extra["Version"])
+    margin = 4 * (end.x - start.x) // module_count
+
+    square = image.crop((start.x - margin, start.y - margin, end.x + margin, end.y + margin))
+
+    ink_box = ImageOps.invert(square).getbbox()
+    symbol_box = (margin, margin, square.width - margin, square.height - margin)
+    assert ink_box == pytest.approx(symbol_box, abs=2)
+
+
+def test_cards_report_a_label_that_the_font_cannot_print(business, request_link):
+    TableCodeFactory(business=business, table_label="Bahçe 🌿")
+    TableCodeFactory(business=business, table_label="Терраса")
+
+    assert request_link("table-cards")["unprintable_texts"] == ["Bahçe 🌿"]
+
+
+def test_price_list_reports_a_name_that_the_font_cannot_print(business, request_link):
+    MenuSizeFactory(item__business=business, item__name="فلافل", item__description="Nohut\nTahin")
+
+    assert request_link("price-list")["unprintable_texts"] == ["فلافل"]
 
 
 def test_card_names_the_venue_table_and_code(business, download_pdf):

@@ -8,8 +8,8 @@ import {
 } from '../../../api/tableCodes';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {useShareDownload} from '../../../components/useShareDownload';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useSharePdf} from '../useSharePdf';
 
 const CARDS_PER_PAGE = 4;
 
@@ -22,8 +22,8 @@ export function PrintGroup({businessId, tableCount}: PrintGroupProps) {
   const {t} = useTranslation('tableCodes');
   const {colors} = useTheme();
   const hasPendingWrites = useHasPendingTableWrites(businessId);
-  const cards = useShareDownload(() => fetchTableCardsLink(businessId));
-  const priceList = useShareDownload(() => fetchPriceListLink(businessId));
+  const cards = useSharePdf(() => fetchTableCardsLink(businessId));
+  const priceList = useSharePdf(() => fetchPriceListLink(businessId));
   const spinner = <ActivityIndicator color={colors.accent} />;
   const pageCount = Math.ceil(tableCount / CARDS_PER_PAGE);
 

@@ -14,11 +14,11 @@ import {ListRow} from '../../../components/ListRow';
 import {QrCode} from '../../../components/QrCode';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/Toast';
-import {useShareDownload} from '../../../components/useShareDownload';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {createStyles} from '../../../theme/createStyles';
 import {formatTableCode, isLabelTaken} from '../tableLabels';
+import {useSharePdf} from '../useSharePdf';
 import {RenameTableSheet} from './RenameTableSheet';
 
 interface TableSheetProps {
@@ -41,9 +41,7 @@ export function TableSheet({
   const showToast = useToast();
   const updateTable = useUpdateTable();
   const hasPendingWrites = useHasPendingTableWrites(businessId);
-  const card = useShareDownload(() =>
-    fetchTableCardsLink(businessId, table.id),
-  );
+  const card = useSharePdf(() => fetchTableCardsLink(businessId, table.id));
   const [isRenaming, setIsRenaming] = useState(false);
   const label = table.table_label;
   const otherLabels = activeLabels.filter(
