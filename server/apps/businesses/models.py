@@ -124,6 +124,8 @@ class Invitation(BaseModel):
     email = models.EmailField(db_index=True)
     role = models.CharField(max_length=8, choices=Role)
     expires_at = models.DateTimeField()
+    # The team did not type this address, so it may not read it.
+    is_sent_by_editor = models.BooleanField(default=False)
 
     class Meta:
         constraints = (

@@ -48,8 +48,9 @@ def build_my_business(membership: Membership) -> MyBusiness:
 
 
 def get_team(business: Business, viewer: User) -> Team:
-    """Members appear by name only. An invitation shows the address that it was sent to."""
+    """Members appear by name only. Only the team's own invitations are listed, by address."""
     memberships = business.memberships.select_related("user").order_by("created_at")
+    invitations = get_open_invitations().filter(business=business, is_sent_by_editor=False)
     return {
         "members": [
             {
@@ -60,10 +61,7 @@ def get_team(business: Business, viewer: User) -> Team:
             }
             for membership in memberships
         ],
-        "invitations": [
-            build_sent_invitation(invitation)
-            for invitation in get_open_invitations().filter(business=business)
-        ],
+        "invitations": [build_sent_invitation(invitation) for invitation in invitations],
     }
 
 

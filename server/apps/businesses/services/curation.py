@@ -61,7 +61,13 @@ def assign_owner(*, business_id: str, editor: User, email: str) -> Business:
         membership.save(update_fields=["role"])
         notify_role_changed(business, user_id=membership.user_id, role=Role.OWNER)
     else:
-        invite_member(business_id=business.id, inviter=editor, email=email, role=Role.OWNER)
+        invite_member(
+            business_id=business.id,
+            inviter=editor,
+            email=email,
+            role=Role.OWNER,
+            is_sent_by_editor=True,
+        )
     _record_action(editor, "business_owner_assigned", business)
     return business
 

@@ -29,17 +29,23 @@ OPEN_INVITATION_LABEL = LocalizedText(tr="Daveti aç", en="Open the invitation")
 
 
 @transaction.atomic
-def invite_member(*, business_id: str, inviter: User, email: str, role: str) -> Invitation:
+def invite_member(
+    *, business_id: str, inviter: User, email: str, role: str, is_sent_by_editor: bool = False
+) -> Invitation:
     """Invite `email`. Inviting it again replaces the role and restarts the lifetime."""
     business = lock_business(business_id)
     if business.memberships.filter(user__email=email).exists():
         raise ApiError(409, "already_team_member", "email belongs to a member of this team.")
-    if not inviter.is_admin:
+    if not is_sent_by_editor:
         INVITATION_LIMIT.consume(inviter.id)
     invitation, _ = Invitation.objects.update_or_create(
         business=business,
         email=email,
-        defaults={"role": role, "expires_at": timezone.now() + INVITATION_LIFETIME},
+        defaults={
+            "role": role,
+            "expires_at": timezone.now() + INVITATION_LIFETIME,
+            "is_sent_by_editor": is_sent_by_editor,
+        },
     )
     _send_invitation(business, invitation, fallback_language=inviter.language)
     return invitation

@@ -20,6 +20,12 @@ def test_assigned_address_is_invited_as_an_owner(editor_client, business):
     assert [row["email"] for row in response.json()["owner_invitations"]] == ["a@example.com"]
 
 
+def test_team_does_not_see_an_assigned_address(editor_client, owner_client, business, console_url):
+    editor_client.post(f"{LIST_URL}/{business.id}/owners", {"email": "a@example.com"})
+
+    assert owner_client.get(f"{console_url}/team").json()["invitations"] == []
+
+
 def test_editor_revokes_a_mistyped_owner_invitation(editor_client, business):
     business_url = f"{LIST_URL}/{business.id}"
     response = editor_client.post(f"{business_url}/owners", {"email": "a@example.com"})
