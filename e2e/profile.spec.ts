@@ -62,6 +62,29 @@ test('an invited member joins the team from the profile', async ({
   ).toBeVisible();
 });
 
+test('an invitation accepted offline is sent on reconnect', async ({
+  openApp,
+  server,
+}) => {
+  const ownerApi = await server.signIn('owner');
+  await ownerApi.post('/businesses/koprubasi0000000/invitations', {
+    email: 'member@damga.test',
+    role: 'staff',
+  });
+  const app = await openApp({path: '/profile', account: 'member'});
+  const joinButton = app.page.getByRole('button', {name: 'Join'});
+  await joinButton.waitFor();
+  await app.goOffline();
+  await joinButton.click();
+  await joinButton.waitFor({state: 'hidden'});
+
+  await app.goOnline();
+
+  await expect(
+    app.page.getByRole('button', {name: /Köprübaşı Kahve.*Staff/}),
+  ).toBeVisible();
+});
+
 test('a link opens its screen while the app is running', async ({openApp}) => {
   const app = await openApp({path: '/profile'});
   await expect(app.page.getByRole('heading', {name: 'Profile'})).toBeVisible();

@@ -1,43 +1,73 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 
+import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
-import {api, type Schemas} from './client';
+import {api, buildRequest, type Schemas} from './client';
+import {omitById} from './listUpdates';
+import {
+  defineWrite,
+  onWrite,
+  useOptimisticQuery,
+  useQueuedWrite,
+} from './queuedWrites';
 
 export type MyBusiness = Schemas['MyBusiness'];
 export type ReceivedInvitation = Schemas['ReceivedInvitation'];
 
 export const myBusinessKeys = {all: ['myBusinesses'] as const};
 
-/** The member's businesses and the invitations that await an answer. */
-export function useMyBusinesses(): UseQueryResult<Schemas['MyBusinesses']> {
-  return useQuery({
-    queryKey: myBusinessKeys.all,
-    queryFn: ({signal}) => api.get('/api/v1/me/businesses', {signal}),
-    enabled: useIsMember(),
-    // Invitations and approvals come from other people at any time.
-    staleTime: 0,
-    meta: {persistence: 'priority'},
-  });
+interface InvitationAnswer {
+  invitation: ReceivedInvitation;
+  answer: 'accept' | 'decline';
 }
 
-export function useAnswerInvitation(
-  invitationId: string,
-): UseMutationResult<void, Error, 'accept' | 'decline'> {
-  const queryClient = useQueryClient();
-  const path = {invitation_id: invitationId};
-  return useMutation({
-    mutationFn: async answer => {
-      await (answer === 'accept'
-        ? api.post('/api/v1/me/invitations/{invitation_id}/accept', {path})
-        : api.delete('/api/v1/me/invitations/{invitation_id}', {path}));
+const answerInvitationWrite = defineWrite(
+  'invitations.answer',
+  ({invitation, answer}: InvitationAnswer) => {
+    const path = {invitation_id: invitation.id};
+    return {
+      request:
+        answer === 'accept'
+          ? buildRequest(
+              'post',
+              '/api/v1/me/invitations/{invitation_id}/accept',
+              {path},
+            )
+          : buildRequest('delete', '/api/v1/me/invitations/{invitation_id}', {
+              path,
+            }),
+      description: i18n.t(`profile:invitation.writes.${answer}`, {
+        name: invitation.business.name,
+      }),
+      resourceKey: `receivedInvitation:${invitation.id}`,
+      invalidates: [myBusinessKeys.all],
+    };
+  },
+);
+
+const myBusinessUpdates = [
+  onWrite(
+    answerInvitationWrite,
+    (data: Schemas['MyBusinesses'], {invitation}) => ({
+      ...data,
+      invitations: omitById(data.invitations, invitation.id),
+    }),
+  ),
+];
+
+/** The member's businesses and the invitations that await an answer. */
+export function useMyBusinesses(): UseQueryResult<Schemas['MyBusinesses']> {
+  return useOptimisticQuery(
+    {
+      queryKey: myBusinessKeys.all,
+      queryFn: ({signal}) => api.get('/api/v1/me/businesses', {signal}),
+      enabled: useIsMember(),
+      // Invitations and approvals come from other people at any time.
+      staleTime: 0,
+      meta: {persistence: 'priority'},
     },
-    onSettled: () =>
-      queryClient.invalidateQueries({queryKey: myBusinessKeys.all}),
-  });
+    myBusinessUpdates,
+  );
 }
+
+export const useAnswerInvitation = () => useQueuedWrite(answerInvitationWrite);

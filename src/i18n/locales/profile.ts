@@ -28,7 +28,10 @@ const en = {
     role: 'Your role: {{role}}',
     accept: 'Join',
     decline: 'Decline',
-    accepted: 'You joined {{name}}',
+    writes: {
+      accept: 'Joining {{name}}',
+      decline: 'Declining the invitation from {{name}}',
+    },
   },
   editorConsole: 'Editor console',
   editorConsoleHint: 'Approvals, places, guides and moderation',
@@ -93,7 +96,10 @@ const tr: typeof en = {
     role: 'Rolün: {{role}}',
     accept: 'Katıl',
     decline: 'Reddet',
-    accepted: '{{name}} ekibine katıldın',
+    writes: {
+      accept: '{{name}} ekibine katılma',
+      decline: '{{name}} davetini reddetme',
+    },
   },
   editorConsole: 'Editör paneli',
   editorConsoleHint: 'Onaylar, gezilecek yerler, rehberler ve denetim',

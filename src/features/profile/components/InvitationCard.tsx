@@ -9,31 +9,14 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Photo} from '../../../components/Photo';
 import {Text} from '../../../components/Text';
-import {useToast} from '../../../components/Toast';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {createStyles} from '../../../theme/createStyles';
 import {categoryVisuals} from '../../../theme/visuals';
 
 export function InvitationCard({invitation}: {invitation: ReceivedInvitation}) {
   const {t} = useTranslation('profile');
   const styles = useStyles();
-  const showToast = useToast();
-  const {getErrorMessage} = useApiErrors();
-  const {mutateAsync, isPending, variables} = useAnswerInvitation(
-    invitation.id,
-  );
+  const answerInvitation = useAnswerInvitation();
   const {name, cover, category} = invitation.business;
-
-  async function sendAnswer(answer: 'accept' | 'decline') {
-    try {
-      await mutateAsync(answer);
-      if (answer === 'accept') {
-        showToast({message: t('invitation.accepted', {name})});
-      }
-    } catch (error) {
-      showToast({tone: 'warning', message: getErrorMessage(error)});
-    }
-  }
 
   return (
     <Card variant="highlighted" style={styles.card}>
@@ -52,9 +35,7 @@ export function InvitationCard({invitation}: {invitation: ReceivedInvitation}) {
             key={answer}
             variant={answer === 'accept' ? 'primary' : 'secondary'}
             label={t(`invitation.${answer}`)}
-            isLoading={isPending && variables === answer}
-            disabled={isPending && variables !== answer}
-            onPress={() => sendAnswer(answer)}
+            onPress={() => answerInvitation({invitation, answer})}
             style={styles.fill}
           />
         ))}
