@@ -4,6 +4,7 @@ import secrets
 
 import pytest
 
+from apps.menus.tests.bodies import build_new_item_body
 from tests.production.city import WEB_A, read_json
 
 
@@ -23,20 +24,7 @@ class PublishedItem:
             "allergens": [],
             "serving_count": 1,
         }
-        self.body = {
-            "section_id": section["id"],
-            "name": f"Salep {secrets.token_hex(8)}",
-            "description": "",
-            "ingredients": "",
-            "photo_id": None,
-            "calories": None,
-            "duration_minutes": None,
-            "tags": [],
-            "contains_alcohol": False,
-            "contains_pork": False,
-            "is_active": True,
-            "sizes": [self.size],
-        }
+        self.body = build_new_item_body(section["id"], f"Salep {secrets.token_hex(8)}", self.size)
         self.id = read_json(cafe.owner.client.post(f"{self.menu_path}/items", json=self.body))["id"]
         path = f"/businesses/{cafe.id}/table-codes"
         tables = read_json(cafe.owner.client.post(path, json={"table_labels": ["Masa 1"]}))

@@ -12,6 +12,7 @@ from apps.contests.models import ContestSeason
 from apps.contests.tests.factories import build_entry_body, build_season_body
 from apps.events.tests.factories import build_event_body
 from apps.guides.tests.factories import build_guide_body
+from apps.menus.tests.bodies import build_new_item_body
 from apps.places.tests.factories import build_place_body
 from tests.routes.access import API_PREFIX
 from tests.routes.sample_city import MENU_CSV
@@ -70,20 +71,7 @@ def _build_member_inputs(values):
 def _build_console_inputs(values):
     season = ContestSeason.objects.get(id=values["season_id"])
     size = {"label": "", "price_kurus": 9000, "allergens": ["milk"], "serving_count": 1}
-    item = {
-        "section_id": values["section_id"],
-        "name": "Latte",
-        "description": "",
-        "ingredients": "",
-        "photo_id": None,
-        "calories": None,
-        "duration_minutes": None,
-        "tags": [],
-        "contains_alcohol": False,
-        "contains_pork": False,
-        "is_active": True,
-        "sizes": [{"id": "newsize000000000", **size}],
-    }
+    item = build_new_item_body(values["section_id"], "Latte", {"id": "newsize000000000", **size})
     lines = [{"size_id": values["size_id"], "quantity": 2}]
     combo = {"name": "İki latte", "price_kurus": 15000, "serving_count": 2, "lines": lines}
     section = {"name": "Kahveler", "kind": "product", "course": "drink"}

@@ -9,11 +9,10 @@ def build_size_body(size, **overrides):
     }
 
 
-def build_item_body(item, *sizes, **overrides):
+def build_new_item_body(section_id, name, *sizes):
     return {
-        "base_version": item.version,
-        "section_id": item.section_id,
-        "name": item.name,
+        "section_id": section_id,
+        "name": name,
         "description": "",
         "ingredients": "",
         "photo_id": None,
@@ -24,8 +23,12 @@ def build_item_body(item, *sizes, **overrides):
         "contains_pork": False,
         "is_active": True,
         "sizes": list(sizes),
-        **overrides,
     }
+
+
+def build_item_body(item, *sizes, **overrides):
+    body = build_new_item_body(item.section_id, item.name, *sizes)
+    return {**body, "base_version": item.version, **overrides}
 
 
 def list_sizes(menu):
