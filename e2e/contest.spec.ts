@@ -10,6 +10,15 @@ import {getCodeInput, requestSignInCode} from './support/signIn';
 
 const END_SEASON_PATH = `/admin/contest-seasons/${DEMO_SEASON_ID}/end`;
 
+test('a guest reads the rules, with the editor’s own, before entering', async ({
+  openApp,
+}) => {
+  const {page} = await openApp({path: '/contest'});
+
+  await expect(page.getByText('You can enter once a season.')).toBeVisible();
+  await expect(page.getByText('Ödüller nakde çevrilemez')).toBeVisible();
+});
+
 test('a guest signs in at the last step and keeps their answers', async ({
   openApp,
   server,

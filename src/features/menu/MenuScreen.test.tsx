@@ -91,6 +91,27 @@ test.each(['product', 'catalog'] as const)(
   },
 );
 
+test('a catalog item shows its lowest price in stock', async () => {
+  const sizes = [
+    buildMenuSize({label: 'S', price_kurus: 10000, sold_out: true}),
+    buildMenuSize({label: 'M', price_kurus: 20000}),
+    buildMenuSize({label: 'L', price_kurus: 30000}),
+  ];
+
+  await openMenu({kind: 'catalog', items: [buildMenuItem({sizes})]});
+
+  expect(await screen.findByText(/from ₺200/i)).toBeOnTheScreen();
+});
+
+test('a catalog item cannot go on the order list', async () => {
+  await openMenu({kind: 'catalog'});
+
+  await userEvent.press(await screen.findByText('Latte'));
+
+  expect(await screen.findByText('Price')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add Latte')).toBeNull();
+});
+
 test('Ask falls back to SMS when the messaging link does not open', async () => {
   const {platform} = await openMenu({
     kind: 'service',

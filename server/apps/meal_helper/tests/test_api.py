@@ -1,4 +1,8 @@
+import logging
+
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from apps.businesses.tests.factories import BusinessFactory
 from apps.menus.tests.factories import MenuSizeFactory, create_combo_of
@@ -11,8 +15,9 @@ def business(db):
     return BusinessFactory(meal_helper_on=True)
 
 
-def request_suggestions(client, business, **overrides):
-    return client.post(f"/api/v1/venues/{business.id}/meal-suggestions", REQUEST | overrides)
+def request_suggestions(client, business, headers=None, **overrides):
+    url = f"/api/v1/venues/{business.id}/meal-suggestions"
+    return client.post(url, REQUEST | overrides, headers=headers)
 
 
 def list_suggested_ids(response):
@@ -36,6 +41,27 @@ def test_reasons_name_the_budget_and_the_exclusions(member_client, business):
         {"code": "under_budget", "amount_kurus": 2000},
         {"code": "avoids_allergens", "allergens": ["peanuts", "tree_nuts"]},
     ]
+
+
+def test_request_writes_nothing_even_with_an_idempotency_key(member_client, business):
+    MenuSizeFactory(item__business=business)
+
+    with CaptureQueriesContext(connection) as queries:
+        response = request_suggestions(member_client, business, {"Idempotency-Key": "meal-request"})
+
+    assert response.status_code == 200
+    assert {query["sql"].split()[0] for query in queries} == {"SELECT"}
+
+
+@pytest.mark.parametrize("allergen", ["molluscs", "molluscs and more"], ids=["valid", "invalid"])
+def test_exclusions_are_not_logged(member_client, business, caplog, allergen):
+    MenuSizeFactory(item__business=business)
+
+    with caplog.at_level(logging.DEBUG):
+        request_suggestions(member_client, business, excluded_allergens=[allergen])
+
+    assert caplog.records
+    assert "molluscs" not in str([vars(record) for record in caplog.records])
 
 
 def test_hidden_items_are_not_suggested(member_client, business):
