@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   getOrderTotal,
   getVisibleText,
@@ -68,12 +69,22 @@ test('a cached menu and its order list are readable offline', async ({
   await expect(getOrderTotal(app.page)).toContainText('₺55');
 });
 
-test('search in the menu folds Turkish letters, and three at 19.99 total 59.97', async ({
-  openApp,
-}) => {
-  const {page} = await openApp({path: TABLE_MENU_PATH});
+async function searchMenu(page: Page, query: string) {
   await getButton(page, 'Search this menu').click();
-  await page.getByPlaceholder('Search this menu').fill('AYRANI yayik');
+  await page.getByPlaceholder('Search this menu').fill(query);
+}
+
+test('search in the menu folds Turkish letters', async ({openApp}) => {
+  const {page} = await openApp({path: TABLE_MENU_PATH});
+
+  await searchMenu(page, 'AYRANI yayik');
+
+  await expect(getButton(page, 'Add Yayık ayranı')).toBeInViewport();
+});
+
+test('three items at 19.99 total 59.97', async ({openApp}) => {
+  const {page} = await openApp({path: TABLE_MENU_PATH});
+  await searchMenu(page, 'Yayık');
 
   await getButton(page, 'Add Yayık ayranı').click({clickCount: 3, delay: 100});
 

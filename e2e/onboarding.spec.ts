@@ -1,22 +1,31 @@
+import type {Page} from '@playwright/test';
 import {expect, test} from './support/fixtures';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 
-test("a guest's interests shape the deck and onboarding is not repeated", async ({
-  openApp,
-}) => {
-  const app = await openApp({isOnboardingComplete: false});
-  const {page} = app;
-  const feedRequest = page.waitForRequest(/\/feed/);
-
+async function completeOnboardingAsGuest(page: Page) {
   await page.getByRole('checkbox', {name: 'Coffee'}).click();
   await page.getByRole('button', {name: 'Continue · 1 selected'}).click();
   await page.getByRole('button', {name: 'Not now'}).click();
   await page.getByRole('button', {name: 'Continue as a guest'}).click();
+  await page.getByTestId('deck-card').waitFor();
+}
+
+test("a guest's interests shape the deck", async ({openApp}) => {
+  const {page} = await openApp({isOnboardingComplete: false});
+  const feedRequest = page.waitForRequest(/\/feed/);
+
+  await completeOnboardingAsGuest(page);
 
   expect((await feedRequest).url()).toContain('interests=coffee');
-  await expect(page.getByTestId('deck-card')).toBeVisible();
+});
+
+test('onboarding is not repeated after a restart', async ({openApp}) => {
+  const app = await openApp({isOnboardingComplete: false});
+  await completeOnboardingAsGuest(app.page);
+
   await app.restart();
-  await expect(page.getByTestId('deck-card')).toBeVisible();
+
+  await expect(app.page.getByTestId('deck-card')).toBeVisible();
 });
 
 test('interests move to the account at sign-in', async ({openApp, server}) => {

@@ -72,17 +72,32 @@ test('an address typed with a Turkish capital İ and spaces is normalised', asyn
   expect([...server.accounts.codesByEmail.keys()]).toEqual([EMAIL]);
 });
 
-test("a new member keeps the guest's interests and gives no email consent", async () => {
-  const {server} = await openSignIn({preferences: {guestInterests: ['art']}});
+async function completeSignUp(server: InMemoryServer) {
   await fillField('Sign-in code', await requestCode(server));
-
   await fillField('Your name', 'İpek Uslu');
   await pressButton('Get started');
+}
+
+test("a new member keeps the guest's interests", async () => {
+  const {server} = await openSignIn({preferences: {guestInterests: ['art']}});
+
+  await completeSignUp(server);
+
+  await waitFor(() =>
+    expect(server.accounts.getOrCreateAccount(EMAIL).interests).toEqual([
+      'art',
+    ]),
+  );
+});
+
+test('signing up gives no email consent by default', async () => {
+  const {server} = await openSignIn();
+
+  await completeSignUp(server);
 
   await waitFor(() =>
     expect(server.accounts.getOrCreateAccount(EMAIL)).toMatchObject({
       display_name: 'İpek Uslu',
-      interests: ['art'],
       notify_email: false,
     }),
   );

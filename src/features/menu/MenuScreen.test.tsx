@@ -112,6 +112,19 @@ test('a catalog item cannot go on the order list', async () => {
   expect(screen.queryByLabelText('Add Latte')).toBeNull();
 });
 
+test('Ask opens wa.me with the number and the name of the service', async () => {
+  const {platform} = await openMenu({
+    kind: 'service',
+    items: [buildMenuItem({name: 'Saç & Fön'})],
+  });
+
+  await userEvent.press(await screen.findByLabelText('Ask about Saç & Fön'));
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/^https:\/\/wa\.me\/905321234567\?text=.*Sa%C3%A7%20%26%20F%C3%B6n/),
+  );
+});
+
 test('Ask falls back to SMS when the messaging link does not open', async () => {
   const {platform} = await openMenu({
     kind: 'service',

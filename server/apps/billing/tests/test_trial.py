@@ -23,10 +23,15 @@ def list_notification_kinds(user):
     return list(user.notifications.values_list("message__kind", flat=True))
 
 
-def test_trial_lasts_14_days_and_lifts_the_limits(owner_client, console_url):
+def test_trial_lasts_14_days(owner_client, console_url):
     status = owner_client.post(f"{console_url}/plan/trial").json()
 
     assert (status["plan"], status["days_left"]) == ("trial", 14)
+
+
+def test_trial_lifts_the_campaign_limit(owner_client, console_url):
+    status = owner_client.post(f"{console_url}/plan/trial").json()
+
     assert status["campaigns"]["limit"] is None
 
 

@@ -85,11 +85,20 @@ def test_ended_season_accepts_no_pledge(owner_client, path, season, time_machine
     assert owner_client.post(path, {"season_id": season.id, "reward": "Pasta"}).status_code == 410
 
 
-def test_editors_pledge_is_logged_and_reported_to_the_owner(editor_client, season):
-    owner = MembershipFactory()
-    body = {"season_id": season.id, "business_id": owner.business_id, "reward": "Pasta"}
-
+def send_editor_pledge(editor_client, season, business):
+    body = {"season_id": season.id, "business_id": business.id, "reward": "Pasta"}
     editor_client.post("/api/v1/admin/contest-pledges", body)
 
+
+def test_editors_pledge_is_logged(editor_client, season, business):
+    send_editor_pledge(editor_client, season, business)
+
     assert Decision.objects.get().action == "pledge_added"
-    assert owner.user.notifications.get().message.kind == "contest_pledge"
+
+
+def test_editors_pledge_is_reported_to_the_owner(editor_client, season, business):
+    owner = MembershipFactory(business=business).user
+
+    send_editor_pledge(editor_client, season, business)
+
+    assert owner.notifications.get().message.kind == "contest_pledge"

@@ -22,14 +22,24 @@ def get_passport(client):
     return client.get("/api/v1/passport").json()
 
 
-def test_redeeming_issues_a_voucher_and_starts_a_new_card(member_client, full_card):
-    voucher = redeem_card(member_client, full_card).json()
+def test_redeeming_marks_the_card_as_redeemed(member_client, full_card):
+    redeem_card(member_client, full_card)
 
     full_card.refresh_from_db()
-    passport = get_passport(member_client)
     assert full_card.status == CardStatus.REDEEMED
-    assert passport["vouchers"] == [voucher]
-    assert [(card["status"], card["stamp_count"]) for card in passport["cards"]] == [("active", 0)]
+
+
+def test_redeeming_issues_a_voucher(member_client, full_card):
+    voucher = redeem_card(member_client, full_card).json()
+
+    assert get_passport(member_client)["vouchers"] == [voucher]
+
+
+def test_redeeming_starts_a_new_card(member_client, full_card):
+    redeem_card(member_client, full_card)
+
+    [card] = get_passport(member_client)["cards"]
+    assert (card["status"], card["stamp_count"]) == ("active", 0)
 
 
 def test_new_card_takes_the_programs_current_terms(member_client, full_card, program):

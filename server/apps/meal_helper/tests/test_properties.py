@@ -145,22 +145,40 @@ def test_lowest_budget_and_nothing_fits_agree_with_brute_force(menu, request_val
     )
 
 
+def count_fitting_food_orders(offers, request_values):
+    food_totals = list_order_totals(offers, request_values.party_size, is_food=True)
+    return sum(total <= request_values.budget_kurus for total in food_totals)
+
+
+def list_suggested_orders(menu, request_values, offers):
+    """Return each suggestion as a set of (offer, quantity) pairs."""
+    return [
+        frozenset((offers[line["id"]], line["quantity"]) for line in suggestion["lines"])
+        for suggestion in build_meal_suggestions(menu, request_values)["suggestions"]
+    ]
+
+
 @seeded
 @given(generate_menu(max_items=2), requests)
-def test_food_is_served_to_everyone_in_up_to_three_distinct_ways(menu, request_values):
+def test_three_distinct_meals_are_suggested_unless_fewer_fit(menu, request_values):
     offers = list_safe_offers(menu, request_values)
-    food_totals = list_order_totals(offers, request_values.party_size, is_food=True)
-    fitting_count = sum(total <= request_values.budget_kurus for total in food_totals)
+    fitting_count = count_fitting_food_orders(offers, request_values)
 
-    suggestions = build_meal_suggestions(menu, request_values)["suggestions"]
+    orders = list_suggested_orders(menu, request_values, offers)
 
-    orders = [{offers[line["id"]]: line["quantity"] for line in s["lines"]} for s in suggestions]
-    assert min(fitting_count, 3) <= len({frozenset(order.items()) for order in orders})
-    assert len({frozenset(order.items()) for order in orders}) == len(orders) <= 3
-    for order in orders if fitting_count else []:
-        servings = sum(
-            offer.serving_count * count for offer, count in order.items() if offer.is_food
-        )
+    assert min(fitting_count, 3) <= len(set(orders)) == len(orders) <= 3
+
+
+@seeded
+@given(generate_menu(max_items=2), requests)
+def test_food_serves_the_whole_party_where_food_fits(menu, request_values):
+    offers = list_safe_offers(menu, request_values)
+    does_food_fit = count_fitting_food_orders(offers, request_values) > 0
+
+    orders = list_suggested_orders(menu, request_values, offers)
+
+    for order in orders if does_food_fit else []:
+        servings = sum(offer.serving_count * count for offer, count in order if offer.is_food)
         assert servings >= request_values.party_size
 
 

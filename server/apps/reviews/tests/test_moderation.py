@@ -58,17 +58,26 @@ def test_removal_takes_the_review_out_of_the_rating(reported_review, editor_clie
     assert (get_rating(), list_queued_texts(editor_client)) == ((None, 0), [])
 
 
-@pytest.mark.parametrize(
+for_each_decision = pytest.mark.parametrize(
     ("decision", "action"), [("keep", "review_kept"), ("remove", "review_removed")]
 )
-def test_decision_is_logged_and_the_author_is_notified(
-    reported_review, editor, editor_client, member_client, decision, action
+
+
+@for_each_decision
+def test_decision_is_logged(reported_review, editor, editor_client, decision, action):
+    send_decision(editor_client, reported_review, decision, note="Kural 3")
+
+    assert Decision.objects.filter(editor=editor, action=action, note="Kural 3").exists()
+
+
+@for_each_decision
+def test_author_is_notified_of_the_decision(
+    reported_review, editor_client, member_client, decision, action
 ):
     send_decision(editor_client, reported_review, decision, note="Kural 3")
 
     [notification] = member_client.get("/api/v1/me/notifications").json()["results"]
     assert (notification["kind"], notification["body"].endswith("Kural 3")) == (action, True)
-    assert Decision.objects.filter(editor=editor, action=action, note="Kural 3").exists()
 
 
 def test_second_decision_is_refused(reported_review, editor_client):
