@@ -52,3 +52,22 @@ defineScene('no tables', async ({openApp, server, selectText, capture}) => {
   await page.getByText(selectText('every table', 'her masada')).waitFor();
   await capture('empty');
 });
+
+defineScene(
+  'unprintable characters',
+  async ({openApp, server, selectText, capture}) => {
+    const api = await server.signIn('owner');
+    await api.post(`/businesses/${BUSINESS_ID}/table-codes`, {
+      table_labels: ['Bahçe 🌿', 'Teras ☕'],
+    });
+    const {page} = await openApp({
+      path: `/console/${BUSINESS_ID}/table-codes`,
+      account: 'owner',
+    });
+    await page
+      .getByRole('button', {name: selectText('Table cards', 'Masa kartları')})
+      .click();
+    await page.getByRole('dialog').waitFor();
+    await capture('unprintable');
+  },
+);

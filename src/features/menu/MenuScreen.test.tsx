@@ -121,7 +121,9 @@ test('Ask opens wa.me with the number and the name of the service', async () => 
   await userEvent.press(await screen.findByLabelText('Ask about Saç & Fön'));
 
   expect(platform.links.openUrl).toHaveBeenCalledWith(
-    expect.stringMatching(/^https:\/\/wa\.me\/905321234567\?text=.*Sa%C3%A7%20%26%20F%C3%B6n/),
+    expect.stringMatching(
+      /^https:\/\/wa\.me\/905321234567\?text=.*Sa%C3%A7%20%26%20F%C3%B6n/,
+    ),
   );
 });
 
