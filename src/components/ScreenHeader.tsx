@@ -60,13 +60,15 @@ export function ScreenHeader({
     <View style={[styles.header, styles.compactRow]}>
       <BackButton onPress={onBack} />
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
+        {Boolean(title) && (
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
         {Boolean(subtitle) && (
           <Text
             variant="caption"

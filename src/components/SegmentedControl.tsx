@@ -61,6 +61,7 @@ const useStyles = createStyles(({colors, tones, radii, sizes, spacing}) => ({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: 3,
   },

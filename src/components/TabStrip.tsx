@@ -80,7 +80,9 @@ const useStyles = createStyles(({colors, sizes, spacing}) => ({
   },
   content: {paddingHorizontal: spacing.gutter / 2},
   tab: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter / 2,
   },
