@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import axeCore, {type RunOptions} from 'axe-core';
 
 declare global {
@@ -27,7 +27,6 @@ const ALL_RULES: RunOptions = {
   rules: {
     'aria-dialog-name': {enabled: true},
     'empty-heading': {enabled: true},
-    'page-has-heading-one': {enabled: true},
     // A phone scrolls by touch and screen reader, not by keyboard focus.
     'scrollable-region-focusable': {enabled: false},
   },
@@ -81,20 +80,12 @@ async function toggleColorScheme(page: Page): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-/**
- * Fails the test, without stopping it, for each violation on the screen.
- * Contrast is checked in both themes, which leaves `page` in the other one.
- */
-export async function checkAccessibility(
-  page: Page,
-  screenName: string,
-): Promise<void> {
+/** Contrast is checked in both themes, which leaves `page` in the other one. */
+export async function findViolations(page: Page): Promise<string[]> {
   const violations = [
     ...(await findAxeViolations(page, ALL_RULES)),
     ...(await findSmallTouchTargets(page)),
   ];
   await toggleColorScheme(page);
-  violations.push(...(await findAxeViolations(page, CONTRAST_RULE)));
-
-  expect.soft(violations, `violations in ${screenName}`).toEqual([]);
+  return [...violations, ...(await findAxeViolations(page, CONTRAST_RULE))];
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type {Page} from '@playwright/test';
 
-import {checkAccessibility} from './accessibility';
+import {findViolations} from './accessibility';
 import type {AppOptions} from './appOptions';
 import {recordCheckedRoute} from './checkedRoutes';
 import {expect, test, type OpenApp} from './fixtures';
@@ -62,10 +62,13 @@ export function defineScene(
     process.env.SCREENSHOT_VARIANTS?.split(',') ?? DEFAULT_VARIANTS;
 
   for (const variantName of variantNames) {
-    const variant: AppOptions = {pixelRatio: 1.5, ...VARIANTS[variantName]};
-
     test(`${title} (${variantName})`, async ({openApp, server}, testInfo) => {
       const feature = path.basename(testInfo.titlePath[0] ?? '', '.scenes.ts');
+      const isAccessibilityCheck = testInfo.project.name === 'accessibility';
+      const variant: AppOptions = {
+        pixelRatio: isAccessibilityCheck ? 1 : 1.5,
+        ...VARIANTS[variantName],
+      };
       let lastApp: TestApp | undefined;
 
       await run({
@@ -79,9 +82,11 @@ export function defineScene(
             throw new Error(`capture('${name}') was called before openApp.`);
           }
           await waitForStableScreen(app.page);
-          if (testInfo.project.name === 'accessibility') {
+          if (isAccessibilityCheck) {
             await recordCheckedRoute(app.page);
-            await checkAccessibility(app.page, name);
+            expect
+              .soft(await findViolations(app.page), `violations in ${name}`)
+              .toEqual([]);
           } else {
             await app.page.screenshot({
               path: path.join(
