@@ -46,7 +46,7 @@ def search_city(
         {
             "tab": name,
             "count": page.count,
-            "results": _build_results(catalog, name, page, filters),
+            "results": _build_results(catalog, name, page),
             "next_cursor": str(offset + PAGE_SIZE) if page.has_more else None,
         }
         for name, page in zip(tabs, result.pages, strict=True)
@@ -72,10 +72,10 @@ def _build_request(
 
 
 def _build_results(
-    catalog: Catalog, tab: SearchTab, page: SearchPage, filters: ProductFilters
+    catalog: Catalog, tab: SearchTab, page: SearchPage
 ) -> list[Target | ProductTarget]:
     if tab == SearchTab.PRODUCTS:
-        return [*build_product_targets(catalog, page.entries, filters.excluded_allergens)]
+        return [*build_product_targets(catalog, page.entries)]
     # A match is missing from the catalog only if it was published during this request.
     return [
         listing.build_target()

@@ -160,6 +160,16 @@ def test_exclusion_selects_the_size_without_the_allergen(guest_client, venue):
     assert get_values(products, "price_kurus") == [200]
 
 
+def test_exclusion_does_not_reuse_the_size_of_an_earlier_search(guest_client, venue):
+    size = create_product(business=venue, name="Çibörek", price_kurus=100, allergens=["milk"])
+    MenuSizeFactory(item=size.item, price_kurus=200, allergens=["gluten"])
+    search_products(guest_client)
+
+    products = search_products(guest_client, excluded_allergens=["milk"])
+
+    assert get_values(products, "price_kurus") == [200]
+
+
 def test_undeclared_size_fails_every_exclusion(guest_client, venue):
     create_product(business=venue, name="Çibörek", allergens=None)
 

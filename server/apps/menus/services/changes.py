@@ -65,7 +65,8 @@ def _build_documents(items: QuerySet[MenuItem]) -> list[SearchDocument]:
     """Hidden, sold-out and alcoholic items have no document. Promoting alcohol is illegal."""
     sizes = MenuSize.objects.filter(
         item__in=items.filter(is_active=True, contains_alcohol=False), sold_out=False
-    ).values_list(
+    )
+    rows = sizes.order_by("position").values_list(
         "item_id",
         "item__name",
         "item__section__name",
@@ -74,7 +75,7 @@ def _build_documents(items: QuerySet[MenuItem]) -> list[SearchDocument]:
         "allergens",
     )
     variants_by_item: dict[tuple[str, str, str, str], list[ProductVariant]] = defaultdict(list)
-    for item_id, name, section_name, business_id, price_kurus, allergens in sizes:
+    for item_id, name, section_name, business_id, price_kurus, allergens in rows:
         variant = ProductVariant(price_kurus, allergens)
         variants_by_item[item_id, name, section_name, business_id].append(variant)
     return [
