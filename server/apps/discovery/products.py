@@ -48,7 +48,7 @@ class SizeCache:
             if missing_entries:
                 loaded_sizes = _load_cheapest_sizes([entry.target_id for entry in missing_entries])
                 for entry in missing_entries:
-                    key = (entry.target_id, entry.variant.allergens)
+                    key = (entry.target_id, entry.attributes.allergens)
                     self._sizes_by_entry[entry] = loaded_sizes.get(key)
             for entry in entries:
                 self._sizes_by_entry.move_to_end(entry)

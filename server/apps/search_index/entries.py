@@ -25,27 +25,13 @@ class DocumentRow(NamedTuple):
     variants: list[tuple[int, list[str] | None]]
 
 
-class DocumentWords(NamedTuple):
-    """The title's words, then the keywords. A tuple takes a quarter of the memory of a set."""
-
-    combined: tuple[str, ...]
-    title_word_count: int
-
-    @property
-    def title(self) -> tuple[str, ...]:
-        return self.combined[: self.title_word_count]
-
-    @property
-    def keywords(self) -> tuple[str, ...]:
-        return self.combined[self.title_word_count :]
-
-
-class Variant(NamedTuple):
-    """`position` is in the document's variants. `allergens` is None while undeclared."""
+class Attributes(NamedTuple):
+    """An entry's fields that have few distinct values. `allergens` is None while undeclared."""
 
     document_type: str
-    position: int
+    variant_index: int
     allergens: frozenset[str] | None
+    title_word_count: int
 
 
 class Publication(NamedTuple):
@@ -66,17 +52,26 @@ class Entry(NamedTuple):
     price_kurus: int
     sort_key: str
     target_id: str
-    variant: Variant
-    words: DocumentWords
+    attributes: Attributes
+    # The title's words, then the keywords. A tuple takes a quarter of the memory of a set.
+    words: tuple[str, ...]
     publication: Publication
 
     @property
     def document_type(self) -> str:
-        return self.variant.document_type
+        return self.attributes.document_type
 
     @property
     def business_id(self) -> str:
         return self.publication.business_id
+
+    @property
+    def title_words(self) -> tuple[str, ...]:
+        return self.words[: self.attributes.title_word_count]
+
+    @property
+    def keyword_words(self) -> tuple[str, ...]:
+        return self.words[self.attributes.title_word_count :]
 
 
 MIN_TIMESTAMP = -math.inf
@@ -88,16 +83,20 @@ def build_entries(row: DocumentRow) -> tuple[Entry, ...]:
     publication = _build_publication(
         row.business_id, row.visible_from, row.visible_until, row.revision
     )
+    title_words = row.title_words.split()
+    words = _intern_words(tuple(map(intern, title_words + row.keyword_words.split())))
     return tuple(
         Entry(
             _intern_integer(price_kurus),
             intern(row.sort_key),
             row.target_id,
-            _build_variant(row.document_type, position, intern_allergens(allergens)),
-            _parse_words(row.title_words, row.keyword_words),
+            _build_attributes(
+                row.document_type, index, intern_allergens(allergens), len(title_words)
+            ),
+            words,
             publication,
         )
-        for position, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
+        for index, (price_kurus, allergens) in enumerate(row.variants or [(0, None)])
     )
 
 
@@ -112,8 +111,10 @@ def _intern_integer(value: int) -> int:
 
 
 @lru_cache(maxsize=2_000)
-def _build_variant(document_type: str, position: int, allergens: frozenset[str] | None) -> Variant:
-    return Variant(document_type, position, allergens)
+def _build_attributes(
+    document_type: str, variant_index: int, allergens: frozenset[str] | None, title_word_count: int
+) -> Attributes:
+    return Attributes(document_type, variant_index, allergens, title_word_count)
 
 
 @lru_cache(maxsize=100)
@@ -129,9 +130,8 @@ def _build_publication(
 
 
 @lru_cache(maxsize=5_000)
-def _parse_words(title_words: str, keyword_words: str) -> DocumentWords:
-    title = title_words.split()
-    return DocumentWords(tuple(map(intern, title + keyword_words.split())), len(title))
+def _intern_words(words: tuple[str, ...]) -> tuple[str, ...]:
+    return words
 
 
 @lru_cache(maxsize=2_000)

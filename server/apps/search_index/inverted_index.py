@@ -92,8 +92,8 @@ class InvertedIndex:
         remaining_entries = []
         for entry in self.entries_by_business[business_id]:
             if (entry.document_type, entry.target_id) in keys:
-                self.title_postings[entry.document_type].remove_entry(entry, entry.words.title)
-                self.keyword_postings[entry.document_type].remove_entry(entry, entry.words.keywords)
+                self.title_postings[entry.document_type].remove_entry(entry, entry.title_words)
+                self.keyword_postings[entry.document_type].remove_entry(entry, entry.keyword_words)
             else:
                 remaining_entries.append(entry)
         self.entries_by_business[business_id] = remaining_entries
@@ -102,8 +102,8 @@ class InvertedIndex:
         # In sorted order, the initial load only appends.
         for entry in sorted(entries):
             document_type = entry.document_type
-            self.title_postings[document_type].add_entry(entry, entry.words.title)
-            self.keyword_postings[document_type].add_entry(entry, entry.words.keywords)
+            self.title_postings[document_type].add_entry(entry, entry.title_words)
+            self.keyword_postings[document_type].add_entry(entry, entry.keyword_words)
             self.entries_by_business[entry.business_id].append(entry)
         words: set[str] = set()
         for postings in (*self.title_postings.values(), *self.keyword_postings.values()):

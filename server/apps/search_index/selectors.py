@@ -195,7 +195,7 @@ def _find_business_ids(
 def _match_terms(entries: Iterable[Entry], terms: list[Term]) -> Iterator[Entry]:
     for entry in entries:
         for term in terms:
-            if term.isdisjoint(entry.words.combined):
+            if term.isdisjoint(entry.words):
                 break
         else:
             yield entry
@@ -214,7 +214,7 @@ def _filter_entries(
             continue
         if business_id and business_id not in index.venue_positions:
             continue
-        allergens = entry.variant.allergens
+        allergens = entry.attributes.allergens
         if excluded_allergens and (allergens is None or allergens & excluded_allergens):
             continue
         seen_ids.add(entry.target_id)
