@@ -2,6 +2,7 @@ import {CAFE_ID} from './support/demoMenu';
 import {expect, test} from './support/fixtures';
 import {getButton} from './support/locators';
 import {DEMO_SEASON_ID} from './support/loyalty';
+import {waitForStoredCache} from './support/offline';
 import {getCodeInput, requestSignInCode} from './support/signIn';
 
 const CAMPAIGN_FORM_PATH = `/console/${CAFE_ID}/campaign-editor`;
@@ -76,3 +77,24 @@ test('a link to a question that does not exist opens the first one', async ({
     /hangi akarsu/,
   );
 });
+
+for (const path of [
+  `/reviews/venue/${CAFE_ID}`,
+  `/order-list?venueId=${CAFE_ID}`,
+]) {
+  test(`the cached page at ${path} closes when its venue is suspended`, async ({
+    openApp,
+    server,
+  }) => {
+    const app = await openApp({path});
+    await waitForStoredCache(app.page, 'Köprübaşı Kahve');
+    const editorApi = await server.signIn('editor');
+    await editorApi.post(`/admin/businesses/${CAFE_ID}/suspend`, {
+      reason: 'Ruhsat',
+    });
+
+    await app.restart(path);
+
+    await expect(app.page.getByText('No longer available')).toBeVisible();
+  });
+}

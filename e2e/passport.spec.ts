@@ -110,3 +110,33 @@ test('interests chosen in the passport reach the account', async ({
     .poll(() => member.get('/me'))
     .toMatchObject({interests: expect.arrayContaining(['coffee', 'nature'])});
 });
+
+test('the last of 150 cards is reached by scrolling', async ({
+  openApp,
+  server,
+}) => {
+  const {cards} = await (await server.signIn('member')).get('/passport');
+  const manyCards = Array.from({length: 150}, (_card, index) => ({
+    ...cards[0],
+    id: `card${index}`,
+    venue: {...cards[0].venue, name: `Venue ${index + 1}`},
+  }));
+  const app = await openApp({
+    path: '/passport',
+    account: 'member',
+    isOnline: false,
+  });
+  const {page} = app;
+  await page.route('**/api/v1/passport', route =>
+    route.fulfill({json: {cards: manyCards, vouchers: []}}),
+  );
+  await app.goOnline();
+  await page.getByText('Venue 1', {exact: true}).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(page.getByText('Venue 150')).toBeVisible({timeout: 200});
+  }).toPass({intervals: [100]});
+
+  expect(await page.getByText(/^Venue \d+$/).count()).toBeLessThan(75);
+});

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CursorQueryResult} from '../api/useCursorQuery';
+import {isUnavailableError} from '../services/ApiError';
 import {createStyles} from '../theme/createStyles';
 import {OfflineBanner} from './OfflineBanner';
 import {QueryBoundary} from './QueryBoundary';
@@ -45,7 +46,7 @@ export function CursorList<Item>({
 
   return (
     <FlashList
-      data={items ?? []}
+      data={isUnavailableError(query.error) ? [] : (items ?? [])}
       keyExtractor={getKey}
       getItemType={getType}
       renderItem={({item}) => (

@@ -1,12 +1,10 @@
 import type {CursorQueryResult} from '../api/useCursorQuery';
-import {hasErrorStatus} from '../services/ApiError';
+import {isUnavailableError} from '../services/ApiError';
 
 /** A new record is queued, so it needs access to its list but not the list's data. */
 export function canAddRecords({
   isEnabled,
   error,
 }: Pick<CursorQueryResult<unknown>, 'error' | 'isEnabled'>): boolean {
-  return (
-    isEnabled && !hasErrorStatus(error, 403) && !hasErrorStatus(error, 404)
-  );
+  return isEnabled && !isUnavailableError(error);
 }

@@ -48,6 +48,11 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+/** Whether the record is gone or no longer the member's to see, so that cached data must be hidden. */
+export function isUnavailableError(error: unknown): boolean {
+  return hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
+}
+
 /** Whether the same request can succeed later without any change. */
 export function isTransientError(error: unknown): boolean {
   return (

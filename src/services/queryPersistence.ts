@@ -12,7 +12,7 @@ import {
   writeStoredValue,
 } from '../store/storage';
 import {subscribeToState} from '../store/store';
-import {hasErrorStatus} from './ApiError';
+import {isUnavailableError} from './ApiError';
 import {getPlatformServices} from './platformServices';
 import {CACHE_LIFETIME_MS, queryClient} from './queryClient';
 import {getAccountId} from './session';
@@ -104,8 +104,7 @@ export function saveQueryCache(): Promise<void> {
       shouldDehydrateQuery: ({state, meta}) =>
         state.data !== undefined &&
         meta?.persistence !== 'never' &&
-        !hasErrorStatus(state.error, 403) &&
-        !hasErrorStatus(state.error, 404),
+        !isUnavailableError(state.error),
     },
   }).catch(error => console.warn('Failed to store the query cache.', error));
 }

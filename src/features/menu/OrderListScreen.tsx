@@ -10,6 +10,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {getExclusionNames} from '../../i18n/allergenNames';
+import {isUnavailableError} from '../../services/ApiError';
 import {useKeepAwake} from '../../services/useKeepAwake';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {replaceOrderLines} from '../../store/orderListSlice';
@@ -36,7 +37,7 @@ function OrderListLoader({source}: {source: MenuSource}) {
   const query = useMenu(source);
   useKeepAwake();
 
-  return query.data ? (
+  return query.data && !isUnavailableError(query.error) ? (
     <OrderList menu={query.data} />
   ) : (
     <Screen title={t('order.title')}>

@@ -5,10 +5,12 @@ import {useReviewOverview, useReviews} from '../../api/reviews';
 import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
 import {FilterChips} from '../../components/FilterChips';
+import {QueryBoundary} from '../../components/QueryBoundary';
 import {OwnReview} from '../../components/reviews/OwnReview';
 import {PublicReviewCard} from '../../components/reviews/PublicReviewCard';
 import {RatingBreakdown} from '../../components/reviews/RatingBreakdown';
 import {Screen} from '../../components/Screen';
+import {isUnavailableError} from '../../services/ApiError';
 import {createStyles} from '../../theme/createStyles';
 
 const STAR_FILTERS = ['5', '4', '3', '2', '1'];
@@ -18,11 +20,19 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
   const {t} = useTranslation(['reviews', 'common', 'content']);
   const styles = useStyles();
   const [starFilter, setStarFilter] = useState<string>();
-  const {data: overview, refetch} = useReviewOverview(target);
+  const overviewQuery = useReviewOverview(target);
+  const {data: overview, refetch} = overviewQuery;
   const stars = starFilter ? Number(starFilter) : undefined;
   const query = useReviews(target, stars);
   const isOwnReviewShown = !stars || stars === overview?.own_review?.stars;
 
+  if (isUnavailableError(overviewQuery.error)) {
+    return (
+      <Screen title={t('title')}>
+        <QueryBoundary query={overviewQuery}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('title')}

@@ -4,7 +4,7 @@ import {type EditorMenu, useEditorMenu} from '../../../api/menuEditor';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryBoundary} from '../../../components/QueryBoundary';
 import {Screen} from '../../../components/Screen';
-import {hasErrorStatus} from '../../../services/ApiError';
+import {isUnavailableError} from '../../../services/ApiError';
 
 interface EditorMenuLoaderProps {
   businessId: string;
@@ -31,8 +31,7 @@ export function EditorMenuLoader({
     setIsEntryFound(true);
   }
 
-  const isDenied = hasErrorStatus(error, 403) || hasErrorStatus(error, 404);
-  if (menu && isEntryFound && !isDenied) {
+  if (menu && isEntryFound && !isUnavailableError(error)) {
     return children(menu, query.refetch);
   }
   return (
