@@ -81,5 +81,9 @@ export function CursorList<Item>({
 const useStyles = createStyles(({spacing}) => ({
   content: {paddingTop: spacing.xs, paddingBottom: spacing.md},
   row: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.md},
-  banner: {marginHorizontal: spacing.gutter, marginBottom: spacing.md},
+  banner: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
 }));
