@@ -39,9 +39,10 @@ def end_session(*, refresh_token: str) -> None:
         _delete_session(session)
 
 
-def end_all_sessions(*, user: User) -> None:
-    for session in user.sessions.all():
-        _delete_session(session)
+def close_all_session_sockets(*, user: User) -> None:
+    """Call it in the transaction that deletes `user`, while the sessions exist."""
+    for session_id in user.sessions.values_list("id", flat=True):
+        close_session_sockets(user_id=user.id, session_id=session_id)
 
 
 def find_session_user(access_token: str) -> tuple[User, str] | None:

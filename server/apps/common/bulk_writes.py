@@ -1,12 +1,9 @@
 from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar, cast
 
-from django.db import connections
-from django.db.models import Field, Model, QuerySet
+from django.db import DEFAULT_DB_ALIAS, connections
+from django.db.models import Field, Model
 from django.db.models.expressions import RawSQL
-
-# The database tests the branches of a CASE in turn, for each row.
-MAX_CASE_BRANCH_COUNT = 250
 
 ModelType = TypeVar("ModelType", bound=Model)
 
@@ -28,25 +25,18 @@ def upsert_instances(
     )
 
 
-def update_field_by_key(
-    rows: QuerySet[Any],
-    field_name: str,
-    values_by_key: Mapping[str, object],
-    *,
-    key_column: str = "id",
-    **common_values: object,
-) -> None:
-    """Set `field_name` of each row in `values_by_key` to its value, and also `common_values`."""
-    field = cast("Field[Any, Any]", rows.model._meta.get_field(field_name))
-    connection = connections[rows.db]
-    all_keys = list(values_by_key)
-    for start_index in range(0, len(all_keys), MAX_CASE_BRANCH_COUNT):
-        keys = all_keys[start_index : start_index + MAX_CASE_BRANCH_COUNT]
-        parameters = []
-        for key in keys:
-            parameters += [key, field.get_db_prep_save(values_by_key[key], connection)]
-        # The ORM's Case resolves a filter per branch, which costs far more than the query.
-        sql = f"CASE {connection.ops.quote_name(key_column)} {'WHEN %s THEN %s ' * len(keys)}END"
-        rows.filter(**{f"{key_column}__in": keys}).update(
-            **{field_name: RawSQL(sql, parameters)}, **common_values
-        )
+def build_value_by_key(
+    model: type[Model], field_name: str, values_by_key: Mapping[str, object], key_name: str = "id"
+) -> RawSQL:
+    """Return an expression for `update` that gives each row the value under its `key_name`.
+
+    A row without a value keeps its own. `values_by_key` must not be empty.
+    """
+    field = cast("Field[Any, Any]", model._meta.get_field(field_name))
+    connection = connections[DEFAULT_DB_ALIAS]
+    parameters = []
+    for key, value in values_by_key.items():
+        parameters += [key, field.get_db_prep_save(value, connection)]
+    # The ORM's Case resolves a filter per branch, which costs far more than the query.
+    branches = "WHEN %s THEN %s " * len(values_by_key)
+    return RawSQL(f'CASE "{key_name}" {branches}ELSE "{field.column}" END', parameters)

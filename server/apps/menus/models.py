@@ -117,7 +117,7 @@ class TableCode(VersionedModel):
 
 
 class Repricing(BaseModel):
-    """An applied bulk price change. `changes` is a list of `PriceChange`, kept for undo."""
+    """An applied bulk price change. `changes` is a list of `SavedChange`, kept for undo."""
 
     business = models.ForeignKey(
         "businesses.Business", on_delete=models.CASCADE, related_name="repricings"

@@ -1,14 +1,14 @@
 from django.db import transaction
 
 from apps.accounts.models import SignInCode, User
-from apps.accounts.sessions import end_all_sessions
+from apps.accounts.sessions import close_all_session_sockets
 from apps.businesses.models import Business, BusinessStatus, Invitation
 from apps.businesses.plans import lock_business
 from apps.businesses.services.withdrawal import withdraw_solely_owned_applications
 from apps.businesses.team_selectors import get_solely_owned_businesses
 from apps.common.errors import ApiError
 from apps.mail.models import OutgoingEmail
-from apps.reviews.services.authoring import delete_member_reviews
+from apps.reviews.targets import recompute_member_ratings
 from apps.uploads.models import Upload
 from apps.uploads.services import delete_unattached_uploads
 
@@ -23,13 +23,15 @@ def list_solely_owned_businesses(user: User) -> list[Business]:
 def delete_account(*, user: User) -> None:
     """Delete `user`. Stamps, vouchers and contest entries stay as statistics without a member."""
     _leave_businesses(user)
-    delete_member_reviews(user=user)
-    end_all_sessions(user=user)
+    close_all_session_sockets(user=user)
     Invitation.objects.filter(email=user.email).delete()
     SignInCode.objects.filter(email=user.email).delete()
     OutgoingEmail.objects.filter(recipient=user.email).delete()
-    delete_unattached_uploads(Upload.objects.filter(owner=user))
-    user.delete()
+    upload_ids = list(Upload.objects.filter(owner=user).values_list("id", flat=True))
+    with recompute_member_ratings(user):
+        # The cascade deletes the sessions and the reviews, which detaches their photos.
+        user.delete()
+    delete_unattached_uploads(Upload.objects.filter(id__in=upload_ids))
 
 
 def _leave_businesses(user: User) -> None:

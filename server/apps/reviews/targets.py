@@ -1,11 +1,13 @@
 """The venue or place that a review is about."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
 from typing import Literal, cast
 
 from django.db.models import Avg, Count
 from django.http import Http404
 
+from apps.accounts.models import User
 from apps.businesses.models import Business
 from apps.businesses.selectors import get_listed_business, has_membership
 from apps.places.models import Place
@@ -46,18 +48,34 @@ def lock_target(target: ReviewTarget) -> None:
     type(target).objects.select_for_update(no_key=True).values("id").get(id=target.id)
 
 
-def lock_targets(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
-    """`lock_target` for several targets. The fixed order prevents deadlocks."""
+@contextmanager
+def recompute_member_ratings(user: User) -> Iterator[None]:
+    """Lock what `user` has reviewed, run the block, then recompute those ratings."""
+    rows = list(user.reviews.values(*TARGET_COLUMNS.values()))
+    ids_by_type = {
+        target_type: target_ids
+        for target_type, column in TARGET_COLUMNS.items()
+        if (target_ids := [row[column] for row in rows if row[column]])
+    }
+    for target_type, target_ids in ids_by_type.items():
+        _lock_targets(target_type, target_ids)
+    yield
+    for target_type, target_ids in ids_by_type.items():
+        _update_ratings(target_type, target_ids)
+
+
+def update_rating(target: ReviewTarget) -> None:
+    """Recompute the stored rating. The caller holds `lock_target`."""
+    _update_ratings(get_target_type(target), [target.id])
+
+
+def _lock_targets(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
+    """The fixed order prevents deadlocks."""
     targets = TARGET_MODELS[target_type].objects.filter(id__in=target_ids).order_by("id")
     list(targets.select_for_update(no_key=True).values("id"))
 
 
-def update_rating(target: ReviewTarget) -> None:
-    update_ratings(get_target_type(target), [target.id])
-
-
-def update_ratings(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
-    """Recompute the stored ratings. The caller holds the targets' locks."""
+def _update_ratings(target_type: ReviewTargetType, target_ids: Collection[str]) -> None:
     column = TARGET_COLUMNS[target_type]
     reviews = Review.objects.filter(**{f"{column}__in": target_ids}, status__in=RATED_STATUSES)
     rows = reviews.values_list(column).annotate(Avg("stars"), review_count=Count("*"))

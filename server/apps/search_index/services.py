@@ -4,7 +4,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from apps.common.bulk_writes import update_field_by_key
+from apps.common.bulk_writes import build_value_by_key
 from apps.common.text import get_sort_key
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
 from apps.search_index.models import IndexedDocument, IndexState
@@ -37,14 +37,15 @@ def index_documents(documents: Sequence[SearchDocument]) -> None:
 @transaction.atomic(savepoint=False)
 def update_product_variants(variants_by_id: Mapping[str, Sequence[ProductVariant]]) -> None:
     """Replace the variants of indexed products. Unknown and removed IDs are ignored."""
-    if variants_by_id:
-        update_field_by_key(
-            IndexedDocument.objects.filter(document_type=DocumentType.PRODUCT, is_removed=False),
-            "variants",
-            {key: _select_cheapest_variants(variants) for key, variants in variants_by_id.items()},
-            key_column="target_id",
-            revision=_advance_revision(),
-        )
+    if not variants_by_id:
+        return
+    values = {key: _select_cheapest_variants(variants) for key, variants in variants_by_id.items()}
+    IndexedDocument.objects.filter(
+        document_type=DocumentType.PRODUCT, target_id__in=values, is_removed=False
+    ).update(
+        variants=build_value_by_key(IndexedDocument, "variants", values, key_name="target_id"),
+        revision=_advance_revision(),
+    )
 
 
 def remove_documents(document_type: DocumentType, ids: Collection[str]) -> None:

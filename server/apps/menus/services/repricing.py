@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import NamedTuple
+from typing import NamedTuple, TypedDict
 
 from django.db import transaction
 from django.db.models import F
@@ -10,9 +10,9 @@ from django.utils import timezone
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.bulk_writes import update_field_by_key
+from apps.common.bulk_writes import build_value_by_key
 from apps.common.errors import ApiError
-from apps.menus.models import Combo, MenuItem, MenuSize, Repricing
+from apps.menus.models import Combo, MenuSize, Repricing
 from apps.menus.pricing import calculate_new_price
 from apps.menus.schemas import PriceChange, RepricingPreview, RepricingUndoResult
 from apps.menus.selectors.content import DISPLAY_ORDER
@@ -36,6 +36,14 @@ class PricedEntry(NamedTuple):
     section_id: str | None = None
     allergens: list[str] | None = None
     sold_out: bool = False
+
+
+class SavedChange(TypedDict):
+    """What `Repricing.changes` keeps of a `PriceChange`."""
+
+    id: str
+    old_price_kurus: int
+    new_price_kurus: int
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -66,7 +74,15 @@ def apply_repricing(*, business: Business, rule: RepricingRule, menu_revision: s
     if not changes:
         raise ApiError(400, "repricing_empty", f"percent={rule.percent} changes no price.")
     _save_prices(business, entries, {change["id"]: change["new_price_kurus"] for change in changes})
-    return Repricing.objects.create(business=business, percent=float(rule.percent), changes=changes)
+    saved_changes = [
+        SavedChange(
+            id=change["id"],
+            old_price_kurus=change["old_price_kurus"],
+            new_price_kurus=change["new_price_kurus"],
+        )
+        for change in changes
+    ]
+    return business.repricings.create(percent=float(rule.percent), changes=saved_changes)
 
 
 @transaction.atomic
@@ -80,7 +96,7 @@ def undo_repricing(*, business: Business, repricing_id: str) -> RepricingUndoRes
             "repricing_not_undoable",
             f"repricing_id={repricing_id!r} is not the latest repricing or is already undone.",
         )
-    changes: dict[str, PriceChange] = {change["id"]: change for change in repricing.changes}
+    changes: dict[str, SavedChange] = {change["id"]: change for change in repricing.changes}
     entries = _list_priced_entries(business)
     old_prices = {
         entry.id: changes[entry.id]["old_price_kurus"]
@@ -139,9 +155,17 @@ def _save_prices(
     combo_prices = {key: price for key, price in prices_by_id.items() if key not in size_prices}
     item_ids = {entry.item_id for entry in changed_entries if entry.item_id}
     next_version = F("version") + 1
-    update_field_by_key(MenuSize.objects.all(), "price_kurus", size_prices)
-    update_field_by_key(Combo.objects.all(), "price_kurus", combo_prices, version=next_version)
-    MenuItem.objects.filter(id__in=item_ids).update(version=next_version)
+    if combo_prices:
+        Combo.objects.filter(id__in=combo_prices).update(
+            price_kurus=build_value_by_key(Combo, "price_kurus", combo_prices), version=next_version
+        )
+    if size_prices:
+        # Both filters use the index pages that reading `entries` has just loaded.
+        MenuSize.objects.filter(item_id__in=item_ids).update(
+            price_kurus=build_value_by_key(MenuSize, "price_kurus", size_prices)
+        )
+        unchanged_item_ids = {entry.item_id for entry in entries if entry.item_id} - item_ids
+        business.menu_items.exclude(id__in=unchanged_item_ids).update(version=next_version)
 
     variants_by_item: defaultdict[str, list[ProductVariant]] = defaultdict(list)
     for entry in entries:

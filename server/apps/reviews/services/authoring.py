@@ -17,13 +17,10 @@ from apps.reviews.models import (
 )
 from apps.reviews.notifications import notify_new_review
 from apps.reviews.targets import (
-    TARGET_COLUMNS,
     ReviewTarget,
     is_team_member,
     lock_target,
-    lock_targets,
     update_rating,
-    update_ratings,
 )
 from apps.uploads.models import Upload
 from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
@@ -81,25 +78,6 @@ def delete_review(*, user: User, target: ReviewTarget) -> None:
         review.queued_at = review.replied_at = None
         review.save()
     update_rating(target)
-
-
-@transaction.atomic(savepoint=False)
-def delete_member_reviews(*, user: User) -> None:
-    """Delete every review by `user` and recompute the ratings. Call it before deleting `user`.
-
-    The reviews' photos stay as unattached uploads of `user`.
-    """
-    rows = list(user.reviews.values(*TARGET_COLUMNS.values()))
-    ids_by_type = {
-        target_type: target_ids
-        for target_type, column in TARGET_COLUMNS.items()
-        if (target_ids := [row[column] for row in rows if row[column]])
-    }
-    for target_type, target_ids in ids_by_type.items():
-        lock_targets(target_type, target_ids)
-    user.reviews.all().delete()
-    for target_type, target_ids in ids_by_type.items():
-        update_ratings(target_type, target_ids)
 
 
 def _apply_edit(review: Review, *, stars: int, text: str) -> None:

@@ -4,7 +4,8 @@ from apps.businesses.models import BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
 from apps.places.tests.factories import PlaceFactory
 from apps.reviews.models import Review
-from apps.reviews.services.authoring import delete_member_reviews, save_review
+from apps.reviews.services.authoring import save_review
+from apps.reviews.targets import recompute_member_ratings
 from apps.uploads.models import Upload
 from apps.uploads.tests.factories import UploadFactory
 from tests.concurrency import ConcurrentPost, send_concurrent_posts
@@ -97,14 +98,15 @@ def test_deleting_a_review_deletes_its_photos(member, member_client, own_review_
     assert not Upload.objects.exists()
 
 
-def test_deleting_a_members_reviews_recomputes_each_rating(
+def test_deleting_a_member_recomputes_each_rating(
     review, member, reader_client, own_review_url, get_rating
 ):
     place = PlaceFactory()
     save_review(user=member, target=place, stars=1, text="", photo_ids=[])
     reader_client.post(own_review_url, {"stars": 5})
 
-    delete_member_reviews(user=member)
+    with recompute_member_ratings(member):
+        member.delete()
 
     place.refresh_from_db()
     assert (get_rating(), place.rating_count) == ((5, 1), 0)
