@@ -16,11 +16,11 @@ from django.db.models import Q
 from django.utils import timezone
 
 from apps.common.city_time import get_city_now
+from apps.common.geometry import Point
 from apps.common.opening_hours import is_open_at
+from apps.common.spatial_index import SpatialIndex
 from apps.discovery import listings
-from apps.discovery.geometry import Point
 from apps.discovery.listings import Listing, Location
-from apps.discovery.spatial_index import SpatialIndex
 from apps.search_index.documents import DocumentType
 from apps.search_index.revisions import (
     EMPTY_REVISION,

@@ -11,11 +11,11 @@ from orjson import Fragment
 
 from apps.businesses import selectors as venues
 from apps.campaigns import selectors as campaigns
+from apps.common.geometry import Point, convert_to_point
 from apps.common.interests import Interest
 from apps.common.opening_hours import OpeningHours, WeeklyInterval
 from apps.common.renderers import encode_json
 from apps.common.targets import TargetType
-from apps.discovery.geometry import Point, convert_to_point
 from apps.discovery.interests import get_interests
 from apps.discovery.schemas import MapPin
 from apps.events import selectors as events

@@ -7,8 +7,8 @@ from itertools import islice
 from django.conf import settings
 from django.http import Http404
 
+from apps.common.geometry import Point, convert_to_chord_length, convert_to_point
 from apps.discovery.catalog import Catalog, get_catalog
-from apps.discovery.geometry import Point, convert_to_chord_length, convert_to_point
 from apps.discovery.listings import Location
 from apps.discovery.schemas import LocationTarget, MapPins, NearbyPage
 

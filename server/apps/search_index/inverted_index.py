@@ -4,10 +4,13 @@ Posting lists are kept in result order, so a query reads only as many entries as
 whatever the size of the city.
 """
 
+import math
 from bisect import bisect_left, insort
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 
+from apps.common.geometry import Point, convert_to_point
+from apps.common.spatial_index import SpatialIndex
 from apps.search_index.documents import DocumentType
 from apps.search_index.entries import DocumentRow, Entry, build_entries
 from apps.search_index.models import IndexedDocument
@@ -24,7 +27,6 @@ class PostingLists:
 
     def __init__(self) -> None:
         self.entries_by_word: dict[str, list[Entry]] = {}
-        self._business_ids_by_word: dict[str, frozenset[str]] = {}
 
     def add_entry(self, entry: Entry, words: Iterable[str]) -> None:
         for word in words:
@@ -33,22 +35,13 @@ class PostingLists:
                 insort(entries, entry)
             else:
                 entries.append(entry)
-            self._business_ids_by_word.pop(word, None)
 
     def remove_entry(self, entry: Entry, words: Iterable[str]) -> None:
         for word in words:
             entries = self.entries_by_word[word]
             del entries[bisect_left(entries, entry)]
-            self._business_ids_by_word.pop(word, None)
             if not entries:
                 del self.entries_by_word[word]
-
-    def get_business_ids(self, word: str) -> frozenset[str]:
-        if word not in self._business_ids_by_word:
-            self._business_ids_by_word[word] = frozenset(
-                entry.publication.business_id for entry in self.entries_by_word[word]
-            )
-        return self._business_ids_by_word[word]
 
 
 class InvertedIndex:
@@ -59,7 +52,16 @@ class InvertedIndex:
         self.keyword_postings: defaultdict[str, PostingLists] = defaultdict(PostingLists)
         self.entries_by_business: defaultdict[str, list[Entry]] = defaultdict(list)
         # A business is listed exactly while it has a position here.
-        self.venue_positions: dict[str, tuple[float, float]] = {}
+        self.venue_positions: dict[str, Point] = {}
+        self._venue_index: tuple[list[str], SpatialIndex] | None = None
+
+    def iterate_nearest_venue_ids(self, origin: Point) -> Iterator[str]:
+        """Equally distant venues are in ID order."""
+        if self._venue_index is None:
+            ids = sorted(self.venue_positions)
+            self._venue_index = ids, SpatialIndex([self.venue_positions[key] for key in ids])
+        ids, spatial_index = self._venue_index
+        return (ids[index] for index in spatial_index.iterate_nearest(origin, math.inf))
 
     def load_changes(self, revision: IndexRevision) -> None:
         """Apply every row written since `self.revision`."""
@@ -82,10 +84,11 @@ class InvertedIndex:
         self.revision = revision
 
     def _update_venue_position(self, row: DocumentRow) -> None:
-        if row.is_removed:
-            self.venue_positions.pop(row.target_id, None)
-        else:
-            self.venue_positions[row.target_id] = (row.lat or 0.0, row.lng or 0.0)
+        previous_position = self.venue_positions.pop(row.target_id, None)
+        if not row.is_removed:
+            self.venue_positions[row.target_id] = convert_to_point(row.lat or 0.0, row.lng or 0.0)
+        if self.venue_positions.get(row.target_id) != previous_position:
+            self._venue_index = None
 
     def _remove_documents(self, business_id: str, keys: set[DocumentKey]) -> None:
         """A document never changes its business, so the index needs no lookup by ID."""

@@ -9,6 +9,7 @@ from dataclasses import dataclass
 from itertools import chain, islice
 from typing import Literal
 
+from apps.common.geometry import Point, convert_to_point
 from apps.search_index.documents import DocumentType
 from apps.search_index.entries import Entry
 from apps.search_index.inverted_index import IndexCache, InvertedIndex, PostingLists
@@ -18,6 +19,8 @@ from apps.search_index.words import find_words_with_prefix, find_words_with_typo
 MAX_COUNT = 100
 MAX_QUERY_WORD_COUNT = 8
 MIN_TYPO_WORD_LENGTH = 4
+# From this density on, reading the nearest venues' entries is cheaper than sorting every match.
+MIN_COMMON_ENTRIES_PER_VENUE = 0.25
 
 # The vocabulary words that one query word matches.
 Term = frozenset[str]
@@ -94,10 +97,16 @@ def _correct_typo(index: InvertedIndex, words: list[str], terms: list[Term]) -> 
 
 def _build_page(index: InvertedIndex, terms: list[Term], request: SearchRequest) -> SearchPage:
     end_index = request.offset + request.limit
-    matches = list(islice(_iterate_by_rank(index, terms, request), max(end_index + 1, MAX_COUNT)))
+    max_count = max(end_index + 1, MAX_COUNT)
+    ranked_matches = _iterate_by_rank(index, terms, request)
+    matches = list(islice(ranked_matches, max_count))
     ordered_matches: Iterable[Entry] = matches
     if matches and request.order == "distance" and request.origin:
-        ordered_matches = _iterate_by_distance(index, terms, request, request.origin)
+        origin = convert_to_point(*request.origin)
+        if len(matches) == max_count and _is_common(index, terms, request):
+            ordered_matches = _iterate_by_distance(index, terms, request, origin)
+        else:
+            ordered_matches = _sort_by_distance(index, chain(matches, ranked_matches), origin)
     return SearchPage(
         entries=list(islice(ordered_matches, request.offset, end_index)),
         count=min(len(matches), MAX_COUNT),
@@ -110,15 +119,7 @@ def _iterate_by_rank(
 ) -> Iterator[Entry]:
     if not terms:
         return iter(())
-    title_fields = [index.title_postings[name] for name in request.types]
-    keyword_fields = [index.keyword_postings[name] for name in request.types]
-    title_lists, keyword_lists = min(
-        (
-            (_get_posting_lists(title_fields, term), _get_posting_lists(keyword_fields, term))
-            for term in terms
-        ),
-        key=lambda lists: sum(map(len, chain(*lists))),
-    )
+    title_lists, keyword_lists = _get_rarest_posting_lists(index, terms, request)
     if request.order == "price":
         candidates = _merge_posting_lists(title_lists + keyword_lists, request.business_ids)
     else:
@@ -143,6 +144,21 @@ def _merge_posting_lists(
     )
 
 
+def _get_rarest_posting_lists(
+    index: InvertedIndex, terms: list[Term], request: SearchRequest
+) -> tuple[list[list[Entry]], list[list[Entry]]]:
+    """Return the title's and the keywords' lists of the term that has the fewest entries."""
+    title_fields = [index.title_postings[name] for name in request.types]
+    keyword_fields = [index.keyword_postings[name] for name in request.types]
+    return min(
+        (
+            (_get_posting_lists(title_fields, term), _get_posting_lists(keyword_fields, term))
+            for term in terms
+        ),
+        key=lambda lists: sum(map(len, chain(*lists))),
+    )
+
+
 def _get_posting_lists(fields: list[PostingLists], term: Term) -> list[list[Entry]]:
     return [
         field.entries_by_word[word]
@@ -152,44 +168,30 @@ def _get_posting_lists(fields: list[PostingLists], term: Term) -> list[list[Entr
     ]
 
 
-def _iterate_by_distance(
-    index: InvertedIndex, terms: list[Term], request: SearchRequest, origin: tuple[float, float]
-) -> Iterator[Entry]:
-    fields = [
-        postings[name]
-        for name in request.types
-        for postings in (index.title_postings, index.keyword_postings)
-    ]
-    business_ids = request.business_ids
-    for term in terms:
-        business_ids = _find_business_ids(fields, term, among=business_ids)
-    origin_lat, origin_lng = origin
-    lng_scale = math.cos(math.radians(origin_lat))
-    distances = [
-        (math.hypot(lat - origin_lat, (lng - origin_lng) * lng_scale), business_id)
-        for business_id in business_ids or ()
-        if business_id in index.venue_positions
-        for lat, lng in (index.venue_positions[business_id],)
-    ]
-    heapq.heapify(distances)
-    while distances:
-        _, business_id = heapq.heappop(distances)
-        matches = _match_terms(index.entries_by_business[business_id], terms)
-        entries = sorted(entry for entry in matches if entry.document_type in request.types)
-        yield from _filter_entries(index, entries, request)
+def _is_common(index: InvertedIndex, terms: list[Term], request: SearchRequest) -> bool:
+    entry_count = sum(map(len, chain(*_get_rarest_posting_lists(index, terms, request))))
+    return entry_count >= MIN_COMMON_ENTRIES_PER_VENUE * len(index.venue_positions)
 
 
-def _find_business_ids(
-    fields: list[PostingLists], term: Term, *, among: frozenset[str] | None
-) -> frozenset[str]:
-    """Return the businesses with a document that matches `term`. `among` can limit them."""
-    id_sets = (
-        field.get_business_ids(word)
-        for field in fields
-        for word in term
-        if word in field.entries_by_word
+def _sort_by_distance(index: InvertedIndex, entries: Iterable[Entry], origin: Point) -> list[Entry]:
+    """The order is that of `_iterate_by_distance`."""
+    positions = index.venue_positions
+    keyed_entries = (
+        (math.dist(positions[business_id], origin), business_id, entry)
+        for entry in entries
+        if (business_id := entry.publication.business_id)
     )
-    return frozenset().union(*(ids if among is None else ids & among for ids in id_sets))
+    return [entry for _, _, entry in sorted(keyed_entries)]
+
+
+def _iterate_by_distance(
+    index: InvertedIndex, terms: list[Term], request: SearchRequest, origin: Point
+) -> Iterator[Entry]:
+    for business_id in index.iterate_nearest_venue_ids(origin):
+        if request.business_ids is None or business_id in request.business_ids:
+            matches = _match_terms(index.entries_by_business.get(business_id, ()), terms)
+            entries = sorted(entry for entry in matches if entry.document_type in request.types)
+            yield from _filter_entries(index, entries, request)
 
 
 def _match_terms(entries: Iterable[Entry], terms: list[Term]) -> Iterator[Entry]:

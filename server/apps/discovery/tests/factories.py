@@ -6,7 +6,7 @@ from apps.businesses.indexing import update_search_index
 from apps.businesses.tests.factories import BusinessFactory
 from apps.campaigns import services as campaign_services
 from apps.campaigns.tests.factories import CampaignFactory
-from apps.discovery.geometry import EARTH_RADIUS_KM
+from apps.common.geometry import EARTH_RADIUS_KM
 from apps.events import services as event_services
 from apps.events.tests.factories import EventFactory
 from apps.guides import services as guide_services

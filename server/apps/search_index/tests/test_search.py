@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
-from apps.search_index.selectors import SearchRequest, search_documents
+from apps.search_index.selectors import MAX_COUNT, SearchRequest, search_documents
 from apps.search_index.services import (
     index_documents,
     remove_documents,
@@ -163,6 +163,39 @@ def test_distance_order_puts_the_nearest_venue_first():
     ids = search_ids("corba", DocumentType.PRODUCT, order="distance", origin=(39.77, 30.52))
 
     assert ids == ["near", "far"]
+
+
+@pytest.fixture
+def soup_ids():
+    """More products than MAX_COUNT, one per venue, from south to north."""
+    ids = [f"soup-{number}" for number in range(MAX_COUNT + 30)]
+    for number, soup_id in enumerate(ids):
+        venue = build_venue(f"Kafe {number}", lat=39 + number / 1000, lng=30.5)
+        index_documents([venue, build_product(soup_id, (1000 - number, []), business_id=venue.id)])
+    return ids
+
+
+def search_from_south(**options):
+    return search_ids("corba", DocumentType.PRODUCT, order="distance", origin=(38, 30.5), **options)
+
+
+@pytest.mark.parametrize("offset", [0, 20, 120])
+def test_distance_order_of_a_common_product_continues_across_pages(soup_ids, offset):
+    assert search_from_south(offset=offset) == soup_ids[offset : offset + 20]
+
+
+def test_distance_order_of_a_common_product_follows_a_moved_venue(soup_ids):
+    search_from_south()
+
+    index_documents([build_venue("Kafe 50", lat=38.5, lng=30.5)])
+
+    assert search_from_south(limit=2) == [soup_ids[50], soup_ids[0]]
+
+
+def test_distance_order_of_a_common_product_omits_other_businesses(soup_ids):
+    business_ids = frozenset(f"Kafe {number}" for number in range(1, len(soup_ids)))
+
+    assert search_from_south(business_ids=business_ids, limit=1) == [soup_ids[1]]
 
 
 @pytest.mark.parametrize("order", ["relevance", "price", "distance"])

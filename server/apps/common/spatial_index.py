@@ -8,7 +8,7 @@ from itertools import compress, repeat
 from statistics import fmean
 from typing import NamedTuple
 
-from apps.discovery.geometry import Point
+from apps.common.geometry import Point
 
 MAX_CELL_SIZE = 40
 

@@ -3,8 +3,8 @@ import random
 
 import pytest
 
-from apps.discovery.geometry import convert_to_chord_length, convert_to_point
-from apps.discovery.spatial_index import MAX_CELL_SIZE, SpatialIndex
+from apps.common.geometry import convert_to_chord_length, convert_to_point
+from apps.common.spatial_index import MAX_CELL_SIZE, SpatialIndex
 
 ORIGIN = convert_to_point(39.78, 30.53)
 RADII_KM = (0, 0.5, 3, 100)
