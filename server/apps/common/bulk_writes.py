@@ -25,12 +25,18 @@ def upsert_instances(
     )
 
 
+def split_into_batches(keys: Iterable[str]) -> list[list[str]]:
+    all_keys = list(keys)
+    return [all_keys[index : index + BATCH_SIZE] for index in range(0, len(all_keys), BATCH_SIZE)]
+
+
 def build_value_by_key(
     model: type[Model], field_name: str, values_by_key: Mapping[str, object], key_name: str = "id"
 ) -> RawSQL:
     """Return an expression for `update` that gives each row the value under its `key_name`.
 
-    A row without a value keeps its own. `values_by_key` must not be empty.
+    A row without a value keeps its own. `values_by_key` must not be empty. The database tests
+    its keys in turn for each row, so write many rows with `split_into_batches`.
     """
     field = cast("Field[Any, Any]", model._meta.get_field(field_name))
     connection = connections[DEFAULT_DB_ALIAS]

@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 from apps.common.geometry import Point
 
-MAX_CELL_SIZE = 40
+MAX_CELL_SIZE = 20
 
 
 class Cell(NamedTuple):

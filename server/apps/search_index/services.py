@@ -4,7 +4,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from apps.common.bulk_writes import build_value_by_key
+from apps.common.bulk_writes import build_value_by_key, split_into_batches
 from apps.common.text import get_sort_key
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
 from apps.search_index.models import IndexedDocument, IndexState
@@ -39,13 +39,14 @@ def update_product_variants(variants_by_id: Mapping[str, Sequence[ProductVariant
     """Replace the variants of indexed products. Unknown and removed IDs are ignored."""
     if not variants_by_id:
         return
-    values = {key: _select_cheapest_variants(variants) for key, variants in variants_by_id.items()}
-    IndexedDocument.objects.filter(
-        document_type=DocumentType.PRODUCT, target_id__in=values, is_removed=False
-    ).update(
-        variants=build_value_by_key(IndexedDocument, "variants", values, key_name="target_id"),
-        revision=_advance_revision(),
-    )
+    revision = _advance_revision()
+    products = IndexedDocument.objects.filter(document_type=DocumentType.PRODUCT, is_removed=False)
+    for ids in split_into_batches(variants_by_id):
+        values = {key: _select_cheapest_variants(variants_by_id[key]) for key in ids}
+        products.filter(target_id__in=ids).update(
+            variants=build_value_by_key(IndexedDocument, "variants", values, key_name="target_id"),
+            revision=revision,
+        )
 
 
 def remove_documents(document_type: DocumentType, ids: Collection[str]) -> None:

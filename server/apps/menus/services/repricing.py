@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.bulk_writes import build_value_by_key
+from apps.common.bulk_writes import build_value_by_key, split_into_batches
 from apps.common.errors import ApiError
 from apps.menus.models import Combo, MenuSize, Repricing
 from apps.menus.pricing import calculate_new_price
@@ -150,26 +150,37 @@ def _save_prices(
     business: Business, entries: Sequence[PricedEntry], prices_by_id: Mapping[str, int]
 ) -> None:
     """`entries` is the whole menu. Versions advance, so that a queued edit conflicts."""
-    changed_entries = [entry for entry in entries if entry.id in prices_by_id]
-    size_prices = {entry.id: prices_by_id[entry.id] for entry in changed_entries if entry.item_id}
-    combo_prices = {key: price for key, price in prices_by_id.items() if key not in size_prices}
-    item_ids = {entry.item_id for entry in changed_entries if entry.item_id}
-    next_version = F("version") + 1
+    sizes_by_item: defaultdict[str, list[PricedEntry]] = defaultdict(list)
+    combo_prices = {}
+    for entry in entries:
+        if entry.item_id:
+            sizes_by_item[entry.item_id].append(entry)
+        elif entry.id in prices_by_id:
+            combo_prices[entry.id] = prices_by_id[entry.id]
     if combo_prices:
         Combo.objects.filter(id__in=combo_prices).update(
-            price_kurus=build_value_by_key(Combo, "price_kurus", combo_prices), version=next_version
+            price_kurus=build_value_by_key(Combo, "price_kurus", combo_prices),
+            version=F("version") + 1,
         )
-    if size_prices:
-        # Both filters use the index pages that reading `entries` has just loaded.
+    new_sizes_by_item = {
+        item_id: [
+            size._replace(price_kurus=prices_by_id.get(size.id, size.price_kurus)) for size in sizes
+        ]
+        for item_id, sizes in sizes_by_item.items()
+        if any(size.id in prices_by_id for size in sizes)
+    }
+    # These updates filter by item and by business, whose index pages `entries` has just loaded.
+    for item_ids in split_into_batches(new_sizes_by_item):
+        prices = {size.id: size.price_kurus for key in item_ids for size in new_sizes_by_item[key]}
         MenuSize.objects.filter(item_id__in=item_ids).update(
-            price_kurus=build_value_by_key(MenuSize, "price_kurus", size_prices)
+            price_kurus=build_value_by_key(MenuSize, "price_kurus", prices)
         )
-        unchanged_item_ids = {entry.item_id for entry in entries if entry.item_id} - item_ids
-        business.menu_items.exclude(id__in=unchanged_item_ids).update(version=next_version)
-
-    variants_by_item: defaultdict[str, list[ProductVariant]] = defaultdict(list)
-    for entry in entries:
-        if entry.item_id in item_ids and not entry.sold_out:
-            price_kurus = size_prices.get(entry.id, entry.price_kurus)
-            variants_by_item[entry.item_id].append(ProductVariant(price_kurus, entry.allergens))
+    unchanged_item_ids = sizes_by_item.keys() - new_sizes_by_item.keys()
+    business.menu_items.exclude(id__in=unchanged_item_ids).update(version=F("version") + 1)
+    variants_by_item = {
+        item_id: [
+            ProductVariant(size.price_kurus, size.allergens) for size in sizes if not size.sold_out
+        ]
+        for item_id, sizes in new_sizes_by_item.items()
+    }
     mark_menu_repriced(business_id=business.id, variants_by_item=variants_by_item)

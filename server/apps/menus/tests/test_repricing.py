@@ -63,6 +63,15 @@ def test_repricing_changes_the_chosen_section_and_combos(apply_rule, scan_menu, 
     assert list_prices(scan_menu()) == [4500, 6500, 9000, 14000]
 
 
+def test_repricing_writes_every_batch(apply_rule, scan_menu, business, latte, monkeypatch):
+    MenuSizeFactory(item__business=business, item__section=latte.section, price_kurus=10000)
+    monkeypatch.setattr("apps.common.bulk_writes.BATCH_SIZE", 1)
+
+    apply_rule()
+
+    assert sorted(list_prices(scan_menu())) == [4500, 6500, 11500]
+
+
 def test_item_of_another_section_keeps_its_version(apply_rule, business):
     other_item = MenuSizeFactory(item__business=business).item
 
