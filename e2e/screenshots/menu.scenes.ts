@@ -181,7 +181,7 @@ defineScene(
     });
     await getButton(
       page,
-      selectText('Scan another code', 'Başka bir kod okut'),
+      selectText('Scan another code', 'Başka kod okut'),
     ).waitFor();
     await capture('suspended');
     await page.goto(

@@ -45,7 +45,7 @@ defineScene(
     });
     const {page} = app;
     await page
-      .getByRole('button', {name: selectText('Review', 'Yorumla'), exact: true})
+      .getByRole('button', {name: selectText('Review', 'Yorum yaz'), exact: true})
       .click();
     const submitButton = page.getByRole('button', {
       name: selectText('Post review', 'Yorumu paylaş'),

@@ -46,5 +46,5 @@ const useStyles = createStyles(({radii, spacing}) => ({
     paddingVertical: 10,
     borderRadius: radii.button,
   },
-  wideTile: {flexBasis: '40%'},
+  wideTile: {flexBasis: '40%', paddingHorizontal: spacing.sm},
 }));

@@ -7,6 +7,7 @@ import {
 import type {ColorName} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {InlineIcon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -50,6 +51,8 @@ export function Button({
   const {colors} = useTheme();
   const labelColor = labelColors[variant];
   const isSmall = size === 'small';
+  // A large label needs the icon's width to stay on one line.
+  const isIconHidden = useIsTextLarge() && !isSmall;
 
   return (
     <Pressable
@@ -62,7 +65,7 @@ export function Button({
         {isLoading && (
           <ActivityIndicator aria-hidden color={colors[labelColor]} />
         )}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isIconHidden && (
           <InlineIcon name={icon} size={isSmall ? 17 : 20} color={labelColor} />
         )}
         <Text

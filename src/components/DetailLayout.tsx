@@ -11,6 +11,7 @@ import {usePlatform} from '../platform/PlatformContext';
 import {applyOpacity} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import type {Visual} from '../theme/visuals';
 import {ActionBar} from './ActionBar';
 import {BackButton} from './BackButton';
@@ -30,7 +31,7 @@ const TOP_BAR_FADE_RANGE = [130, 190];
 interface DetailLayoutProps {
   title: string;
   overline?: string;
-  /** Beside the title, such as a Follow button. */
+  /** Beside the title, or below `summary` at a large font scale. */
   titleAction?: ReactNode;
   /** Directly below the title, such as the rating and opening status. */
   summary?: ReactNode;
@@ -64,6 +65,7 @@ export function DetailLayout({
   const {colors, spacing} = useTheme();
   const {Gradient} = usePlatform();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
@@ -131,9 +133,10 @@ export function DetailLayout({
               <Text role="heading" variant="detailTitle" style={styles.title}>
                 {title}
               </Text>
-              {titleAction}
+              {!isTextLarge && titleAction}
             </View>
             {summary}
+            {isTextLarge && titleAction}
           </View>
           {children}
         </View>

@@ -51,7 +51,7 @@ export function ListRow({
   const isTextLarge = useIsTextLarge();
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !action && !isRadio && !isDestructive;
-  const bodyStyle = [styles.body, Boolean(action) && styles.bodyBeforeAction];
+  const bodyStyle = [styles.body, Boolean(action) && styles.bodyBeforeAction, isTextLarge && styles.wideBody];
 
   const details = (
     <>
@@ -101,7 +101,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       {onPress ? (
         <Pressable
           role={isRadio ? 'radio' : 'button'}
@@ -121,6 +121,9 @@ export function ListRow({
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', alignItems: 'center'},
+  wrappingRow: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  // Leaves room for an icon button; a wider `action` wraps below.
+  wideBody: {minWidth: '65%'},
   body: {
     flex: 1,
     minHeight: 56,
@@ -142,6 +145,7 @@ const useStyles = createStyles(({spacing}) => ({
   action: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.xs,
     paddingRight: spacing.sm,
   },
 }));

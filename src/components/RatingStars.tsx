@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../i18n/useLanguage';
 import {formatNumber} from '../utils/numbers';
-import {Icon, type IconName} from './Icon';
+import {Icon, type IconName, InlineIcon} from './Icon';
 import {Pressable} from './Pressable';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
@@ -38,7 +38,7 @@ export function RatingStars({
       })}
       style={styles.stars}>
       {STAR_COUNTS.map(starCount => (
-        <Icon
+        <InlineIcon
           key={starCount}
           name={getStarIcon(rating, starCount)}
           size={size}

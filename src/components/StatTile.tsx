@@ -8,7 +8,7 @@ import type {Tone} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {Badge} from './Badge';
 import {Card} from './Card';
-import {Icon, type IconName} from './Icon';
+import {InlineIcon, type IconName} from './Icon';
 import {Text} from './Text';
 
 const MIN_WIDTH = 128;
@@ -39,7 +39,7 @@ export function StatTile({
       onPress={onPress}
       style={[styles.tile, {flexBasis: MIN_WIDTH * fontScale}, style]}>
       <View style={styles.labelRow}>
-        {icon && <Icon name={icon} size={16} color="textSecondary" />}
+        {icon && <InlineIcon name={icon} size={16} color="textSecondary" />}
         <Text
           variant="caption"
           weight="semibold"

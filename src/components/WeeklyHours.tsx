@@ -4,6 +4,7 @@ import {useCityClock} from '../api/useCityClock';
 import {useHoursText} from '../i18n/useHoursText';
 import {useLanguage} from '../i18n/useLanguage';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {addCalendarDays, formatDate} from '../utils/cityTime';
 import {
   DAYS_FROM_MONDAY,
@@ -67,14 +68,15 @@ interface HoursRowProps {
 
 function HoursRow({label, value, isToday}: HoursRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const weight = isToday ? 'bold' : 'regular';
   const color = isToday ? 'text' : 'textSecondary';
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isTextLarge && styles.row}>
       <Text weight={weight} color={color}>
         {label}
       </Text>
-      <Text weight={weight} color={color} align="right" style={styles.value}>
+      <Text weight={weight} color={color} align={isTextLarge ? 'left' : 'right'} style={styles.value}>
         {value}
       </Text>
     </View>

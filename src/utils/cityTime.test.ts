@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   countCalendarDays,
   formatDate,
+  formatDayRange,
   getCityDate,
   getCityTime,
   toInstant,
@@ -50,4 +51,12 @@ test.each([
   expect(formatDate('2027-01-11T22:00:00Z', style, language, ISTANBUL)).toBe(
     expected,
   );
+});
+
+test.each([
+  ['2027-01-11', '2027-01-11', '11 Ocak'],
+  ['2027-01-11', '2027-01-17', '11–17 Ocak'],
+  ['2027-01-25', '2027-02-07', '25 Oca – 7 Şub'],
+])('the range from %s to %s reads "%s"', (firstDay, lastDay, expected) => {
+  expect(formatDayRange(firstDay, lastDay, 'tr', 'Europe/Istanbul')).toBe(expected);
 });

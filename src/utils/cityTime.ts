@@ -14,6 +14,7 @@ const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const locales = {tr, en: enGB};
 
 const datePatterns = {
+  day: 'd',
   dayMonth: 'd MMM',
   dayMonthLong: 'd MMMM',
   date: 'd MMM yyyy',
@@ -107,4 +108,23 @@ export function formatDate(
     typeof pattern === 'string' ? pattern : pattern[language],
     {locale: locales[language]},
   );
+}
+
+/** Formats two days as a range that names a shared month once, such as "11–17 January". */
+export function formatDayRange(
+  firstDay: Instant,
+  lastDay: Instant,
+  language: Language,
+  timeZone: string,
+): string {
+  const formatAs = (day: Instant, style: DateStyle) =>
+    formatDate(day, style, language, timeZone);
+  const lastText = formatAs(lastDay, 'dayMonthLong');
+
+  if (formatAs(firstDay, 'date') === formatAs(lastDay, 'date')) {
+    return lastText;
+  }
+  return formatAs(firstDay, 'monthYear') === formatAs(lastDay, 'monthYear')
+    ? `${formatAs(firstDay, 'day')}–${lastText}`
+    : `${formatAs(firstDay, 'dayMonth')} – ${formatAs(lastDay, 'dayMonth')}`;
 }

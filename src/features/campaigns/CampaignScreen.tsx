@@ -16,7 +16,7 @@ import {useDirections} from '../../components/useDirections';
 import {VenueLink} from '../../components/VenueLink';
 import {useLanguage} from '../../i18n/useLanguage';
 import {categoryVisuals, contentVisuals} from '../../theme/visuals';
-import {formatDate} from '../../utils/cityTime';
+import {formatDayRange} from '../../utils/cityTime';
 import {formatOverline} from '../../utils/text';
 
 export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
@@ -61,9 +61,7 @@ export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
           <ListGroup>
             <ListRow
               icon="calendar-range-outline"
-              title={[campaign.starts_at, campaign.last_day]
-                .map(day => formatDate(day, 'dayMonthLong', language, timeZone))
-                .join(' – ')}
+              title={formatDayRange(campaign.starts_at, campaign.last_day, language, timeZone)}
               subtitle={t('validity')}
             />
             <VenueLink venue={campaign.venue} />

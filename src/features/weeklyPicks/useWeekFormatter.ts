@@ -5,7 +5,7 @@ const LAST_DAY_OFFSET = 6;
 
 /** Returns a function that formats the week from the Monday `weekStart`. */
 export function useWeekFormatter(): (weekStart: string) => string {
-  const {formatDayMonth} = useCityDates();
+  const {formatDayRange} = useCityDates();
   return weekStart =>
-    `${formatDayMonth(weekStart)} – ${formatDayMonth(addCalendarDays(weekStart, LAST_DAY_OFFSET))}`;
+    formatDayRange(weekStart, addCalendarDays(weekStart, LAST_DAY_OFFSET));
 }

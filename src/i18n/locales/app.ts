@@ -118,7 +118,7 @@ const tr: typeof en = {
     staff: 'Bu sayfa işletmenin sahipleri ve çalışanları içindir.',
   },
   noAppForLink: 'Telefonunda bunu açabilecek bir uygulama yok.',
-  writes: {updateAccount: 'Hesap bilgilerini güncelle'},
+  writes: {updateAccount: 'Hesap bilgilerin'},
   photos: {
     add: 'Fotoğraf ekle',
     cover: 'Kapak',
@@ -136,7 +136,7 @@ const tr: typeof en = {
     timeout: 'Yanıt çok gecikti. Tekrar dene.',
     server_error: 'Bizden kaynaklı bir sorun var. Birazdan tekrar dene.',
     not_authenticated: 'Devam etmek için giriş yap.',
-    permission_denied: 'Bunu yapmaya yetkin yok.',
+    permission_denied: 'Hesabının bu işlem için yetkisi yok.',
     not_found: 'Bu içerik artık yok.',
     validation_failed: 'Bazı bilgileri düzeltmen gerekiyor.',
     rate_limited: 'Çok sık denedin. Biraz bekleyip tekrar dene.',

@@ -22,7 +22,7 @@ const en = {
 
 const tr: typeof en = {
   title: 'Kampanyalar',
-  order: 'Önce süresi dolmak üzere olanlar',
+  order: 'Bitişi yaklaşanlar önce',
   detailTitle: 'Kampanya',
   starts: 'Başlangıç {{date}}',
   until: 'Son gün {{date}}',

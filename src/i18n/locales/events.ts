@@ -68,7 +68,7 @@ const tr: typeof en = {
   empty: {
     title: 'Henüz etkinlik yok',
     week: 'Bu günler için bir şey planlanmamış. Sonraki haftaya göz at.',
-    month: 'Bu gün boş görünüyor. Takvimde altında nokta olan günlere bak.',
+    month: 'Seçtiğin gün boş. Takvimde noktayla işaretli günlere bak.',
     filtered: 'Seçtiğin tarihlerde bu türde etkinlik yok.',
   },
   offlinePartial:

@@ -59,11 +59,11 @@ const tr: typeof en = {
   follow: 'Takip et',
   following: 'Takiptesin',
   unfollow: 'Takibi bırak: {{name}}',
-  unfollowed: '{{name}} takipten çıkarıldı',
+  unfollowed: '{{name}} takibini bıraktın',
   unavailable: 'Artık yayında değil',
   emptyFavourites: {
     title: 'Burada henüz favorin yok',
-    message: 'Beğendiğin mekânın, etkinliğin ya da rehberin kalbine dokun.',
+    message: 'Beğendiğin bir mekânı, etkinliği ya da rehberi kalp simgesiyle buraya ekle.',
   },
   emptyFollowing: {
     title: 'Henüz bir mekânı takip etmiyorsun',

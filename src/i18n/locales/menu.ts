@@ -77,7 +77,7 @@ const en = {
 
 const tr: typeof en = {
   kinds: {product: 'Menü', service: 'Hizmetler', catalog: 'Katalog'},
-  pricesUpdated: 'Fiyat tarihi {{date}}',
+  pricesUpdated: '{{date}} fiyatları',
   offline: 'Çevrimdışısın. Menünün son gördüğün hâline bakıyorsun.',
   preview: 'Önizleme: müşterilerin menünü böyle görür.',
   openVenue: 'Mekâna göz at',
@@ -118,7 +118,7 @@ const tr: typeof en = {
   missing: {
     codeTitle: 'Kod tanınmadı',
     venueTitle: 'Menüye ulaşılamıyor',
-    scanAgain: 'Başka bir kod okut',
+    scanAgain: 'Başka kod okut',
     offlineTitle: 'Çevrimdışısın',
     offlineMessage:
       'Bu menüyü ilk kez açmak için internet gerekiyor. Bağlanıp tekrar dene.',
@@ -127,7 +127,7 @@ const tr: typeof en = {
     approximateTotal: 'Yaklaşık toplam',
     showToStaff: 'Garsona göster · {{count}}',
     title: 'Listem',
-    notAnOrder: 'Sipariş gönderilmez. Sipariş için bu listeyi garsona göster.',
+    notAnOrder: 'Bu liste mutfağa gitmez. Sipariş vermek için garsona göster.',
     allergyNote: 'Bunları tüketemiyorum',
     clear: 'Listeyi temizle',
     clearTitle: 'Listen temizlensin mi?',
@@ -135,7 +135,7 @@ const tr: typeof en = {
     emptyTitle: 'Listen boş',
     emptyMessage: 'Yaklaşık toplamı görmek için menüden bir şeyler ekle.',
     backToMenu: 'Menüye dön',
-    changedTitle: 'Toplamın değişti',
+    changedTitle: 'Toplam tutar değişti',
     priceChanged: '{{name}}: {{oldPrice}} → {{newPrice}}',
     noLongerAvailable: '{{name}} artık yok',
     moreChanges: 've {{count}} değişiklik daha',

@@ -84,7 +84,7 @@ const tr: typeof en = {
     allow: 'Bildirimleri aç',
   },
   emailOffer: {
-    title: 'Bildirimler kapalı. E-posta atalım mı?',
+    title: 'Bildirimler kapalı. E-posta gönderelim mi?',
     message:
       'Takip ettiğin mekânların yeni kampanya ve etkinliklerini {{email}} adresine gönderebiliriz. Tek tıkla vazgeçebilirsin.',
     accept: 'E-posta gönder',

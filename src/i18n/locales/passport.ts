@@ -61,14 +61,14 @@ const tr: typeof en = {
     'Çevrimdışısın. Kodun yine çalışır; damga basmak için kasanın internete bağlı olması gerekir.',
   guest: {
     title: 'Bütün damga kartların tek yerde',
-    message: 'Bütün şehirde tek kod. Kaybolan karton kartlara son.',
+    message: 'Her mekânda aynı kod. Kaybolan karton kartlara son.',
     stepsTitle: 'Nasıl çalışır?',
     showCode: 'Kasada kodunu göster',
     collectStamps: 'Her gelişinde damganı al',
     redeemReward: 'Kartı doldur, ödülünü kap',
   },
   code: {
-    qrLabel: 'Üye karekodun',
+    qrLabel: 'Üye QR kodun',
     instruction: 'Kasada göster · {{seconds}} sn sonra yenilenir',
     unavailable:
       'Kodun için bir kez internete bağlanman gerekiyor. Sonrasında çevrimdışı da çalışır.',
@@ -87,14 +87,14 @@ const tr: typeof en = {
     emptyTitle: 'İlk damgan seni bekliyor',
     emptyMessage:
       'Damga kartı olan bir mekânda kodunu göster. Kartın ilk damgayla birlikte burada görünür.',
-    emptyAction: 'Yakındaki mekânlara bak',
+    emptyAction: 'Mekânlara göz at',
     paused: 'Bu kart şimdilik duraklatıldı. Damgaların duruyor.',
     archived: 'Bu program sona erdi; yeni damga verilmiyor.',
   },
   interests: {
     title: 'İlgi alanların',
-    hint: 'Günün seçkisi ve öneriler bunlara göre şekillenir.',
-    empty: 'Sevdiklerini seç, günün seçkisi sana göre olsun.',
+    hint: 'Günün önerilerini bunlara göre seçeriz.',
+    empty: 'Sevdiklerini seç, günün önerileri sana göre olsun.',
   },
   history: {
     title: 'Damga geçmişi',
@@ -104,7 +104,7 @@ const tr: typeof en = {
   voucher: {
     title: 'Ödülün',
     offline: 'Çevrimdışısın. Kodun yine de geçerli.',
-    openVenue: 'Mekânın sayfasına git',
+    openVenue: 'Mekânı gör',
   },
   writes: {redeem: '“{{reward}}” ödülünü kullan'},
   errors: {card_not_full: 'Bu kart artık dolu değil; ödül henüz kullanılamaz.'},

@@ -126,7 +126,7 @@ const tr: typeof en = {
     title: 'Henüz yorum yok',
     noOthers: 'Henüz başka yorum yok',
     message: 'Ziyaretçilerin yazdıkları burada görünecek.',
-    filteredTitle: 'Bu puanı veren yorum yok',
+    filteredTitle: 'Bu puanda yorum yok',
   },
   own: {
     title: 'Senin yorumun',
@@ -147,7 +147,7 @@ const tr: typeof en = {
     verdicts: {
       none: 'Bir yıldıza dokun',
       bad: 'Kötü',
-      poor: 'Pek değil',
+      poor: 'Vasat',
       fair: 'İdare eder',
       good: 'Güzel',
       great: 'Harika',
@@ -160,14 +160,14 @@ const tr: typeof en = {
     },
     photos: 'Fotoğraflar',
     visibility:
-      'Yorumun, adın ve soyadının baş harfiyle herkese görünür. Fotoğraflardaki konum bilgisi silinir.',
+      'Yorumun herkese açıktır; yanında adın ve soyadının baş harfi görünür. Fotoğraflardaki konum bilgisi silinir.',
     submit: 'Yorumu paylaş',
     saved: 'Teşekkürler! Yorumun kaydedildi.',
     savedOffline: 'Yorumun, bağlantı gelince gönderilecek.',
     delete: 'Yorumu sil',
     deleteTitle: 'Yorumun silinsin mi?',
     deleteMessage:
-      '{{name}} için verdiğin puan, yazın ve fotoğrafların kalıcı olarak silinir.',
+      '{{name}} için verdiğin puan, yazdıkların ve fotoğrafların kalıcı olarak silinir.',
     deleted: 'Yorumun silindi.',
     signIn: 'Gittiğin yerlere puan vermek ve fotoğraf eklemek için giriş yap.',
     ownVenueTitle: 'Burası senin mekânın',
@@ -182,19 +182,19 @@ const tr: typeof en = {
     blockHint: 'Yorumlarını görmezsin. Ona haber verilmez.',
   },
   report: {
-    title: 'Sorun nedir?',
+    title: 'Sorun ne?',
     subtitle: 'Günde en fazla 5 yorum şikâyet edebilirsin.',
     reasons: {
       offensive: 'Hakaret veya nefret söylemi',
       spam: 'Reklam veya spam',
       fake: 'Gerçek bir ziyaret değil',
       personal_data: 'Kişisel bilgi içeriyor',
-      other: 'Başka bir şey',
+      other: 'Başka bir neden',
     },
     sent: 'Teşekkürler. Bu yorumu editör inceleyecek.',
   },
   blocks: {
-    title: 'Engellenen üyeler',
+    title: 'Engellediğin üyeler',
     subtitle: 'Yorumlarını görmezsin',
     blocked: '{{name}} engellendi',
     unblocked: '{{name}} için engel kaldırıldı',

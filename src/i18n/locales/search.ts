@@ -68,7 +68,7 @@ const tr: typeof en = {
       'Seçtiklerini içeren ürünleri gizleriz. Seçimlerin yalnızca bu telefonda saklanır.',
     excluded: '{{names}} içermeyenler',
     allergenNotice:
-      'Bilgiler işletmelere ait; alerjeni belirtilmeyen ürünleri göstermiyoruz. Sipariş verirken alerjini mutlaka söyle.',
+      'Alerjenler mekânların beyanıdır; bilgisi olmayan ürünleri gizledik. Sipariş verirken alerjini mutlaka söyle.',
   },
   recent: {title: 'Son aramalar', remove: 'Kaldır: {{query}}'},
   suggestions: {

@@ -34,13 +34,13 @@ const tr: typeof en = {
   status: {active: 'Yayında', paused: 'Duraklatıldı', archived: 'Sona erdi'},
   voucher: {
     source: {stamp_card: 'Damga ödülü', contest: 'Yarışma ödülü'},
-    qrLabel: 'Ödül karekodu',
+    qrLabel: 'Ödülün QR kodu',
     code: 'Ödül kodu',
     instruction: '{{venue}} kasasında göster. Tek kullanımlıktır.',
     pending: 'Henüz geçerli değil',
     pendingMessage: 'İnternete bağlandığın anda kodun burada görünecek.',
     collected: 'Teslim alındı',
-    collectedAt: 'Keyfini çıkar! Teslim zamanı: {{time}}',
+    collectedAt: '{{time}}. Keyfini çıkar!',
   },
   events: {
     stamp: 'Damga',

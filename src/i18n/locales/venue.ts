@@ -26,7 +26,7 @@ const en = {
 const tr: typeof en = {
   title: 'Mekân',
   ask: 'Sor',
-  review: 'Yorumla',
+  review: 'Yorum yaz',
   message: 'Merhaba {{name}}, sizi Damga’da gördüm, bir sorum olacak.',
   getDirections: 'Yol tarifi al',
   openMenu: {
@@ -34,8 +34,8 @@ const tr: typeof en = {
     service: 'Hizmetleri gör',
     catalog: 'Kataloğu gör',
   },
-  itemCount_one: 'Fiyatıyla {{count}} seçenek',
-  itemCount_other: 'Fiyatlarıyla {{count}} seçenek',
+  itemCount_one: '{{count}} seçenek, fiyatıyla',
+  itemCount_other: '{{count}} seçenek, fiyatlarıyla',
   mealHelper: {
     title: 'Ne yesem?',
     subtitle: 'Bütçene göre üç öneri',

@@ -5,7 +5,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {createStyles} from '../../../theme/createStyles';
-import {formatDate} from '../../../utils/cityTime';
+import {formatDate, formatDayRange} from '../../../utils/cityTime';
 import {getAdjacentPageStart, getPageRange} from '../calendarRanges';
 import {type CalendarState, CalendarStateContext} from './CalendarDay';
 import {CalendarFeedButton} from './CalendarFeedButton';
@@ -22,9 +22,7 @@ export function EventCalendar(state: CalendarState) {
   const title =
     view === 'month'
       ? formatDate(selectedDate, 'monthYear', language, timeZone)
-      : [range.start_date, range.end_date]
-          .map(date => formatDate(date, 'dayMonth', language, timeZone))
-          .join(' – ');
+      : formatDayRange(range.start_date, range.end_date, language, timeZone);
 
   function changePage(direction: 'previous' | 'next') {
     onSelectDate(getAdjacentPageStart(view, selectedDate, today, direction));

@@ -60,7 +60,7 @@ export function OfferRow({
   if (isStacked) {
     return (
       <View style={styles.stack}>
-        <View style={styles.badges}>
+        <View style={[styles.badges, styles.stackedLabels]}>
           {labelText}
           {inlineBadges}
           {badges}
@@ -91,6 +91,7 @@ export function OfferRow({
 
 const styles = StyleSheet.create({
   stack: {paddingTop: 8},
+  stackedLabels: {columnGap: 8},
   row: {
     justifyContent: 'space-between',
     minHeight: 44,

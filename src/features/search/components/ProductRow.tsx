@@ -10,6 +10,8 @@ import {createStyles} from '../../../theme/createStyles';
 import {categoryVisuals} from '../../../theme/visuals';
 import {getDistanceMeters} from '../../../utils/distance';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ProductRowProps {
   product: ProductSummary;
   position: Coordinates | null;
@@ -36,7 +38,7 @@ export function ProductRow({product, position, onPress}: ProductRowProps) {
               {name}
               {size_label !== '' && (
                 <Text variant="caption" color="textSecondary">
-                  {` ${size_label}`}
+                  {` ${size_label.replaceAll(' ', NO_BREAK_SPACE)}`}
                 </Text>
               )}
             </Text>

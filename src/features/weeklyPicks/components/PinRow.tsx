@@ -1,16 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Pin} from '../../../api/weeklyPicks';
 import {IconButton} from '../../../components/IconButton';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {TargetPhoto} from './TargetPhoto';
 
 const THUMBNAIL_SIZE = 44;
-/** On a narrower screen, or with larger text, the title needs the thumbnail's width. */
-const MIN_THUMBNAIL_SCREEN_WIDTH = 360;
 
 interface PinRowProps {
   pin: Pin;
@@ -21,21 +20,17 @@ interface PinRowProps {
 export function PinRow({pin, title, onRemove}: PinRowProps) {
   const {t} = useTranslation(['weeklyPicks', 'common']);
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const hasThumbnail = width / fontScale >= MIN_THUMBNAIL_SCREEN_WIDTH;
+  const isTextLarge = useIsTextLarge();
+  const thumbnail = pin.target ? (
+        <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
+      ) : (
+        <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
+      );
+
   return (
-    <View style={styles.row}>
-      {hasThumbnail &&
-        (pin.target ? (
-          <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
-        ) : (
-          <IconTile
-            icon="eye-off-outline"
-            tone="warning"
-            size={THUMBNAIL_SIZE}
-          />
-        ))}
-      <View style={[styles.texts, hasThumbnail && styles.textsAfterThumbnail]}>
+    <View style={isTextLarge ? styles.column : styles.row}>
+      {!isTextLarge && thumbnail}
+      <View style={!isTextLarge && styles.textsBesideThumbnail}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {pin.target
@@ -55,6 +50,6 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
 
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', alignItems: 'center'},
-  texts: {flex: 1},
-  textsAfterThumbnail: {paddingLeft: spacing.md},
+  column: {alignItems: 'flex-start'},
+  textsBesideThumbnail: {flex: 1, paddingLeft: spacing.md},
 }));
