@@ -44,6 +44,7 @@ def _create_owner(key: str, record: dict[str, Any]) -> User:
 
 
 def _build_profile(index: int, record: dict[str, Any], owner: User) -> BusinessProfile:
+    line_number = 1427 + index * 131
     return BusinessProfile(
         name=record["name"],
         category=record["category"],
@@ -52,8 +53,8 @@ def _build_profile(index: int, record: dict[str, Any], owner: User) -> BusinessP
         address=record["address"],
         lat=record["lat"],
         lng=record["lng"],
-        phone=f"+90222000{index:04}",
-        messaging_number=f"+90555000{index:04}",
+        phone=f"+90222000{line_number}",
+        messaging_number=f"+90555000{line_number}",
         opening_hours=build_opening_hours(record["hours"]),
         photo_ids=[upload_demo_image(image_name, owner) for image_name in record["photos"]],
     )
