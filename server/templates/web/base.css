@@ -87,6 +87,20 @@ a {
 .panel {
   border-radius: 24px;
   padding: 24px;
+  overflow: hidden;
+}
+.masthead {
+  margin: -24px -24px 8px;
+  background: linear-gradient(135deg, #3a69db, #1c2f6e);
+  color: #fff;
+}
+.masthead .brand {
+  gap: 12px;
+  padding: 56px 24px 24px;
+  font-size: 1.5rem;
+}
+.masthead svg {
+  width: 44px;
 }
 .secondary {
   color: var(--secondary);

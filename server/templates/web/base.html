@@ -1,6 +1,6 @@
 {% comment %}
 The frame of every web page. Context: `language` ("tr" or "en").
-Blocks: title, head, body (the whole page) or content (a centred card).
+Blocks: title, head, body (the whole page) or cover and content (a centred card).
 {% endcomment %}<!doctype html>
 <html lang="{{ language|default:'tr' }}">
 <head>
@@ -17,8 +17,10 @@ Blocks: title, head, body (the whole page) or content (a centred card).
 <body>
 {% block body %}
 <main class="page centered">
-  {% include "web/brand.html" %}
-  <div class="card panel">{% block content %}{% endblock %}</div>
+  <div class="card panel">
+    <header class="masthead">{% block cover %}{% endblock %}{% include "web/brand.html" %}</header>
+    {% block content %}{% endblock %}
+  </div>
 </main>
 {% endblock %}
 </body>

@@ -9,17 +9,25 @@
 {% if image %}<meta property="og:image" content="{{ image.large_url }}">{% endif %}
 <style>
   .cover {
-    width: calc(100% + 48px);
-    margin: -24px -24px 6px;
+    display: block;
+    width: 100%;
     aspect-ratio: 3 / 2;
-    border-radius: 23px 23px 0 0;
     object-fit: cover;
+  }
+  .cover + .brand {
+    gap: 8px;
+    padding: 10px 24px;
+    font-size: 1.0625rem;
+  }
+  .cover + .brand svg {
+    width: 26px;
   }
 </style>
 {% endblock %}
 
+{% block cover %}{% if image %}<img class="cover" src="{{ image.medium_url }}" alt="">{% endif %}{% endblock %}
+
 {% block content %}
-{% if image %}<img class="cover" src="{{ image.medium_url }}" alt="">{% endif %}
 <h1>{{ title }}</h1>
 <p class="secondary">{{ message }}</p>
 {% if app_url %}<a class="button" href="{{ app_url }}">{{ texts.open_in_app }}</a>{% endif %}
