@@ -17,4 +17,15 @@ defineScene('empty-lists', async ({openApp, selectText, capture}) => {
     await app.page.getByRole('heading', {name: title}).waitFor();
     await capture(path);
   }
+
+  await app.openLink('/favourites');
+  await app.page
+    .getByText(selectText('Following', 'Takip ettiklerin'), {exact: true})
+    .click();
+  await app.page
+    .getByRole('heading', {
+      name: selectText('any venues yet', 'takip etmiyorsun'),
+    })
+    .waitFor();
+  await capture('following');
 });

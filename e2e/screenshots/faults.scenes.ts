@@ -1,6 +1,6 @@
 import {CAFE_ID} from '../support/demoMenu';
 import {refuseWrites} from '../support/failedWrites';
-import {createPhoto} from '../support/images';
+import {readDemoPhoto} from '../support/images';
 import {defineScene} from '../support/scenes';
 import {revokeSession} from '../support/session';
 
@@ -52,7 +52,7 @@ defineScene('queued upload', async ({openApp, selectText, capture}) => {
     );
   await app.pickFiles(
     page.getByRole('button', {name: selectText('Add photo', 'Fotoğraf ekle')}),
-    await createPhoto(),
+    await readDemoPhoto(),
   );
   await page.getByText('1/4').waitFor();
   await page

@@ -33,7 +33,7 @@ defineScene('scan', async ({openApp, selectText, capture}) => {
     path: '/scan',
     permissions: {camera: 'denied'},
   });
-  await deniedApp.page.getByRole('textbox').fill('ZZZZZZZZ');
+  await deniedApp.page.getByRole('textbox').fill('ZZZZ9999');
   await capture('scan-denied');
   await getButton(
     deniedApp.page,
@@ -74,7 +74,7 @@ defineScene('menu', async ({openApp, selectText, capture}) => {
   await getButton(page, selectText('Done', 'Tamam')).click();
   await page.getByRole('radio', {name: 'Ana Yemekler'}).click();
   await capture('marked-allergens');
-  await page.getByRole('button', {name: /^Balaban köfte Pide/}).click();
+  await page.getByRole('button', {name: /^Balaban köfte Tırnak/}).click();
   await capture('item-sheet');
   await getButton(page, selectText('Close', 'Kapat')).last().click();
   await page
@@ -87,15 +87,32 @@ defineScene('menu', async ({openApp, selectText, capture}) => {
   await capture('combos');
 
   await getButton(page, selectText('Search this menu', 'Menüde ara')).click();
-  await page
-    .getByPlaceholder(selectText('Search this menu', 'Menüde ara'))
-    .fill('cay');
+  const searchField = page.getByPlaceholder(
+    selectText('Search this menu', 'Menüde ara'),
+  );
+  await searchField.fill('pizza');
+  await page.getByRole('heading', {name: '“pizza”'}).waitFor();
+  await capture('search-empty');
+  await searchField.fill('cay');
   await app.goOffline();
   await capture('search-offline');
   await page
     .getByRole('button', {name: selectText('Show to staff', 'Garsona göster')})
     .click();
   await capture('order-list');
+
+  await getButton(
+    page,
+    selectText('Remove Sabah molası', 'Sabah molası azalt'),
+  ).click();
+  const removeButton = getButton(
+    page,
+    selectText('Remove Latte (Büyük)', 'Latte (Büyük) azalt'),
+  );
+  await removeButton.click();
+  await removeButton.click();
+  await getButton(page, selectText('Back to the menu', 'Menüye dön')).waitFor();
+  await capture('order-list-empty');
 });
 
 defineScene('services and catalog', async ({openApp, selectText, capture}) => {
@@ -123,6 +140,7 @@ defineScene('meal helper', async ({openApp, selectText, capture}) => {
     selectText('Change my choices', 'Seçimlerimi değiştir'),
   );
   await page.getByRole('textbox').fill('1000');
+  await capture('helper-budget');
   await getButton(page, selectText('Add a person', 'Kişi ekle')).click();
   await page
     .getByRole('checkbox', {name: selectText('Nuts', 'Kuruyemiş'), exact: true})

@@ -18,7 +18,7 @@ defineScene('privacy', async ({openApp, selectText, capture}) => {
   const ownerApp = await openApp({path, account: 'owner'});
   await ownerApp.page
     .getByText(selectText('Open the team', 'Ekibi aç'))
-    .waitFor();
+    .scrollIntoViewIfNeeded();
   await capture('sole-owner');
 });
 

@@ -1,4 +1,4 @@
-import {createPhoto} from '../support/images';
+import {readDemoPhoto} from '../support/images';
 import {defineScene} from '../support/scenes';
 
 const REVIEWS_PATH = '/reviews/venue/koprubasi0000000';
@@ -45,7 +45,10 @@ defineScene(
     });
     const {page} = app;
     await page
-      .getByRole('button', {name: selectText('Review', 'Yorum yaz'), exact: true})
+      .getByRole('button', {
+        name: selectText('Review', 'Puan ver'),
+        exact: true,
+      })
       .click();
     const submitButton = page.getByRole('button', {
       name: selectText('Post review', 'Yorumu paylaş'),
@@ -59,7 +62,7 @@ defineScene(
       page.getByRole('button', {
         name: selectText('Add photo', 'Fotoğraf ekle'),
       }),
-      await createPhoto(),
+      await readDemoPhoto(),
     );
     await capture('filled');
 

@@ -1,3 +1,8 @@
+import {readFile} from 'node:fs/promises';
+import path from 'node:path';
+
+import {PROJECT_ROOT} from '../../scripts/paths';
+
 /** Returns a JPEG file for `TestApp.pickFiles`. */
 export async function createPhoto(name = 'photo.jpg') {
   const {default: sharp} = await import('sharp');
@@ -7,4 +12,13 @@ export async function createPhoto(name = 'photo.jpg') {
     .jpeg()
     .toBuffer();
   return {name, mimeType: 'image/jpeg', buffer};
+}
+
+/** Returns one of the demo city's covers for `TestApp.pickFiles`. */
+export async function readDemoPhoto() {
+  const name = 'cover_brown_hot-beverage_croissant_cookie.webp';
+  const buffer = await readFile(
+    path.join(PROJECT_ROOT, 'server/dev/imagery', name),
+  );
+  return {name, mimeType: 'image/webp', buffer};
 }
