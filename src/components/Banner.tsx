@@ -3,6 +3,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {type Tone, toneColorNames} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Pressable} from './Pressable';
@@ -40,6 +41,7 @@ export function Banner({
   const {t} = useTranslation();
   const styles = useStyles();
   const {tones} = useTheme();
+  const isTextLarge = useIsTextLarge();
   const color = toneColorNames[tone];
   const text = title ? `${title}. ${message}` : message;
   useAnnouncement(tone === 'warning' ? text : undefined);
@@ -54,7 +56,7 @@ export function Banner({
           {backgroundColor: tones[tone].background},
         ]}
       />
-      <Icon name={icon} color={color} />
+      {!isTextLarge && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
         {Boolean(title) && (
           <Text variant="label" weight="bold">
@@ -65,7 +67,9 @@ export function Banner({
           {message}
         </Text>
         {action && (
-          <Pressable onPress={action.onPress} style={styles.action}>
+          <Pressable
+            onPress={action.onPress}
+            style={[styles.action, !isTextLarge && styles.overlappingAction]}>
             <Text
               variant="label"
               weight="bold"
@@ -105,8 +109,8 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     minWidth: sizes.touchTarget,
     alignSelf: 'flex-start',
     justifyContent: 'center',
-    marginTop: -6,
-    marginBottom: -spacing.md,
   },
+  // Keeps the touch target around a short label from making the banner taller.
+  overlappingAction: {marginTop: -6, marginBottom: -spacing.md},
   dismissButton: {margin: -spacing.md, marginLeft: -spacing.sm},
 }));

@@ -6,6 +6,7 @@ import {usePlatform} from '../platform/PlatformContext';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
 import {useIsTextLarge} from '../theme/useIsTextLarge';
+import {Badge} from './Badge';
 import {Icon} from './Icon';
 import {Pressable} from './Pressable';
 import {Text} from './Text';
@@ -41,7 +42,7 @@ export function ContestBanner({contest}: {contest: Schemas['ContestSummary']}) {
       )}
       <View style={styles.texts}>
         <Text variant="overline" color="onImage">
-          {`${t('title')} · ${timeLeft}`}
+          {t('title')}
         </Text>
         <Text variant="cardTitle" color="onImage">
           {contest.title}
@@ -49,6 +50,12 @@ export function ContestBanner({contest}: {contest: Schemas['ContestSummary']}) {
         <Text variant="caption" color="onImage">
           {t(contest.has_entered ? 'banner.entered' : 'banner.invite')}
         </Text>
+        <Badge
+          tone="image"
+          icon="timer-sand"
+          label={timeLeft}
+          style={styles.timeLeft}
+        />
       </View>
       <View>
         <Icon name="chevron-right" color="onImage" />
@@ -76,4 +83,5 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     backgroundColor: colors.rewardFill,
   },
   texts: {flex: 1},
+  timeLeft: {marginTop: spacing.sm},
 }));

@@ -19,6 +19,8 @@ interface CursorListProps<Item> {
   getType?: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactElement;
+  /** Default: a list of placeholder rows. */
+  skeleton?: ReactNode;
   /** Scrolls with the list, without a gutter. */
   header?: ReactNode;
   /** Replaces the default text of the offline banner. */
@@ -35,6 +37,7 @@ export function CursorList<Item>({
   getType,
   renderItem,
   emptyState,
+  skeleton,
   header,
   offlineMessage,
   onRefresh,
@@ -64,7 +67,7 @@ export function CursorList<Item>({
       }
       ListEmptyComponent={
         <View style={styles.row}>
-          <QueryBoundary query={{...query, data: items}}>
+          <QueryBoundary query={{...query, data: items}} skeleton={skeleton}>
             {() => emptyState}
           </QueryBoundary>
         </View>

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -11,7 +11,7 @@ import {usePlatform} from '../platform/PlatformContext';
 import {applyOpacity} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
-import {useIsTextLarge} from '../theme/useIsTextLarge';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
 import type {Visual} from '../theme/visuals';
 import {ActionBar} from './ActionBar';
 import {BackButton} from './BackButton';
@@ -19,19 +19,20 @@ import {Photo, type PhotoSource} from './Photo';
 import {Text} from './Text';
 import {useRefreshControl} from './useRefreshControl';
 
-const BANNER_HEIGHT = 260;
+const MAX_BANNER_HEIGHT = 260;
+const MAX_BANNER_SCREEN_FRACTION = 1 / 3;
 const FADE_HEIGHT = 130;
 /** Evenly spaced stops of an ease-in-out curve, which hides the fade's edges. */
 const FADE_OPACITIES = [0, 0.06, 0.22, 0.47, 0.73, 0.92, 1, 1];
 /** Keeps the status bar legible over any photo. */
 const STATUS_BAR_OPACITIES = [0.55, 0.4, 0.14, 0];
-/** The scroll offsets between which the top bar becomes opaque. */
-const TOP_BAR_FADE_RANGE = [130, 190];
+/** The scroll distance over which the top bar becomes opaque. */
+const TOP_BAR_FADE_DISTANCE = 60;
 
 interface DetailLayoutProps {
   title: string;
   overline?: string;
-  /** Beside the title, or below `summary` at a large font scale. */
+  /** Beside the title, or below `summary` on a narrow screen or at a large font scale. */
   titleAction?: ReactNode;
   /** Directly below the title, such as the rating and opening status. */
   summary?: ReactNode;
@@ -65,8 +66,13 @@ export function DetailLayout({
   const {colors, spacing} = useTheme();
   const {Gradient} = usePlatform();
   const insets = useSafeAreaInsets();
-  const isTextLarge = useIsTextLarge();
+  const isActionBelow = useIsLayoutCompact();
   const refreshControl = useRefreshControl(onRefresh);
+  const bannerHeight = Math.min(
+    MAX_BANNER_HEIGHT,
+    Math.round(useWindowDimensions().height * MAX_BANNER_SCREEN_FRACTION),
+  );
+  const fadeStartOffset = bannerHeight - FADE_HEIGHT;
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
@@ -74,7 +80,7 @@ export function DetailLayout({
   const topBarStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
-      TOP_BAR_FADE_RANGE,
+      [fadeStartOffset, fadeStartOffset + TOP_BAR_FADE_DISTANCE],
       [0, 1],
       'clamp',
     ),
@@ -108,7 +114,7 @@ export function DetailLayout({
         contentContainerStyle={{
           paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl,
         }}>
-        <View style={{height: BANNER_HEIGHT + insets.top}}>
+        <View style={{height: bannerHeight + insets.top}}>
           {banner ?? (
             <Photo
               image={image}
@@ -133,10 +139,10 @@ export function DetailLayout({
               <Text role="heading" variant="detailTitle" style={styles.title}>
                 {title}
               </Text>
-              {!isTextLarge && titleAction}
+              {!isActionBelow && titleAction}
             </View>
             {summary}
-            {isTextLarge && titleAction}
+            {isActionBelow && titleAction}
           </View>
           {children}
         </View>

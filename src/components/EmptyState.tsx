@@ -1,10 +1,9 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import type {Tone} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
-import {useTheme} from '../theme/ThemeProvider';
 import {Button} from './Button';
 import type {IconName} from './Icon';
-import {IconTile} from './IconTile';
+import {IconFan} from './IconFan';
 import {Text} from './Text';
 
 interface EmptyStateAction {
@@ -35,13 +34,14 @@ export function EmptyState({
   style,
 }: EmptyStateProps) {
   const styles = useStyles();
-  const {tones} = useTheme();
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.ring, {borderColor: tones[tone].border}]}>
-        <IconTile icon={icon} tone={tone} size={72} isRound />
-      </View>
-      <Text role="heading" variant="section" align="center">
+      <IconFan icon={icon} tone={tone} />
+      <Text
+        role="heading"
+        variant="section"
+        align="center"
+        style={styles.title}>
         {title}
       </Text>
       {Boolean(message) && (
@@ -55,7 +55,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = createStyles(({radii, spacing}) => ({
+const useStyles = createStyles(({spacing}) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -64,13 +64,7 @@ const useStyles = createStyles(({radii, spacing}) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  ring: {
-    marginBottom: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-  },
+  title: {marginTop: spacing.md},
   message: {maxWidth: 320},
   action: {minWidth: 180, maxWidth: '100%', marginTop: spacing.md},
 }));

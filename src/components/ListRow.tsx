@@ -51,7 +51,11 @@ export function ListRow({
   const isTextLarge = useIsTextLarge();
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !action && !isRadio && !isDestructive;
-  const bodyStyle = [styles.body, Boolean(action) && styles.bodyBeforeAction, isTextLarge && styles.wideBody];
+  const bodyStyle = [
+    styles.body,
+    Boolean(action) && styles.bodyBeforeAction,
+    isTextLarge && styles.wideBody,
+  ];
 
   const details = (
     <>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {createStyles} from '../theme/createStyles';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
 import {useIsTextLarge} from '../theme/useIsTextLarge';
 import type {Visual} from '../theme/visuals';
 import {Card} from './Card';
@@ -37,6 +38,7 @@ export function MediaRow({
 }: MediaRowProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const photoSize = useIsLayoutCompact() ? 52 : 68;
   return (
     <Card padding="none" style={style}>
       <View style={styles.row}>
@@ -47,7 +49,12 @@ export function MediaRow({
               ? styles.stackedBody
               : [styles.body, Boolean(action) && styles.bodyBeforeAction]
           }>
-          <Photo image={image} visual={visual} size={isTextLarge ? 52 : 68} />
+          <Photo
+            image={image}
+            visual={visual}
+            size={photoSize}
+            style={styles.photo}
+          />
           <View style={[styles.texts, !isTextLarge && styles.textsBesidePhoto]}>
             {texts}
           </View>
@@ -74,6 +81,7 @@ const useStyles = createStyles(({spacing}) => ({
   },
   bodyBeforeAction: {paddingRight: 0},
   stackedBody: {flex: 1, gap: spacing.sm, padding: spacing.md},
+  photo: {alignSelf: 'flex-start'},
   texts: {gap: 3},
   textsBesidePhoto: {flex: 1},
   action: {paddingRight: spacing.xs},

@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {createStyles} from '../theme/createStyles';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
 import {BackButton} from './BackButton';
 import {Text} from './Text';
-
-/** A narrower screen gets a smaller title, which keeps the actions beside it. */
-const MIN_FULL_TITLE_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -26,7 +24,10 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps) {
   const styles = useStyles();
-  const {width} = useWindowDimensions();
+  // A smaller title keeps the actions beside it.
+  const largeTitleVariant = useIsLayoutCompact()
+    ? 'detailTitle'
+    : 'screenTitle';
   const actionRow = actions ? (
     <View style={styles.actions}>{actions}</View>
   ) : null;
@@ -45,9 +46,7 @@ export function ScreenHeader({
         <View style={styles.largeRow}>
           <Text
             role="heading"
-            variant={
-              width < MIN_FULL_TITLE_WIDTH ? 'detailTitle' : 'screenTitle'
-            }
+            variant={largeTitleVariant}
             style={styles.largeTitle}>
             {title}
           </Text>

@@ -1,7 +1,7 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {createStyles} from '../theme/createStyles';
-import {useIsTextLarge} from '../theme/useIsTextLarge';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Pressable} from './Pressable';
@@ -30,7 +30,7 @@ export function SwitchRow({
   style,
 }: SwitchRowProps) {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+  const isLayoutCompact = useIsLayoutCompact();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 160})},
@@ -46,7 +46,7 @@ export function SwitchRow({
       disabled={disabled}
       onPress={() => onValueChange(!value)}
       style={[styles.row, style]}>
-      {icon && !isTextLarge && <IconTile icon={icon} />}
+      {icon && !isLayoutCompact && <IconTile icon={icon} />}
       <View style={styles.texts}>
         <Text weight="semibold">{title}</Text>
         {Boolean(subtitle) && (

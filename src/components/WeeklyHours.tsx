@@ -76,7 +76,11 @@ function HoursRow({label, value, isToday}: HoursRowProps) {
       <Text weight={weight} color={color}>
         {label}
       </Text>
-      <Text weight={weight} color={color} align={isTextLarge ? 'left' : 'right'} style={styles.value}>
+      <Text
+        weight={weight}
+        color={color}
+        align={isTextLarge ? 'left' : 'right'}
+        style={styles.value}>
         {value}
       </Text>
     </View>

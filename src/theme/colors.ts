@@ -12,6 +12,8 @@ const sharedColors = {
   onImage: '#FFFFFF',
   /** The ground of a control that floats over a photo or the camera. */
   imageScrim: '#0B0E1499',
+  /** The ground of a panel inside a gradient card. */
+  heroInset: '#0B0E1440',
   backdrop: '#000000A3',
   qrBackground: '#FFFFFF',
   qrForeground: '#000000',

@@ -58,5 +58,7 @@ test.each([
   ['2027-01-11', '2027-01-17', '11–17 Ocak'],
   ['2027-01-25', '2027-02-07', '25 Oca – 7 Şub'],
 ])('the range from %s to %s reads "%s"', (firstDay, lastDay, expected) => {
-  expect(formatDayRange(firstDay, lastDay, 'tr', 'Europe/Istanbul')).toBe(expected);
+  expect(formatDayRange(firstDay, lastDay, 'tr', 'Europe/Istanbul')).toBe(
+    expected,
+  );
 });

@@ -61,7 +61,12 @@ export function CampaignScreen({route, navigation}: ScreenProps<'Campaign'>) {
           <ListGroup>
             <ListRow
               icon="calendar-range-outline"
-              title={formatDayRange(campaign.starts_at, campaign.last_day, language, timeZone)}
+              title={formatDayRange(
+                campaign.starts_at,
+                campaign.last_day,
+                language,
+                timeZone,
+              )}
               subtitle={t('validity')}
             />
             <VenueLink venue={campaign.venue} />

@@ -19,6 +19,7 @@ import {
   getPageRange,
 } from './calendarRanges';
 import {AgendaItem} from './components/AgendaItem';
+import {AgendaSkeleton} from './components/AgendaSkeleton';
 import {EventCalendar} from './components/EventCalendar';
 import {useAgenda} from './useAgenda';
 
@@ -80,6 +81,7 @@ export function EventsScreen() {
           event ? `event:${isRepeated}` : 'heading'
         }
         renderItem={row => <AgendaItem {...row} />}
+        skeleton={<AgendaSkeleton />}
         header={
           <>
             <EventCalendar

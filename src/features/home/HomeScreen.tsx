@@ -48,7 +48,7 @@ function Home() {
   const {date, timeZone} = useCityClock();
   const city = useCity().data;
   const query = useFeed();
-  const dateText = formatDate(date, 'weekdayDateLong', language, timeZone);
+  const dateText = formatDate(date, 'weekdayDate', language, timeZone);
 
   const {isStale, refetch} = query;
   const refetchIfStale = useEffectEvent(

@@ -48,6 +48,11 @@ export function PassportHistoryScreen({
             icon="history"
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage')}
+            action={{
+              label: t('cards.emptyAction'),
+              onPress: () =>
+                navigation.navigate('Tabs', {screen: 'Nearby'}, {pop: true}),
+            }}
           />
         }
       />

@@ -8,6 +8,7 @@ import {SignInPrompt} from '../../components/SignInPrompt';
 import {useShareDownload} from '../../components/useShareDownload';
 import {useIsMember} from '../../store/sessionSlice';
 import {DeletionCard} from './components/DeletionCard';
+import {PrivacyPromises} from './components/PrivacyPromises';
 import {RightCard} from './components/RightCard';
 
 export function AccountPrivacyScreen() {
@@ -29,12 +30,7 @@ export function AccountPrivacyScreen() {
   return (
     <Screen title={t('title')}>
       <OfflineBanner />
-      <RightCard
-        icon="cellphone-lock"
-        tone="success"
-        title={t('onPhone.title')}
-        message={t('onPhone.message')}
-      />
+      <PrivacyPromises />
       <RightCard
         icon="tray-arrow-down"
         tone="accent"

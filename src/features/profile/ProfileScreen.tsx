@@ -30,7 +30,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
       {isMember ? (
         <QueryBoundary
           query={accountQuery}
-          skeleton={<Skeleton height={104} />}>
+          skeleton={<Skeleton height={100} radius={24} />}>
           {account => <AccountCard account={account} />}
         </QueryBoundary>
       ) : (
@@ -39,6 +39,17 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
       {businessesQuery.data?.invitations.map(invitation => (
         <InvitationCard key={invitation.id} invitation={invitation} />
       ))}
+      {accountQuery.data?.role === 'admin' && (
+        <ListGroup>
+          <ListRow
+            icon="shield-star-outline"
+            tone="reward"
+            title={t('editorConsole')}
+            subtitle={t('editorConsoleHint')}
+            onPress={() => navigation.navigate('AdminConsole')}
+          />
+        </ListGroup>
+      )}
 
       <ListGroup>
         {isMember && (
@@ -63,17 +74,6 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
         />
       </ListGroup>
 
-      {accountQuery.data?.role === 'admin' && (
-        <ListGroup>
-          <ListRow
-            icon="shield-star-outline"
-            tone="reward"
-            title={t('editorConsole')}
-            subtitle={t('editorConsoleHint')}
-            onPress={() => navigation.navigate('AdminConsole')}
-          />
-        </ListGroup>
-      )}
       <BusinessList query={businessesQuery} />
       {isMember && <SignOutRow />}
     </Screen>

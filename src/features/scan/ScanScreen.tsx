@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useCameraAccess} from '../../services/useCameraAccess';
+import {CameraRequest} from './components/CameraRequest';
 import {TableCodeForm} from './components/TableCodeForm';
 import {TableCodeScanner} from './components/TableCodeScanner';
 
@@ -44,16 +44,7 @@ export function ScanScreen({navigation}: ScreenProps<'Scan'>) {
         <TableCodeForm autoFocus={isTypingChosen} onSubmit={openMenu} />
       )}
       {!isTyping && camera.status === 'undetermined' && (
-        <EmptyState
-          icon="qrcode-scan"
-          title={t('permission.title')}
-          message={t('permission.message')}
-          action={{
-            label: t('permission.allow'),
-            icon: 'camera',
-            onPress: camera.requestAccess,
-          }}
-        />
+        <CameraRequest onAllow={camera.requestAccess} />
       )}
       {!isTyping && camera.status === 'ready' && (
         <TableCodeScanner

@@ -91,9 +91,9 @@ const tr: typeof en = {
     intro:
       'Sana nasıl seslenelim? Adın pasaportunda, kısaltılmış hâli de yorumlarında görünür.',
     nameLabel: 'Adın soyadın',
-    consentTitle: 'Kampanya ve etkinlik e-postaları',
+    consentTitle: 'E-postayla haber ver',
     consentSubtitle:
-      'Takip ettiğin mekânlardan gelir. İstediğin zaman kapatabilirsin.',
+      'Takip ettiğin mekânların kampanya ve etkinlikleri. İstediğin zaman kapatabilirsin.',
     submit: 'Başlayalım',
   },
   legal: {

@@ -63,7 +63,8 @@ const tr: typeof en = {
   unavailable: 'Artık yayında değil',
   emptyFavourites: {
     title: 'Burada henüz favorin yok',
-    message: 'Beğendiğin bir mekânı, etkinliği ya da rehberi kalp simgesiyle buraya ekle.',
+    message:
+      'Beğendiğin bir mekânı, etkinliği ya da rehberi kalp simgesiyle buraya ekle.',
   },
   emptyFollowing: {
     title: 'Henüz bir mekânı takip etmiyorsun',

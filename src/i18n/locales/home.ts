@@ -49,7 +49,7 @@ const en = {
     places: 'Places to visit',
   },
   weeklyPicks: {
-    title: 'Picks of the week',
+    title: 'Weekly picks',
     subtitle: 'The best of the city, in one list',
   },
   nextContest: {

@@ -76,7 +76,7 @@ const tr: typeof en = {
   showMap: 'Harita',
   recenter: 'Konumuma git',
   directionsTo: 'Yol tarifi: {{name}}',
-  order: {distance: 'Yakından uzağa', name: 'Şehir merkezi · A’dan Z’ye'},
+  order: {distance: 'Yakından uzağa', name: 'Merkez · A’dan Z’ye'},
   radius: {
     title: 'Ne kadar uzağa gidersin?',
     value: '{{radiusKm}} km',

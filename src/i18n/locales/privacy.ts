@@ -4,10 +4,11 @@ const en = {
     title: 'Sign in to manage your data',
     message: 'You can download everything in your account, or delete it.',
   },
-  onPhone: {
+  promises: {
     title: 'What stays private',
-    message:
-      'Your allergens are stored on this phone only. Our server never saves your location, and businesses never see your email address.',
+    allergens: 'Your allergens are stored on this phone only.',
+    location: 'Our server never saves your location.',
+    email: 'Businesses never see your email address.',
   },
   export: {
     title: 'Get a copy',
@@ -39,10 +40,11 @@ const tr: typeof en = {
     title: 'Verilerini yönetmek için giriş yap',
     message: 'Hesabındaki her şeyi indirebilir ya da silebilirsin.',
   },
-  onPhone: {
-    title: 'Sende kalanlar',
-    message:
-      'Alerjenlerin yalnızca bu telefonda saklanır. Konumun sunucumuzda saklanmaz, işletmeler e-posta adresini görmez.',
+  promises: {
+    title: 'Sana özel kalanlar',
+    allergens: 'Alerjenlerin yalnızca bu telefonda saklanır.',
+    location: 'Konumunu sunucumuza kaydetmeyiz.',
+    email: 'İşletmeler e-posta adresini görmez.',
   },
   export: {
     title: 'Bir kopyasını al',

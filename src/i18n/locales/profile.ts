@@ -2,6 +2,15 @@ const en = {
   title: 'Profile',
   addName: 'Add your name',
   editorBadge: 'City editor',
+  totals: {
+    stamps_one: 'Stamp',
+    stamps_other: 'Stamps',
+    cards_one: 'Card',
+    cards_other: 'Cards',
+    rewards_one: 'Reward',
+    rewards_other: 'Rewards',
+    hint: 'Opens your passport',
+  },
   guest: {
     title: 'You’re browsing as a guest',
     message:
@@ -70,6 +79,15 @@ const tr: typeof en = {
   title: 'Profil',
   addName: 'Adını ekle',
   editorBadge: 'Şehir editörü',
+  totals: {
+    stamps_one: 'Damga',
+    stamps_other: 'Damga',
+    cards_one: 'Kart',
+    cards_other: 'Kart',
+    rewards_one: 'Ödül',
+    rewards_other: 'Ödül',
+    hint: 'Pasaportunu açar',
+  },
   guest: {
     title: 'Misafir olarak geziyorsun',
     message:

@@ -1,6 +1,7 @@
 const en = {
   title: 'Scan',
   subtitle: 'The code on your table opens the menu',
+  sampleTable: 'Table 4',
   viewfinder: 'Point the camera at the QR code',
   torchOn: 'Turn on the torch',
   torchOff: 'Turn off the torch',
@@ -26,6 +27,7 @@ const en = {
 const tr: typeof en = {
   title: 'Tara',
   subtitle: 'Masandaki kod menüyü açar',
+  sampleTable: 'Masa 4',
   viewfinder: 'Kamerayı QR koda tut',
   torchOn: 'Feneri aç',
   torchOff: 'Feneri kapat',
@@ -34,7 +36,7 @@ const tr: typeof en = {
   permission: {
     title: 'Kodu okut, menüyü gör',
     message:
-      'Damga kamerayı yalnızca masandaki QR kodu okumak için kullanır. Hiçbir görüntü kaydedilmez.',
+      'Kamerayı yalnızca QR kodu okumak için kullanırız. Görüntü kaydedilmez.',
     allow: 'Kameraya izin ver',
   },
   denied: 'Kamera izni kapalı. Kodu elle yaz ya da ayarlardan izin ver.',

@@ -49,7 +49,7 @@ const en = {
 };
 
 const tr: typeof en = {
-  placeholder: 'Mekân, lezzet, etkinlik ara',
+  placeholder: 'Mekân, lezzet, etkinlik',
   offline: 'Arama için internet bağlantısı gerekiyor.',
   typo: '“{{text}}” bulunamadı. Benzer sonuçları gösteriyoruz.',
   tabs: {

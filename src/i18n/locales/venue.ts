@@ -26,7 +26,7 @@ const en = {
 const tr: typeof en = {
   title: 'Mekân',
   ask: 'Sor',
-  review: 'Yorum yaz',
+  review: 'Puan ver',
   message: 'Merhaba {{name}}, sizi Damga’da gördüm, bir sorum olacak.',
   getDirections: 'Yol tarifi al',
   openMenu: {

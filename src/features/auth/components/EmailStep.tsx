@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
 import {useRequestCode} from '../../../api/auth';
-import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormError} from '../../../components/form/FormError';
 import {TextField} from '../../../components/form/TextField';
@@ -63,18 +62,19 @@ export function EmailStep({
           )}
         </>
       }>
-      <StepHeading
-        icon="stamper"
-        tone="reward"
-        title={t('email.title')}
-        intro={t('email.intro')}
-      />
-      {isExpired && (
-        <Banner
-          tone="accent"
+      {isExpired ? (
+        <StepHeading
           icon="account-clock-outline"
+          tone="accent"
           title={t('expired.title')}
-          message={t('expired.message')}
+          intro={t('expired.message')}
+        />
+      ) : (
+        <StepHeading
+          icon="stamper"
+          tone="reward"
+          title={t('email.title')}
+          intro={t('email.intro')}
         />
       )}
       <TextField

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 
 import type {IconName} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
+import {IconFan} from '../../../components/IconFan';
 import {Text} from '../../../components/Text';
 import type {Tone} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 
 interface StepHeadingProps {
   icon: IconName;
@@ -15,18 +16,25 @@ interface StepHeadingProps {
 
 export function StepHeading({icon, tone, title, intro}: StepHeadingProps) {
   const styles = useStyles();
+  const hasIllustration = !useIsLayoutCompact();
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} tone={tone} size={64} isRound />
-      <Text role="heading" variant="detailTitle" style={styles.title}>
+      {hasIllustration && <IconFan icon={icon} tone={tone} />}
+      <Text
+        role="heading"
+        variant="detailTitle"
+        align="center"
+        style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary">{intro}</Text>
+      <Text color="textSecondary" align="center">
+        {intro}
+      </Text>
     </View>
   );
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  heading: {gap: spacing.sm, paddingVertical: spacing.sm},
+  heading: {alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm},
   title: {marginTop: spacing.sm},
 }));

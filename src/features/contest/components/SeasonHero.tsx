@@ -1,10 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
+import {HeroCard} from '../../../components/HeroCard';
 import {Icon, type IconName} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {usePlatform} from '../../../platform/PlatformContext';
 import {createStyles} from '../../../theme/createStyles';
-import {useTheme} from '../../../theme/ThemeProvider';
 
 interface SeasonHeroProps {
   title: string;
@@ -20,22 +19,8 @@ export function SeasonHero({
   facts,
 }: SeasonHeroProps) {
   const styles = useStyles();
-  const {gradients} = useTheme();
-  const {Gradient} = usePlatform();
   return (
-    <View style={styles.hero}>
-      <Gradient
-        colors={gradients.feature}
-        start={{x: 0, y: 0}}
-        end={{x: 1, y: 1}}
-        style={StyleSheet.absoluteFill}
-      />
-      <Icon
-        name="city-variant"
-        size={190}
-        color="onImage"
-        style={styles.watermark}
-      />
+    <HeroCard gradient="feature" watermark="city-variant">
       <View style={styles.medal}>
         <Icon name={icon} size={30} color="onReward" />
       </View>
@@ -50,19 +35,11 @@ export function SeasonHero({
           ))}
         </View>
       )}
-    </View>
+    </HeroCard>
   );
 }
 
 const useStyles = createStyles(({colors, radii, spacing}) => ({
-  hero: {
-    gap: spacing.sm,
-    overflow: 'hidden',
-    padding: spacing.gutter,
-    borderRadius: radii.hero,
-    backgroundColor: colors.accentFill,
-  },
-  watermark: {position: 'absolute', top: -16, right: -28, opacity: 0.08},
   medal: {
     width: 56,
     height: 56,

@@ -70,7 +70,7 @@ export function FeedSections({feed}: {feed: Feed}) {
       <Strip
         title={t('sections.places')}
         items={feed.places}
-        cardWidth={216}
+        cardWidth={248}
         renderCard={(place, style) => <PlaceCard place={place} style={style} />}
         onSeeAll={() => navigation.navigate('PlaceList')}
       />

@@ -16,6 +16,7 @@ import {useIsMember} from '../../../store/sessionSlice';
 import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 import {useSwipe} from '../useSwipe';
 import {DeckFacts} from './DeckFacts';
 import {DeckPhoto} from './DeckPhoto';
@@ -38,6 +39,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
   const styles = useStyles();
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
+  const isLayoutCompact = useIsLayoutCompact();
   const openTarget = useOpenTarget();
   const {offset, hasDragged, gesture, swipeCard} = useSwipe({
     canFavourite: useIsMember(),
@@ -63,7 +65,9 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View testID="deck-card" style={[styles.card, dragStyle]}>
         <DeckPhoto card={card} />
-        <Pressable onPress={openCard} style={styles.body}>
+        <Pressable
+          onPress={openCard}
+          style={[styles.body, isLayoutCompact && styles.compactBody]}>
           <Badge
             tone="image"
             icon="creation"
@@ -72,7 +76,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
                 ? t(`deck.interests.${interest}`)
                 : t(`deck.reasons.${reason}`)
             }
-            style={styles.reason}
+            style={onUndo && styles.reasonBesideUndo}
           />
           <View style={styles.texts}>
             <Gradient
@@ -131,7 +135,9 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     // Overrides the pressed state, which would fade the text throughout a drag.
     opacity: 1,
   },
-  reason: {marginRight: sizes.touchTarget + spacing.xs},
+  // Keeps the buttons above the tab bar of a small phone.
+  compactBody: {minHeight: 248, gap: spacing.xxl},
+  reasonBesideUndo: {marginRight: sizes.touchTarget + spacing.xs},
   texts: {gap: spacing.xs},
   // Sized by the text, so that it still covers the title at a large font scale.
   shade: {

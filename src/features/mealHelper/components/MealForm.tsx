@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {AllergenExclusionPicker} from '../../../components/AllergenExclusionPicker';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
-import {ChipSelectField} from '../../../components/form/ChipSelectField';
 import {Field} from '../../../components/form/Field';
 import {MultiChipSelectField} from '../../../components/form/MultiChipSelectField';
 import {PriceField} from '../../../components/form/PriceField';
@@ -12,11 +11,11 @@ import {StepperField} from '../../../components/form/StepperField';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {
   choiceIcons,
-  CRAVINGS,
   DIETS,
   MAX_PARTY_SIZE,
   type MealFormValues,
 } from '../mealForm';
+import {CravingField} from './CravingField';
 
 export function MealForm({
   form,
@@ -45,16 +44,7 @@ export function MealForm({
           max={MAX_PARTY_SIZE}
         />
       </Card>
-      <ChipSelectField
-        control={control}
-        name="craving"
-        label={t('form.craving')}
-        options={CRAVINGS.map(value => ({
-          value,
-          label: t(`cravings.${value}`),
-          icon: choiceIcons[value],
-        }))}
-      />
+      <CravingField control={control} />
       <MultiChipSelectField
         control={control}
         name="diets"

@@ -72,15 +72,20 @@ export function OfferRow({
       </View>
     );
   }
+  const hasLabels = Boolean(label || inlineBadges);
   return (
     <View>
       <View style={styles.row}>
-        <View style={[styles.badges, styles.labels]}>
-          {labelText}
-          {inlineBadges}
-        </View>
+        {hasLabels ? (
+          <View style={[styles.badges, styles.labels]}>
+            {labelText}
+            {inlineBadges}
+          </View>
+        ) : (
+          price
+        )}
         <View style={styles.purchase}>
-          {price}
+          {hasLabels && price}
           {control}
         </View>
       </View>

@@ -40,7 +40,11 @@ export function FilterBar({filters, onChange}: FilterBarProps) {
         onPress={() => navigation.navigate('Search')}
         style={styles.search}>
         <Icon name="magnify" size={22} color="textSecondary" />
-        <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.searchText}>
+        <Text
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.searchText}>
           {t('search:placeholder')}
         </Text>
       </Pressable>

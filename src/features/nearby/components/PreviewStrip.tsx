@@ -4,11 +4,10 @@ import {LocationRow} from '../../../components/LocationRow';
 import type {Coordinates} from '../../../platform/types';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 
 const MAX_CARD_COUNT = 10;
 const CARD_WIDTH_FRACTION = 0.8;
-/** With larger text the cards would cover the map. */
-const MAX_FONT_SCALE = 1.3;
 
 interface PreviewStripProps {
   targets: readonly LocationTarget[];
@@ -20,10 +19,11 @@ interface PreviewStripProps {
 export function PreviewStrip({targets, position, onSelect}: PreviewStripProps) {
   const styles = useStyles();
   const {spacing} = useTheme();
-  const screen = useWindowDimensions();
-  const width = screen.width * CARD_WIDTH_FRACTION;
+  const width = useWindowDimensions().width * CARD_WIDTH_FRACTION;
+  const isTextLarge = useIsTextLarge();
 
-  if (screen.fontScale > MAX_FONT_SCALE) {
+  // With large text the cards would cover the map.
+  if (isTextLarge) {
     return null;
   }
   return (

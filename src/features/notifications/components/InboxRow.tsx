@@ -3,13 +3,16 @@ import {View} from 'react-native';
 
 import type {InboxEntry} from '../../../api/notifications';
 import {useCityDates} from '../../../api/useCityDates';
-import {IconLabel} from '../../../components/IconLabel';
+import {Badge} from '../../../components/Badge';
 import {IconTile} from '../../../components/IconTile';
 import {Photo} from '../../../components/Photo';
 import {Pressable} from '../../../components/Pressable';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {getKindAppearance} from '../kindAppearances';
+
+const THUMBNAIL_SIZE = 52;
 
 interface InboxRowProps {
   entry: InboxEntry;
@@ -19,15 +22,17 @@ interface InboxRowProps {
 export function InboxRow({entry, onPress}: InboxRowProps) {
   const {t} = useTranslation('notifications');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {formatTime} = useCityDates();
 
   return (
-    <Pressable
-      onPress={onPress}
-      style={[styles.row, entry.is_read && styles.readRow]}>
-      <IconTile {...getKindAppearance(entry.kind)} size={40} isRound />
+    <Pressable onPress={onPress} style={styles.row}>
+      {!entry.is_read && <View style={styles.unreadBar} />}
+      {!isTextLarge && <Thumbnail entry={entry} />}
       <View style={styles.texts}>
-        <Text weight={entry.is_read ? 'semibold' : 'bold'}>{entry.title}</Text>
+        <Text variant="cardTitle" weight={entry.is_read ? 'semibold' : 'bold'}>
+          {entry.title}
+        </Text>
         {/* Text without a photo can hold an editor's note that no other screen shows. */}
         <Text
           variant="caption"
@@ -36,22 +41,30 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
           {entry.body}
         </Text>
         <View style={styles.status}>
-          {!entry.is_read && (
-            <>
-              <View style={styles.unreadDot} />
-              <Text variant="badge" color="accent">
-                {t('inbox.unread')}
-              </Text>
-            </>
-          )}
-          <IconLabel
-            icon="clock-outline"
-            label={formatTime(entry.created_at)}
-          />
+          <Text variant="caption" weight="semibold" color="textSecondary">
+            {formatTime(entry.created_at)}
+          </Text>
+          {!entry.is_read && <Badge tone="accent" label={t('inbox.unread')} />}
         </View>
       </View>
-      {entry.image && <Photo image={entry.image} size={52} />}
     </Pressable>
+  );
+}
+
+/** The entry's photo with its kind in the corner, or the kind alone. */
+function Thumbnail({entry}: {entry: InboxEntry}) {
+  const styles = useStyles();
+  const appearance = getKindAppearance(entry.kind);
+  if (!entry.image) {
+    return <IconTile {...appearance} size={THUMBNAIL_SIZE} />;
+  }
+  return (
+    <View>
+      <Photo image={entry.image} size={THUMBNAIL_SIZE} />
+      <View style={styles.kind}>
+        <IconTile {...appearance} size={22} isRound />
+      </View>
+    </View>
   );
 }
 
@@ -59,16 +72,31 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
-  readRow: {backgroundColor: colors.background},
-  texts: {flex: 1, gap: 2},
-  status: {flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2},
-  unreadDot: {
-    width: 8,
-    height: 8,
+  unreadBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: colors.accentFill,
+  },
+  kind: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    padding: 2,
     borderRadius: radii.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  texts: {flex: 1, gap: 2},
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
   },
 }));

@@ -1,33 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {HeroCard} from '../../../components/HeroCard';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {Screen} from '../../../components/Screen';
 import {StampGrid} from '../../../components/StampGrid';
 import {Text} from '../../../components/Text';
-import {usePlatform} from '../../../platform/PlatformContext';
 import {createStyles} from '../../../theme/createStyles';
-import {useTheme} from '../../../theme/ThemeProvider';
 
 export function GuestPassport() {
   const {t} = useTranslation(['passport', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const {gradients} = useTheme();
-  const {Gradient} = usePlatform();
 
   return (
     <Screen headerVariant="large" title={t('title')}>
-      <View style={styles.hero}>
-        <Gradient
-          colors={gradients.passport}
-          start={{x: 0, y: 0}}
-          end={{x: 1, y: 1}}
-          style={StyleSheet.absoluteFill}
-        />
+      <HeroCard>
         <View aria-hidden style={styles.illustration}>
           <Card>
             <StampGrid stampCount={4} stampsNeeded={5} category="cafe" />
@@ -37,7 +28,7 @@ export function GuestPassport() {
           {t('guest.title')}
         </Text>
         <Text color="onImage">{t('guest.message')}</Text>
-      </View>
+      </HeroCard>
       <Button
         label={t('common:actions.signIn')}
         onPress={() => navigation.navigate('SignIn')}
@@ -59,14 +50,7 @@ export function GuestPassport() {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
-  hero: {
-    gap: spacing.sm,
-    overflow: 'hidden',
-    padding: spacing.gutter,
-    borderRadius: radii.hero,
-    backgroundColor: colors.accentFill,
-  },
+const useStyles = createStyles(({spacing}) => ({
   illustration: {
     marginTop: spacing.md,
     marginBottom: spacing.xl,

@@ -1,12 +1,36 @@
-import {Card} from '../../../components/Card';
-import {SignInPrompt} from '../../../components/SignInPrompt';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '../../../components/Button';
+import {HeroCard} from '../../../components/HeroCard';
+import {Text} from '../../../components/Text';
+import {createStyles} from '../../../theme/createStyles';
+
 export function GuestCard() {
-  const {t} = useTranslation('profile');
+  const {t} = useTranslation(['profile', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
   return (
-    <Card variant="highlighted" padding="none">
-      <SignInPrompt title={t('guest.title')} message={t('guest.message')} />
-    </Card>
+    <HeroCard watermark="stamper">
+      <Text
+        role="heading"
+        variant="figure"
+        color="onImage"
+        style={styles.title}>
+        {t('guest.title')}
+      </Text>
+      <Text color="onImage">{t('guest.message')}</Text>
+      <Button
+        variant="secondary"
+        label={t('common:actions.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+        style={styles.button}
+      />
+    </HeroCard>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  title: {marginTop: spacing.xxl},
+  button: {marginTop: spacing.md},
+}));

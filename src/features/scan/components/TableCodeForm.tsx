@@ -1,14 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {z} from 'zod';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {TextField} from '../../../components/form/TextField';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {i18n} from '../../../i18n/i18n';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 import {parseTableCode} from '../../../utils/tableCodes';
+import {TableCardIllustration} from './TableCardIllustration';
 
 const tableCodeSchema = z.object({
   code: z
@@ -25,12 +26,13 @@ interface TableCodeFormProps {
 export function TableCodeForm({autoFocus, onSubmit}: TableCodeFormProps) {
   const {t} = useTranslation('scan');
   const styles = useStyles();
+  const hasIllustration = !useIsLayoutCompact();
   const form = useZodForm(tableCodeSchema, {code: ''});
   const submitCode = form.handleSubmit(({code}) => onSubmit(code));
 
   return (
-    <Card style={styles.card}>
-      <IconTile icon="table-chair" size={48} />
+    <View style={styles.form}>
+      {hasIllustration && <TableCardIllustration highlight="printedCode" />}
       <Text role="heading" variant="section">
         {t('entry.title')}
       </Text>
@@ -48,11 +50,11 @@ export function TableCodeForm({autoFocus, onSubmit}: TableCodeFormProps) {
         inputStyle={styles.code}
       />
       <Button label={t('entry.submit')} onPress={submitCode} />
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createStyles(({spacing, typography}) => ({
-  card: {gap: spacing.md},
+  form: {gap: spacing.md},
   code: {...typography.figure, letterSpacing: 4, textAlign: 'center'},
 }));

@@ -88,7 +88,7 @@ export function SearchStart({onSearch}: {onSearch: (text: string) => void}) {
                 styles.suggestion,
                 {flexBasis: MIN_SUGGESTION_WIDTH * fontScale},
               ]}>
-              <Photo visual={visual} size={40} />
+              <Photo visual={visual} size={36} />
               <Text variant="label">{t(`suggestions.${name}`)}</Text>
             </Card>
           ))}
@@ -109,6 +109,6 @@ const useStyles = createStyles(({spacing}) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
 }));

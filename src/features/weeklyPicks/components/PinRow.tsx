@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {TargetPhoto} from './TargetPhoto';
 
@@ -21,16 +22,17 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
   const {t} = useTranslation(['weeklyPicks', 'common']);
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const hasThumbnail = !useIsLayoutCompact();
   const thumbnail = pin.target ? (
-        <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
-      ) : (
-        <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
-      );
+    <TargetPhoto target={pin.target} size={THUMBNAIL_SIZE} />
+  ) : (
+    <IconTile icon="eye-off-outline" tone="warning" size={THUMBNAIL_SIZE} />
+  );
 
   return (
     <View style={isTextLarge ? styles.column : styles.row}>
-      {!isTextLarge && thumbnail}
-      <View style={!isTextLarge && styles.textsBesideThumbnail}>
+      {hasThumbnail && thumbnail}
+      <View style={!isTextLarge && styles.textsInRow}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {pin.target
@@ -49,7 +51,7 @@ export function PinRow({pin, title, onRemove}: PinRowProps) {
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  row: {flexDirection: 'row', alignItems: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   column: {alignItems: 'flex-start'},
-  textsBesideThumbnail: {flex: 1, paddingLeft: spacing.md},
+  textsInRow: {flex: 1},
 }));
