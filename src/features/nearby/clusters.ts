@@ -4,7 +4,8 @@ import type {Pin} from '../../api/nearby';
 import type {Coordinates, MapRegion} from '../../platform/types';
 
 const MAX_GROUP_COUNT = 60;
-const CLUSTER_RADIUS_POINTS = 40;
+/** A marker's width times √2, because rounding the zoom shrinks the radius by up to that factor. */
+const CLUSTER_RADIUS_POINTS = 52;
 /** The width of the world at zoom 0. */
 const TILE_SIZE_POINTS = 256;
 /** Pins that still overlap at this zoom share an address, and zooming cannot separate them. */
