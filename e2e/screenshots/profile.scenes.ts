@@ -12,6 +12,12 @@ defineScene('profile', async ({openApp, server, selectText, capture}) => {
     .waitFor();
   await capture('not-found');
 
+  const memberApp = await openApp({path: '/profile', account: 'member'});
+  await memberApp.page
+    .getByRole('button', {name: /^\d+ ?(Stamps|Damga)/})
+    .waitFor();
+  await capture('member');
+
   const ownerApi = await server.signIn('owner');
   await ownerApi.post('/businesses/koprubasi0000000/invitations', {
     email: 'editor@damga.test',

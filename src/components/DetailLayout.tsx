@@ -142,8 +142,8 @@ export function DetailLayout({
               {!isActionBelow && titleAction}
             </View>
             {summary}
-            {isActionBelow && titleAction}
           </View>
+          {isActionBelow && titleAction}
           {children}
         </View>
       </Animated.ScrollView>

@@ -22,7 +22,7 @@ const datePatterns = {
   monthYear: 'LLLL yyyy',
   weekday: 'EEEE',
   weekdayShort: 'EEE',
-  weekdayDate: {tr: 'd MMMM EEE', en: 'EEE d MMM'},
+  weekdayDate: {tr: 'd MMM EEE', en: 'EEE d MMM'},
   weekdayDateLong: {tr: 'd MMMM EEEE', en: 'EEEE d MMMM'},
 };
 

@@ -12,7 +12,7 @@ export function useMenuSubtitle(menu: PublicMenu): string {
   const timeZone = useTimeZone();
   const date =
     menu.prices_updated_at &&
-    formatDate(menu.prices_updated_at, 'dayMonth', language, timeZone);
+    formatDate(menu.prices_updated_at, 'dayMonthLong', language, timeZone);
 
   return joinDetails([menu.table_label, date && t('pricesUpdated', {date})]);
 }

@@ -84,9 +84,9 @@ const tr: typeof en = {
     allow: 'Bildirimleri aç',
   },
   emailOffer: {
-    title: 'Bildirimler kapalı. E-posta gönderelim mi?',
+    title: 'E-postayla haber verelim mi?',
     message:
-      'Takip ettiğin mekânların yeni kampanya ve etkinliklerini {{email}} adresine gönderebiliriz. Tek tıkla vazgeçebilirsin.',
+      'Bildirimlerin kapalı. Takip ettiğin mekânların kampanya ve etkinliklerini {{email}} adresine gönderebiliriz. Tek tıkla vazgeçebilirsin.',
     accept: 'E-posta gönder',
     accepted: 'Artık e-postayla haber vereceğiz.',
   },
@@ -104,8 +104,9 @@ const tr: typeof en = {
   },
   topics: {
     notify_email: {
-      title: 'Takip ettiklerinden e-posta',
-      subtitle: 'Yeni kampanyalar, etkinlikler ve yorumlarına gelen yanıtlar',
+      title: 'E-posta haberleri',
+      subtitle:
+        'Takip ettiğin mekânların kampanya ve etkinlikleri, yorumlarına gelen yanıtlar',
     },
     weekly_digest: {
       title: 'Haftanın seçkisi',
