@@ -40,7 +40,7 @@ defineScene(
       account: 'uye@example.test',
     });
     await memberApp.page
-      .getByText(selectText('editors only', 'editörleri için'))
+      .getByText(selectText('for the city’s editors', 'editörleri için'))
       .waitFor();
     await capture('denied');
   },

@@ -1,10 +1,14 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {MyBusiness} from '../api/myBusinesses';
 import {BusinessBadges} from './BusinessBadges';
 import {Text} from './Text';
 import {VenuePhoto} from './VenuePhoto';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
+
+/** A narrower screen gets a smaller name, which keeps `action` beside it. */
+const MIN_FULL_NAME_WIDTH = 360;
 
 interface BusinessHeadingProps {
   business: Pick<MyBusiness, 'name' | 'category' | 'cover' | 'status' | 'plan'>;
@@ -14,11 +18,15 @@ interface BusinessHeadingProps {
 
 export function BusinessHeading({business, action}: BusinessHeadingProps) {
   const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.heading}>
-      <VenuePhoto venue={business} size={56} />
+      {!isTextLarge && <VenuePhoto venue={business} size={56} />}
       <View style={styles.texts}>
-        <Text role="heading" variant="figure">
+        <Text
+          role="heading"
+          variant={width < MIN_FULL_NAME_WIDTH ? 'section' : 'figure'}>
           {business.name}
         </Text>
         <BusinessBadges status={business.status} plan={business.plan} />

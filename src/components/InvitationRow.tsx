@@ -6,6 +6,7 @@ import {IconButton} from './IconButton';
 import {ListRow} from './ListRow';
 import {useLanguage} from '../i18n/useLanguage';
 import {formatDate} from '../utils/cityTime';
+import {formatWrappableEmail} from '../utils/text';
 
 interface InvitationRowProps {
   invitation: SentInvitation | QueuedInvitation;
@@ -40,7 +41,7 @@ export function InvitationRow({invitation, onRevoke}: InvitationRowProps) {
       <ListRow
         icon="cloud-upload-outline"
         tone="neutral"
-        title={email}
+        title={formatWrappableEmail(email)}
         subtitle={t('queued', {role})}
       />
     );
@@ -48,7 +49,7 @@ export function InvitationRow({invitation, onRevoke}: InvitationRowProps) {
   return (
     <ListRow
       icon="email-fast-outline"
-      title={email}
+      title={formatWrappableEmail(email)}
       subtitle={t('validUntil', {
         role,
         date: formatDate(invitation.expires_at, 'dayMonth', language, timeZone),

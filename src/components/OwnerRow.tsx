@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../api/client';
+import {formatWrappableEmail} from '../utils/text';
 import {Avatar} from './Avatar';
 import {ListRow} from './ListRow';
 import {useOpenUrl} from './useOpenUrl';
@@ -13,7 +14,7 @@ export function OwnerRow({owner}: {owner: Schemas['BusinessOwner']}) {
     <ListRow
       leading={<Avatar name={name || email} size={36} />}
       title={name || t('unnamed')}
-      subtitle={email}
+      subtitle={formatWrappableEmail(email)}
       onPress={() => openUrl(`mailto:${encodeURIComponent(email)}`)}
     />
   );

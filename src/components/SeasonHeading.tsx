@@ -28,6 +28,10 @@ export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const {formatDateTime} = useCityDates();
+  // No-break spaces leave the dash as the only point where the line wraps.
+  const periodText = [season.starts_at, season.ends_at]
+    .map(instant => formatDateTime(instant).replace(/ /g, '\u00a0'))
+    .join(' – ');
   return (
     <View style={styles.heading}>
       <IconTile
@@ -42,7 +46,7 @@ export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
         />
         <Text variant="section">{season.title}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${formatDateTime(season.starts_at)} – ${formatDateTime(season.ends_at)}`}
+          {periodText}
         </Text>
       </View>
     </View>

@@ -2,6 +2,7 @@ import {
   compareTurkish,
   convertToUpperCase,
   formatOverline,
+  formatWrappableEmail,
   getInitials,
   matchesQuery,
 } from './text';
@@ -68,4 +69,13 @@ describe('formatOverline', () => {
   test('an empty name leaves no separator', () => {
     expect(formatOverline('Park', '')).toBe('Park');
   });
+});
+
+test('an email address can wrap before each dot and the at sign', () => {
+  expect(formatWrappableEmail('ada.y@example.test').split('\u200b')).toEqual([
+    'ada',
+    '.y',
+    '@example',
+    '.test',
+  ]);
 });

@@ -82,3 +82,8 @@ export function getInitials(name: string): string {
   );
   return convertNameToUpperCase(initials.join(''));
 }
+
+/** Adds a zero-width space before each `.` and `@`, so that a long address wraps there. For display only. */
+export function formatWrappableEmail(email: string): string {
+  return email.replace(/[.@]/g, '\u200b$&');
+}

@@ -8,6 +8,8 @@ const en = {
     title: 'Season',
     entries: 'Entries',
     winners: 'Winners',
+    questions: 'Questions',
+    rewards: 'Rewards',
     editDetails: 'Edit details',
   },
   checklist: {
@@ -99,6 +101,8 @@ const tr: typeof en = {
     title: 'Sezon',
     entries: 'Katılım',
     winners: 'Kazanan',
+    questions: 'Soru',
+    rewards: 'Ödül',
     editDetails: 'Bilgileri düzenle',
   },
   checklist: {

@@ -142,7 +142,7 @@ const tr: typeof en = {
     renew: 'Aboneliği uzat',
     edit: 'Talebi düzenle',
     explanation:
-      'Şehir editörü sabit ücreti ve faturayı e-postayla iletir. Ödemen kaydedilince Pro başlar.',
+      'Şehir editörü sabit ücreti ve faturayı e\u2011postayla iletir. Ödemen kaydedilince Pro başlar.',
     note: 'Fatura bilgisi ya da not',
     noteHint: 'Unvan ve vergi numarası gibi. Kart bilgisi yazma.',
     send: 'Talebi gönder',

@@ -172,7 +172,7 @@ const tr: typeof en = {
   all: 'Tümü',
   loading: 'Yükleniyor',
   saved: 'Kaydedildi',
-  optional: 'isteğe bağlı',
+  optional: 'isteğe\u00a0bağlı',
   dates: {
     today: 'Bugün',
     tomorrow: 'Yarın',

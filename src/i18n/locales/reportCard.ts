@@ -3,7 +3,7 @@ const en = {
   export: 'Export as CSV',
   period: '{{count}} days',
   previousTotal: '{{total}} in the {{count}} days before',
-  todayCount: 'Today so far: {{total}}',
+  todayCount: 'Today: {{total}}',
   busiestDay: 'Busiest day: {{date}} ({{total}})',
   noTaps:
     'Nothing in this period yet. A campaign or a story brings people to your page.',
@@ -42,7 +42,7 @@ const tr: typeof en = {
   export: 'CSV olarak dışa aktar',
   period: '{{count}} gün',
   previousTotal: 'Önceki {{count}} günde {{total}}',
-  todayCount: 'Bugün şu ana kadar {{total}}',
+  todayCount: 'Bugün: {{total}}',
   busiestDay: 'En yoğun gün: {{date}} ({{total}})',
   noTaps:
     'Bu dönemde henüz hareket yok. Bir kampanya ya da hikâye, sayfana ziyaretçi getirir.',
@@ -73,7 +73,7 @@ const tr: typeof en = {
     followers: 'Tüm takipçiler',
   },
   footnote:
-    'Dönem dün biter; bugün dahil değildir. Yüzdeler önceki {{count}} güne göre değişimi gösterir. Aynı telefondan gelen dokunuşlar günde bir kez sayılır; ekibinin hareketleri sayılmaz.',
+    'Bugün henüz bitmediği için döneme katılmaz. Yüzdeler önceki {{count}} güne göre değişimi gösterir. Aynı telefondan gelen dokunuşlar günde bir kez sayılır; ekibinin hareketleri sayılmaz.',
 };
 
 export const reportCard = {en, tr};

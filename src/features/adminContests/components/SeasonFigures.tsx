@@ -14,7 +14,7 @@ export function SeasonFigures({season}: {season: AdminSeason}) {
     value: formatNumber(
       season.pledges.filter(pledge => !pledge.is_withdrawn).length,
     ),
-    label: t('rewards.title'),
+    label: t('season.rewards'),
   };
   return (
     <>
@@ -37,7 +37,7 @@ export function SeasonFigures({season}: {season: AdminSeason}) {
             : [
                 {
                   value: `${season.questions.length}/${QUESTION_COUNT}`,
-                  label: t('questions.title'),
+                  label: t('season.questions'),
                 },
                 rewardFigure,
               ]

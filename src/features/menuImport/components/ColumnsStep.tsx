@@ -11,7 +11,6 @@ import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {translateErrorCode} from '../../../i18n/i18n';
-import {createStyles} from '../../../theme/createStyles';
 import {getColumnLetter} from '../importChoices';
 import {FieldSheet} from './FieldSheet';
 
@@ -31,7 +30,6 @@ export function ColumnsStep({
   onChooseField,
 }: ColumnsStepProps) {
   const {t} = useTranslation('menuImport');
-  const styles = useStyles();
   const [editedColumn, setEditedColumn] = useState<Column | null>(null);
   const problem = table.column_problem;
 
@@ -75,7 +73,6 @@ export function ColumnsStep({
               <Badge
                 label={t(`fields.${column.field ?? 'none'}`)}
                 tone={column.field ? 'accent' : 'neutral'}
-                style={styles.badge}
               />
             }
             onPress={() => setEditedColumn(column)}
@@ -114,7 +111,3 @@ function summarizeValues(values: readonly string[]): string {
     ? `${summary.slice(0, MAX_SUMMARY_LENGTH).trimEnd()}…`
     : summary;
 }
-
-const useStyles = createStyles(() => ({
-  badge: {alignSelf: 'center', maxWidth: '45%'},
-}));

@@ -5,7 +5,6 @@ import type {ImportPreview} from '../../../api/menuImports';
 import {Badge} from '../../../components/Badge';
 import type {IconName} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
-import {createStyles} from '../../../theme/createStyles';
 import {joinDetails} from '../../../utils/text';
 import type {SectionChoice} from '../importChoices';
 import {PagedListGroup} from './PagedListGroup';
@@ -31,7 +30,6 @@ interface SectionsStepProps {
 
 export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
   const {t} = useTranslation(['menuImport', 'menuEditor']);
-  const styles = useStyles();
   const [editedSection, setEditedSection] = useState<Section | null>(null);
 
   function getChoice({name, kind, course, is_alcoholic}: Section) {
@@ -57,11 +55,7 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
         icon={iconsByRole[isFood ? course : kind]}
         trailing={
           isAlcoholic && (
-            <Badge
-              label={t('sections.alcoholic')}
-              tone="warning"
-              style={styles.badge}
-            />
+            <Badge label={t('sections.alcoholic')} tone="warning" />
           )
         }
         onPress={() => setEditedSection(section)}
@@ -82,5 +76,3 @@ export function SectionsStep({sections, choices, onChoose}: SectionsStepProps) {
     </>
   );
 }
-
-const useStyles = createStyles(() => ({badge: {alignSelf: 'center'}}));
