@@ -24,9 +24,6 @@ defineScene('admin-places', async ({openApp, selectText, capture}) => {
   await app.openLink('/admin/events');
   await optionsButton.waitFor();
   await capture('city-events');
-  await app.openLink('/admin/event-editor');
-  await page.getByRole('tab').first().waitFor();
-  await capture('city-event-editor');
 });
 
 defineScene('admin-guides', async ({openApp, selectText, capture}) => {

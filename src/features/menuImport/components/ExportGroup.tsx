@@ -13,7 +13,7 @@ const FORMATS = [
 ] as const;
 
 export function ExportGroup({businessId}: {businessId: string}) {
-  const {t} = useTranslation('menuImport');
+  const {t} = useTranslation(['menuImport', 'common']);
   const {colors} = useTheme();
   const download = useShareDownload((format: ExportFormat) =>
     fetchMenuExportLink(businessId, format),
@@ -31,7 +31,10 @@ export function ExportGroup({businessId}: {businessId: string}) {
           trailing={
             download.isPending &&
             download.variables === format && (
-              <ActivityIndicator color={colors.accent} />
+              <ActivityIndicator
+                aria-label={t('common:loading')}
+                color={colors.accent}
+              />
             )
           }
           onPress={() => download.mutate(format)}

@@ -19,12 +19,14 @@ interface PrintGroupProps {
 }
 
 export function PrintGroup({businessId, tableCount}: PrintGroupProps) {
-  const {t} = useTranslation('tableCodes');
+  const {t} = useTranslation(['tableCodes', 'common']);
   const {colors} = useTheme();
   const hasPendingWrites = useHasPendingTableWrites(businessId);
   const cards = useSharePdf(() => fetchTableCardsLink(businessId));
   const priceList = useSharePdf(() => fetchPriceListLink(businessId));
-  const spinner = <ActivityIndicator color={colors.accent} />;
+  const spinner = (
+    <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+  );
   const pageCount = Math.ceil(tableCount / CARDS_PER_PAGE);
 
   return (
