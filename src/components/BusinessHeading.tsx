@@ -1,14 +1,12 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {MyBusiness} from '../api/myBusinesses';
 import {BusinessBadges} from './BusinessBadges';
 import {Text} from './Text';
 import {VenuePhoto} from './VenuePhoto';
 import {createStyles} from '../theme/createStyles';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
 import {useIsTextLarge} from '../theme/useIsTextLarge';
-
-/** A narrower screen gets a smaller name, which keeps `action` beside it. */
-const MIN_FULL_NAME_WIDTH = 360;
 
 interface BusinessHeadingProps {
   business: Pick<MyBusiness, 'name' | 'category' | 'cover' | 'status' | 'plan'>;
@@ -18,15 +16,13 @@ interface BusinessHeadingProps {
 
 export function BusinessHeading({business, action}: BusinessHeadingProps) {
   const styles = useStyles();
-  const {width} = useWindowDimensions();
+  const isCompact = useIsLayoutCompact();
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.heading}>
       {!isTextLarge && <VenuePhoto venue={business} size={56} />}
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          variant={width < MIN_FULL_NAME_WIDTH ? 'section' : 'figure'}>
+        <Text role="heading" variant={isCompact ? 'section' : 'figure'}>
           {business.name}
         </Text>
         <BusinessBadges status={business.status} plan={business.plan} />
