@@ -17,7 +17,9 @@ defineScene('editor console', async ({openApp, selectText, capture}) => {
   await capture('03-listed');
   await page.getByRole('tab').nth(3).click();
   await page
-    .getByText(selectText('No suspended businesses', 'Askıya alınan işletme yok'))
+    .getByText(
+      selectText('No suspended businesses', 'Askıya alınan işletme yok'),
+    )
     .waitFor();
   await capture('04-empty');
 
@@ -75,9 +77,7 @@ defineScene(
   async ({openApp, selectText, capture}) => {
     const {page} = await openApp({path: '/admin', account: 'member'});
     await page
-      .getByText(
-        selectText('You don’t have permission', 'Bunu yapmaya yetkin yok'),
-      )
+      .getByText(selectText('You don’t have access', 'Buraya erişimin yok'))
       .waitFor();
     await capture('10-denied');
   },

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 from django.db import transaction
 
@@ -26,5 +26,5 @@ def replace_pins(
         editor=editor,
         action="weekly_picks_pinned",
         subject_id=pin_list.id,
-        subject_label=f"{week_start:%d.%m.%Y}",
+        subject_label=f"{week_start:%d.%m.%Y} - {week_start + timedelta(days=6):%d.%m.%Y}",
     )
