@@ -1,4 +1,6 @@
-from apps.accounts.models import User
+from unittest.mock import Mock
+
+from apps.accounts.models import Session, User
 from apps.accounts.tests.factories import UserFactory
 from apps.businesses.models import Business, BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
@@ -20,6 +22,16 @@ def test_account_is_deleted(member, member_client):
     delete_account(member_client)
 
     assert not User.objects.filter(email=email).exists()
+
+
+def test_sessions_socket_is_closed(member, member_client, monkeypatch):
+    session = Session.objects.create(user=member)
+    close_sockets = Mock()
+    monkeypatch.setattr("apps.accounts.sessions.close_session_sockets", close_sockets)
+
+    delete_account(member_client)
+
+    close_sockets.assert_any_call(user_id=session.user_id, session_id=session.id)
 
 
 def test_rating_is_recomputed(member, member_client):
