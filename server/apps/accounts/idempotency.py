@@ -3,7 +3,7 @@
 import re
 import threading
 from collections.abc import Callable
-from contextlib import AbstractContextManager, nullcontext
+from contextlib import AbstractContextManager, ExitStack, nullcontext
 
 import orjson
 from django.db import connection, transaction
@@ -28,16 +28,20 @@ def run_write_once(
 ) -> Response:
     """Run `run_write` and store its response in one transaction, or replay the stored response.
 
-    `prepare_write` runs before the transaction. A refusal by either stores nothing.
+    `prepare_write` runs before the transaction. A refusal by either stores nothing. A repeat runs
+    both again and is rolled back, so any effect outside the database must wait for the commit.
     """
     if not KEY_PATTERN.fullmatch(key):
         raise ApiError(
             400, "invalid_idempotency_key", f"Idempotency-Key must match {KEY_PATTERN.pattern}."
         )
     try:
-        with _get_write_lock():
+        with ExitStack() as lock_scope:
+            lock_scope.enter_context(_get_write_lock())
             prepare_write()
             with transaction.atomic():
+                # Unlocks before the write's own callbacks, which may wait for the task broker.
+                transaction.on_commit(lock_scope.close)
                 response = run_write()
                 IdempotencyRecord.objects.create(
                     user=user,

@@ -1,3 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from django.db import connection, transaction
+from rest_framework.response import Response
+
+from apps.accounts.idempotency import run_write_once
 from apps.accounts.tests.factories import UserFactory
 
 
@@ -54,3 +61,30 @@ def test_repeated_key_returns_the_original_response_although_the_repeat_is_refus
     rename_account(member_client, "Ada", "key-1")
 
     assert rename_account(member_client, "", "key-1").json()["display_name"] == "Ada"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_callback_after_the_commit_does_not_block_other_writes(member):
+    statuses = []
+
+    def write_once(key, run_write):
+        return run_write_once(
+            user=member, key=key, request_line="", prepare_write=lambda: None, run_write=run_write
+        )
+
+    def run_other_write():
+        response = write_once("key-2", Response)
+        connection.close()
+        return response.status_code
+
+    def wait_for_other_write():
+        statuses.append(executor.submit(run_other_write).result(timeout=10))
+
+    def run_write():
+        transaction.on_commit(wait_for_other_write, robust=True)
+        return Response()
+
+    with ThreadPoolExecutor() as executor:
+        write_once("key-1", run_write)
+
+    assert statuses == [200]
