@@ -6,7 +6,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from apps.common.bulk_writes import BATCH_SIZE
+from apps.common.bulk_writes import split_into_batches
 from apps.menus.models import Menu, MenuItem, MenuSize
 from apps.search_index.documents import DocumentType, ProductVariant, SearchDocument
 from apps.search_index.services import index_documents, remove_documents, update_product_variants
@@ -52,8 +52,7 @@ def _advance_menu_revision(business_id: str, *, prices_changed: bool) -> None:
 def _index_items(business_id: str, item_ids: Collection[str] | None) -> None:
     items = MenuItem.objects.filter(business_id=business_id)
     affected_ids = list(items.values_list("id", flat=True) if item_ids is None else item_ids)
-    for offset in range(0, len(affected_ids), BATCH_SIZE):
-        batch_ids = affected_ids[offset : offset + BATCH_SIZE]
+    for batch_ids in split_into_batches(affected_ids):
         documents = _build_documents(items.filter(id__in=batch_ids))
         index_documents(documents)
         remove_documents(

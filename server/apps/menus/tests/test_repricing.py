@@ -5,6 +5,7 @@ import pytest
 from apps.menus.pricing import calculate_new_price
 from apps.menus.tests.bodies import build_item_body, build_size_body, list_sizes
 from apps.menus.tests.factories import MenuSizeFactory, create_combo_of
+from apps.search_index.models import IndexedDocument
 
 
 @pytest.mark.parametrize(
@@ -70,6 +71,16 @@ def test_repricing_writes_every_batch(apply_rule, scan_menu, business, latte, mo
     apply_rule()
 
     assert sorted(list_prices(scan_menu())) == [4500, 6500, 11500]
+
+
+def test_repricing_indexes_every_batch(apply_rule, business, latte, monkeypatch):
+    MenuSizeFactory(item__business=business, item__section=latte.section, price_kurus=10000)
+    monkeypatch.setattr("apps.common.bulk_writes.BATCH_SIZE", 1)
+
+    apply_rule()
+
+    products = IndexedDocument.objects.filter(document_type="product")
+    assert sorted(product.variants for product in products) == [[[4500, ["milk"]]], [[11500, []]]]
 
 
 def test_item_of_another_section_keeps_its_version(apply_rule, business):
