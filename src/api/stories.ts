@@ -38,11 +38,13 @@ export function useStoryGroups(venueIds: string[]) {
     queryFn: async ({signal}) =>
       (await api.get('/api/v1/stories', {query: {venue_id: venueIds}, signal}))
         .results,
+    // The ring can be older than a suspension or an editor's removal.
+    staleTime: 0,
     meta: {persistence: 'never'},
   });
 }
 
-/** Returns a function that caches `groups`, so that the viewer opens them without a request. */
+/** Returns a function that caches `groups`, so that the viewer opens them without waiting for a request. */
 export function useCacheStoryGroups() {
   const queryClient = useQueryClient();
   return (groups: StoryGroup[]) =>

@@ -7,6 +7,8 @@ import {
   getAnnouncements,
   runningScreenReader,
 } from '../../../test/screenReader';
+import {storyKeys} from '../../api/stories';
+import {queryClient} from '../../services/queryClient';
 
 function buildStory(id: string) {
   return {
@@ -18,13 +20,32 @@ function buildStory(id: string) {
   };
 }
 
+function buildGroup(storyIds: string[]) {
+  const stories = storyIds.map(buildStory);
+  return {venue: venueReference, is_followed: false, stories};
+}
+
+/** Opens the viewer on three cached stories, while the server returns `serverGroups`. */
+async function openCachedViewer(serverGroups) {
+  const {navigation} = await renderWithProviders(<View />, {
+    handlers: [
+      handle('get', '/api/v1/stories', () => ({results: serverGroups})),
+    ],
+  });
+  queryClient.setQueryData(storyKeys.groups([venueReference.id]), [
+    buildGroup(['first', 'second', 'third']),
+  ]);
+  await act(() =>
+    navigation.navigate('StoryViewer', {startVenueId: venueReference.id}),
+  );
+}
+
 async function openViewer(platform = {}) {
-  const stories = ['first', 'second', 'third'].map(buildStory);
   const {navigation} = await renderWithProviders(<View />, {
     platform,
     handlers: [
       handle('get', '/api/v1/stories', () => ({
-        results: [{venue: venueReference, stories}],
+        results: [buildGroup(['first', 'second', 'third'])],
       })),
     ],
   });
@@ -56,4 +77,16 @@ test('the next story is announced', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Next story'}));
 
   expect(getAnnouncements().at(-1)).toContain('Story second');
+});
+
+test('cached stories stop once the server no longer lists their venue', async () => {
+  await openCachedViewer([]);
+
+  expect(await screen.findByText('This story is over')).toBeOnTheScreen();
+});
+
+test('a cached story that the server no longer lists is skipped', async () => {
+  await openCachedViewer([buildGroup(['second', 'third'])]);
+
+  expect(await screen.findByText('Story second')).toBeOnTheScreen();
 });

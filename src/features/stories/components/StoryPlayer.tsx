@@ -10,29 +10,26 @@ import {
 } from '../../../api/stories';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
-import {getVisibleGroups} from '../../../components/storyGroups';
 import {useIsScreenReaderEnabled} from '../../../components/useIsScreenReaderEnabled';
 import {useReportToast} from '../../../components/useReportToast';
 import {getServerNow} from '../../../services/serverClock';
 import {useMemberAction} from '../../../services/useMemberAction';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {useAppDispatch} from '../../../store/hooks';
 import {recordStoryView} from '../../../store/storyViewsSlice';
 import {createStyles} from '../../../theme/createStyles';
 import {
-  buildSlides,
   findNextVenueIndex,
   findPreviousVenueIndex,
-  findStartIndex,
   type Slide,
 } from '../storySequence';
 import {usePhotoPrefetch} from '../usePhotoPrefetch';
+import {useSlides} from '../useSlides';
 import {ReportSheet} from './ReportSheet';
 import {StorySlide} from './StorySlide';
 
 const SWIPE_DISTANCE = 60;
 
 interface StoryPlayerProps {
-  /** Read once: a refetch must not move the story that is playing. */
   groups: StoryGroup[];
   startVenueId: string;
 }
@@ -44,13 +41,7 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
   const dispatch = useAppDispatch();
   const showReportToast = useReportToast(t('report.done'));
   const reportStory = useReportStory();
-  const views = useAppSelector(state => state.storyViews);
-  const [slides, setSlides] = useState(() =>
-    buildSlides(getVisibleGroups(groups, views, getServerNow())),
-  );
-  const [index, setIndex] = useState(() =>
-    findStartIndex(slides, startVenueId, views),
-  );
+  const {slides, index, selectSlide} = useSlides(groups, startVenueId);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [pauseOverride, setPauseOverride] = useState<boolean>();
   // A screen reader needs longer for a story than the timer allows.
@@ -61,8 +52,9 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
   usePhotoPrefetch(slides[index + 1]?.story.photo?.large_url);
 
   function showSlide(newIndex: number) {
-    if (newIndex < slides.length) {
-      setIndex(Math.max(newIndex, 0));
+    const newSlide = slides[Math.max(newIndex, 0)];
+    if (newSlide) {
+      selectSlide(newSlide);
     } else {
       navigation.goBack();
     }
@@ -84,8 +76,6 @@ export function StoryPlayer({groups, startVenueId}: StoryPlayerProps) {
     recordView(slide, true);
     if (index === slides.length - 1) {
       navigation.goBack();
-    } else {
-      setSlides(slides.filter(other => other !== slide));
     }
   }
 
