@@ -5,6 +5,7 @@ import {
   queueWrite,
   type WriteDefinition,
 } from '../../api/queuedWrites';
+import {getFollowingEdits} from '../../services/writeQueue/writeOrdering';
 import {store} from '../../store/store';
 import type {QueuedWrite} from '../../store/writeQueueSlice';
 
@@ -20,16 +21,23 @@ interface FormWrite<Input> {
   saveInput: (input: Input) => Promise<void>;
 }
 
+/** The result carries the record's latest queued input, which a correction supersedes too. */
+function findFailedWrite(writeId: string | undefined): QueuedWrite | undefined {
+  const {writes} = store.getState().writeQueue;
+  const failedWrite = writes.find(
+    ({id, status}) => id === writeId && status === 'failed',
+  );
+  if (!failedWrite) {
+    return undefined;
+  }
+  const {input} = getFollowingEdits(writes, failedWrite).at(-1) ?? failedWrite;
+  return {...failedWrite, input};
+}
+
 /** Returns the failed write that the screen was opened to correct, also after it is replaced. */
 export function useFailedWrite(): QueuedWrite | undefined {
   const params: CorrectionParams | undefined = useRoute().params;
-  const [failedWrite] = useState(() =>
-    store
-      .getState()
-      .writeQueue.writes.find(
-        ({id, status}) => id === params?.failedWriteId && status === 'failed',
-      ),
-  );
+  const [failedWrite] = useState(() => findFailedWrite(params?.failedWriteId));
   return failedWrite;
 }
 

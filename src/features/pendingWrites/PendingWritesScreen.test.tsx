@@ -37,8 +37,10 @@ test('the typed input of a failed write can be copied, with its nested values', 
   );
 });
 
-test('a review that was stored in format 1 opens in its form', async () => {
-  const [, storedReview] = storedValues['damga:v1:writes:member0000000000'];
+const [, storedReview] = storedValues['damga:v1:writes:member0000000000'];
+
+/** Queues `writes` against a server that refuses every review, and presses Edit. */
+async function reopenRefusedReview(...writes) {
   await renderWithProviders(<PendingWritesScreen />, {
     isMember: true,
     handlers: [
@@ -49,12 +51,30 @@ test('a review that was stored in format 1 opens in its form', async () => {
         target_name: 'Köprübaşı Kahve',
         can_review: true,
         own_review: null,
+        star_counts: [0, 0, 0, 0, 0],
       })),
     ],
   });
-  await act(() => enqueueWrite(storedReview));
-
+  for (const write of writes) {
+    await act(() => enqueueWrite(write));
+  }
   await userEvent.press(await screen.findByRole('button', {name: 'Edit'}));
+}
+
+test('a review that was stored in format 1 opens in its form', async () => {
+  await reopenRefusedReview(storedReview);
 
   expect(await screen.findByDisplayValue('Salep harika')).toBeOnTheScreen();
+});
+
+test('a form reopens with the latest edit that waits behind the failed one', async () => {
+  const {input} = storedReview;
+  const content = {...input.content, text: 'Boza da harika'};
+
+  await reopenRefusedReview(storedReview, {
+    ...storedReview,
+    input: {...input, content},
+  });
+
+  expect(await screen.findByDisplayValue('Boza da harika')).toBeOnTheScreen();
 });

@@ -38,3 +38,20 @@ export function getNextWrite(
 export function isRateLimited(write: QueuedWrite, now: number): boolean {
   return write.status === 'pending' && (write.retryAt ?? 0) > now;
 }
+
+/**
+ * Returns the edits of `failedWrite`'s record that wait directly behind it, oldest
+ * first. They end at the record's first write of another type, such as a deletion.
+ */
+export function getFollowingEdits(
+  writes: QueuedWrite[],
+  failedWrite: QueuedWrite,
+): QueuedWrite[] {
+  const laterWrites = writes
+    .slice(writes.indexOf(failedWrite) + 1)
+    .filter(({resourceKey}) => resourceKey === failedWrite.resourceKey);
+  const endIndex = laterWrites.findIndex(
+    ({type, status}) => type !== failedWrite.type || status !== 'pending',
+  );
+  return endIndex === -1 ? laterWrites : laterWrites.slice(0, endIndex);
+}

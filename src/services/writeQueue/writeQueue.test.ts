@@ -324,6 +324,36 @@ describe('corrections', () => {
     await waitForAccepted(['corrected', 'child']);
   });
 
+  test('a blocked edit of the same record does not overwrite the correction', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('first', refusal);
+    await enqueueNote({text: 'first'}, {resourceKey: 'note'});
+    await enqueueNote({text: 'second'}, {resourceKey: 'note'});
+    await enqueueNote({text: 'child'}, {dependsOn: ['note']});
+
+    await replaceWrite(
+      (await waitForFailedWrite()).id,
+      buildNote({text: 'corrected'}, {resourceKey: 'note'}),
+    );
+
+    await waitForAccepted(['corrected', 'child']);
+  });
+
+  test('the writes from one of another type onwards still follow the correction', async () => {
+    const {notes, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('first', refusal);
+    await enqueueNote({text: 'first'}, {resourceKey: 'note'});
+    await enqueueNote({text: 'end'}, {resourceKey: 'note', type: 'notes.end'});
+    await enqueueNote({text: 'new'}, {resourceKey: 'note'});
+
+    await replaceWrite(
+      (await waitForFailedWrite()).id,
+      buildNote({text: 'corrected'}, {resourceKey: 'note'}),
+    );
+
+    await waitForAccepted(['corrected', 'end', 'new']);
+  });
+
   test('a correction does not overwrite an edit that was saved in the meantime', async () => {
     const {notes} = await startNoteServer();
     notes.errorsByText.set('a', refusal);

@@ -3,6 +3,7 @@ import {createId} from '../../utils/ids';
 import {ApiError} from '../ApiError';
 import {queryClient} from '../queryClient';
 import {getAccountId} from '../session';
+import {getFollowingEdits} from './writeOrdering';
 import {updateStoredWrites} from './writeStorage';
 import {
   copyBaseVersion,
@@ -131,7 +132,8 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
 /**
  * Puts `newWrite` at the queue position of the failed write `failedWriteId`, so that
  * the writes which it blocked still follow it. It keeps that write's base version
- * and finished uploads. If that write is gone, `newWrite` is appended.
+ * and finished uploads, and supersedes the edits of the same record that followed
+ * it. If that write is gone, `newWrite` is appended.
  */
 export function replaceWrite(
   failedWriteId: string,
@@ -152,7 +154,10 @@ export function replaceWrite(
       createQueuedWrite({...newWrite, uploads}),
       failedWrite,
     );
-    return writes.map(write => (write === failedWrite ? replacement : write));
+    const supersededEdits = getFollowingEdits(writes, failedWrite);
+    return writes
+      .filter(write => !supersededEdits.includes(write))
+      .map(write => (write === failedWrite ? replacement : write));
   });
 }
 
