@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAccount} from '../api/account';
@@ -7,7 +7,7 @@ import {useMyBusinesses} from '../api/myBusinesses';
 import {EmptyState} from '../components/EmptyState';
 import {Screen} from '../components/Screen';
 import {SignInPrompt} from '../components/SignInPrompt';
-import {useIsMember} from '../store/sessionSlice';
+import {useAccountId, useIsMember} from '../store/sessionSlice';
 
 type RequiredRole = NonNullable<FeatureRoute['requiredRole']>;
 
@@ -20,26 +20,35 @@ interface GateProps {
  * While the role is unknown, as it can be offline, the screen is shown.
  */
 export function RoleGate({role, children}: GateProps & {role: RequiredRole}) {
-  const isMember = useIsMember();
-  if (!isMember) {
+  const accountId = useAccountId();
+  if (accountId === null) {
     return <DeniedScreen role={role} />;
   }
-  return role === 'editor' ? (
-    <EditorGate>{children}</EditorGate>
-  ) : (
-    <StaffGate>{children}</StaffGate>
-  );
+  const Gate = role === 'editor' ? EditorGate : StaffGate;
+  return <Gate key={accountId}>{children}</Gate>;
+}
+
+/** Once `hasRole` has been true, a revoked role does not unmount the form and its input. */
+function useIsDenied(hasRole: boolean | undefined): boolean {
+  const [wasGranted, setWasGranted] = useState(false);
+  if (hasRole && !wasGranted) {
+    setWasGranted(true);
+  }
+  return hasRole === false && !wasGranted;
 }
 
 function EditorGate({children}: GateProps) {
-  const isDenied = useAccount().data?.role === 'member';
+  const {data: account} = useAccount();
+  const isDenied = useIsDenied(account && account.role === 'admin');
   return isDenied ? <DeniedScreen role="editor" /> : children;
 }
 
 function StaffGate({children}: GateProps) {
   const params: {businessId?: string} | undefined = useRoute().params;
-  const isDenied = useMyBusinesses().data?.businesses.every(
-    ({id, role}) => id !== params?.businessId || role === 'cashier',
+  const isDenied = useIsDenied(
+    useMyBusinesses().data?.businesses.some(
+      ({id, role}) => id === params?.businessId && role !== 'cashier',
+    ),
   );
   return isDenied ? <DeniedScreen role="staff" /> : children;
 }
