@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import type {ScannedVoucher, StampReceipt} from '../../../api/cashier';
 import {Button, type ButtonProps} from '../../../components/Button';
-import {StampGrid} from '../../../components/StampGrid';
 import {Text} from '../../../components/Text';
 import {isTransientError} from '../../../services/ApiError';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
 import type {BusinessCategory} from '../../../theme/visuals';
-import {joinDetails} from '../../../utils/text';
 import type {ScanOutcome} from '../scanOutcome';
 import type {Cashier} from '../useCashier';
 import {OutcomeHeading} from './OutcomeHeading';
+import {Receipt} from './Receipt';
 import {Refusal} from './Refusal';
+import {VoucherSummary} from './VoucherSummary';
 
 interface OutcomePanelProps {
   outcome: ScanOutcome;
@@ -125,70 +124,6 @@ function Progress() {
       <ActivityIndicator aria-hidden color={colors.accent} />
       <Text variant="cardTitle">{t('checking')}</Text>
     </View>
-  );
-}
-
-interface ReceiptProps {
-  receipt: StampReceipt;
-  isUndone: boolean;
-  category: BusinessCategory;
-}
-
-function Receipt({receipt, isUndone, category}: ReceiptProps) {
-  const {t} = useTranslation('cashier');
-  const remainingCount = receipt.stamps_needed - receipt.stamp_count;
-  const progress =
-    remainingCount > 0
-      ? t('stamped.remaining', {count: remainingCount})
-      : t('stamped.full');
-  const visit = t('stamped.visit', {count: receipt.visit_count, ordinal: true});
-  return (
-    <>
-      {isUndone ? (
-        <OutcomeHeading
-          icon="undo"
-          tone="neutral"
-          title={t('undone')}
-          message={joinDetails([receipt.member_name, progress])}
-        />
-      ) : (
-        <OutcomeHeading
-          icon="check-bold"
-          tone="success"
-          title={t('stamped.title')}
-          message={joinDetails([receipt.member_name, visit, progress])}
-        />
-      )}
-      <StampGrid
-        stampCount={receipt.stamp_count}
-        stampsNeeded={receipt.stamps_needed}
-        category={category}
-        isLastStampNew={!isUndone}
-      />
-    </>
-  );
-}
-
-function VoucherSummary({voucher}: {voucher: ScannedVoucher}) {
-  const {t} = useTranslation(['cashier', 'stamps']);
-  const {reward, member_name: memberName} = voucher;
-  return voucher.collected_at ? (
-    <OutcomeHeading
-      icon="check-bold"
-      tone="success"
-      title={t('voucher.collected')}
-      message={joinDetails([memberName, reward])}
-    />
-  ) : (
-    <OutcomeHeading
-      icon="gift"
-      tone="reward"
-      title={reward}
-      message={joinDetails([
-        memberName,
-        t(`stamps:voucher.source.${voucher.source}`),
-      ])}
-    />
   );
 }
 
