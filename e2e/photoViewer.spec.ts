@@ -27,7 +27,7 @@ async function zoomByDoubleTap(page: Page) {
 }
 
 /** Moves one finger per `[startX, endX]` pair, all at once. */
-async function moveFingers(page: Page, ...paths: [number, number][]) {
+async function dispatchTouchDrag(page: Page, ...paths: [number, number][]) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= TOUCH_STEP_COUNT; step += 1) {
     await session.send('Input.dispatchTouchEvent', {
@@ -49,7 +49,7 @@ test('a pinch enlarges the photo', async ({openApp}) => {
   const {page} = await openApp({path: `/venues/${DEMO_CAFE_ID}`});
   await openViewer(page);
 
-  await moveFingers(page, [170, 40], [220, 350]);
+  await dispatchTouchDrag(page, [170, 40], [220, 350]);
 
   await expect.poll(() => getScale(page)).toBeGreaterThan(1.5);
 });
@@ -68,7 +68,7 @@ test('a swipe turns the page', async ({openApp}) => {
   const {page} = await openApp({path: `/venues/${DEMO_CAFE_ID}`});
   await openViewer(page);
 
-  await moveFingers(page, [350, 40]);
+  await dispatchTouchDrag(page, [350, 40]);
 
   await expect(page.getByRole('dialog').getByText('2 / 3')).toBeVisible();
 });
@@ -80,7 +80,7 @@ test('a swipe moves an enlarged photo to its edge and keeps the page', async ({
   await openViewer(page);
   await zoomByDoubleTap(page);
 
-  await moveFingers(page, [5, 385]);
+  await dispatchTouchDrag(page, [5, 385]);
 
   await expect
     .poll(async () => (await getPhoto(page).boundingBox())!.x)

@@ -50,7 +50,7 @@ defineScene('events', async ({openApp, server, selectText, capture}) => {
   await capture('offline');
 });
 
-defineScene('saved events', async ({openApp, selectText, capture}) => {
+defineScene('cached events', async ({openApp, selectText, capture}) => {
   const app = await openApp();
   await waitForStoredCache(app.page, 'Lületaşı Oyma Atölyesi');
   await app.goOffline();

@@ -27,7 +27,7 @@ export interface WriteDefinition<Input> {
   buildDetails: (input: Input) => WriteDetails;
 }
 
-/** Receives the server's verdict, or `pending` if the phone is offline or the verdict is late. */
+/** Receives `sent` or `failed`, or `pending` if the phone is offline or the wait times out. */
 export type DeliveryListener = (status: QueuedWrite['status']) => void;
 
 export interface OptimisticUpdate<Data> {

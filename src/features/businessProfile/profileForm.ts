@@ -69,18 +69,18 @@ export const EMPTY_PROFILE_VALUES: Partial<ProfileValues> = {
   photos: [],
 };
 
-export function buildProfileValues(business: BusinessProfile): ProfileValues {
+export function buildProfileValues(profile: BusinessProfile): ProfileValues {
   return {
-    name: business.name,
-    category: business.category,
-    description: business.description,
-    phone: formatPhoneNumber(business.phone),
-    messaging_number: formatPhoneNumber(business.messaging_number),
-    location: {lat: business.lat, lng: business.lng},
-    address: business.address,
-    district: business.district,
-    opening_hours: business.opening_hours,
-    photos: business.photos,
+    name: profile.name,
+    category: profile.category,
+    description: profile.description,
+    phone: formatPhoneNumber(profile.phone),
+    messaging_number: formatPhoneNumber(profile.messaging_number),
+    location: {lat: profile.lat, lng: profile.lng},
+    address: profile.address,
+    district: profile.district,
+    opening_hours: profile.opening_hours,
+    photos: profile.photos,
   };
 }
 

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useEventDays, useEvents} from '../../api/events';
-import {listSavedEvents} from '../../api/savedEvents';
+import {listCachedEvents} from '../../api/cachedEvents';
 import {useIsOnline} from '../../services/connectivity';
 import {getServerNow} from '../../services/serverClock';
 import type {EventType} from '../../theme/visuals';
@@ -8,8 +8,8 @@ import {buildAgenda} from './agenda';
 import type {DateRange} from './calendarRanges';
 
 /** Returns the agenda of `range` from whatever the cache holds, or undefined if that is nothing. */
-function buildSavedAgenda(range: DateRange, type: EventType | undefined) {
-  const events = listSavedEvents(getServerNow()).filter(
+function buildCachedAgenda(range: DateRange, type: EventType | undefined) {
+  const events = listCachedEvents(getServerNow()).filter(
     event => !type || event.type === type,
   );
   const rows = buildAgenda(events, range, false);
@@ -18,7 +18,7 @@ function buildSavedAgenda(range: DateRange, type: EventType | undefined) {
 
 /**
  * Returns the rows of `listRange` and the days of `pageRange` that have an event.
- * Offline, a range that was never fetched is built from saved events and `isPartial`.
+ * Offline, a range that was never fetched is built from cached events and `isPartial`.
  */
 export function useAgenda(
   listRange: DateRange,
@@ -34,11 +34,11 @@ export function useAgenda(
     if (events) {
       return buildAgenda(events, listRange, hasNextPage);
     }
-    return isOffline ? buildSavedAgenda(listRange, type) : undefined;
+    return isOffline ? buildCachedAgenda(listRange, type) : undefined;
   }, [events, listRange, hasNextPage, isOffline, type]);
   const eventDays =
     isOffline && !daysQuery.data
-      ? buildSavedAgenda(pageRange, type)?.map(row => row.day)
+      ? buildCachedAgenda(pageRange, type)?.map(row => row.day)
       : daysQuery.data?.days;
 
   return {

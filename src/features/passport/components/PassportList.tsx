@@ -16,7 +16,7 @@ interface PassportListProps {
 
 /**
  * The rewards and stamp cards, virtualised. It is not a `FlashList`, because a
- * recycled tile would animate another card's stamps as if they had just landed.
+ * recycled tile would animate another card's stamps as if they were new.
  */
 export function PassportList({
   passport,

@@ -1,7 +1,7 @@
 import {queryClient} from '../services/queryClient';
 import {eventKeys} from './events';
 import {feedKeys} from './feed';
-import {listSavedEvents} from './savedEvents';
+import {listCachedEvents} from './cachedEvents';
 
 const now = new Date('2027-05-10T12:00:00Z');
 
@@ -32,7 +32,7 @@ test('the ranges and the feed are merged in order of start', () => {
   cacheRange([buildEvent('concert', 13)], 1);
   cacheFeed([buildEvent('workshop', 11)], 2);
 
-  expect(listSavedEvents(now).map(({id}) => id)).toEqual([
+  expect(listCachedEvents(now).map(({id}) => id)).toEqual([
     'workshop',
     'concert',
   ]);
@@ -42,11 +42,11 @@ test('an event is listed once, as it was fetched last', () => {
   cacheRange([buildEvent('concert', 13, 'New title')], 2);
   cacheFeed([buildEvent('concert', 13, 'Old title')], 1);
 
-  expect(listSavedEvents(now).map(({title}) => title)).toEqual(['New title']);
+  expect(listCachedEvents(now).map(({title}) => title)).toEqual(['New title']);
 });
 
 test('an event that has ended is left out', () => {
   cacheFeed([buildEvent('concert', 10)], 1);
 
-  expect(listSavedEvents(now)).toEqual([]);
+  expect(listCachedEvents(now)).toEqual([]);
 });

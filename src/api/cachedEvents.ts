@@ -8,7 +8,7 @@ import {type Feed, feedKeys} from './feed';
  * Returns the events in every cached calendar range and feed that end after
  * `now`, ordered by start. Each is the copy that was fetched last.
  */
-export function listSavedEvents(now: Date): EventSummary[] {
+export function listCachedEvents(now: Date): EventSummary[] {
   const ranges = queryClient
     .getQueriesData<InfiniteData<{results: EventSummary[]}>>({
       queryKey: eventKeys.lists,
