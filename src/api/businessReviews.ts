@@ -4,12 +4,9 @@ import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest} from './client';
 import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
-import {
-  getAuthorName,
-  reportedReviewUpdate,
-  type Review,
-  reviewKeys,
-} from './reviews';
+import {getAuthorName, reportedReviewUpdate} from './reportsAndBlocks';
+import {reviewKeys} from './reviewKeys';
+import type {Review} from './reviews';
 import {useCursorQuery} from './useCursorQuery';
 
 interface SetReplyInput {

@@ -5,7 +5,7 @@ import {api, buildRequest, type Schemas} from './client';
 import {feedKeys} from './feed';
 import {omitById} from './listUpdates';
 import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
-import {reviewKeys} from './reviews';
+import {reviewKeys} from './reviewKeys';
 import {storyKeys} from './stories';
 import {useCursorQuery} from './useCursorQuery';
 

@@ -1,6 +1,5 @@
 import {i18n} from '../i18n/i18n';
 import {useAppSelector} from '../store/hooks';
-import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type Schemas} from './client';
 import {feedKeys} from './feed';
 import {placeKeys} from './places';
@@ -11,6 +10,14 @@ import {
   useQueuedWrite,
 } from './queuedWrites';
 import {
+  omitBlocked,
+  omitReported,
+  reportedReviewUpdate,
+  reportReviewWrite,
+  setBlockWrite,
+} from './reportsAndBlocks';
+import {reviewKeys} from './reviewKeys';
+import {
   buildSavedReview,
   replaceOwnReview,
   type ReviewContent,
@@ -20,9 +27,7 @@ import {useCursorQuery} from './useCursorQuery';
 import {venueKeys} from './venues';
 
 export type Review = Schemas['ReviewDetail'];
-export type ReviewAuthor = Schemas['ReviewAuthor'];
 export type ReviewOverview = Schemas['ReviewOverview'];
-export type ReviewReportReason = Schemas['ReviewReportReason'];
 
 export interface ReviewTarget {
   targetType: 'venue' | 'place';
@@ -39,26 +44,7 @@ interface SaveReviewInput extends OwnReviewInput {
   savedAt: string;
 }
 
-interface ReportInput {
-  reviewId: string;
-  reason: ReviewReportReason;
-}
-
-interface SetBlockInput {
-  member: ReviewAuthor;
-  isBlocked: boolean;
-}
-
 export const MAX_REVIEW_LENGTH = 1000;
-
-export const reviewKeys = {
-  all: ['reviews'] as const,
-  overview: ({targetType, targetId}: ReviewTarget) =>
-    ['reviews', targetType, targetId, 'overview'] as const,
-  list: ({targetType, targetId}: ReviewTarget, stars?: number) =>
-    ['reviews', targetType, targetId, 'list', {stars}] as const,
-  blockedMembers: ['blockedMembers'] as const,
-};
 
 function buildTargetPath({targetType, targetId}: ReviewTarget) {
   return {target_type: targetType, target_id: targetId};
@@ -110,47 +96,6 @@ const deleteReviewWrite = defineWrite(
   }),
 );
 
-const reportReviewWrite = defineWrite(
-  'reviews.report',
-  ({reviewId, reason}: ReportInput) => ({
-    request: buildRequest('post', '/api/v1/reviews/{review_id}/reports', {
-      path: {review_id: reviewId},
-      body: {reason},
-    }),
-    description: i18n.t('reviews:writes.report'),
-    resourceKey: `reviewReport:${reviewId}`,
-    invalidates: [reviewKeys.all],
-  }),
-);
-
-const setBlockWrite = defineWrite(
-  'reviews.setBlock',
-  ({member, isBlocked}: SetBlockInput) => ({
-    request: buildRequest(
-      isBlocked ? 'put' : 'delete',
-      '/api/v1/me/blocks/{member_id}',
-      {path: {member_id: member.id}},
-    ),
-    description: i18n.t(`reviews:writes.${isBlocked ? 'block' : 'unblock'}`, {
-      name: getAuthorName(member),
-    }),
-    resourceKey: `block:${member.id}`,
-    invalidates: [reviewKeys.all, reviewKeys.blockedMembers],
-  }),
-);
-
-function omitReported(reviews: Review[], {reviewId}: ReportInput): Review[] {
-  return reviews.filter(review => review.id !== reviewId);
-}
-
-function omitBlocked(reviews: Review[], input: SetBlockInput): Review[] {
-  return input.isBlocked
-    ? reviews.filter(review => review.author.id !== input.member.id)
-    : reviews;
-}
-
-export const reportedReviewUpdate = onWrite(reportReviewWrite, omitReported);
-
 const listUpdates = [reportedReviewUpdate, onWrite(setBlockWrite, omitBlocked)];
 
 const overviewUpdates = [
@@ -172,17 +117,6 @@ const overviewUpdates = [
     latest_reviews: omitBlocked(overview.latest_reviews, input),
   })),
 ];
-
-const blockedMemberUpdates = [
-  onWrite(setBlockWrite, (members: ReviewAuthor[], {member, isBlocked}) => {
-    const others = members.filter(other => other.id !== member.id);
-    return isBlocked ? [member, ...others] : others;
-  }),
-];
-
-export function getAuthorName(author: ReviewAuthor): string {
-  return author.name || i18n.t('reviews:unnamedAuthor');
-}
 
 export function useReviewOverview(target: ReviewTarget) {
   return useOptimisticQuery(
@@ -227,18 +161,4 @@ export function useOwnReviewWriteStatus(target: ReviewTarget) {
   });
 }
 
-export function useBlockedMembers() {
-  return useCursorQuery(
-    {
-      queryKey: reviewKeys.blockedMembers,
-      fetchPage: (cursor, signal) =>
-        api.get('/api/v1/me/blocks', {query: {cursor}, signal}),
-      enabled: useIsMember(),
-    },
-    blockedMemberUpdates,
-  );
-}
-
 export const useDeleteReview = () => useQueuedWrite(deleteReviewWrite);
-export const useReportReview = () => useQueuedWrite(reportReviewWrite);
-export const useSetBlock = () => useQueuedWrite(setBlockWrite);

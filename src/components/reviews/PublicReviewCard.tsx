@@ -1,6 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getAuthorName, type Review} from '../../api/reviews';
+import {getAuthorName} from '../../api/reportsAndBlocks';
+import type {Review} from '../../api/reviews';
 import {createStyles} from '../../theme/createStyles';
 import {IconButton} from '../IconButton';
 import {ReviewActionsSheet} from './ReviewActionsSheet';

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getAuthorName,
-  type Review,
   type ReviewReportReason,
-} from '../../api/reviews';
+} from '../../api/reportsAndBlocks';
+import type {Review} from '../../api/reviews';
 import {BottomSheet} from '../BottomSheet';
 import {ListGroup} from '../ListGroup';
 import {ListRow} from '../ListRow';

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getAuthorName, type Review} from '../../api/reviews';
+import {getAuthorName} from '../../api/reportsAndBlocks';
+import type {Review} from '../../api/reviews';
 import {useTimeZone} from '../../api/useCityClock';
 import {formatTimeAgo} from '../../i18n/relativeDates';
 import {getServerNow} from '../../services/serverClock';

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {
   getAuthorName,
-  type Review,
   type ReviewAuthor,
   type ReviewReportReason,
   useReportReview,
   useSetBlock,
-} from '../../api/reviews';
+} from '../../api/reportsAndBlocks';
+import type {Review} from '../../api/reviews';
 import {useMemberAction} from '../../services/useMemberAction';
 import {useToast} from '../Toast';
 import {useReportToast} from '../useReportToast';

@@ -4,7 +4,7 @@ import {
   type ReviewAuthor,
   useBlockedMembers,
   useSetBlock,
-} from '../../api/reviews';
+} from '../../api/reportsAndBlocks';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';

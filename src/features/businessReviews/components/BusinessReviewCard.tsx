@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSetReply} from '../../../api/businessReviews';
-import {getAuthorName, type Review} from '../../../api/reviews';
+import {getAuthorName} from '../../../api/reportsAndBlocks';
+import type {Review} from '../../../api/reviews';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {PublicReviewCard} from '../../../components/reviews/PublicReviewCard';

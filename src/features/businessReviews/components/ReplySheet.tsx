@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {setReplyWrite} from '../../../api/businessReviews';
-import {
-  getAuthorName,
-  MAX_REVIEW_LENGTH,
-  type Review,
-} from '../../../api/reviews';
+import {getAuthorName} from '../../../api/reportsAndBlocks';
+import {MAX_REVIEW_LENGTH, type Review} from '../../../api/reviews';
 import {Card} from '../../../components/Card';
 import {FailedWriteNotice} from '../../../components/form/FailedWriteNotice';
 import {FormSheet} from '../../../components/form/FormSheet';
