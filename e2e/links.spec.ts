@@ -81,6 +81,7 @@ test('a link to a question that does not exist opens the first one', async ({
 for (const path of [
   `/reviews/venue/${CAFE_ID}`,
   `/order-list?venueId=${CAFE_ID}`,
+  `/venues/${CAFE_ID}/meal-helper`,
 ]) {
   test(`the cached page at ${path} closes when its venue is suspended`, async ({
     openApp,

@@ -5,8 +5,10 @@ import type {MealSuggestion} from '../../api/mealHelper';
 import {menuKeys, useMenu} from '../../api/menus';
 import {Button} from '../../components/Button';
 import {useZodForm} from '../../components/form/useZodForm';
+import {QueryStateScreen} from '../../components/QueryStateScreen';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
+import {isUnavailableError} from '../../services/ApiError';
 import {useMemberAction} from '../../services/useMemberAction';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {changeOrderQuantities} from '../../store/orderListSlice';
@@ -29,7 +31,8 @@ export function MealHelperScreen({
   const queryClient = useQueryClient();
   const showToast = useToast();
   const isMember = useIsMember();
-  const {data: menu} = useMenu({venueId});
+  const menuQuery = useMenu({venueId});
+  const menu = menuQuery.data;
   const exclusions = useAppSelector(
     state => state.preferences.allergenExclusions,
   );
@@ -73,6 +76,9 @@ export function MealHelperScreen({
     }
   }
 
+  if (isUnavailableError(menuQuery.error)) {
+    return <QueryStateScreen title={t('title')} query={menuQuery} />;
+  }
   if (!submittedValues) {
     return (
       <Screen

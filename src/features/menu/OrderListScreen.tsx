@@ -6,7 +6,7 @@ import {Banner} from '../../components/Banner';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
-import {QueryBoundary} from '../../components/QueryBoundary';
+import {QueryStateScreen} from '../../components/QueryStateScreen';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {getExclusionNames} from '../../i18n/allergenNames';
@@ -40,9 +40,7 @@ function OrderListLoader({source}: {source: MenuSource}) {
   return query.data && !isUnavailableError(query.error) ? (
     <OrderList menu={query.data} />
   ) : (
-    <Screen title={t('order.title')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
-    </Screen>
+    <QueryStateScreen title={t('order.title')} query={query} />
   );
 }
 

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
 import {useCity} from '../../api/city';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {Screen} from '../../components/Screen';
+import {QueryStateScreen} from '../../components/QueryStateScreen';
 import {usePlatform} from '../../platform/PlatformContext';
 import {ListLayout} from './components/ListLayout';
 import {MapLayout} from './components/MapLayout';
@@ -16,11 +15,7 @@ export function NearbyScreen() {
   const city = cityQuery.data;
 
   if (!city) {
-    return (
-      <Screen>
-        <QueryBoundary query={cityQuery}>{() => null}</QueryBoundary>
-      </Screen>
-    );
+    return <QueryStateScreen query={cityQuery} />;
   }
   return isMapShown ? (
     <MapLayout

@@ -4,6 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {SignInPrompt} from '../../components/SignInPrompt';
+import {isUnavailableError} from '../../services/ApiError';
 import {useIsMember} from '../../store/sessionSlice';
 import {ReviewForm} from './components/ReviewForm';
 
@@ -17,17 +18,7 @@ export function ReviewComposerScreen({route}: ScreenProps<'ReviewComposer'>) {
   const query = useReviewOverview(target);
   const overview = query.data;
 
-  // A member who joined the team keeps the form, to delete an earlier review.
-  if (isMember && overview && (overview.can_review || overview.own_review)) {
-    return (
-      <ReviewForm
-        target={target}
-        overview={overview}
-        initialStars={initialStars}
-      />
-    );
-  }
-  return (
+  const noticeScreen = (
     <Screen title={t('composer.title')} subtitle={overview?.target_name}>
       {isMember ? (
         <QueryBoundary query={query}>
@@ -44,4 +35,17 @@ export function ReviewComposerScreen({route}: ScreenProps<'ReviewComposer'>) {
       )}
     </Screen>
   );
+
+  // A member who joined the team keeps the form, to delete an earlier review.
+  if (isMember && overview && (overview.can_review || overview.own_review)) {
+    return (
+      <ReviewForm
+        target={target}
+        overview={overview}
+        initialStars={initialStars}
+        fallback={isUnavailableError(query.error) ? noticeScreen : undefined}
+      />
+    );
+  }
+  return noticeScreen;
 }

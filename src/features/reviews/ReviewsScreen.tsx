@@ -5,7 +5,7 @@ import {useReviewOverview, useReviews} from '../../api/reviews';
 import {CursorList} from '../../components/CursorList';
 import {EmptyState} from '../../components/EmptyState';
 import {FilterChips} from '../../components/FilterChips';
-import {QueryBoundary} from '../../components/QueryBoundary';
+import {QueryStateScreen} from '../../components/QueryStateScreen';
 import {OwnReview} from '../../components/reviews/OwnReview';
 import {PublicReviewCard} from '../../components/reviews/PublicReviewCard';
 import {RatingBreakdown} from '../../components/reviews/RatingBreakdown';
@@ -27,11 +27,7 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
   const isOwnReviewShown = !stars || stars === overview?.own_review?.stars;
 
   if (isUnavailableError(overviewQuery.error)) {
-    return (
-      <Screen title={t('title')}>
-        <QueryBoundary query={overviewQuery}>{() => null}</QueryBoundary>
-      </Screen>
-    );
+    return <QueryStateScreen title={t('title')} query={overviewQuery} />;
   }
   return (
     <Screen

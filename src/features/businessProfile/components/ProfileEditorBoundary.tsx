@@ -2,8 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import type {BusinessDetail, ProfileEdit} from '../../../api/businesses';
 import type {WriteDefinition} from '../../../api/queuedWrites';
-import {QueryBoundary} from '../../../components/QueryBoundary';
-import {Screen} from '../../../components/Screen';
+import {QueryStateScreen} from '../../../components/QueryStateScreen';
 import {hasErrorStatus} from '../../../services/ApiError';
 import type {ProfileSection} from '../profileForm';
 import {ProfileEditor} from './ProfileEditor';
@@ -23,9 +22,5 @@ export function ProfileEditorBoundary({
   if (query.data && !hasErrorStatus(query.error, 403)) {
     return <ProfileEditor business={query.data} {...editorProps} />;
   }
-  return (
-    <Screen title={t('editorTitle')}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
-    </Screen>
-  );
+  return <QueryStateScreen title={t('editorTitle')} query={query} />;
 }

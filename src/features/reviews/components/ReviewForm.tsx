@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -42,9 +43,16 @@ interface ReviewFormProps {
   overview: ReviewOverview;
   /** Preselected in a new review. */
   initialStars?: number;
+  /** Replaces the form, unless it holds unsaved input. */
+  fallback?: ReactElement;
 }
 
-export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
+export function ReviewForm({
+  target,
+  overview,
+  initialStars,
+  fallback,
+}: ReviewFormProps) {
   const {own_review: review, target_name: targetName} = overview;
   const {t} = useTranslation(['reviews', 'common']);
   const navigation = useNavigation();
@@ -100,6 +108,9 @@ export function ReviewForm({target, overview, initialStars}: ReviewFormProps) {
     }
   }
 
+  if (fallback && !isDirty) {
+    return fallback;
+  }
   return (
     <Screen
       title={t(review ? 'own.edit' : 'composer.title')}
