@@ -1,4 +1,5 @@
 import type {QueuedWrite} from '../../store/writeQueueSlice';
+import {getBaseVersion} from './writeVersions';
 
 /** Returns the pending writes that wait for a failed or rate-limited related write. */
 export function getBlockedWrites(
@@ -41,7 +42,8 @@ export function isRateLimited(write: QueuedWrite, now: number): boolean {
 
 /**
  * Returns the edits of `failedWrite`'s record that wait directly behind it, oldest
- * first. They end at the record's first write of another type, such as a deletion.
+ * first. An edit has the same type or a base version, and holds the whole form.
+ * They end at the record's first other write, such as a deletion.
  */
 export function getFollowingEdits(
   writes: QueuedWrite[],
@@ -50,8 +52,9 @@ export function getFollowingEdits(
   const laterWrites = writes
     .slice(writes.indexOf(failedWrite) + 1)
     .filter(({resourceKey}) => resourceKey === failedWrite.resourceKey);
-  const endIndex = laterWrites.findIndex(
-    ({type, status}) => type !== failedWrite.type || status !== 'pending',
-  );
+  const isPendingEdit = (write: QueuedWrite) =>
+    write.status === 'pending' &&
+    (write.type === failedWrite.type || getBaseVersion(write) !== undefined);
+  const endIndex = laterWrites.findIndex(write => !isPendingEdit(write));
   return endIndex === -1 ? laterWrites : laterWrites.slice(0, endIndex);
 }

@@ -324,22 +324,31 @@ describe('corrections', () => {
     await waitForAccepted(['corrected', 'child']);
   });
 
-  test('a blocked edit of the same record does not overwrite the correction', async () => {
-    const {notes, waitForAccepted} = await startNoteServer();
-    notes.errorsByText.set('first', refusal);
-    await enqueueNote({text: 'first'}, {resourceKey: 'note'});
-    await enqueueNote({text: 'second'}, {resourceKey: 'note'});
-    await enqueueNote({text: 'child'}, {dependsOn: ['note']});
+  test.each([
+    ['of the same type', {}, 'notes.save'],
+    ['with a base version', {base_version: 1}, 'notes.update'],
+  ])(
+    'a blocked edit %s does not overwrite the correction',
+    async (_name, fields, type) => {
+      const {notes, waitForAccepted} = await startNoteServer();
+      notes.errorsByText.set('first', refusal);
+      await enqueueNote({text: 'first'}, {resourceKey: 'note'});
+      await enqueueNote(
+        {text: 'second', ...fields},
+        {resourceKey: 'note', type},
+      );
+      await enqueueNote({text: 'child'}, {dependsOn: ['note']});
 
-    await replaceWrite(
-      (await waitForFailedWrite()).id,
-      buildNote({text: 'corrected'}, {resourceKey: 'note'}),
-    );
+      await replaceWrite(
+        (await waitForFailedWrite()).id,
+        buildNote({text: 'corrected'}, {resourceKey: 'note'}),
+      );
 
-    await waitForAccepted(['corrected', 'child']);
-  });
+      await waitForAccepted(['corrected', 'child']);
+    },
+  );
 
-  test('the writes from one of another type onwards still follow the correction', async () => {
+  test('a write that is no edit, and the edits after it, still follow the correction', async () => {
     const {notes, waitForAccepted} = await startNoteServer();
     notes.errorsByText.set('first', refusal);
     await enqueueNote({text: 'first'}, {resourceKey: 'note'});

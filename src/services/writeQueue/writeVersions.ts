@@ -1,6 +1,6 @@
 import type {QueuedWrite} from '../../store/writeQueueSlice';
 
-function getBaseVersion(write: QueuedWrite): number | undefined {
+export function getBaseVersion(write: QueuedWrite): number | undefined {
   const body: {base_version?: number} | undefined = write.request.body;
   return body?.base_version;
 }
