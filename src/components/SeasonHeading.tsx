@@ -3,6 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import type {PledgeSeason} from '../api/contestPledges';
 import {useCityDates} from '../api/useCityDates';
 import {createStyles} from '../theme/createStyles';
+import {formatNonBreaking} from '../utils/text';
 import {Badge} from './Badge';
 import {IconTile} from './IconTile';
 import {Text} from './Text';
@@ -30,7 +31,7 @@ export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
   const {formatDateTime} = useCityDates();
   // No-break spaces leave the dash as the only point where the line wraps.
   const periodText = [season.starts_at, season.ends_at]
-    .map(instant => formatDateTime(instant).replace(/ /g, '\u00a0'))
+    .map(instant => formatNonBreaking(formatDateTime(instant)))
     .join(' – ');
   return (
     <View style={styles.heading}>

@@ -87,3 +87,8 @@ export function getInitials(name: string): string {
 export function formatWrappableEmail(email: string): string {
   return email.replace(/[.@]/g, '\u200b$&');
 }
+
+/** Replaces each space with a no-break space, so that `text` stays on one line. */
+export function formatNonBreaking(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

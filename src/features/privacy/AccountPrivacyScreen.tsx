@@ -8,7 +8,7 @@ import {SignInPrompt} from '../../components/SignInPrompt';
 import {useShareDownload} from '../../components/useShareDownload';
 import {useIsMember} from '../../store/sessionSlice';
 import {DeletionCard} from './components/DeletionCard';
-import {PrivacyPromises} from './components/PrivacyPromises';
+import {PrivacyGuarantees} from './components/PrivacyGuarantees';
 import {RightCard} from './components/RightCard';
 
 export function AccountPrivacyScreen() {
@@ -30,7 +30,7 @@ export function AccountPrivacyScreen() {
   return (
     <Screen title={t('title')}>
       <OfflineBanner />
-      <PrivacyPromises />
+      <PrivacyGuarantees />
       <RightCard
         icon="tray-arrow-down"
         tone="accent"

@@ -4,7 +4,7 @@ const en = {
     title: 'Sign in to manage your data',
     message: 'You can download everything in your account, or delete it.',
   },
-  promises: {
+  guarantees: {
     title: 'What stays private',
     allergens: 'Your allergens are stored on this phone only.',
     location: 'Our server never saves your location.',
@@ -40,7 +40,7 @@ const tr: typeof en = {
     title: 'Verilerini yönetmek için giriş yap',
     message: 'Hesabındaki her şeyi indirebilir ya da silebilirsin.',
   },
-  promises: {
+  guarantees: {
     title: 'Sana özel kalanlar',
     allergens: 'Alerjenlerin yalnızca bu telefonda saklanır.',
     location: 'Konumunu sunucumuza kaydetmeyiz.',

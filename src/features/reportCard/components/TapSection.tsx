@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ReportCard} from '../../../api/reportCard';
 import type {TapMetric} from '../../../api/taps';
-import {useTimeZone} from '../../../api/useCityClock';
+import {useCityDates} from '../../../api/useCityDates';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
@@ -10,9 +10,7 @@ import {IconLabel} from '../../../components/IconLabel';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
-import {useLanguage} from '../../../i18n/useLanguage';
 import {createStyles} from '../../../theme/createStyles';
-import {formatDate} from '../../../utils/cityTime';
 import {useChangeBadge} from '../useChangeBadge';
 import {DailyBars} from './DailyBars';
 
@@ -35,17 +33,15 @@ export function TapSection({report, metric, onMetricChange}: TapSectionProps) {
   const {t} = useTranslation('reportCard');
   const styles = useStyles();
   const {formatNumber} = useFormatters();
-  const language = useLanguage();
-  const timeZone = useTimeZone();
+  const {formatDayRange} = useCityDates();
   const getChangeBadge = useChangeBadge();
   const charted = report.taps.find(counts => counts.metric === metric);
   if (!charted) {
     return null;
   }
   const badge = getChangeBadge(charted);
-  const periodText = [...report.dates.slice(0, 1), ...report.dates.slice(-1)]
-    .map(date => formatDate(date, 'dayMonth', language, timeZone))
-    .join(' – ');
+  const [firstDate] = report.dates;
+  const lastDate = report.dates.at(-1);
 
   return (
     <View style={styles.section}>
@@ -56,7 +52,7 @@ export function TapSection({report, metric, onMetricChange}: TapSectionProps) {
               {t(`metrics.${metric}`)}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {periodText}
+              {firstDate && lastDate && formatDayRange(firstDate, lastDate)}
             </Text>
           </View>
           <View style={styles.total}>

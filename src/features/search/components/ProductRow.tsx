@@ -9,8 +9,7 @@ import type {Coordinates} from '../../../platform/types';
 import {createStyles} from '../../../theme/createStyles';
 import {categoryVisuals} from '../../../theme/visuals';
 import {getDistanceMeters} from '../../../utils/distance';
-
-const NO_BREAK_SPACE = '\u00A0';
+import {formatNonBreaking} from '../../../utils/text';
 
 interface ProductRowProps {
   product: ProductSummary;
@@ -38,7 +37,7 @@ export function ProductRow({product, position, onPress}: ProductRowProps) {
               {name}
               {size_label !== '' && (
                 <Text variant="caption" color="textSecondary">
-                  {` ${size_label.replaceAll(' ', NO_BREAK_SPACE)}`}
+                  {` ${formatNonBreaking(size_label)}`}
                 </Text>
               )}
             </Text>

@@ -6,26 +6,26 @@ import {InlineIcon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
 
-const PROMISES = [
+const GUARANTEES = [
   {name: 'allergens', icon: 'cellphone-lock'},
   {name: 'location', icon: 'map-marker-off-outline'},
   {name: 'email', icon: 'email-lock-outline'},
 ] as const;
 
 /** Lists the data that the server or the businesses never get. */
-export function PrivacyPromises() {
+export function PrivacyGuarantees() {
   const {t} = useTranslation('privacy');
   const styles = useStyles();
   return (
     <HeroCard watermark="shield-lock" style={styles.card}>
       <Text role="heading" variant="figure" color="onImage">
-        {t('promises.title')}
+        {t('guarantees.title')}
       </Text>
-      {PROMISES.map(({name, icon}) => (
+      {GUARANTEES.map(({name, icon}) => (
         <View key={name} style={styles.row}>
           <InlineIcon name={icon} size={22} color="onImage" />
           <Text color="onImage" style={styles.text}>
-            {t(`promises.${name}`)}
+            {t(`guarantees.${name}`)}
           </Text>
         </View>
       ))}
