@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from apps.accounts.idempotency import run_write_once
 from apps.accounts.tests.factories import UserFactory
+from tests.concurrency import ConcurrentPost, send_concurrent_posts
 
 
 def rename_account(client, display_name, key):
@@ -88,3 +89,13 @@ def test_callback_after_the_commit_does_not_block_other_writes(member):
         write_once("key-1", run_write)
 
     assert statuses == [200]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_repeats_that_pass_their_checks_get_the_first_response(member):
+    path = "/api/v1/me/notifications/read"
+    post = ConcurrentPost(member.id, path, {"notification_ids": []}, idempotency_key="key-1")
+
+    responses = send_concurrent_posts([post] * 12)
+
+    assert responses == [(204, None)] * 12

@@ -35,6 +35,16 @@ def test_50_concurrent_scans_give_one_stamp(program, member, has_card):
     assert (StampCard.objects.get().stamp_count, StampEvent.objects.count()) == (1, 1)
 
 
+def test_concurrent_retries_of_one_scan_get_the_same_stamp(program, member, cashier):
+    now = timezone.now()
+    body = build_stamp_body(program, build_member_code(member, now))
+    post = ConcurrentPost(cashier.id, "/api/v1/stamps", body, idempotency_key="scan-1")
+
+    responses = send_concurrent_posts([post] * 12, frozen_time=now)
+
+    assert [body.get("stamp_id") for _, body in responses] == [StampEvent.objects.get().id] * 12
+
+
 def test_concurrent_redeems_give_one_voucher(member):
     card = StampCardFactory(user=member, stamp_count=5)
     build_member_code(member)
