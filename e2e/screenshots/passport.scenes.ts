@@ -74,7 +74,7 @@ defineScene('passport-empty', async ({openApp, selectText, capture}) => {
   const app = await openApp({path: '/passport', account: 'new@damga.test'});
   await app.page
     .getByRole('button', {
-      name: selectText('Find venues', 'Yakındaki mekânlara'),
+      name: selectText('Find venues', 'Mekânlara göz at'),
     })
     .scrollIntoViewIfNeeded();
   await capture('empty');

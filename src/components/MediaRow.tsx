@@ -80,7 +80,12 @@ const useStyles = createStyles(({spacing}) => ({
     padding: spacing.md,
   },
   bodyBeforeAction: {paddingRight: 0},
-  stackedBody: {flex: 1, gap: spacing.sm, padding: spacing.md},
+  stackedBody: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
   photo: {alignSelf: 'flex-start'},
   texts: {gap: 3},
   textsBesidePhoto: {flex: 1},

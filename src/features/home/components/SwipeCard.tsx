@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {DeckCard} from '../../../api/feed';
@@ -16,13 +16,13 @@ import {useIsMember} from '../../../store/sessionSlice';
 import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
-import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 import {useSwipe} from '../useSwipe';
 import {DeckFacts} from './DeckFacts';
 import {DeckPhoto} from './DeckPhoto';
 import {SwipeLabel} from './SwipeLabel';
 
 export const CARD_HEIGHT = 300;
+const MIN_FULL_CARD_SCREEN_HEIGHT = 660;
 const SHADE_HEIGHT = 96;
 const DEGREES_PER_POINT = 0.04;
 
@@ -39,7 +39,8 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
   const styles = useStyles();
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
-  const isLayoutCompact = useIsLayoutCompact();
+  const isScreenShort =
+    useWindowDimensions().height < MIN_FULL_CARD_SCREEN_HEIGHT;
   const openTarget = useOpenTarget();
   const {offset, hasDragged, gesture, swipeCard} = useSwipe({
     canFavourite: useIsMember(),
@@ -67,7 +68,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
         <DeckPhoto card={card} />
         <Pressable
           onPress={openCard}
-          style={[styles.body, isLayoutCompact && styles.compactBody]}>
+          style={[styles.body, isScreenShort && styles.compactBody]}>
           <Badge
             tone="image"
             icon="creation"
