@@ -72,7 +72,8 @@ if DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3":
     DATABASES["default"]["OPTIONS"] = {
         "transaction_mode": "IMMEDIATE",
         "timeout": 20,
-        "init_command": "PRAGMA journal_mode=WAL",
+        # Each thread has its own page cache, in KiB; the operating system caches the file for all.
+        "init_command": "PRAGMA journal_mode=WAL; PRAGMA cache_size=-1024",
     }
 else:
     # Without the check, each thread's first request after a PostgreSQL restart fails.
