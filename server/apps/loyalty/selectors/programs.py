@@ -6,11 +6,12 @@ from apps.businesses.selectors import build_venue_reference
 from apps.loyalty.models import CardStatus, ProgramStatus, StampProgram
 from apps.loyalty.schemas import CashierProgram, StampProgramDetail, StampProgramList
 
+_ACTIVE_PROGRAMS = StampProgram.objects.filter(status=ProgramStatus.ACTIVE).order_by("created_at")
+
 
 def get_running_programs(business: Business) -> list[StampProgram]:
     """Return the active programs that the business's plan covers now, oldest first."""
-    programs = StampProgram.objects.filter(business_id=business.id, status=ProgramStatus.ACTIVE)
-    return _apply_plan_limit(business, list(programs.order_by("created_at")))
+    return _apply_plan_limit(business, list(_ACTIVE_PROGRAMS.filter(business_id=business.id)))
 
 
 def get_effective_status(
