@@ -137,7 +137,10 @@ async function submitText(page: Page, field: RegExp, text: string) {
 
 /** Restarts the app, so that the form is filled from the stored queue. */
 async function reopenFailedWrite(app: TestApp) {
-  await app.page.getByText(/^Not sent: /).first().waitFor();
+  await app.page
+    .getByText(/^Not sent: /)
+    .first()
+    .waitFor();
   await app.restart('/pending-writes');
   await getButton(app.page, 'Edit').click();
 }
