@@ -9,11 +9,7 @@ export class ApiClient {
 
   /** Returns the response whatever its status. `body` is JSON or `FormData`. */
   send(method: string, path: string, body?: unknown): Promise<Response> {
-    const headers = new Headers({
-      'Idempotency-Key': randomUUID(),
-      // A reused connection can fail, if the server closes it as idle at that moment.
-      Connection: 'close',
-    });
+    const headers = new Headers({'Idempotency-Key': randomUUID()});
     if (this.accessToken) {
       headers.set('Authorization', `Bearer ${this.accessToken}`);
     }

@@ -18,9 +18,17 @@ from django.urls import get_resolver
 
 from dev.e2e.snapshots import get_snapshot, restore_snapshot
 
+# Longer than any test. A test that blocks on a command would otherwise reuse a closed connection.
+KEEP_ALIVE_SECONDS = 600
+
 
 def load_server_config() -> uvicorn.Config:
-    config = uvicorn.Config("config.asgi:application", log_level="warning", lifespan="off")
+    config = uvicorn.Config(
+        "config.asgi:application",
+        log_level="warning",
+        lifespan="off",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
     config.load()
     get_resolver().check()  # Imports every view before the first fork.
     connections.close_all()
