@@ -1,6 +1,12 @@
 import type {QueuedWrite} from '../../store/writeQueueSlice';
 import {getBaseVersion} from './writeVersions';
 
+function refersToAny(write: QueuedWrite, resourceKeys: Set<string>): boolean {
+  return [write.resourceKey, ...write.dependsOn].some(key =>
+    resourceKeys.has(key),
+  );
+}
+
 /** Returns the pending writes that wait for a failed or rate-limited related write. */
 export function getBlockedWrites(
   writes: QueuedWrite[],
@@ -10,8 +16,7 @@ export function getBlockedWrites(
   const blockedWrites: QueuedWrite[] = [];
   for (const write of writes) {
     const isBlocked =
-      write.status === 'pending' &&
-      [write.resourceKey, ...write.dependsOn].some(key => blockedKeys.has(key));
+      write.status === 'pending' && refersToAny(write, blockedKeys);
     if (isBlocked) {
       blockedWrites.push(write);
     }
@@ -38,6 +43,33 @@ export function getNextWrite(
 
 export function isRateLimited(write: QueuedWrite, now: number): boolean {
   return write.status === 'pending' && (write.retryAt ?? 0) > now;
+}
+
+/**
+ * Moves `movedWrite` behind the last unsent write that it depends on. The writes in
+ * between that depend on it, directly or not, move with it.
+ */
+export function moveBehindDependencies(
+  writes: QueuedWrite[],
+  movedWrite: QueuedWrite,
+): QueuedWrite[] {
+  const isDependency = ({status, resourceKey}: QueuedWrite) =>
+    status !== 'sent' && movedWrite.dependsOn.includes(resourceKey);
+  const startIndex = writes.indexOf(movedWrite);
+  const endIndex = writes.map(isDependency).lastIndexOf(true) + 1;
+  const movedKeys = new Set([movedWrite.resourceKey]);
+  const movedWrites: QueuedWrite[] = [];
+  for (const write of writes.slice(startIndex, endIndex)) {
+    if (refersToAny(write, movedKeys)) {
+      movedWrites.push(write);
+      movedKeys.add(write.resourceKey);
+    }
+  }
+  return [
+    ...writes.slice(0, endIndex).filter(write => !movedWrites.includes(write)),
+    ...movedWrites,
+    ...writes.slice(endIndex),
+  ];
 }
 
 /**

@@ -255,6 +255,43 @@ describe('versions', () => {
   });
 });
 
+describe('a story edit that was stored without a base version', () => {
+  const storyEdit = {type: 'stories.save', resourceKey: 'story'};
+
+  test('is sent as an edit of version 1', async () => {
+    const {server, setOnline, restart, waitForAccepted} =
+      await startNoteServer();
+    setOnline(false);
+    await enqueueNote({text: 'a'}, storyEdit);
+    await enqueueNote({text: 'b'}, storyEdit);
+
+    await restart();
+    setOnline(true);
+
+    await waitForAccepted(['a', 'b']);
+    expect(server.getRequests('put', '/notes')).toMatchObject([
+      {body: {base_version: 1}},
+      {body: {base_version: 2}},
+    ]);
+  });
+
+  test('is sent again if it was refused for the missing version', async () => {
+    const {notes, restart, waitForAccepted} = await startNoteServer();
+    const error = new ErrorResponse(400, 'validation_failed');
+    error.body.fields = [
+      {field: 'base_version', code: 'required', message: ''},
+    ];
+    notes.errorsByText.set('a', error);
+    await enqueueNote({text: 'a'}, storyEdit);
+    await waitForFailedWrite();
+    notes.errorsByText.clear();
+
+    await restart();
+
+    await waitForAccepted(['a']);
+  });
+});
+
 describe('photos', () => {
   test('photos are uploaded before their write', async () => {
     const {server, waitForAccepted} = await startNoteServer();
@@ -322,6 +359,28 @@ describe('corrections', () => {
     );
 
     await waitForAccepted(['corrected', 'child']);
+  });
+
+  test('a correction is sent after a later write that it depends on, and before its own dependents', async () => {
+    const {notes, setOnline, waitForAccepted} = await startNoteServer();
+    notes.errorsByText.set('item', refusal);
+    await enqueueNote({text: 'item'});
+    const {id} = await waitForFailedWrite();
+    setOnline(false);
+    await enqueueNote({text: 'combo'}, {dependsOn: ['item']});
+    await enqueueNote({text: 'section'});
+    await enqueueNote({text: 'unrelated'});
+
+    await replaceWrite(
+      id,
+      buildNote(
+        {text: 'corrected'},
+        {resourceKey: 'item', dependsOn: ['section']},
+      ),
+    );
+    setOnline(true);
+
+    await waitForAccepted(['section', 'corrected', 'combo', 'unrelated']);
   });
 
   test.each([

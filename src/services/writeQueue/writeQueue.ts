@@ -3,7 +3,8 @@ import {createId} from '../../utils/ids';
 import {ApiError} from '../ApiError';
 import {queryClient} from '../queryClient';
 import {getAccountId} from '../session';
-import {getFollowingEdits} from './writeOrdering';
+import {migrateWrites} from './writeMigrations';
+import {getFollowingEdits, moveBehindDependencies} from './writeOrdering';
 import {updateStoredWrites} from './writeStorage';
 import {
   copyBaseVersion,
@@ -68,7 +69,7 @@ async function updateOwnWrites(
 /** Loads the signed-in account's stored queue into the store. */
 export async function loadWriteQueue(): Promise<void> {
   if (getAccountId()) {
-    await updateOwnWrites(pruneSentWrites);
+    await updateOwnWrites(writes => migrateWrites(pruneSentWrites(writes)));
   }
 }
 
@@ -130,10 +131,11 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
 }
 
 /**
- * Puts `newWrite` at the queue position of the failed write `failedWriteId`, so that
- * the writes which it blocked still follow it. It keeps that write's base version
- * and finished uploads, and supersedes the edits of the same record that followed
- * it. If that write is gone, `newWrite` is appended.
+ * Puts `newWrite` at the queue position of the failed write `failedWriteId`, or behind
+ * the later writes that it depends on. The writes which the failure blocked still
+ * follow it. It keeps that write's base version and finished uploads, and supersedes
+ * the edits of the same record that followed it. If that write is gone, `newWrite`
+ * is appended.
  */
 export function replaceWrite(
   failedWriteId: string,
@@ -155,9 +157,10 @@ export function replaceWrite(
       failedWrite,
     );
     const supersededEdits = getFollowingEdits(writes, failedWrite);
-    return writes
+    const correctedWrites = writes
       .filter(write => !supersededEdits.includes(write))
       .map(write => (write === failedWrite ? replacement : write));
+    return moveBehindDependencies(correctedWrites, replacement);
   });
 }
 

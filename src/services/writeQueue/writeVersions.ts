@@ -5,7 +5,10 @@ export function getBaseVersion(write: QueuedWrite): number | undefined {
   return body?.base_version;
 }
 
-function setBaseVersion(write: QueuedWrite, version: number): QueuedWrite {
+export function setBaseVersion(
+  write: QueuedWrite,
+  version: number,
+): QueuedWrite {
   const body = {...write.request.body, base_version: version};
   return {...write, request: {...write.request, body}};
 }
