@@ -5,6 +5,7 @@ from datetime import date
 from apps.businesses.models import Business, Plan
 from apps.businesses.notifications import notify_owners
 from apps.businesses.plans import FREE_PLAN_LIMITS
+from apps.common.date_formats import format_date
 from apps.common.localization import LocalizedText
 
 PLAN_SUBPATH = "/plan"
@@ -28,7 +29,7 @@ def notify_plan_ending(business: Business, *, plan: Plan, last_day: date) -> Non
         kind="plan_ending",
         title=title.format(name=business.name, plan=PLAN_NAMES[plan]),
         body=body.format(
-            last_day=_format_date(last_day),
+            last_day=format_date(last_day),
             campaign_limit=FREE_PLAN_LIMITS.active_campaigns,
             program_limit=FREE_PLAN_LIMITS.active_stamp_programs,
         ),
@@ -66,7 +67,7 @@ def notify_payment_recorded(business: Business, *, paid_until: date) -> None:
         business,
         kind="plan_upgraded",
         title=title.format(name=business.name),
-        body=body.format(paid_until=_format_date(paid_until)),
+        body=body.format(paid_until=format_date(paid_until)),
         subpath=PLAN_SUBPATH,
     )
 
@@ -83,7 +84,3 @@ def notify_upgrade_declined(business: Business, *, reason: str) -> None:
         body=body.format(reason=reason),
         subpath=PLAN_SUBPATH,
     )
-
-
-def _format_date(day: date) -> str:
-    return day.strftime("%d.%m.%Y")

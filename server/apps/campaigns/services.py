@@ -12,6 +12,7 @@ from apps.campaigns.models import Campaign, CampaignStatus
 from apps.campaigns.selectors import count_current_campaigns, get_active_campaigns
 from apps.common.city_time import get_day_start
 from apps.common.client_ids import claim_id
+from apps.common.date_formats import format_date
 from apps.common.errors import ApiError
 from apps.common.localization import LocalizedText
 from apps.common.versions import advance_version
@@ -22,8 +23,8 @@ from apps.uploads.services import check_attachable_uploads
 
 ANNOUNCEMENT_TITLE = LocalizedText(tr="{business}: {title}", en="{business}: {title}")
 ANNOUNCEMENT_BODY = LocalizedText(
-    tr="{introduction}Son gün: {last_day:%d.%m.%Y}",
-    en="{introduction}Last day: {last_day:%d.%m.%Y}",
+    tr="{introduction}Son gün: {last_day}",
+    en="{introduction}Last day: {last_day}",
 )
 
 
@@ -142,4 +143,6 @@ def _announce_campaign(campaign: Campaign) -> None:
 
 def _build_announcement_body(campaign: Campaign) -> LocalizedText:
     introduction = f"{campaign.body}\n" if campaign.body else ""
-    return ANNOUNCEMENT_BODY.format(introduction=introduction, last_day=campaign.last_day)
+    return ANNOUNCEMENT_BODY.format(
+        introduction=introduction, last_day=format_date(campaign.last_day)
+    )

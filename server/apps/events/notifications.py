@@ -1,7 +1,8 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from apps.businesses.models import Business
 from apps.common.city_time import convert_to_city_time
+from apps.common.date_formats import format_date
 from apps.common.localization import LocalizedText
 from apps.common.targets import TargetType
 from apps.events.models import Event
@@ -20,6 +21,9 @@ CANCELLED_BODY = LocalizedText(
     tr="Favorilerindeki bu etkinlik yapılmayacak: {schedule}",
     en="This event in your favourites will not take place: {schedule}",
 )
+SCHEDULE = LocalizedText(tr="{period}, {location}", en="{period}, {location}")
+PERIOD = LocalizedText(tr="{start} - {end}", en="{start} - {end}")
+DATE_TIME = LocalizedText(tr="{date} {time}", en="{date} {time}")
 
 
 def announce_event(event: Event, business: Business) -> None:
@@ -57,16 +61,26 @@ def _notify_users_with_favourite(
     )
 
 
-def _format_schedule(event: Event) -> str:
-    return ", ".join(filter(None, (_format_period(event), event.venue_name, event.address)))
+def _format_schedule(event: Event) -> LocalizedText:
+    location = ", ".join(filter(None, (event.venue_name, event.address)))
+    period = _format_period(event)
+    return SCHEDULE.format(period=period, location=location) if location else period
 
 
-def _format_period(event: Event) -> str:
+def _format_period(event: Event) -> LocalizedText:
     start = convert_to_city_time(event.starts_at)
     if event.is_all_day:
         last_day = get_last_day(event.ends_at)
-        suffix = "" if last_day == start.date() else f" - {last_day:%d.%m.%Y}"
-        return f"{start:%d.%m.%Y}{suffix}"
+        if last_day == start.date():
+            return format_date(last_day)
+        return PERIOD.format(start=format_date(start), end=format_date(last_day))
     end = convert_to_city_time(event.ends_at)
-    end_pattern = "%H:%M" if end - start < timedelta(days=1) else "%d.%m.%Y %H:%M"
-    return f"{start:%d.%m.%Y %H:%M} - {end:{end_pattern}}"
+    is_shorter_than_day = end - start < timedelta(days=1)
+    return PERIOD.format(
+        start=_format_date_time(start),
+        end=f"{end:%H:%M}" if is_shorter_than_day else _format_date_time(end),
+    )
+
+
+def _format_date_time(instant: datetime) -> LocalizedText:
+    return DATE_TIME.format(date=format_date(instant), time=f"{instant:%H:%M}")

@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from apps.common.city_time import convert_to_city_time
+from apps.common.date_formats import format_date_with_year
 from apps.common.localization import Language, LocalizedText
 from apps.menus.choices import Allergen, DietTag
 from apps.menus.schemas import ComboDetail, MenuItemDetail
@@ -57,8 +58,7 @@ def format_price(price_kurus: int, language: str) -> str:
 
 
 def format_prices_updated(instant: datetime, language: str) -> str:
-    day = convert_to_city_time(instant)
-    date = LocalizedText(tr=f"{day:%d.%m.%Y}", en=f"{day.day} {day:%b %Y}")
+    date = format_date_with_year(convert_to_city_time(instant))
     return PRICES_UPDATED.format(date=date).get_text(language)
 
 

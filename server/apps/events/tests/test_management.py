@@ -56,13 +56,13 @@ def test_only_a_move_notifies_favourites(
 @pytest.mark.parametrize(
     ("changes", "expected_period"),
     [
-        ({"end_date": "2027-05-17", "end_time": "22:00"}, "17.05.2027 20:30 - 22:00"),
-        ({"end_date": "2027-05-18", "end_time": "01:00"}, "17.05.2027 20:30 - 01:00"),
-        ({"end_date": "2027-05-19"}, "17.05.2027 20:30 - 19.05.2027 23:00"),
-        ({"end_date": "2027-05-17", "start_time": None, "end_time": None}, "17.05.2027"),
+        ({"end_date": "2027-05-17", "end_time": "22:00"}, "17 May 20:30 - 22:00"),
+        ({"end_date": "2027-05-18", "end_time": "01:00"}, "17 May 20:30 - 01:00"),
+        ({"end_date": "2027-05-19"}, "17 May 20:30 - 19 May 23:00"),
+        ({"end_date": "2027-05-17", "start_time": None, "end_time": None}, "17 May"),
         (
             {"end_date": "2027-05-19", "start_time": None, "end_time": None},
-            "17.05.2027 - 19.05.2027",
+            "17 May - 19 May",
         ),
     ],
 )

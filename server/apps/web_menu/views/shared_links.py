@@ -4,6 +4,8 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
+from apps.common.date_formats import format_date
+from apps.common.web_pages import get_page_language
 from apps.guides.schemas import Target
 from apps.guides.targets import get_target_title, resolve_targets
 from apps.menus.models import MenuItem
@@ -22,7 +24,7 @@ def show_target_page(request: HttpRequest, target_type: str, target_id: str) -> 
     )
     context = {
         "title": get_target_title(target),
-        "message": " · ".join(filter(None, _list_details(target))),
+        "message": " · ".join(filter(None, _list_details(target, get_page_language(request)))),
         "image": _get_image(target),
         "menu_path": f"/venues/{target_id}/menu" if has_menu else None,
     }
@@ -34,11 +36,12 @@ def show_app_page(request: HttpRequest) -> HttpResponse:
     return render_message_page(request, "app_page")
 
 
-def _list_details(target: Target) -> list[str]:
+def _list_details(target: Target, language: str) -> list[str]:
     if target["type"] == "venue" or target["type"] == "place":
         return [target["summary"]["district"], settings.CITY_NAME]
     if target["type"] == "event":
-        return [f"{target['summary']['first_day']:%d.%m.%Y}", target["summary"]["venue_name"]]
+        first_day = format_date(target["summary"]["first_day"]).get_text(language)
+        return [first_day, target["summary"]["venue_name"]]
     if target["type"] == "campaign":
         return [target["summary"]["venue"]["name"], settings.CITY_NAME]
     return [target["summary"]["subtitle"] or settings.CITY_NAME]
