@@ -29,6 +29,26 @@ test('the first tab with results opens', async ({openApp}) => {
   await expect(page.getByRole('tab', {selected: true})).toHaveText(/Products/);
 });
 
+test('a dish that venues also mention opens on its prices', async ({
+  openApp,
+}) => {
+  const {page} = await openApp({path: '/search'});
+
+  await page.getByRole('searchbox').fill('ciborek');
+
+  await expect(page.getByRole('tab', {name: /Venues [1-9]/})).toBeVisible();
+  await expect(page.getByRole('tab', {selected: true})).toHaveText(/Products/);
+});
+
+test("a word of a venue's name opens the venues", async ({openApp}) => {
+  const {page} = await openApp({path: '/search'});
+
+  await page.getByRole('searchbox').fill('kahve');
+
+  await expect(page.getByRole('tab', {name: /Products [1-9]/})).toBeVisible();
+  await expect(page.getByRole('tab', {selected: true})).toHaveText(/Venues/);
+});
+
 test('Nearest lists the closest venue first', async ({openApp}) => {
   const {page} = await openApp({path: '/search'});
   await searchProducts(page, 'ciborek');

@@ -2,10 +2,12 @@ import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 
 import type {Coordinates} from '../platform/types';
 import type {Allergen} from '../utils/allergens';
+import {matchesQuery} from '../utils/text';
 import {api, type Schemas} from './client';
 
 export type SearchTab = Schemas['SearchTab'];
-export type SearchResults = Schemas['SearchResults'];
+/** `text` is the query that was answered, which is an earlier one in placeholder data. */
+export type SearchResults = Schemas['SearchResults'] & {text: string};
 export type SearchHit = Schemas['SearchTabPage']['results'][number];
 export type ProductSummary = Schemas['ProductSummary'];
 export type ProductOrder = 'relevance' | 'price' | 'distance';
@@ -53,15 +55,29 @@ export function getTabPages(
   return responses.flatMap(({pages}) => pages.filter(page => page.tab === tab));
 }
 
-/** Returns `chosenTab`, or the first tab that has results. */
+function hasNameMatch(page: Schemas['SearchTabPage'], text: string): boolean {
+  return page.results.some(
+    ({summary}) => 'name' in summary && matchesQuery(summary.name, text),
+  );
+}
+
+/**
+ * Prefers the first tab with a hit whose name matches, so that a dish opens on
+ * its prices although venues mention it in their descriptions.
+ */
+function getDefaultTab({pages, text}: SearchResults): SearchTab | undefined {
+  const defaultPage =
+    pages.find(page => hasNameMatch(page, text)) ??
+    pages.find(page => page.count > 0);
+  return defaultPage?.tab;
+}
+
 export function getActiveTab(
-  responses: readonly SearchResults[],
+  [firstResponse]: readonly SearchResults[],
   chosenTab: SearchTab | undefined,
 ): SearchTab {
   return (
-    chosenTab ??
-    responses[0]?.pages.find(page => page.count > 0)?.tab ??
-    'venues'
+    chosenTab ?? (firstResponse && getDefaultTab(firstResponse)) ?? 'venues'
   );
 }
 
@@ -72,7 +88,10 @@ export function useSearch(
 ) {
   return useInfiniteQuery({
     queryKey: ['search', input],
-    queryFn: ({pageParam, signal}) => fetchResults(input, pageParam, signal),
+    queryFn: async ({pageParam, signal}): Promise<SearchResults> => ({
+      ...(await fetchResults(input, pageParam, signal)),
+      text: input.text,
+    }),
     initialPageParam: null as PageParam,
     getNextPageParam: (_lastResponse, responses) => {
       const tab = getActiveTab(responses, chosenTab);
