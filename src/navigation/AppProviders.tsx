@@ -11,6 +11,7 @@ import {ToastProvider} from '../components/Toast';
 import {PlatformProvider} from '../platform/PlatformContext';
 import type {PlatformServices} from '../platform/types';
 import {queryClient} from '../services/queryClient';
+import {useAccountRefetch} from '../services/useAccountRefetch';
 import {useAppSelector} from '../store/hooks';
 import {store} from '../store/store';
 import {ThemeProvider} from '../theme/ThemeProvider';
@@ -30,7 +31,9 @@ export function AppProviders({platformServices, children}: AppProvidersProps) {
               <KeyboardProvider>
                 <PreferredThemeProvider>
                   <ToastProvider>
-                    <ConfirmProvider>{children}</ConfirmProvider>
+                    <ConfirmProvider>
+                      <AccountRefetcher>{children}</AccountRefetcher>
+                    </ConfirmProvider>
                   </ToastProvider>
                 </PreferredThemeProvider>
               </KeyboardProvider>
@@ -40,6 +43,11 @@ export function AppProviders({platformServices, children}: AppProvidersProps) {
       </PlatformProvider>
     </GestureHandlerRootView>
   );
+}
+
+function AccountRefetcher({children}: {children: ReactNode}) {
+  useAccountRefetch();
+  return children;
 }
 
 function PreferredThemeProvider({children}: {children: ReactNode}) {

@@ -117,7 +117,12 @@ function switchCacheAccount(previousAccountId: string | null) {
     queryClient.removeQueries({
       predicate: query => query.getObserversCount() === 0,
     });
-    queryClient.resetQueries();
+    // `resetQueries` would refetch now, while a member's queries are still
+    // enabled. `useAccountRefetch` refetches after the next render.
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .forEach(query => query.reset());
   }
   saveQueryCache();
 }
