@@ -3,6 +3,7 @@ import {isNewScan} from './cameraFrames';
 const CODE = 'DAMGA:M:7K2M9Q482913';
 const ROTATED_CODE = 'DAMGA:M:7K2M9Q000111';
 const OTHER_MEMBER_CODE = 'DAMGA:M:AAAAAA482913';
+const VOUCHER_CODE = 'DAMGA:V:7K2M9Q4829';
 const TABLE_LINK = 'https://damga.test/t/DEM0CAFE';
 
 const lastScan = {qrValue: CODE, seenAt: 0};
@@ -25,6 +26,19 @@ test('the next customer is scanned over a receipt', () => {
 
 test('the stamped member’s rotated code keeps the receipt on screen', () => {
   expect(isNewScan(buildFrame(ROTATED_CODE), lastScan, stamped)).toBe(false);
+});
+
+test('the stamped member is scanned over their receipt on a later visit', () => {
+  expect(isNewScan(buildFrame(ROTATED_CODE, 60_000), lastScan, stamped)).toBe(
+    true,
+  );
+});
+
+test('a collected voucher that is shown again later is checked again', () => {
+  const voucherScan = buildFrame(VOUCHER_CODE, 0);
+  const frame = buildFrame(VOUCHER_CODE, 60_000);
+
+  expect(isNewScan(frame, voucherScan, {type: 'collectedVoucher'})).toBe(true);
 });
 
 test('a rotated code is scanned after a refusal', () => {

@@ -10,6 +10,8 @@ export interface CameraFrame {
 const MEMBER_NUMBER_LENGTH = 6;
 /** A code that no frame has shown for this long has left the camera's view. */
 const OUT_OF_VIEW_MS = 1_000;
+/** A code that returns after this long is scanned even if its last result is still shown. */
+const RESULT_LIFETIME_MS = 60_000;
 
 /** A member's code rotates while they hold it up, so its member number identifies it. */
 function getSourceKey(qrValue: string): string {
@@ -39,13 +41,17 @@ export function isNewScan(
     return true;
   }
   const isOtherSource = !isSameSource(frame.qrValue, lastScan.qrValue);
+  const absenceMs = frame.seenAt - lastScan.seenAt;
   if (outcome === null) {
     // Otherwise a code that stayed in view would stamp again right after an undo.
-    return isOtherSource || frame.seenAt - lastScan.seenAt >= OUT_OF_VIEW_MS;
+    return isOtherSource || absenceMs >= OUT_OF_VIEW_MS;
   }
   if (parseQrValue(frame.qrValue) === null) {
     // A table card at the edge of the frame must not replace a result.
     return false;
+  }
+  if (absenceMs >= RESULT_LIFETIME_MS) {
+    return true;
   }
   const hasReceipt = outcome.type === 'stamped' || outcome.type === 'undone';
   return hasReceipt ? isOtherSource : frame.qrValue !== lastScan.qrValue;
