@@ -38,8 +38,11 @@ export interface Coordinates {
 }
 
 export interface LocationService {
-  /** Rejects without the location permission, or when there is no fix. */
-  getCurrentPosition(): Promise<Coordinates>;
+  /**
+   * Rejects without the location permission, or when there is no fix. With
+   * `canPrompt`, Android offers to turn location on if it is off.
+   */
+  getCurrentPosition(options: {canPrompt: boolean}): Promise<Coordinates>;
 }
 
 /** The centre of the visible area and its full height and width in degrees. */

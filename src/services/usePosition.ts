@@ -7,6 +7,7 @@ import type {
   PlatformServices,
 } from '../platform/types';
 import {getDistanceMeters} from '../utils/distance';
+import {queryClient} from './queryClient';
 
 /** Smaller movements are GPS noise, and following them would refetch every nearby list. */
 const MIN_MOVEMENT_METERS = 50;
@@ -21,19 +22,21 @@ export interface PositionState {
   /** `unavailable` means that the permission is granted but there is no fix. */
   status: 'locating' | 'undetermined' | 'denied' | 'unavailable' | 'ready';
   position: Coordinates | null;
-  /** Prompts for the permission if it is undetermined, then reads the position again. */
+  /** Reads the position again, after any prompt that the system still allows. */
   requestPosition: () => Promise<Coordinates | null>;
 }
 
 async function readPosition(
   {permissions, location}: PlatformServices,
-  previous: Coordinates | null | undefined,
+  options: {canPrompt: boolean},
 ): Promise<PositionReading> {
   const permission = await permissions.getStatus('location');
   const position =
     permission === 'granted'
-      ? await location.getCurrentPosition().catch(() => null)
+      ? await location.getCurrentPosition(options).catch(() => null)
       : null;
+  const previous =
+    queryClient.getQueryData<PositionReading>(POSITION_KEY)?.position;
   const isUnmoved =
     position &&
     previous &&
@@ -54,19 +57,18 @@ function getStatus(reading?: PositionReading): PositionState['status'] {
 /** Reads the position without a prompt, on mount and when the app returns to the foreground. */
 export function usePosition(): PositionState {
   const platform = usePlatform();
-  const {data, refetch} = useQuery({
+  const {data} = useQuery({
     queryKey: POSITION_KEY,
-    queryFn: ({client}) =>
-      readPosition(
-        platform,
-        client.getQueryData<PositionReading>(POSITION_KEY)?.position,
-      ),
+    // Closing a prompt returns the app to the foreground, which would prompt again.
+    queryFn: () => readPosition(platform, {canPrompt: false}),
     staleTime: 0,
   });
 
   async function requestPosition() {
     await platform.permissions.request('location');
-    return (await refetch()).data?.position ?? null;
+    const reading = await readPosition(platform, {canPrompt: true});
+    queryClient.setQueryData(POSITION_KEY, reading);
+    return reading.position;
   }
 
   return {

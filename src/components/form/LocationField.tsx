@@ -85,7 +85,7 @@ export function LocationField<Values extends FieldValues>({
     setIsLocating(true);
     try {
       await permissions.request('location');
-      centerPin(await location.getCurrentPosition());
+      centerPin(await location.getCurrentPosition({canPrompt: true}));
     } catch {
       showToast({message: t('unavailable'), tone: 'warning'});
     } finally {

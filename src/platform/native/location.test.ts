@@ -11,7 +11,7 @@ test('a fix gives its coordinates', async () => {
     onSuccess({coords: {latitude: 39.77, longitude: 30.52}}),
   );
 
-  expect(await locationService.getCurrentPosition()).toEqual({
+  expect(await locationService.getCurrentPosition({canPrompt: false})).toEqual({
     lat: 39.77,
     lng: 30.52,
   });
@@ -22,5 +22,19 @@ test('a denied permission rejects', async () => {
     onError({code: 1, message: 'Location permission denied'}),
   );
 
-  await expect(locationService.getCurrentPosition()).rejects.toThrow('denied');
+  await expect(
+    locationService.getCurrentPosition({canPrompt: false}),
+  ).rejects.toThrow('denied');
 });
+
+test.each([true, false])(
+  'the system dialog follows canPrompt: %s',
+  canPrompt => {
+    Geolocation.getCurrentPosition.mockReset();
+
+    locationService.getCurrentPosition({canPrompt});
+
+    const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
+    expect(options.showLocationDialog).toBe(canPrompt);
+  },
+);
