@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type HostInstance, ScrollView, View} from 'react-native';
@@ -36,7 +37,9 @@ export function BottomSheet({
   const {spacing} = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<HostInstance>(null);
-  if (!isVisible) {
+  // A modal would cover a screen that a link or an expired session opens above this one.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
 

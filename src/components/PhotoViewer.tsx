@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type HostInstance, StatusBar, View} from 'react-native';
@@ -32,6 +33,7 @@ export function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const titleRef = useRef<HostInstance>(null);
+  const isFocused = useIsFocused();
   const count = photos.length;
 
   function showPhoto(newIndex: number) {
@@ -39,6 +41,9 @@ export function PhotoViewer({
     setIsZoomed(false);
   }
 
+  if (!isFocused) {
+    return null;
+  }
   return (
     <ModalWindow title={title} titleRef={titleRef} onClose={onClose}>
       <StatusBar barStyle="light-content" />
