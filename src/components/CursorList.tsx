@@ -56,6 +56,9 @@ export function CursorList<Item>({
         <View style={styles.row}>{renderItem(item)}</View>
       )}
       onEndReached={query.loadMore}
+      // By default a list takes the first tap to close the keyboard, also in a row's sheet.
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {getAnnouncements} from '../../test/screenReader';
 import {renderWithProviders} from '../../test/renderWithProviders';
 import {BottomSheet} from './BottomSheet';
@@ -23,6 +24,12 @@ function RemoveButton({onUndo = jest.fn()}) {
 function pressButton(name) {
   return userEvent.press(screen.getByRole('button', {name}));
 }
+
+function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation(select => select({isVisible}));
+}
+
+beforeEach(() => setKeyboardVisible(false));
 
 test('a toast and its action are announced to screen readers', async () => {
   await renderWithProviders(<RemoveButton />);
@@ -53,4 +60,16 @@ test('a toast shows once while a sheet is open', async () => {
   await pressButton('Remove');
 
   expect(screen.getAllByText('Removed')).toHaveLength(1);
+});
+
+test('a toast shows at the top while the keyboard is open', async () => {
+  setKeyboardVisible(true);
+  await renderWithProviders(<RemoveButton />);
+
+  await pressButton('Remove');
+
+  const [toast] = screen.container.queryAll(
+    ({props}) => props.role === 'status',
+  );
+  expect(toast).toHaveStyle({top: 8});
 });

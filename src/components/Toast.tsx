@@ -7,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {type ToastOptions, ToastView} from './ToastView';
 import {announceMessage} from './useAnnouncement';
 import {useIsScreenReaderEnabled} from './useIsScreenReaderEnabled';
@@ -39,6 +40,7 @@ export function useToast(): ShowToast {
 export function ToastProvider({children}: {children: ReactNode}) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [sheetCount, setSheetCount] = useState(0);
+  const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   const dismiss = useCallback(() => setToast(null), []);
   const changeSheetCount = useCallback(
     (change: number) => setSheetCount(count => count + change),
@@ -67,7 +69,11 @@ export function ToastProvider({children}: {children: ReactNode}) {
     <ShowToastContext value={setToast}>
       <OutletContext value={outletState}>{children}</OutletContext>
       {toast && sheetCount === 0 && (
-        <ToastView {...toast} position="bottom" onDismiss={dismiss} />
+        <ToastView
+          {...toast}
+          position={isKeyboardOpen ? 'top' : 'bottom'}
+          onDismiss={dismiss}
+        />
       )}
     </ShowToastContext>
   );
