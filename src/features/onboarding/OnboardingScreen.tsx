@@ -1,14 +1,23 @@
 import {useState} from 'react';
-import {useBackKey} from '../../components/useBackKey';
 
-import {useAppDispatch} from '../../store/hooks';
+import {useAccount, useUpdateAccount} from '../../api/account';
+import {useBackKey} from '../../components/useBackKey';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {updatePreferences} from '../../store/preferencesSlice';
+import {useIsMember} from '../../store/sessionSlice';
 import {AccountStep} from './components/AccountStep';
 import {InterestsStep} from './components/InterestsStep';
 import {LocationStep} from './components/LocationStep';
 
 export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
   const dispatch = useAppDispatch();
+  // A link can lead to sign-in first, and iOS keeps the keychain's session across a reinstall.
+  const isMember = useIsMember();
+  const account = useAccount().data;
+  const updateAccount = useUpdateAccount();
+  const chosenInterests = useAppSelector(
+    state => state.preferences.guestInterests,
+  );
   const [stepIndex, setStepIndex] = useState(0);
 
   useBackKey(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined);
@@ -21,6 +30,17 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
     });
   }
 
+  async function finishAsMember() {
+    if (account && chosenInterests.length > 0) {
+      const interests = [
+        ...new Set([...account.interests, ...chosenInterests]),
+      ];
+      await updateAccount({interests});
+      dispatch(updatePreferences({guestInterests: []}));
+    }
+    finishOnboarding(['Tabs']);
+  }
+
   switch (stepIndex) {
     case 0:
       return <InterestsStep onNext={() => setStepIndex(1)} />;
@@ -28,7 +48,7 @@ export function OnboardingScreen({navigation}: ScreenProps<'Onboarding'>) {
       return (
         <LocationStep
           onBack={() => setStepIndex(0)}
-          onNext={() => setStepIndex(2)}
+          onNext={isMember ? finishAsMember : () => setStepIndex(2)}
         />
       );
     default:
