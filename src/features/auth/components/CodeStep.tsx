@@ -6,6 +6,7 @@ import {useVerifyCode} from '../../../api/auth';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/form/Field';
 import {Screen} from '../../../components/Screen';
+import {useBackKey} from '../../../components/useBackKey';
 import {ApiError, isTransientError} from '../../../services/ApiError';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {CODE_LENGTH, CodeInput} from './CodeInput';
@@ -27,6 +28,7 @@ export function CodeStep({email, onSignedIn, onChangeEmail}: CodeStepProps) {
   const [code, setCode] = useState('');
   const {error} = verifyCode;
   const isBusy = verifyCode.isPending || verifyCode.isSuccess;
+  useBackKey(onChangeEmail);
 
   function submitCode(completeCode: string) {
     verifyCode.mutate(
