@@ -15,7 +15,10 @@ interface PublicReviewCardProps {
   children?: ReactNode;
 }
 
-/** Another member's review, which the viewer can report or whose author they can block. */
+/**
+ * Another member's review, which the viewer can report or whose author they can block.
+ * Key it by the review in a recycling list, or its open sheet can move to another review.
+ */
 export function PublicReviewCard({
   review,
   canBlock = true,

@@ -62,6 +62,7 @@ export function BusinessReviewsScreen({
         getKey={review => review.id}
         renderItem={review => (
           <BusinessReviewCard
+            key={review.id}
             businessId={businessId}
             review={review}
             onReply={() => setReviewToAnswer(review)}

@@ -49,7 +49,9 @@ export function ReviewsScreen({route}: ScreenProps<'Reviews'>) {
         query={query}
         items={query.data}
         getKey={review => review.id}
-        renderItem={review => <PublicReviewCard review={review} />}
+        renderItem={review => (
+          <PublicReviewCard key={review.id} review={review} />
+        )}
         onRefresh={refetch}
         header={
           overview &&
