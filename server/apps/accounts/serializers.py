@@ -14,7 +14,13 @@ class EmailAddressField(serializers.EmailField):
 
     def to_internal_value(self, data: Any) -> str:
         # A Turkish keyboard capitalises a leading i as İ.
-        return super().to_internal_value(data).replace("İ", "i").lower()
+        address = super().to_internal_value(data).replace("İ", "i").lower()
+        # Django's validator accepts quotes, which give one mailbox many addresses, and the
+        # dotless ı, which its mail backend encodes into an undeliverable address.
+        local_part = address.rpartition("@")[0]
+        if '"' in local_part or not local_part.isascii():
+            self.fail("invalid")
+        return address
 
 
 class EmailSerializer(serializers.Serializer):

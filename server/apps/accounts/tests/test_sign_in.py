@@ -124,3 +124,10 @@ def test_invalid_address_names_the_field(guest_client):
     assert [(error["field"], error["code"]) for error in response.json()["fields"]] == [
         ("email", "invalid")
     ]
+
+
+@pytest.mark.parametrize("email", ['"deniz"@example.com', "ısmail@example.com"])
+def test_address_with_a_quoted_or_non_ascii_local_part_is_refused(guest_client, email):
+    response = guest_client.post("/api/v1/auth/request-code", {"email": email})
+
+    assert [error["code"] for error in response.json()["fields"]] == ["invalid"]
