@@ -4,7 +4,7 @@ from apps.common.targets import TargetType
 from apps.guides.models import Guide
 from apps.guides.schemas import GuideDetail, ManagedGuide, ManagedGuideEntry, ManagedGuideSummary
 from apps.guides.summaries import build_guide_summary, get_published_guides
-from apps.guides.targets import is_current, resolve_targets
+from apps.guides.targets import resolve_current_targets
 
 
 def get_guide_detail(guide_id: str) -> GuideDetail:
@@ -39,14 +39,13 @@ def build_managed_guide(guide: Guide) -> ManagedGuide:
 
 def _build_entries(guide: Guide) -> list[ManagedGuideEntry]:
     items = list(guide.items.all())
-    targets = resolve_targets((item.target_type, item.target_id) for item in items)
-    current_targets = {key: target for key, target in targets.items() if is_current(target)}
+    targets = resolve_current_targets((item.target_type, item.target_id) for item in items)
     return [
         {
             "target_type": TargetType(item.target_type),
             "target_id": item.target_id,
             "note": item.note,
-            "target": current_targets.get((item.target_type, item.target_id)),
+            "target": targets.get((item.target_type, item.target_id)),
         }
         for item in items
     ]

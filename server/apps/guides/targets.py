@@ -29,7 +29,7 @@ SUMMARY_SELECTORS: dict[str, Callable[[list[str]], Mapping[str, object]]] = {
 def resolve_targets(keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
     """Run one query per type. Deleted, unlisted, expired and draft targets are omitted.
 
-    Cancelled and past events resolve, since they keep their page; `is_current` detects them.
+    Cancelled and past events resolve, since they keep their page.
     """
     ids_by_type: defaultdict[str, list[str]] = defaultdict(list)
     for target_type, target_id in keys:
@@ -41,7 +41,12 @@ def resolve_targets(keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
     }
 
 
-def is_current(target: Target) -> bool:
+def resolve_current_targets(keys: Iterable[TargetKey]) -> dict[TargetKey, Target]:
+    """`resolve_targets` without cancelled and past events."""
+    return {key: target for key, target in resolve_targets(keys).items() if _is_current(target)}
+
+
+def _is_current(target: Target) -> bool:
     if target["type"] != "event":
         return True
     return not target["summary"]["is_cancelled"] and target["summary"]["ends_at"] > timezone.now()

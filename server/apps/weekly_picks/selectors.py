@@ -10,7 +10,7 @@ from apps.common.city_time import get_city_today
 from apps.common.interests import Interest
 from apps.discovery.catalog import Catalog, get_catalog
 from apps.discovery.listings import Listing
-from apps.guides.targets import resolve_targets
+from apps.guides.targets import resolve_current_targets
 from apps.weekly_picks.candidates import get_candidate_pools, get_listing_interests
 from apps.weekly_picks.models import PinList
 from apps.weekly_picks.schemas import ManagedPinList, PinSchedule, WeeklyPick, WeeklyPicks
@@ -94,7 +94,7 @@ def _get_pin_list(week_start: date) -> PinList:
 
 def _build_pin_list(pin_list: PinList) -> ManagedPinList:
     keys = [(pin["target_type"], pin["target_id"]) for pin in pin_list.pins]
-    targets = resolve_targets(keys)
+    targets = resolve_current_targets(keys)
     return {
         "week_start": pin_list.week_start,
         "version": pin_list.version,

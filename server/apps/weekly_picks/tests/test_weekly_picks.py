@@ -73,6 +73,18 @@ def test_suspended_pin_drops_out(editor_client):
     assert list_pick_ids(editor_client) == []
 
 
+def test_editor_sees_a_cancelled_events_pin_as_unavailable(editor_client):
+    event = create_event()
+    pins = [{"target_type": "event", "target_id": event.id}]
+    body = {"week_start": MONDAY, "base_version": 1, "pins": pins}
+    editor_client.put("/api/v1/admin/weekly-picks", body)
+
+    editor_client.post(f"/api/v1/admin/events/{event.id}/cancel")
+
+    [pin] = editor_client.get("/api/v1/admin/weekly-picks").json()["weeks"][0]["pins"]
+    assert pin["target"] is None
+
+
 def test_stale_pin_edit_conflicts(editor_client):
     pin_venue(editor_client, create_venue())
 
