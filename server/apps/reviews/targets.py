@@ -9,7 +9,7 @@ from django.http import Http404
 
 from apps.accounts.models import User
 from apps.businesses.models import Business
-from apps.businesses.selectors import get_listed_business, has_membership
+from apps.businesses.selectors import has_membership
 from apps.places.models import Place
 from apps.reviews.models import RATED_STATUSES, Review
 from apps.search_index.documents import DocumentType
@@ -22,13 +22,21 @@ TARGET_MODELS: dict[ReviewTargetType, type[ReviewTarget]] = {"venue": Business, 
 TARGET_COLUMNS: dict[ReviewTargetType, str] = {"venue": "business_id", "place": "place_id"}
 
 
-def get_public_target(target_type: str, target_id: str) -> ReviewTarget:
-    """Raise a 404 if the target is unknown or not listed."""
+def get_target(target_type: str, target_id: str) -> ReviewTarget:
+    """Raise a 404 if the target is unknown."""
     if target_type == "venue":
-        return get_listed_business(target_id)
+        return Business.objects.get(id=target_id)
     if target_type == "place":
         return Place.objects.get(id=target_id)
     raise Http404("target_type must be venue or place.")
+
+
+def get_public_target(target_type: str, target_id: str) -> ReviewTarget:
+    """Raise a 404 if the target is unknown or not listed."""
+    target = get_target(target_type, target_id)
+    if isinstance(target, Business) and not target.is_listed:
+        raise Http404(f"Venue {target_id} is not listed.")
+    return target
 
 
 def get_review_target(review: Review) -> ReviewTarget:

@@ -75,6 +75,17 @@ def test_unlisted_venue_cannot_be_reviewed(member_client):
     assert response.status_code == 404
 
 
+def test_review_of_a_suspended_venue_can_be_deleted(
+    review, member_client, own_review_url, business
+):
+    business.status = BusinessStatus.SUSPENDED
+    business.save(update_fields=["status"])
+
+    member_client.delete(own_review_url)
+
+    assert not Review.objects.exists()
+
+
 def test_photos_keep_their_order(member, member_client, own_review_url, overview_url):
     photo_ids = [upload.id for upload in UploadFactory.create_batch(4, owner=member)]
 

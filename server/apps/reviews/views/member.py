@@ -10,7 +10,7 @@ from apps.reviews.selectors import paginate_blocked_members
 from apps.reviews.serializers import ReviewInputSerializer, ReviewReportSerializer
 from apps.reviews.services.authoring import delete_review, save_review
 from apps.reviews.services.moderation import block_member, report_review, unblock_member
-from apps.reviews.targets import get_public_target
+from apps.reviews.targets import get_public_target, get_target
 
 
 class OwnReviewView(MemberView):
@@ -21,7 +21,7 @@ class OwnReviewView(MemberView):
         return NoContent()
 
     def delete(self, request: Request, target_type: str, target_id: str) -> NoContent:
-        delete_review(user=self.user, target=get_public_target(target_type, target_id))
+        delete_review(user=self.user, target=get_target(target_type, target_id))
         return NoContent()
 
 
