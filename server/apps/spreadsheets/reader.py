@@ -1,16 +1,17 @@
 """Reads CSV files, XLSX workbooks and pasted cells into sheets of trimmed cells."""
 
+import codecs
 import csv
 import io
 import re
 import unicodedata
 import zipfile
 from collections.abc import Iterable, Iterator
+from contextlib import suppress
 from decimal import Decimal
 from itertools import islice
 from pathlib import Path
 
-import charset_normalizer
 import openpyxl
 from openpyxl.worksheet.worksheet import Worksheet
 
@@ -29,7 +30,6 @@ from apps.spreadsheets.tables import (
 )
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 # In order of preference: a comma is the most likely of them to occur inside a cell.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LINE_COUNT = 200
@@ -56,10 +56,16 @@ def read_sheets(content: bytes) -> list[Sheet]:
     _check_file_size(len(content))
     if content.startswith(ZIP_SIGNATURE):
         return _drop_empty_sheets(_read_workbook(content))
-    match = charset_normalizer.from_bytes(content, cp_isolation=TEXT_ENCODINGS).best()
-    if match is None:
-        raise _build_format_error()
-    return _drop_empty_sheets([_read_delimited_text(str(match))])
+    return _drop_empty_sheets([_read_delimited_text(_decode_text(content))])
+
+
+def _decode_text(content: bytes) -> str:
+    """Use the first encoding that is valid. Statistical detection misreads short Turkish text."""
+    has_utf16_mark = content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
+    for encoding in ["utf-16"] if has_utf16_mark else ["utf-8-sig", "cp1254"]:
+        with suppress(UnicodeDecodeError):
+            return content.decode(encoding)
+    raise _build_format_error()
 
 
 def _check_file_size(byte_count: int) -> None:
@@ -107,12 +113,13 @@ def _read_delimited_text(text: str) -> Sheet:
     sample_lines = list(islice(filter(str.strip, lines), DELIMITER_SAMPLE_LINE_COUNT))
     delimiter = max(DELIMITERS, key=lambda value: sum(value in line for line in sample_lines))
     try:
-        return Sheet("", _collect_rows(_split_records(lines, delimiter, is_quoted=True)))
+        rows = _collect_rows(_split_records(lines, delimiter, is_quoted=True))
     except TableError as error:
         if error.code != "unbalanced_quote" or delimiter != "\t":
             raise
-    # The clipboard does not quote a cell that merely starts with a quotation mark.
-    return Sheet("", _collect_rows(_split_records(lines, delimiter, is_quoted=False)))
+        # The clipboard does not quote a cell that merely starts with a quotation mark.
+        rows = _collect_rows(_split_records(lines, delimiter, is_quoted=False))
+    return Sheet("", rows, is_comma_separated=delimiter == ",")
 
 
 def _split_records(

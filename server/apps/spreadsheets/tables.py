@@ -65,6 +65,7 @@ class Sheet:
 
     name: str
     rows: list[Row]
+    is_comma_separated: bool = False
 
 
 def check_data_row_count(data_row_count: int) -> None:

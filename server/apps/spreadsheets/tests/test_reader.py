@@ -39,6 +39,17 @@ def test_decodes_turkish_letters(encoding):
     assert list_values(read_sheets(content)) == [["Ürün", "Fiyat"], ["Şöbiyet ığ İ", "160"]]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1254"])
+def test_decodes_text_that_is_mostly_turkish_letters(encoding):
+    content = "ÜRÜN;FİYAT\r\nÜÇLÜ SÖĞÜŞ;160\r\n".encode(encoding)
+
+    assert list_values(read_sheets(content))[1] == ["ÜÇLÜ SÖĞÜŞ", "160"]
+
+
+def test_utf8_symbol_is_not_read_as_windows_1254():
+    assert list_values(read_sheets("name;price\n☕;60".encode()))[1] == ["☕", "60"]
+
+
 def test_line_numbers_count_empty_rows():
     rows = read_sheets(b"a,b\n\n,\nc,d\n")[0].rows
 
