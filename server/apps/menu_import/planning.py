@@ -177,7 +177,11 @@ class _Planner:
         stored_sizes = [size for size in item_node.sizes if not size._state.adding]
         if len(stored_sizes) > 1:
             raise TableError("missing_size", f"{row.name!r} has several sizes. Name the size.")
-        return next((size for size in stored_sizes if size.id not in self._rows_by_size_id), None)
+        if not stored_sizes:
+            return None
+        # If an earlier row named that size, this row is another one.
+        earlier_row = self._rows_by_size_id.get(stored_sizes[0].id)
+        return None if earlier_row and earlier_row.size else stored_sizes[0]
 
     def _add_size(self, item_node: ItemNode, row: MenuRow) -> MenuSize:
         if len(item_node.sizes) >= MAX_SIZE_COUNT:

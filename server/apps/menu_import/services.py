@@ -83,9 +83,13 @@ def apply_import(
     upsert_instances(MenuSection, sections, ["version", *SECTION_ATTRIBUTES])
     upsert_instances(MenuItem, items, ["version", *ITEM_DETAIL_ATTRIBUTES, *ITEM_FLAG_ATTRIBUTES])
     upsert_instances(MenuSize, [row.size for row in rows], [*SIZE_ATTRIBUTES])
+    # A search result shows its section's kind, so a changed section needs every item indexed.
+    has_changed_section = any(
+        planned.is_changed and not planned.is_new for planned in plan.sections_by_id.values()
+    )
     mark_menu_changed(
         business_id=business.id,
-        item_ids=[item.id for item in items],
+        item_ids=None if has_changed_section else [item.id for item in items],
         prices_changed=any(row.is_new or "price_kurus" in row.previous_values for row in rows),
     )
     return plan

@@ -2,6 +2,7 @@
 
 from django.db import models
 
+from apps.common.text import split_folded_words
 from apps.menu_import.parsing.size_columns import SIZE_PRICE_TITLES
 from apps.spreadsheets.headers import HeaderVocabulary
 
@@ -81,3 +82,17 @@ MENU_VOCABULARY = HeaderVocabulary(
     },
     ignored_words={"tl", "try", "lira", "kdv", "dahil", "incl", "vat"},
 )
+
+OTHER_AMOUNT_WORDS = {
+    *("alis", "maliyet", "eski", "haric", "kurus", "dolar"),
+    *("cost", "purchase", "old", "excl", "excluding", "eur", "euro", "usd", "gbp"),
+}
+FOREIGN_CURRENCY_SYMBOLS = {"€", "$", "£"}
+
+
+def is_other_amount_title(title: str) -> bool:
+    """Return whether a price column's `title` names anything but the selling price in lira."""
+    return not (
+        OTHER_AMOUNT_WORDS.isdisjoint(split_folded_words(title))
+        and FOREIGN_CURRENCY_SYMBOLS.isdisjoint(title)
+    )

@@ -2,7 +2,12 @@
 
 from dataclasses import dataclass
 
-from apps.menu_import.parsing.columns import MENU_VOCABULARY, ColumnCandidates, ImportField
+from apps.menu_import.parsing.columns import (
+    MENU_VOCABULARY,
+    ColumnCandidates,
+    ImportField,
+    is_other_amount_title,
+)
 from apps.menu_import.parsing.size_columns import is_size_title
 from apps.spreadsheets.headers import Header
 from apps.spreadsheets.tables import Row, Sheet, TableError, check_data_row_count
@@ -12,6 +17,7 @@ from apps.spreadsheets.tables import Row, Sheet, TableError, check_data_row_coun
 class Layout:
     header_row: Row | None
     data_rows: list[Row]
+    is_comma_separated: bool
     # The column of each field that has exactly one. `SIZE_PRICE` is in `size_price_indexes`.
     column_indexes: dict[ImportField, int]
     size_price_indexes: list[int]
@@ -52,6 +58,7 @@ def detect_layout(
     return Layout(
         header_row=header.row if header else None,
         data_rows=data_rows,
+        is_comma_separated=sheet.is_comma_separated,
         column_indexes={
             field: indexes[0]
             for field, indexes in candidates.items()
@@ -69,10 +76,15 @@ def _count_values(row: Row) -> int:
 def _detect_columns(header: Header[ImportField] | None) -> ColumnCandidates:
     if header is None:
         return {}
-    candidates = {field: [*indexes] for field, indexes in header.column_indexes_by_field.items()}
-    # The vocabulary ignores parentheses, so it reads "Fiyat (Küçük)" as a plain price column.
-    for index in candidates.pop(ImportField.PRICE, []):
-        is_size_price = is_size_title(header.row.get_text(index))
+    candidates = dict(header.column_indexes_by_field)
+    size_price_indexes = candidates.pop(ImportField.SIZE_PRICE, [])
+    # The vocabulary ignores parentheses and symbols, so it reads "Fiyat (Küçük)" and "Fiyat €"
+    # as plain price columns.
+    for index in size_price_indexes + candidates.pop(ImportField.PRICE, []):
+        title = header.row.get_text(index)
+        if is_other_amount_title(title):
+            continue
+        is_size_price = index in size_price_indexes or is_size_title(title)
         field = ImportField.SIZE_PRICE if is_size_price else ImportField.PRICE
         candidates.setdefault(field, []).append(index)
     return candidates
@@ -96,6 +108,9 @@ def _find_column_error(candidates: ColumnCandidates, header_row: Row | None) -> 
             message = f"More than one column could be the {field.value} column: {titles}."
             return TableError("ambiguous_column", message, titles=titles)
     if missing_field := _find_missing_field(candidates):
-        message = f"No {missing_field.value} column was found. The header needs a name and a price."
+        message = (
+            f"No {missing_field.value} column was found. "
+            "The header needs a name and a selling price in TL."
+        )
         return TableError(f"missing_{missing_field.value}_column", message)
     return None

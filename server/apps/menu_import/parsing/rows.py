@@ -61,6 +61,7 @@ def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:
     name_index = layout.column_indexes[ImportField.NAME]
     size_index = layout.column_indexes.get(ImportField.SIZE)
     heading_index = _find_heading_column_index(layout)
+    chosen_indexes = [*layout.column_indexes.values(), *layout.size_price_indexes]
 
     menu_rows: list[MenuRow] = []
     row_errors: list[RowError] = []
@@ -70,6 +71,8 @@ def parse_menu_rows(layout: Layout) -> tuple[list[MenuRow], list[RowError]]:
             continue
         if row.list_values() == [row.get_cell(heading_index)]:
             section, continued_name = row.get_text(heading_index), ""
+            continue
+        if not any(row.get_text(index) for index in chosen_indexes):
             continue
         if row.get_text(section_index) not in {"", section}:
             section, continued_name = row.get_text(section_index), ""
@@ -115,12 +118,27 @@ def _list_price_cells(row: Row, layout: Layout) -> list[tuple[str, Cell]]:
     return [(size, row.get_cell(price_index)), *size_price_cells]
 
 
+def _has_shifted_cells(row: Row, layout: Layout) -> bool:
+    """Return whether an unquoted delimiter has split a value and moved every later cell."""
+    surplus_cells = row.cells[len(layout.header_row.cells) :] if layout.header_row else ()
+    if any(surplus_cells):
+        return True
+    if not (surplus_cells and layout.is_comma_separated):
+        return False
+    # An empty surplus cell is a trailing comma, unless a price continues in the next cell.
+    price_indexes = [layout.column_indexes.get(ImportField.PRICE), *layout.size_price_indexes]
+    return any(
+        row.get_text(index)[-1:].isdigit() and row.get_text(index + 1)[:1].isdigit()
+        for index in price_indexes
+        if index is not None
+    )
+
+
 def _parse_row(row: Row, layout: Layout, *, section: str, name: str) -> list[MenuRow]:
     def get_text(field: ImportField) -> str:
         return row.get_text(layout.column_indexes.get(field))
 
-    # An unquoted decimal comma shifts every later cell, so no value of the row can be trusted.
-    if layout.header_row and any(row.cells[len(layout.header_row.cells) :]):
+    if _has_shifted_cells(row, layout):
         message = "The row has more cells than the header. Quote values that contain a separator."
         raise TableError("too_many_cells", message)
     if not name:

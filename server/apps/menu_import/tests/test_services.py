@@ -1,5 +1,6 @@
 import pytest
 
+from apps.businesses.indexing import update_search_index
 from apps.businesses.models import BusinessCategory
 from apps.businesses.tests.factories import BusinessFactory
 from apps.common.bulk_writes import BATCH_SIZE
@@ -87,6 +88,23 @@ def test_row_without_a_size_is_refused_for_an_item_with_several(business):
         import_lines(business, "Ürün;Fiyat", "Latte;70")
 
 
+def test_repeated_row_without_a_size_adds_no_size(business):
+    import_lines(business, "Ürün;Fiyat", "Latte;70", "Latte;70")
+
+    assert list(MenuSize.objects.values_list("label", "price_kurus")) == [("Büyük", 7000)]
+
+
+def test_conflicting_rows_without_a_size_are_refused(business):
+    with pytest.raises(InvalidRowsError, match="repeats line 2"):
+        import_lines(business, "Ürün;Fiyat", "Latte;70", "Latte;80")
+
+
+def test_row_without_a_size_after_the_stored_size_adds_a_size(business):
+    import_lines(business, HEADER, "Kahveler,Latte,Büyük,55,", "Kahveler,Latte,,40,")
+
+    assert set(MenuSize.objects.values_list("label", flat=True)) == {"Büyük", ""}
+
+
 def test_new_items_follow_the_stored_ones(business):
     import_lines(business, HEADER, "Kahveler,Americano,,45,yok")
 
@@ -124,6 +142,20 @@ def test_confirmed_course_replaces_the_stored_one(business):
     )
 
     assert MenuSection.objects.get().course == Course.DESSERT
+
+
+def test_confirmed_kind_reaches_the_search_results(business, guest_client):
+    update_search_index(business)
+    query = {"q": "latte", "tab": "products"}
+    guest_client.get("/api/v1/search", query)
+    settings = SectionSettings(MenuKind.CATALOG, Course.OTHER, is_alcoholic=False)
+
+    import_lines(
+        business, "Ürün;Fiyat", "Latte;55", settings_by_section_name={"Kahveler": settings}
+    )
+
+    [page] = guest_client.get("/api/v1/search", query).json()["pages"]
+    assert page["results"][0]["summary"]["kind"] == "catalog"
 
 
 def test_alcoholic_section_flags_items_unless_their_row_says_no(business):
