@@ -1,6 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 
 import {signOut} from '../services/session';
+import {runWithSocketClosed} from '../services/socketClient';
 import {useIsMember} from '../store/sessionSlice';
 import {api} from './client';
 
@@ -20,9 +21,10 @@ export function useDeletionRequirements() {
 /** Needs a connection. It also erases the account's data on this phone. */
 export function useDeleteAccount() {
   return useMutation({
-    mutationFn: async () => {
-      await api.post('/api/v1/me/deletion');
-      await signOut({isAccountDeleted: true});
-    },
+    mutationFn: () =>
+      runWithSocketClosed(async () => {
+        await api.post('/api/v1/me/deletion');
+        await signOut({isAccountDeleted: true});
+      }),
   });
 }

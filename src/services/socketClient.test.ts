@@ -3,7 +3,11 @@ import {waitFor} from '@testing-library/react-native';
 import {addCleanup} from '../../test/cleanups';
 import {startTestServices} from '../../test/testServices';
 import {isSessionExpired, signOut} from './session';
-import {isSocketConnected, subscribeToSocketMessages} from './socketClient';
+import {
+  isSocketConnected,
+  runWithSocketClosed,
+  subscribeToSocketMessages,
+} from './socketClient';
 
 const waitForConnection = () =>
   waitFor(() => expect(isSocketConnected()).toBe(true));
@@ -60,6 +64,27 @@ test('the socket follows the network status', async () => {
   expect(isSocketConnected()).toBe(false);
 
   setOnline(true);
+  await waitForConnection();
+});
+
+test('the socket is closed during a runWithSocketClosed task', async () => {
+  await startConnected();
+  let isConnectedDuringTask: boolean | undefined;
+
+  await runWithSocketClosed(async () => {
+    isConnectedDuringTask = isSocketConnected();
+  });
+
+  expect(isConnectedDuringTask).toBe(false);
+});
+
+test('the socket reconnects after a runWithSocketClosed task fails', async () => {
+  await startConnected();
+
+  await expect(
+    runWithSocketClosed(() => Promise.reject(new Error('refused'))),
+  ).rejects.toThrow('refused');
+
   await waitForConnection();
 });
 

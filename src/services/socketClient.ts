@@ -21,7 +21,9 @@ interface SocketMessage {
 
 const messageListeners = new Set<(message: SocketMessage) => void>();
 const statusListeners = new Set<() => void>();
+const suspensionListeners = new Set<() => void>();
 let isConnected = false;
+let isSuspended = false;
 
 /** Subscribe to the type `ready` to refetch what was missed while disconnected. */
 export function subscribeToSocketMessages<Payload>(
@@ -49,6 +51,26 @@ export function isSocketConnected(): boolean {
 function setIsConnected(value: boolean) {
   isConnected = value;
   statusListeners.forEach(listener => listener());
+}
+
+function setIsSuspended(value: boolean) {
+  isSuspended = value;
+  suspensionListeners.forEach(listener => listener());
+}
+
+/**
+ * For a `task` that ends the session on the server. The socket's close code can
+ * arrive before the response, and would be taken for an expired session.
+ */
+export async function runWithSocketClosed(
+  task: () => Promise<void>,
+): Promise<void> {
+  setIsSuspended(true);
+  try {
+    await task();
+  } finally {
+    setIsSuspended(false);
+  }
 }
 
 /**
@@ -82,6 +104,7 @@ export function startSocketClient(): () => void {
   function reconnect() {
     disconnect();
     if (
+      !isSuspended &&
       getAuthenticatedAccountId() &&
       onlineManager.isOnline() &&
       focusManager.isFocused()
@@ -130,7 +153,9 @@ export function startSocketClient(): () => void {
     };
   }
 
+  suspensionListeners.add(reconnect);
   const stopFunctions = [
+    () => suspensionListeners.delete(reconnect),
     subscribeToState(selectAuthenticatedAccountId, reconnect),
     onlineManager.subscribe(reconnect),
     focusManager.subscribe(reconnect),
