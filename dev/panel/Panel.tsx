@@ -16,7 +16,7 @@ import {ActivitySection} from './ActivitySection';
 import {CommandForm} from './CommandForm';
 import {MailboxSection} from './MailboxSection';
 import {SettingsSection} from './SettingsSection';
-import {signInByEmail} from './signIn';
+import {createSession} from './signIn';
 import {TillSection} from './TillSection';
 
 function describeError(error: unknown): string {
@@ -61,7 +61,7 @@ export function Panel() {
 
   async function signInAs(email: string) {
     const launchOptions: LaunchOptions = {
-      signIn: await signInByEmail(email),
+      signIn: await createSession(email),
       isOnboardingComplete: true,
     };
     localStorage.setItem(LAUNCH_STORAGE_KEY, JSON.stringify(launchOptions));

@@ -4,16 +4,15 @@ import axios, {type AxiosInstance} from 'axios';
 import type {Schemas} from '../../src/api/client';
 import {generateMemberCode} from '../../src/features/passport/memberCode';
 import {DEMO_CAFE_ID, TEST_LOGINS} from '../device/defaults';
-import type {SignIn} from '../device/types';
+import {createSession} from './signIn';
 
 const CAFE_PATH = `/businesses/${DEMO_CAFE_ID}`;
 
 async function createClient(email: string): Promise<AxiosInstance> {
-  const baseUrl = window.previewApiBaseUrl;
-  const {data} = await axios.post<SignIn>(`${baseUrl}/dev/sessions`, {email});
+  const {tokens} = await createSession(email);
   return axios.create({
-    baseURL: `${baseUrl}/api/v1`,
-    headers: {Authorization: `Bearer ${data.tokens.access_token}`},
+    baseURL: `${window.previewApiBaseUrl}/api/v1`,
+    headers: {Authorization: `Bearer ${tokens.access_token}`},
   });
 }
 
