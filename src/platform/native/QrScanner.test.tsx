@@ -1,16 +1,21 @@
 import {act, render} from '@testing-library/react-native';
-import {Camera, getDefaultCameraDevice} from 'react-native-vision-camera';
-import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
+import {
+  Camera,
+  getDefaultCameraDevice,
+  useObjectOutput,
+} from 'react-native-vision-camera';
 
 import {QrScanner} from './QrScanner';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   getDefaultCameraDevice: jest.fn(),
+  isScannedCode: object => 'value' in object,
+  useObjectOutput: jest.fn(),
 }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(),
-}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => {
+  throw new Error('ML Kit is not linked on iOS.');
+});
 
 async function renderScanner(device) {
   const callbacks = {onCodeScanned: jest.fn(), onUnavailable: jest.fn()};
@@ -23,12 +28,10 @@ function getCameraProps() {
   return Camera.mock.lastCall[0];
 }
 
-test('a scanned code is reported', async () => {
+test('a code scanned on iOS is reported', async () => {
   const {onCodeScanned} = await renderScanner({});
 
-  useBarcodeScannerOutput.mock.lastCall[0].onBarcodeScanned([
-    {rawValue: 'DEM0CAFE'},
-  ]);
+  useObjectOutput.mock.lastCall[0].onObjectsScanned([{value: 'DEM0CAFE'}]);
 
   expect(onCodeScanned).toHaveBeenCalledWith('DEM0CAFE');
 });

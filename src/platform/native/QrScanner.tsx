@@ -1,18 +1,19 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import {Platform} from 'react-native';
 import {
   Camera,
   type CameraDevice,
   getDefaultCameraDevice,
 } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type {QrScannerProps} from '../types';
+import {useIosQrOutput} from './useIosQrOutput';
 
-// The library rebuilds its output whenever this array's identity changes.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+// ML Kit is not linked on iOS, where importing it throws.
+const useQrOutput: typeof useIosQrOutput =
+  Platform.OS === 'ios'
+    ? useIosQrOutput
+    : require('./useAndroidQrOutput').useAndroidQrOutput;
 
 export function QrScanner({
   isActive,
@@ -24,16 +25,7 @@ export function QrScanner({
   const [device, setDevice] = useState<CameraDevice>();
   const [isRunning, setIsRunning] = useState(false);
   const reportUnavailable = useEffectEvent(onUnavailable);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: ([barcode]) => {
-      if (barcode?.rawValue) {
-        onCodeScanned(barcode.rawValue);
-      }
-    },
-    // One unreadable frame is harmless: the next one is scanned.
-    onError: () => {},
-  });
+  const output = useQrOutput(onCodeScanned);
 
   // `useCameraDevice` cannot tell a missing camera from one that is loading.
   useEffect(() => {
