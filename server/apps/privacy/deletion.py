@@ -8,7 +8,7 @@ from apps.businesses.services.withdrawal import withdraw_solely_owned_applicatio
 from apps.businesses.team_selectors import get_solely_owned_businesses
 from apps.common.errors import ApiError
 from apps.mail.models import OutgoingEmail
-from apps.reviews.targets import recompute_member_ratings
+from apps.reviews.ratings import recompute_member_ratings
 from apps.uploads.models import Upload
 from apps.uploads.services import delete_unattached_uploads
 

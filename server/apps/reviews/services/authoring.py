@@ -16,12 +16,8 @@ from apps.reviews.models import (
     ReviewStatus,
 )
 from apps.reviews.notifications import notify_new_review
-from apps.reviews.targets import (
-    ReviewTarget,
-    is_team_member,
-    lock_target,
-    update_rating,
-)
+from apps.reviews.ratings import lock_target, update_rating
+from apps.reviews.targets import ReviewTarget, is_team_member
 from apps.uploads.models import Upload
 from apps.uploads.services import check_attachable_uploads, delete_unattached_uploads
 

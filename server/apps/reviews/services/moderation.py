@@ -11,7 +11,8 @@ from apps.common.errors import ApiError
 from apps.common.report_limit import consume_report_limit
 from apps.reviews.models import QUEUED_STATUSES, Block, Review, ReviewStatus
 from apps.reviews.notifications import notify_decision
-from apps.reviews.targets import get_review_target, lock_target, update_rating
+from apps.reviews.ratings import lock_target, update_rating
+from apps.reviews.targets import get_review_target
 
 
 @transaction.atomic

@@ -4,8 +4,8 @@ from apps.businesses.models import BusinessStatus, Role
 from apps.businesses.tests.factories import BusinessFactory, MembershipFactory
 from apps.places.tests.factories import PlaceFactory
 from apps.reviews.models import Review
+from apps.reviews.ratings import recompute_member_ratings
 from apps.reviews.services.authoring import save_review
-from apps.reviews.targets import recompute_member_ratings
 from apps.uploads.models import Upload
 from apps.uploads.tests.factories import UploadFactory
 from tests.concurrency import ConcurrentPost, send_concurrent_posts
