@@ -7,6 +7,9 @@ from rest_framework.views import APIView
 
 from apps.common.errors import ApiError
 
+# The boundaries, headers and small fields that a multipart body has beside its file.
+MULTIPART_OVERHEAD_BYTES = 4096
+
 
 class BaseView(APIView):
     """Refuses an oversized body before reading it."""

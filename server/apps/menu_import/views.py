@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.businesses.api import BusinessView
+from apps.common.api import MULTIPART_OVERHEAD_BYTES
 from apps.common.downloads import create_download_link
 from apps.common.errors import ApiError
 from apps.common.file_names import build_file_name
@@ -32,12 +33,11 @@ from apps.menu_import.services import apply_import, preview_import
 from apps.spreadsheets.reader import read_sheets
 from apps.spreadsheets.tables import MAX_FILE_BYTES, TableError
 
-MULTIPART_OVERHEAD_BYTES = 4096
 UPLOAD_RATE_LIMIT = RateLimit("menu_imports", 60, timedelta(hours=1))
 
 
 class ImportView(BusinessView):
-    """Answers 400 with the code of a TableError."""
+    """Converts a TableError into a 400 response with its code."""
 
     def handle_exception(self, exc: Exception) -> Response:
         if isinstance(exc, TableError):

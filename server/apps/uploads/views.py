@@ -5,6 +5,7 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 
 from apps.accounts.api import MemberView
+from apps.common.api import MULTIPART_OVERHEAD_BYTES
 from apps.common.rate_limits import RateLimit
 from apps.common.requests import validate_body
 from apps.common.responses import Created
@@ -13,7 +14,6 @@ from apps.uploads.selectors import build_image
 from apps.uploads.serializers import MAX_FILE_BYTES, UploadSerializer
 from apps.uploads.services import create_upload
 
-MULTIPART_OVERHEAD_BYTES = 4096
 UPLOAD_RATE_LIMIT = RateLimit("uploads", 300, timedelta(hours=1))
 
 

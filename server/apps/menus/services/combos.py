@@ -5,8 +5,7 @@ from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.client_ids import check_unused_ids
-from apps.common.codes import generate_id
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
 from apps.menus.choices import MenuKind
@@ -26,10 +25,8 @@ class ComboInput:
 @transaction.atomic
 def create_combo(*, business: Business, values: ComboInput, combo_id: str | None = None) -> Combo:
     lock_business(business.id)
-    combo_id = combo_id or generate_id()
-    check_unused_ids(Combo, [combo_id])
     combo = Combo.objects.create(
-        id=combo_id,
+        id=claim_id(Combo, combo_id),
         business=business,
         name=values.name,
         price_kurus=values.price_kurus,

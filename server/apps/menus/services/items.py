@@ -6,7 +6,7 @@ from django.db.models import F
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.client_ids import check_unused_ids
+from apps.common.client_ids import check_unused_ids, claim_id
 from apps.common.codes import generate_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
@@ -48,8 +48,7 @@ class ItemInput:
 @transaction.atomic
 def create_item(*, business: Business, values: ItemInput, item_id: str | None = None) -> MenuItem:
     lock_business(business.id)
-    item = MenuItem(id=item_id or generate_id(), business=business)
-    check_unused_ids(MenuItem, [item.id])
+    item = MenuItem(id=claim_id(MenuItem, item_id), business=business)
     _assign_values(item, business, values)
     item.save(force_insert=True)
     _save_sizes(item, values.sizes, existing_sizes={})

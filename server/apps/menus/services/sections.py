@@ -4,8 +4,7 @@ from django.db import transaction
 
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
-from apps.common.client_ids import check_unused_ids
-from apps.common.codes import generate_id
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.common.versions import advance_version
 from apps.menus.choices import Course, MenuKind
@@ -26,9 +25,8 @@ def create_section(
 ) -> MenuSection:
     lock_business(business.id)
     section = MenuSection(
-        id=section_id or generate_id(), business=business, name=name, kind=kind, course=course
+        id=claim_id(MenuSection, section_id), business=business, name=name, kind=kind, course=course
     )
-    check_unused_ids(MenuSection, [section.id])
     _check_unique_name(section)
     section.position = get_next_position(business.menu_sections.all())
     section.save(force_insert=True)
