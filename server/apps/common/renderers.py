@@ -27,7 +27,7 @@ class OrjsonRenderer(BaseRenderer):
 
 
 class SingleRendererNegotiation(DefaultContentNegotiation):
-    """Ignores the Accept header, so that a route that serves a file never answers 406."""
+    """Ignores the Accept header, so that a route that serves a file never returns 406."""
 
     def select_renderer(
         self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None

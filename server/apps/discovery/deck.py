@@ -113,7 +113,9 @@ def _build_rings(catalog: Catalog, today: date) -> dict[str, Ring]:
 
 
 def _build_card(listing: Listing, interests: Collection[str]) -> DeckCard:
-    interest: Interest | None = next((one for one in listing.interests if one in interests), None)
+    interest: Interest | None = next(
+        (value for value in listing.interests if value in interests), None
+    )
     return {
         "reason": DeckReason.INTEREST if interest else _get_general_reason(listing),
         "interest": interest,

@@ -1,4 +1,4 @@
-"""A cover is an order that gives every person in the party one serving, with no spare line."""
+"""A cover is an order that gives every person in the party one serving, with no redundant unit."""
 
 import heapq
 from collections import defaultdict

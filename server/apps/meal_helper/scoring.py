@@ -13,7 +13,7 @@ LEAD_COURSE_SCORES: dict[str, dict[str, float]] = {
 DRINK_SCORE = 2.5
 DESSERT_SCORE = 1.0
 PAIRING_PENALTY = 0.5
-# Favours a meal whose money goes to the lead dish over a token dish with costly sides.
+# Favours a meal whose money goes to the lead dish over a cheap dish with expensive sides.
 LEAD_SHARE_SCORE = 1.5
 INTEREST_SCORE = 1.5
 DECLARED_ALLERGENS_SCORE = 0.25

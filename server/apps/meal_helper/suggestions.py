@@ -96,20 +96,20 @@ def _rank_meals(meals: Sequence[Meal], request: MealRequest) -> list[Meal]:
 def _extend_bases(
     bases: Sequence[Meal], options: Sequence[MealOption], request: MealRequest
 ) -> list[Meal]:
-    """Add drinks and a dessert to the most promising bases."""
+    """Add drinks and a dessert to the highest-ranked bases."""
     drinks = _build_sides(options, Course.DRINK, request)
     desserts = _build_sides(options, Course.DESSERT, request)
 
     ranked_bases = _rank_meals(bases, request)
     moderate_total_kurus = request.budget_kurus * MODERATE_BASE_SHARE
     moderate_bases = [base for base in ranked_bases if base.total_kurus <= moderate_total_kurus]
-    promising_bases = {
+    top_bases = {
         base.quantities: base
         for base in ranked_bases[:EXTENDED_BASE_COUNT] + moderate_bases[:EXTENDED_BASE_COUNT]
     }
 
     meals: list[Meal] = []
-    for base in promising_bases.values():
+    for base in top_bases.values():
         if not base.lead_option.is_food:
             continue
         with_drink = [] if Course.DRINK in base.courses else _add_side(base, drinks, request)

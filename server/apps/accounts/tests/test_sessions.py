@@ -34,11 +34,11 @@ def test_refresh_token_works_again_after_a_lost_response(guest_client, tokens, t
     assert refresh_tokens(guest_client, tokens).status_code == 200
 
 
-def test_either_answer_to_racing_refreshes_continues_the_session(guest_client, tokens):
-    first_answer = refresh_tokens(guest_client, tokens).json()
+def test_either_response_to_concurrent_refreshes_continues_the_session(guest_client, tokens):
+    first_tokens = refresh_tokens(guest_client, tokens).json()
     refresh_tokens(guest_client, tokens)
 
-    assert refresh_tokens(guest_client, first_answer).status_code == 200
+    assert refresh_tokens(guest_client, first_tokens).status_code == 200
 
 
 def test_refresh_token_stops_working_once_its_successor_is_used(guest_client, tokens):

@@ -7,6 +7,7 @@ from apps.billing.services import record_payment, start_trial
 from apps.billing.tasks import end_expired_plans, warn_expiring_plans
 from apps.businesses.models import Role
 from apps.businesses.tests.factories import MembershipFactory
+from apps.campaigns.tests.factories import CampaignFactory
 from apps.common.city_time import get_city_today
 from apps.loyalty.models import ProgramStatus
 from apps.loyalty.tests.factories import StampProgramFactory
@@ -81,6 +82,18 @@ def test_fallback_keeps_the_chosen_program_and_pauses_the_other(business, move_t
         "Other": ProgramStatus.PAUSED,
         "Chosen": ProgramStatus.ACTIVE,
     }
+
+
+def test_campaigns_past_the_free_limit_run_to_their_last_day(
+    business, guest_client, move_to_trial_day
+):
+    last_day = get_city_today() + timedelta(days=20)
+    CampaignFactory.create_batch(5, business=business, last_day=last_day)
+    move_to_trial_day(15)
+
+    end_expired_plans()
+
+    assert len(guest_client.get("/api/v1/campaigns").json()["results"]) == 5
 
 
 @pytest.mark.parametrize("day_count", [12, 15])

@@ -4,8 +4,10 @@ import pytest
 
 from apps.billing.models import UpgradeRequest
 from apps.billing.services import request_upgrade
+from apps.billing.tasks import end_expired_plans
 from apps.businesses.tests.factories import MembershipFactory
 from apps.common.city_time import get_city_today
+from apps.loyalty.tests.factories import StampProgramFactory
 
 
 @pytest.fixture(autouse=True)
@@ -58,6 +60,19 @@ def test_payment_confirms_the_request(owner_client, console_url, upgrade, post_p
 @pytest.mark.parametrize("day_count", [-1, 3000])
 def test_paid_until_outside_the_range_is_refused(post_payment, day_count):
     assert post_payment(day_count).json()["fields"][0]["code"] == "paid_until_out_of_range"
+
+
+@pytest.mark.parametrize(("day_count", "expected_active_count"), [(30, 2), (31, 1)])
+def test_second_program_pauses_after_the_last_paid_day(
+    business, post_payment, time_machine, day_count, expected_active_count
+):
+    post_payment(30)
+    StampProgramFactory.create_batch(2, business=business)
+    time_machine.shift(timedelta(days=day_count))
+
+    end_expired_plans()
+
+    assert business.stamp_programs.filter(status="active").count() == expected_active_count
 
 
 def test_declining_tells_the_owner_the_reason(editor_client, owner, upgrade):

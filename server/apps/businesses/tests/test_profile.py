@@ -29,13 +29,18 @@ def test_invalid_phone_number_is_a_field_error(save_profile, typed_number):
     assert (error["field"], error["code"]) == ("messaging_number", "invalid_phone")
 
 
-def test_gallery_keeps_its_order_and_starts_with_the_cover(save_profile, owner):
+def test_gallery_keeps_its_order(save_profile, owner):
     photo_ids = [upload.id for upload in UploadFactory.create_batch(3, owner=owner)]
 
     profile = save_profile(photo_ids=photo_ids).json()
 
     assert [photo["id"] for photo in profile["photos"]] == photo_ids
-    assert profile["cover"]["id"] == photo_ids[0]
+
+
+def test_first_photo_is_the_cover(save_profile, owner):
+    photo_ids = [upload.id for upload in UploadFactory.create_batch(2, owner=owner)]
+
+    assert save_profile(photo_ids=photo_ids).json()["cover"]["id"] == photo_ids[0]
 
 
 def test_another_members_upload_is_refused(save_profile):

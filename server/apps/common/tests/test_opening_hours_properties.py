@@ -9,7 +9,7 @@ WEEK_START = datetime(2027, 1, 10, tzinfo=ZoneInfo("Europe/Istanbul"))  # A Sund
 MINUTES_PER_DAY = 24 * 60
 MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 
-# Whole hours make a moment fall on an interval's edge often.
+# Whole hours make an instant fall on an interval's edge often.
 day_minutes = strategies.integers(0, 23).map(lambda hour: hour * 60) | strategies.integers(
     0, MINUTES_PER_DAY - 1
 )
@@ -45,18 +45,20 @@ def list_open_minutes(schedule):
 
 @given(schedules, week_minutes, strategies.integers(-60, 60))
 def test_open_exactly_in_the_minutes_that_an_interval_covers(schedule, week_minute, week_offset):
-    moment = WEEK_START + timedelta(weeks=week_offset, minutes=week_minute)
+    instant = WEEK_START + timedelta(weeks=week_offset, minutes=week_minute)
 
-    assert is_open_at(build_hours(schedule), moment) == (week_minute in list_open_minutes(schedule))
+    assert is_open_at(build_hours(schedule), instant) == (
+        week_minute in list_open_minutes(schedule)
+    )
 
 
 @given(schedules, days, week_minutes)
 def test_closed_date_removes_only_the_intervals_that_start_on_it(schedule, closed_day, week_minute):
-    moment = WEEK_START + timedelta(minutes=week_minute)
+    instant = WEEK_START + timedelta(minutes=week_minute)
     # The latest such date, since an interval from last Saturday can cover this Sunday.
-    closed_date = moment.date() - timedelta(days=(moment.isoweekday() - closed_day) % 7)
+    closed_date = instant.date() - timedelta(days=(instant.isoweekday() - closed_day) % 7)
     remaining_schedule = [interval for interval in schedule if interval[0] != closed_day]
 
-    is_open = is_open_at(build_hours(schedule, [closed_date]), moment)
+    is_open = is_open_at(build_hours(schedule, [closed_date]), instant)
 
     assert is_open == (week_minute in list_open_minutes(remaining_schedule))

@@ -111,7 +111,7 @@ def test_scheduled_season_accepts_no_entry(submit_answers, season, time_machine)
 
 
 @pytest.mark.parametrize("answers", [[0, 1, 2, 1], [0, 1, 2, 1, 3], [0, 1, 2, 1, -1]])
-def test_invalid_answers_do_not_use_up_the_entry(submit_answers, answers):
+def test_invalid_answers_create_no_entry(submit_answers, answers):
     assert submit_answers(answers=answers).status_code == 400
     assert not ContestEntry.objects.exists()
 

@@ -24,14 +24,18 @@ def path(pledge):
     return f"/api/v1/businesses/{pledge.business_id}/contest-pledges"
 
 
-def test_business_pledges_to_a_draft_without_seeing_its_questions(owner_client, path, season):
+def test_business_pledges_to_a_draft(owner_client, path, season):
     draft = ContestSeasonFactory(is_published=False, starts_at=season.ends_at)
 
     owner_client.post(path, {"season_id": draft.id, "reward": "Pasta"})
 
-    response = owner_client.get(path)
-    assert response.json()["seasons"][0]["pledges"][0]["reward"] == "Pasta"
-    assert b"Soru" not in response.content
+    assert owner_client.get(path).json()["seasons"][0]["pledges"][0]["reward"] == "Pasta"
+
+
+def test_business_does_not_see_a_drafts_questions(owner_client, path, season):
+    ContestSeasonFactory(is_published=False, starts_at=season.ends_at)
+
+    assert b"Soru" not in owner_client.get(path).content
 
 
 def test_business_has_one_pledge_per_season(owner_client, path, season):

@@ -42,10 +42,15 @@ def test_list_filters_by_type(guest_client):
     assert list_event_ids(guest_client, **AUGUST, type="workshop") == [workshop.id]
 
 
-def test_cancelled_event_leaves_the_list_and_keeps_its_page(guest_client):
-    event = create_august_event(14, 14, is_cancelled=True)
+def test_cancelled_event_is_not_listed(guest_client):
+    create_august_event(14, 14, is_cancelled=True)
 
     assert list_event_ids(guest_client, **AUGUST) == []
+
+
+def test_cancelled_event_keeps_its_page(guest_client):
+    event = create_august_event(14, 14, is_cancelled=True)
+
     assert guest_client.get(f"/api/v1/events/{event.id}").json()["is_cancelled"]
 
 

@@ -34,10 +34,10 @@ class StampCardFactory(factory.django.DjangoModelFactory):
     )
 
 
-def build_member_code(user, moment=None):
-    """Return the code that the member's phone shows at `moment`, by default now."""
+def build_member_code(user, instant=None):
+    """Return the code that the member's phone shows at `instant`, by default now."""
     credential = get_or_create_credential(user=user)
-    return credential.member_number + pyotp.TOTP(credential.secret).at(moment or timezone.now())
+    return credential.member_number + pyotp.TOTP(credential.secret).at(instant or timezone.now())
 
 
 def build_stamp_body(program, member_code):

@@ -18,11 +18,14 @@ def test_password_matches_the_rfc_6238_vector():
     assert generate_password(secret, 1111111109 // 30) == "081804"
 
 
-def test_credential_is_stable_and_not_cacheable(member_client):
-    first_response = member_client.get("/api/v1/passport/credential")
+def test_credential_is_stable(member_client):
+    first_credential = member_client.get("/api/v1/passport/credential").json()
 
-    assert member_client.get("/api/v1/passport/credential").json() == first_response.json()
-    assert first_response["Cache-Control"] == "no-store"
+    assert member_client.get("/api/v1/passport/credential").json() == first_credential
+
+
+def test_credential_is_not_cacheable(member_client):
+    assert member_client.get("/api/v1/passport/credential")["Cache-Control"] == "no-store"
 
 
 def test_taken_member_number_is_generated_again(member, editor, monkeypatch):

@@ -214,11 +214,18 @@ def test_totals_count_stamps_and_undos_by_cashier(scan_code, undo_stamp, owner_c
     assert (total["staff_name"], total["stamp_count"], total["undo_count"]) == ("Efe Karaca", 1, 1)
 
 
+def test_history_names_the_member_and_the_cashier(scan_code, owner_client, program):
+    scan_code()
+
+    [entry] = owner_client.get(f"/api/v1/businesses/{program.business_id}/stamps").json()["results"]
+
+    assert (entry["member_name"], entry["staff_name"]) == ("Deniz A.", "Efe Karaca")
+
+
 def test_history_filters_by_cashier(scan_code, owner_client, program, cashier, editor):
     scan_code()
     path = f"/api/v1/businesses/{program.business_id}/stamps"
 
-    [entry] = owner_client.get(path, {"staff_id": cashier.id}).json()["results"]
+    pages = [owner_client.get(path, {"staff_id": user.id}).json() for user in (cashier, editor)]
 
-    assert (entry["member_name"], entry["staff_name"]) == ("Deniz A.", "Efe Karaca")
-    assert owner_client.get(path, {"staff_id": editor.id}).json()["results"] == []
+    assert [len(page["results"]) for page in pages] == [1, 0]

@@ -49,7 +49,7 @@ def test_permanently_refused_recipient_is_not_retried():
 
 
 @pytest.mark.parametrize(("smtp_code", "expected_queued_count"), [(451, 1), (554, 0)])
-def test_refused_message_does_not_hold_up_the_batch(smtp_code, expected_queued_count):
+def test_refused_message_does_not_block_the_batch(smtp_code, expected_queued_count):
     queue_email(recipient="deniz@example.com", content=CONTENT)
     queue_email(recipient="ece@example.com", content=CONTENT)
 
@@ -74,3 +74,15 @@ def test_line_break_in_a_subject_adds_no_header(mailoutbox):
     send_email_batch()
 
     assert mailoutbox[0].message()["Subject"] == "Merhaba Bcc: x"
+
+
+def test_email_sent_again_after_a_worker_died_keeps_its_message_id(mailoutbox, time_machine):
+    queue_email(recipient="deniz@example.com", content=CONTENT)
+    with patch.object(OutgoingEmail, "delete", side_effect=SystemExit), pytest.raises(SystemExit):
+        send_email_batch()
+
+    time_machine.move_to(timezone.now() + timedelta(minutes=2))
+    send_email_batch()
+
+    first_id, second_id = (email.message()["Message-ID"] for email in mailoutbox)
+    assert first_id == second_id

@@ -99,7 +99,7 @@ def test_pork_free_diet_omits_pork():
     assert result["suggestions"] == []
 
 
-def test_interest_selects_the_matching_drink_and_is_given_as_a_reason():
+def test_interest_selects_the_matching_drink():
     menu = build_menu(
         main=[build_item("Toast", build_size(9000))],
         drink=[build_item("Tea", build_size(3000)), build_item("Türk kahvesi", build_size(3000))],
@@ -108,6 +108,13 @@ def test_interest_selects_the_matching_drink_and_is_given_as_a_reason():
     result = build_meal_suggestions(menu, MealRequest(50000, 1, interests=frozenset({"coffee"})))
 
     assert get_orders(result)[0] == {"Toast": 1, "Türk kahvesi": 1}
+
+
+def test_matching_interest_is_a_reason():
+    menu = build_menu(drink=[build_item("Türk kahvesi", build_size(3000))])
+
+    result = build_meal_suggestions(menu, MealRequest(50000, 1, interests=frozenset({"coffee"})))
+
     assert {"code": "matches_interest", "interest": "coffee"} in result["suggestions"][0]["reasons"]
 
 

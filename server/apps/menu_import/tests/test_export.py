@@ -50,13 +50,13 @@ item_details = st.fixed_dictionaries(
 )
 
 
-def draw_named(name_strategy, value_strategy):
+def build_named_lists(name_strategy, value_strategy):
     entries = st.tuples(name_strategy, value_strategy)
     return st.lists(entries, min_size=1, max_size=3, unique_by=lambda entry: fold_text(entry[0]))
 
 
-items = st.tuples(item_details, draw_named(st.just("") | labels, sizes))
-menus = draw_named(labels, draw_named(labels, items))
+items = st.tuples(item_details, build_named_lists(st.just("") | labels, sizes))
+menus = build_named_lists(labels, build_named_lists(labels, items))
 
 
 def create_menu(sections):

@@ -42,7 +42,7 @@ def upload_file(client, url, content):
     return client.post(url, {"file": SimpleUploadedFile("menu", content)}, format="multipart")
 
 
-def test_pasted_cells_answer_with_detected_columns(paste_cells):
+def test_pasted_cells_return_detected_columns(paste_cells):
     table = paste_cells("Ürün\tMaliyet\tFiyat\nÇay\t8\t20")
 
     assert [(column["field"], column["sample_values"]) for column in table["columns"]] == [
@@ -114,7 +114,7 @@ def test_apply_refuses_invalid_rows(client, url, paste_cells):
     assert client.post(f"{url}/{table['id']}/apply", OPTIONS).json()["code"] == "invalid_rows"
 
 
-def test_apply_retried_with_its_key_repeats_the_first_answer(client, url, paste_cells):
+def test_apply_retried_with_its_key_replays_the_first_response(client, url, paste_cells):
     apply_url = f"{url}/{paste_cells('Çay;25')['id']}/apply"
     headers = {"Idempotency-Key": "0123456789abcdef"}
     client.post(apply_url, OPTIONS, headers=headers)

@@ -53,7 +53,7 @@ def test_inbox_pages_cover_every_entry_once(member, member_client, time_machine)
     assert sorted(entry_ids) == sorted(Notification.objects.values_list("id", flat=True))
 
 
-def test_mark_all_read_spares_a_newer_notification(member, member_client):
+def test_mark_all_read_skips_a_newer_notification(member, member_client):
     notify_users(user_ids=[member.id], content=SERVICE_CONTENT)
     seen_id = Notification.objects.get().id
     notify_users(user_ids=[member.id], content=SERVICE_CONTENT)
@@ -77,6 +77,22 @@ def test_promotional_email_goes_only_to_members_with_consent(member, run_commit_
     run_commit_hooks()
 
     assert [message.to for message in mailoutbox] == [[subscriber.email]]
+
+
+def test_promotional_email_has_one_click_unsubscribe(db, client, run_commit_hooks, mailoutbox):
+    subscriber = UserFactory(notify_email_consent_at=timezone.now())
+    broadcast_to_all_users()
+    run_commit_hooks()
+    headers = mailoutbox[0].message()
+
+    client.post(
+        headers["List-Unsubscribe"].strip("<>"),
+        headers["List-Unsubscribe-Post"],
+        content_type="application/x-www-form-urlencoded",
+    )
+
+    subscriber.refresh_from_db()
+    assert subscriber.notify_email_consent_at is None
 
 
 def test_markup_stays_text_in_the_html_email(member, run_commit_hooks, mailoutbox):

@@ -26,7 +26,7 @@ def test_detects_the_delimiter(delimiter):
     assert list_values(read_sheets(content)) == [["Ürün", "Fiyat"], ["Çay", "20"]]
 
 
-def test_decimal_commas_do_not_outvote_semicolons():
+def test_semicolon_is_the_delimiter_although_commas_are_more_frequent():
     content = "Ürün;Fiyat\nÇay, açık, şekerli;20,50\n".encode()
 
     assert list_values(read_sheets(content))[1] == ["Çay, açık, şekerli", "20,50"]

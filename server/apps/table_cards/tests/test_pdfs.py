@@ -74,9 +74,9 @@ def test_printed_qr_code_has_a_white_margin_of_four_modules(business, download_p
 
     square = image.crop((start.x - margin, start.y - margin, end.x + margin, end.y + margin))
 
-    ink_box = ImageOps.invert(square).getbbox()
+    dark_pixel_box = ImageOps.invert(square).getbbox()
     symbol_box = (margin, margin, square.width - margin, square.height - margin)
-    assert ink_box == pytest.approx(symbol_box, abs=2)
+    assert dark_pixel_box == pytest.approx(symbol_box, abs=2)
 
 
 def test_cards_report_a_label_that_the_font_cannot_print(business, request_link):

@@ -53,6 +53,18 @@ def test_rotated_photo_is_stored_upright(member_client):
     assert open_stored_image().size == (40, 60)
 
 
+def test_mirrored_photo_is_stored_upright(member_client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 4
+    photo, output = Image.linear_gradient("L"), io.BytesIO()
+    photo.save(output, "JPEG", exif=exif)
+
+    upload_file(member_client, output.getvalue())
+
+    stored_photo = open_stored_image().convert("L")
+    assert stored_photo.getpixel((0, 0)) > stored_photo.getpixel((0, photo.height - 1))
+
+
 def test_location_is_removed(member_client):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}

@@ -115,12 +115,14 @@ def test_notification_names_the_subscribers_own_picks(subscriber, run_commit_hoo
     for _ in range(3):
         create_event(type="concert")
     create_event(type="workshop", title="Torna", starts_at=timezone.now() + timedelta(days=5))
-    potter = UserFactory(interests=["workshops"], weekly_digest_consent_at=timezone.now())
+    workshop_subscriber = UserFactory(
+        interests=["workshops"], weekly_digest_consent_at=timezone.now()
+    )
 
     send_weekly_picks()
     run_commit_hooks()
 
-    assert potter.notifications.get().message.body["en"].startswith("Torna")
+    assert workshop_subscriber.notifications.get().message.body["en"].startswith("Torna")
     assert "Torna" not in subscriber.notifications.get().message.body["en"]
 
 

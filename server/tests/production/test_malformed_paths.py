@@ -1,4 +1,4 @@
-"""Addresses that a damaged QR code or a careless link can produce."""
+"""Paths that a damaged QR code or a mistyped link can produce."""
 
 import socket
 
@@ -9,7 +9,7 @@ from websockets.sync.client import connect
 from dev.stack.processes import DEFAULT_TIMEOUT_SECONDS, LOOPBACK_HOST
 from tests.production.city import WEB_B
 
-ODD_PATHS = {
+MALFORMED_PATHS = {
     "long_code": "/t/" + "A" * 30_000,
     "long_app_path": "/passport/" + "a/" * 15_000 + "!",
     "long_typed_code": "/t?code=" + "%C4%B0" * 5_000,
@@ -35,8 +35,8 @@ def fetch_status(stack, path):
         return int(connection.recv(12).split()[1])
 
 
-@pytest.mark.parametrize("path", ODD_PATHS.values(), ids=ODD_PATHS)
-def test_odd_path_is_refused(stack, path):
+@pytest.mark.parametrize("path", MALFORMED_PATHS.values(), ids=MALFORMED_PATHS)
+def test_malformed_path_is_refused(stack, path):
     assert fetch_status(stack, path) in (400, 404)
 
 
