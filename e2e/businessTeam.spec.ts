@@ -75,6 +75,28 @@ test('the last owner is told why they cannot leave', async ({openApp}) => {
   ).toBeVisible();
 });
 
+test('a cashier leaves the team offline', async ({openApp, server}) => {
+  const api = await server.signIn('cashier');
+  const app = await openApp({path: '/profile', account: 'cashier'});
+  const {page} = app;
+  const businessRow = page.getByRole('button', {name: /Köprübaşı Kahve/});
+  await businessRow.click();
+  await app.goOffline();
+
+  await page.getByRole('button', {name: 'Leave the team'}).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: 'Leave the team'})
+    .click();
+
+  await expect(page.getByText(/^Saved\. It goes out/)).toBeVisible();
+  await expect(businessRow).toHaveCount(0);
+  await app.goOnline();
+  await expect
+    .poll(async () => (await api.get('/me/businesses')).businesses)
+    .toEqual([]);
+});
+
 test('the switcher opens another business', async ({openApp, server}) => {
   await registerBusiness(await server.signIn('owner'), 'İkinci Şube');
   const {page} = await openApp({path: CONSOLE_PATH, account: 'owner'});

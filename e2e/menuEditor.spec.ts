@@ -1,3 +1,5 @@
+import type {Page} from '@playwright/test';
+
 import {registerBusiness} from './support/businesses';
 import {
   editLargeLattePrice,
@@ -212,6 +214,49 @@ test('a repricing is previewed, applied and undone', async ({
   await getButton(page, 'Restore prices').click();
 
   await pollLargeLatte(server).toMatchObject({price_kurus: 5500});
+});
+
+async function previewRepricing(page: Page) {
+  await getButton(page, 'Change prices').click();
+  await page.getByRole('textbox', {name: 'By how many percent?'}).fill('15');
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Apply new prices').waitFor();
+}
+
+test('a repricing applied offline shows at once, and an edit after it does not conflict', async ({
+  openApp,
+  server,
+}) => {
+  const app = await openApp(OWNER_IN_EDITOR);
+  const {page} = app;
+  await previewRepricing(page);
+  await app.goOffline();
+
+  await getButton(page, 'Apply new prices').click();
+  await editLargeLattePrice(page, '70');
+  await app.goOnline();
+
+  await expect
+    .poll(async () => (await fetchLatte(server)).sizes)
+    .toMatchObject([{price_kurus: 4500}, {price_kurus: 7000}]);
+});
+
+test('an outdated repricing changes no price and reopens with its rule', async ({
+  openApp,
+  server,
+}) => {
+  const {page} = await openApp(OWNER_IN_EDITOR);
+  await previewRepricing(page);
+  await sendLargeLattePrice(server, 10000);
+  await getButton(page, 'Apply new prices').click();
+  await getVisibleText(page, /^The menu changed after your preview/).waitFor();
+
+  await getButton(page, 'Review').first().click();
+  await getButton(page, /^Edit$/).click();
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Apply new prices').click();
+
+  await pollLargeLatte(server).toMatchObject({price_kurus: 11500});
 });
 
 test('the back key returns from the repricing preview to the form', async ({

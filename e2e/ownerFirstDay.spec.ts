@@ -55,6 +55,9 @@ test('an owner goes from a fresh account to a campaign on Home', async ({
     });
     await getButton(cashierPage, 'Join').click();
     await expect(
+      cashierPage.getByText(`You joined ${BUSINESS_NAME}`),
+    ).toBeVisible();
+    await expect(
       getButton(cashierPage, `${BUSINESS_NAME} Cashier`),
     ).toBeVisible();
   });

@@ -6358,6 +6358,10 @@ components:
           maxItems: 5000
         include_combos:
           type: boolean
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-z]{16}$
         menu_revision:
           type: string
           maxLength: 32
@@ -9421,12 +9425,17 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MyBusiness'
+        solely_owned_ids:
+          type: array
+          items:
+            type: string
         invitations:
           type: array
           items:
             $ref: '#/components/schemas/ReceivedInvitation'
       required:
       - businesses
+      - solely_owned_ids
       - invitations
       additionalProperties: false
     NearbyPage:

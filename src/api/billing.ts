@@ -1,10 +1,12 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {i18n} from '../i18n/i18n';
 import {usePlatform} from '../platform/PlatformContext';
 import type {BillingTransport} from '../platform/types';
 import {useIsMember} from '../store/sessionSlice';
 import {adminBusinessKeys} from './adminBusinesses';
 import {adminConsoleKeys} from './adminConsole';
-import {api, type Schemas} from './client';
+import {api, buildRequest, type Schemas} from './client';
+import {defineWrite, onWrite, useQueuedWrite} from './queuedWrites';
 import {useCursorQuery} from './useCursorQuery';
 
 export type PlanStatus = Schemas['PlanStatus'];
@@ -15,6 +17,43 @@ const billingKeys = {
   plan: (businessId: string) => ['business', businessId, 'plan'] as const,
   upgrades: ['adminUpgrades'] as const,
 };
+
+/** The queries that an editor's decision on an upgrade makes stale. */
+const DECISION_QUERY_KEYS = [
+  billingKeys.upgrades,
+  adminConsoleKeys.summary,
+  adminBusinessKeys.all,
+];
+
+interface UpgradeRefusal {
+  upgradeId: string;
+  /** The business's name. */
+  name: string;
+  reason: string;
+}
+
+export const declineUpgradeWrite = defineWrite(
+  'billing.declineUpgrade',
+  ({upgradeId, name, reason}: UpgradeRefusal) => ({
+    request: buildRequest(
+      'post',
+      '/api/v1/admin/upgrades/{upgrade_id}/decline',
+      {
+        path: {upgrade_id: upgradeId},
+        body: {reason},
+      },
+    ),
+    description: i18n.t('billing:admin.declineWrite', {name}),
+    resourceKey: `upgrade:${upgradeId}`,
+    invalidates: DECISION_QUERY_KEYS,
+  }),
+);
+
+const upgradeUpdates = [
+  onWrite(declineUpgradeWrite, (upgrades: AdminUpgrade[], {upgradeId}) =>
+    upgrades.filter(({id, status}) => id !== upgradeId || status !== 'pending'),
+  ),
+];
 
 const billingTransport: BillingTransport = {
   createUpgradeRequest: ({businessId, note}) =>
@@ -61,25 +100,20 @@ export function useRequestUpgrade(businessId: string) {
 }
 
 export function useAdminUpgrades(status: UpgradeStatus) {
-  return useCursorQuery({
-    queryKey: [...billingKeys.upgrades, status],
-    fetchPage: (cursor, signal) =>
-      api.get('/api/v1/admin/upgrades', {query: {status, cursor}, signal}),
-    enabled: useIsMember(),
-    staleTime: 0,
-  });
-}
-
-function useInvalidateUpgrades(): () => void {
-  const queryClient = useQueryClient();
-  return () => {
-    queryClient.invalidateQueries({queryKey: billingKeys.upgrades});
-    queryClient.invalidateQueries({queryKey: adminConsoleKeys.summary});
-    queryClient.invalidateQueries({queryKey: adminBusinessKeys.all});
-  };
+  return useCursorQuery(
+    {
+      queryKey: [...billingKeys.upgrades, status],
+      fetchPage: (cursor, signal) =>
+        api.get('/api/v1/admin/upgrades', {query: {status, cursor}, signal}),
+      enabled: useIsMember(),
+      staleTime: 0,
+    },
+    upgradeUpdates,
+  );
 }
 
 export function useRecordPayment() {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({
       businessId,
@@ -92,17 +126,11 @@ export function useRecordPayment() {
         path: {business_id: businessId},
         body: {paid_until: paidUntil},
       }),
-    onSettled: useInvalidateUpgrades(),
+    onSettled: () =>
+      DECISION_QUERY_KEYS.forEach(queryKey =>
+        queryClient.invalidateQueries({queryKey}),
+      ),
   });
 }
 
-export function useDeclineUpgrade() {
-  return useMutation({
-    mutationFn: ({upgradeId, reason}: {upgradeId: string; reason: string}) =>
-      api.post('/api/v1/admin/upgrades/{upgrade_id}/decline', {
-        path: {upgrade_id: upgradeId},
-        body: {reason},
-      }),
-    onSettled: useInvalidateUpgrades(),
-  });
-}
+export const useDeclineUpgrade = () => useQueuedWrite(declineUpgradeWrite);

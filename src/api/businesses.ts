@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {i18n} from '../i18n/i18n';
 import {useAppSelector} from '../store/hooks';
 import {useIsMember} from '../store/sessionSlice';
@@ -139,20 +139,6 @@ export function useConsoleSummary(businessId: string, isFocused: boolean) {
     enabled: isFocused,
     staleTime: 0,
     refetchInterval: SUMMARY_REFRESH_INTERVAL_MS,
-  });
-}
-
-/** Needs a connection: an editor may have approved the business meanwhile. */
-export function useWithdrawApplication(businessId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () =>
-      api.post('/api/v1/businesses/{business_id}/withdraw', {
-        path: {business_id: businessId},
-      }),
-    onSettled: () => {
-      queryClient.invalidateQueries({queryKey: myBusinessKeys.all});
-    },
   });
 }
 

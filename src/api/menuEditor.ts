@@ -1,10 +1,6 @@
-import {
-  useMutation,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useIsMember} from '../store/sessionSlice';
-import {api, type RequestBody, type Schemas} from './client';
+import {api} from './client';
 import {
   type EditorMenu,
   removeById,
@@ -21,20 +17,9 @@ import {
   type OptimisticUpdate,
   useOptimisticQuery,
 } from './queuedWrites';
+import {repricingUpdates} from './repricing';
 
 export type {EditorMenu};
-export type RepricingRule = RequestBody<
-  'post',
-  '/api/v1/businesses/{business_id}/menu/repricing-preview'
->;
-export type RepricingPreview = Schemas['RepricingPreview'];
-export type RepricingSummary = Schemas['RepricingSummary'];
-
-/** Keep one `idempotencyKey` per preview, so that a retry after a lost response applies it once. */
-type RepricingConfirmation = RepricingRule & {
-  menu_revision: string;
-  idempotencyKey: string;
-};
 
 /** The server derives these from a combo's lines. They are replaced when the write is sent. */
 const UNDERIVED_COMBO_FIELDS = {
@@ -84,6 +69,7 @@ const editorUpdates: OptimisticUpdate<EditorMenu>[] = [
     ...menu,
     meal_helper_on: isOn,
   })),
+  ...repricingUpdates,
 ];
 
 /** The whole menu, hidden items included, with this phone's queued edits applied. */
@@ -100,41 +86,4 @@ export function useEditorMenu(businessId: string): UseQueryResult<EditorMenu> {
     },
     editorUpdates,
   );
-}
-
-export function usePreviewRepricing(businessId: string) {
-  return useMutation({
-    mutationFn: (rule: RepricingRule) =>
-      api.post('/api/v1/businesses/{business_id}/menu/repricing-preview', {
-        path: {business_id: businessId},
-        body: rule,
-      }),
-  });
-}
-
-export function useApplyRepricing(businessId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({idempotencyKey, ...body}: RepricingConfirmation) =>
-      api.post('/api/v1/businesses/{business_id}/menu/repricings', {
-        path: {business_id: businessId},
-        body,
-        idempotencyKey,
-      }),
-    onSettled: () => queryClient.invalidateQueries({queryKey: menuKeys.all}),
-  });
-}
-
-export function useUndoRepricing(businessId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (repricingId: string) =>
-      api.post(
-        '/api/v1/businesses/{business_id}/menu/repricings/{repricing_id}/undo',
-        {
-          path: {business_id: businessId, repricing_id: repricingId},
-        },
-      ),
-    onSettled: () => queryClient.invalidateQueries({queryKey: menuKeys.all}),
-  });
 }

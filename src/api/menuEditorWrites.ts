@@ -26,7 +26,7 @@ export type EditedCombo = Pick<
 >;
 
 /** The key of a section, item or combo in the write queue. */
-function buildResourceKey(entryId: string): string {
+export function buildEntryKey(entryId: string): string {
   return `menuEntry:${entryId}`;
 }
 
@@ -37,7 +37,7 @@ function buildCommonDetails(
 ) {
   return {
     description,
-    resourceKey: buildResourceKey(entryId),
+    resourceKey: buildEntryKey(entryId),
     invalidates: [menuKeys.editor(businessId), menuKeys.public],
   };
 }
@@ -132,7 +132,7 @@ export const saveItemWrite = defineWrite(
     };
     return {
       ...buildSaveDetails(businessId, item, item.sizes),
-      dependsOn: [buildResourceKey(sectionId)],
+      dependsOn: [buildEntryKey(sectionId)],
       photos: photo ? [photo] : [],
       request: isNew
         ? buildRequest('post', '/api/v1/businesses/{business_id}/menu/items', {
@@ -205,7 +205,7 @@ export const saveComboWrite = defineWrite(
     };
     return {
       ...buildSaveDetails(businessId, combo, [combo]),
-      dependsOn: itemIds.map(buildResourceKey),
+      dependsOn: itemIds.map(buildEntryKey),
       request: isNew
         ? buildRequest('post', '/api/v1/businesses/{business_id}/menu/combos', {
             path,

@@ -45,7 +45,32 @@ const answerInvitationWrite = defineWrite(
   },
 );
 
+export interface BusinessExit {
+  businessId: string;
+  name: string;
+  /** `leave` ends the member's own membership; `withdraw` deletes the application. */
+  kind: 'leave' | 'withdraw';
+}
+
+const exitBusinessWrite = defineWrite(
+  'businesses.exit',
+  ({businessId, name, kind}: BusinessExit) => ({
+    request: buildRequest('post', `/api/v1/businesses/{business_id}/${kind}`, {
+      path: {business_id: businessId},
+    }),
+    description: i18n.t(`businessConsole:${kind}.write`, {name}),
+    resourceKey: `${kind}:${businessId}`,
+    invalidates: [myBusinessKeys.all],
+    // A retry after a lost response fails the membership check before its idempotency key is read.
+    successCode: 'not_team_member',
+  }),
+);
+
 const myBusinessUpdates = [
+  onWrite(exitBusinessWrite, (data: Schemas['MyBusinesses'], {businessId}) => ({
+    ...data,
+    businesses: omitById(data.businesses, businessId),
+  })),
   onWrite(
     answerInvitationWrite,
     (data: Schemas['MyBusinesses'], {invitation}) => ({
@@ -71,3 +96,4 @@ export function useMyBusinesses(): UseQueryResult<Schemas['MyBusinesses']> {
 }
 
 export const useAnswerInvitation = () => useQueuedWrite(answerInvitationWrite);
+export const useExitBusiness = () => useQueuedWrite(exitBusinessWrite);

@@ -19,7 +19,12 @@ import {getPendingUploads, type FormPhoto} from './uploads';
 
 type WriteDetails = Pick<
   NewWrite,
-  'request' | 'description' | 'resourceKey' | 'invalidates'
+  | 'request'
+  | 'description'
+  | 'resourceKey'
+  | 'invalidates'
+  | 'baseVersions'
+  | 'successCode'
 > & {dependsOn?: string[]; photos?: readonly FormPhoto[]};
 
 export interface WriteDefinition<Input> {
@@ -73,12 +78,19 @@ export async function queueWrite<Input>(
 }
 
 /** Queues `input` instead of the failed write `failedWriteId`. Forms call `useFormWrite`. */
-export function correctWrite<Input>(
+export async function correctWrite<Input>(
   failedWriteId: string,
   definition: WriteDefinition<Input>,
   input: Input,
+  onDelivery?: DeliveryListener,
 ): Promise<void> {
-  return replaceWrite(failedWriteId, buildWrite(definition, input));
+  const writeId = await replaceWrite(
+    failedWriteId,
+    buildWrite(definition, input),
+  );
+  if (onDelivery) {
+    waitForDelivery(writeId).then(onDelivery);
+  }
 }
 
 /** Returns a stable function that stores a write and resolves before it is sent. */

@@ -1,13 +1,13 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {businessKeys} from './businesses';
 import {api, buildRequest, type Schemas} from './client';
-import {myBusinessKeys} from './myBusinesses';
+import {myBusinessKeys, useMyBusinesses} from './myBusinesses';
 import {
   defineWrite,
   onWrite,
   useOptimisticQuery,
+  usePendingInputs,
   useQueuedWrite,
 } from './queuedWrites';
 
@@ -142,16 +142,11 @@ export const useRevokeInvitation = () => useQueuedWrite(revokeWrite);
 export const useChangeMemberRole = () => useQueuedWrite(changeRoleWrite);
 export const useRemoveMember = () => useQueuedWrite(removeWrite);
 
-/** Needs a connection: only the server knows whether the member is the last owner. */
-export function useLeaveTeam(businessId: string) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () =>
-      api.post('/api/v1/businesses/{business_id}/leave', {
-        path: {business_id: businessId},
-      }),
-    onSuccess: () => {
-      queryClient.invalidateQueries({queryKey: myBusinessKeys.all});
-    },
-  });
+/** Whether the business has no other owner, counting a promotion that waits in the queue. */
+export function useIsLastOwner(businessId: string): boolean {
+  const solelyOwnedIds = useMyBusinesses().data?.solely_owned_ids ?? [];
+  const hasQueuedPromotion = usePendingInputs(changeRoleWrite).some(
+    member => member.businessId === businessId && member.role === 'owner',
+  );
+  return solelyOwnedIds.includes(businessId) && !hasQueuedPromotion;
 }

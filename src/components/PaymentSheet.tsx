@@ -8,6 +8,7 @@ import {ChipRow} from './ChipRow';
 import {DateField} from './form/DateField';
 import {FormSheet} from './form/FormSheet';
 import {useZodForm} from './form/useZodForm';
+import {OfflineBanner} from './OfflineBanner';
 import {Text} from './Text';
 import {useToast} from './Toast';
 import {extendPaidUntil} from '../utils/subscriptionPeriod';
@@ -52,6 +53,7 @@ export function PaymentSheet({
       submitLabel={t('admin.recordPayment')}
       onSubmit={savePayment}
       onClose={onClose}>
+      <OfflineBanner message={t('admin.offline')} />
       <Text color="textSecondary">{t('admin.paymentHint')}</Text>
       <ChipRow isWrapping>
         {MONTH_COUNTS.map(count => {

@@ -39,6 +39,10 @@ export interface NewWrite {
   resourceKey: string;
   /** Resource keys of other records whose failed writes also block this one. */
   dependsOn: string[];
+  /** For a bulk edit: the version of each record that it advances, by resource key. */
+  baseVersions?: Record<string, number>;
+  /** An error code which means that the write's effect already holds. */
+  successCode?: string;
   /** Prefixes of the query keys that the write makes stale. */
   invalidates: (readonly unknown[])[];
   /** Photos that are uploaded before `request` is sent. */

@@ -54,6 +54,8 @@ class ReceivedInvitation(TypedDict):
 
 class MyBusinesses(TypedDict):
     businesses: list[MyBusiness]
+    # The businesses that the member cannot leave, since they have no other owner.
+    solely_owned_ids: list[str]
     invitations: list[ReceivedInvitation]
 
 

@@ -1,6 +1,6 @@
 """Reads of a team, and of the businesses that a member works at."""
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -21,10 +21,18 @@ def get_solely_owned_businesses(user: User) -> QuerySet[Business]:
 
 
 def list_my_businesses(user: User) -> MyBusinesses:
-    memberships = user.memberships.select_related("business").order_by("business__sort_key", "id")
+    is_sole_owner = Exists(get_solely_owned_businesses(user).filter(id=OuterRef("business_id")))
+    memberships = (
+        user.memberships.select_related("business")
+        .annotate(is_sole_owner=is_sole_owner)
+        .order_by("business__sort_key", "id")
+    )
     invitations = get_open_invitations().filter(email=user.email).select_related("business")
     return {
         "businesses": [build_my_business(membership) for membership in memberships],
+        "solely_owned_ids": [
+            membership.business_id for membership in memberships if membership.is_sole_owner
+        ],
         "invitations": [
             {
                 "id": invitation.id,

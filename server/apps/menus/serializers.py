@@ -139,4 +139,5 @@ class RepricingRuleSerializer(serializers.Serializer):
 
 
 class ApplyRepricingSerializer(RepricingRuleSerializer):
+    id = IdField(required=False)
     menu_revision = serializers.CharField(max_length=32, allow_blank=True)

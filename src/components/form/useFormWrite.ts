@@ -2,6 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   correctWrite,
+  type DeliveryListener,
   queueWrite,
   type WriteDefinition,
 } from '../../api/queuedWrites';
@@ -18,7 +19,7 @@ interface FormWrite<Input> {
   /** What the form starts with, if its screen was opened to correct a failed write. */
   failedInput: Input | undefined;
   /** Queues `input`, instead of the failed write if there is one. */
-  saveInput: (input: Input) => Promise<void>;
+  saveInput: (input: Input, onDelivery?: DeliveryListener) => Promise<void>;
 }
 
 /** The result carries the record's latest queued input, which a correction supersedes too. */
@@ -49,10 +50,12 @@ export function useFormWrite<Input>(
   return failedWrite?.type === definition.type
     ? {
         failedInput: failedWrite.input as Input,
-        saveInput: input => correctWrite(failedWrite.id, definition, input),
+        saveInput: (input, onDelivery) =>
+          correctWrite(failedWrite.id, definition, input, onDelivery),
       }
     : {
         failedInput: undefined,
-        saveInput: input => queueWrite(definition, input),
+        saveInput: (input, onDelivery) =>
+          queueWrite(definition, input, onDelivery),
       };
 }

@@ -30,8 +30,8 @@ export function AdminUpgradesScreen() {
   const query = useAdminUpgrades(status);
   const declineUpgrade = useDeclineUpgrade();
 
-  async function submitDecline(upgradeId: string, reason: string) {
-    await declineUpgrade.mutateAsync({upgradeId, reason});
+  async function submitDecline({id, business}: AdminUpgrade, reason: string) {
+    await declineUpgrade({upgradeId: id, name: business.name, reason});
     showToast({message: t('admin.declined')});
   }
 
@@ -53,6 +53,7 @@ export function AdminUpgradesScreen() {
         key={status}
         query={query}
         items={query.data}
+        offlineMessage={t('admin.offline')}
         getKey={upgrade => upgrade.id}
         renderItem={upgrade => (
           <UpgradeCard
@@ -82,7 +83,7 @@ export function AdminUpgradesScreen() {
           title={t('admin.declineTitle')}
           subtitle={upgradeToDecline.business.name}
           submitLabel={t('admin.decline')}
-          onSubmit={reason => submitDecline(upgradeToDecline.id, reason)}
+          onSubmit={reason => submitDecline(upgradeToDecline, reason)}
           onClose={() => setUpgradeToDecline(null)}
         />
       )}

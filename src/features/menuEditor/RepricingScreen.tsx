@@ -1,35 +1,37 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {EditorMenu} from '../../api/menuEditor';
 import {
-  type EditorMenu,
+  applyRepricingWrite,
+  getRepricedVersions,
   type RepricingPreview,
   type RepricingRule,
-  useApplyRepricing,
   usePreviewRepricing,
-} from '../../api/menuEditor';
+} from '../../api/repricing';
 import {Button} from '../../components/Button';
+import {FailedWriteNotice} from '../../components/form/FailedWriteNotice';
 import {FormError} from '../../components/form/FormError';
 import {MultiChipSelectField} from '../../components/form/MultiChipSelectField';
 import {SwitchField} from '../../components/form/SwitchField';
+import {useFormExit} from '../../components/form/useFormExit';
+import {useFormWrite} from '../../components/form/useFormWrite';
 import {useZodForm} from '../../components/form/useZodForm';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
-import {hasErrorStatus} from '../../services/ApiError';
+import {useDeliveryToast} from '../../components/useDeliveryToast';
 import {useIsOnline} from '../../services/connectivity';
+import {getServerNow} from '../../services/serverClock';
 import {useApiErrors} from '../../services/useApiErrors';
 import {createId} from '../../utils/ids';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 import {RepricingPreviewView} from './components/RepricingPreviewView';
 import {RepricingRuleCard} from './components/RepricingRuleCard';
 import {UndoRepricingBanner} from './components/UndoRepricingBanner';
-import {repricingSchema} from './repricingForm';
+import {buildRepricingValues, repricingSchema} from './repricingForm';
 
 interface PreviewedRule {
   rule: RepricingRule;
   preview: RepricingPreview;
-  idempotencyKey: string;
 }
 
 export function RepricingScreen({route}: ScreenProps<'Repricing'>) {
@@ -50,47 +52,43 @@ function RepricingFlow({
   menu: EditorMenu;
 }) {
   const {t} = useTranslation('menuEditor');
-  const navigation = useNavigation();
-  const showToast = useToast();
   const isOnline = useIsOnline();
-  const {getErrorMessage, setFormErrors} = useApiErrors();
+  const {setFormErrors} = useApiErrors();
   const previewRepricing = usePreviewRepricing(businessId);
-  const applyRepricing = useApplyRepricing(businessId);
+  const {failedInput, saveInput: applyRepricing} =
+    useFormWrite(applyRepricingWrite);
+  const [repricingId] = useState(failedInput?.id ?? createId);
   const [previewed, setPreviewed] = useState<PreviewedRule | null>(null);
-  const form = useZodForm(repricingSchema, {
-    direction: 'increase',
-    percentText: '',
-    step_kurus: 500,
-    section_ids: menu.sections.map(({id}) => id),
-    include_combos: menu.combos.length > 0,
-  });
+  const [isApplying, setIsApplying] = useState(false);
+  const showDeliveryToast = useDeliveryToast(
+    t('repricing.applied', {count: previewed?.preview.changes.length ?? 0}),
+  );
+  const leaveAfter = useFormExit(false);
+  const form = useZodForm(
+    repricingSchema,
+    buildRepricingValues(menu, failedInput?.rule),
+  );
   const {control} = form;
 
   async function loadPreview(rule: RepricingRule) {
     try {
-      const preview = await previewRepricing.mutateAsync(rule);
-      setPreviewed({rule, preview, idempotencyKey: createId()});
+      setPreviewed({rule, preview: await previewRepricing.mutateAsync(rule)});
     } catch (error) {
-      setPreviewed(null);
       setFormErrors(error, form);
     }
   }
 
-  async function applyPreview({rule, preview, idempotencyKey}: PreviewedRule) {
-    try {
-      const {change_count: count} = await applyRepricing.mutateAsync({
-        ...rule,
-        menu_revision: preview.menu_revision,
-        idempotencyKey,
-      });
-      showToast({tone: 'success', message: t('repricing.applied', {count})});
-      navigation.goBack();
-    } catch (error) {
-      showToast({tone: 'warning', message: getErrorMessage(error)});
-      if (hasErrorStatus(error, 409)) {
-        await loadPreview(rule);
-      }
-    }
+  async function applyPreview({rule, preview}: PreviewedRule) {
+    const createdAt = getServerNow().toISOString();
+    const baseVersions = getRepricedVersions(menu, preview);
+    setIsApplying(true);
+    await leaveAfter(
+      applyRepricing(
+        {businessId, id: repricingId, createdAt, rule, preview, baseVersions},
+        showDeliveryToast,
+      ),
+    );
+    setIsApplying(false);
   }
 
   if (previewed) {
@@ -98,7 +96,7 @@ function RepricingFlow({
       <RepricingPreviewView
         percent={previewed.rule.percent}
         changes={previewed.preview.changes}
-        isApplying={applyRepricing.isPending || previewRepricing.isPending}
+        isApplying={isApplying}
         onApply={() => applyPreview(previewed)}
         onAdjust={() => setPreviewed(null)}
       />
@@ -118,6 +116,7 @@ function RepricingFlow({
         />
       }>
       <OfflineBanner message={t('repricing.needsConnection')} />
+      <FailedWriteNotice form={form} />
       <FormError control={control} />
       {menu.undoable_repricing && (
         <UndoRepricingBanner

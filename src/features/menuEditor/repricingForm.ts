@@ -1,9 +1,11 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
-import type {RepricingRule} from '../../api/menuEditor';
+import type {EditorMenu} from '../../api/menuEditor';
+import type {RepricingRule} from '../../api/repricing';
 import {i18n} from '../../i18n/i18n';
 
 const MAX_PERCENTS = {increase: 500, decrease: 90};
+const DEFAULT_STEP_KURUS = 500;
 
 /** Reads "15", "7,5", "7.5" and "%15". Returns null for anything else. */
 function parsePercent(text: string): number | null {
@@ -32,6 +34,22 @@ export const repricingSchema = z
     }
     return {...rule, percent: direction === 'increase' ? percent : -percent};
   });
+
+/** Starts from `rule`, without the sections that `menu` lacks, or from the whole menu. */
+export function buildRepricingValues(
+  menu: EditorMenu,
+  rule?: RepricingRule,
+): z.input<typeof repricingSchema> {
+  return {
+    direction: rule && rule.percent < 0 ? 'decrease' : 'increase',
+    percentText: rule ? String(Math.abs(rule.percent)) : '',
+    step_kurus: rule?.step_kurus ?? DEFAULT_STEP_KURUS,
+    section_ids: menu.sections
+      .map(({id}) => id)
+      .filter(id => rule?.section_ids.includes(id) ?? true),
+    include_combos: rule?.include_combos ?? menu.combos.length > 0,
+  };
+}
 
 export type RepricingForm = UseFormReturn<
   z.input<typeof repricingSchema>,

@@ -12,6 +12,7 @@ import {
   saveSectionWrite,
 } from '../../api/menuEditorWrites';
 import type {WriteDefinition} from '../../api/queuedWrites';
+import {applyRepricingWrite} from '../../api/repricing';
 import {saveReviewWrite} from '../../api/reviews';
 import {createProgramWrite, updateProgramWrite} from '../../api/stampPrograms';
 import type {QueuedWrite} from '../../store/writeQueueSlice';
@@ -45,6 +46,10 @@ const FORM_ROUTES = [
   defineFormRoute(saveComboWrite, ({businessId, isNew, combo}) => [
     'ComboEditor',
     {businessId, comboId: isNew ? undefined : combo.id},
+  ]),
+  defineFormRoute(applyRepricingWrite, ({businessId}) => [
+    'Repricing',
+    {businessId},
   ]),
   defineFormRoute(saveCampaignWrite, ({businessId, isNew, campaign}) => [
     'CampaignEditor',

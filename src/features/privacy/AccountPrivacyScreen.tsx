@@ -29,7 +29,7 @@ export function AccountPrivacyScreen() {
   }
   return (
     <Screen title={t('title')}>
-      <OfflineBanner />
+      <OfflineBanner message={t('offline')} />
       <PrivacyGuarantees />
       <RightCard
         icon="tray-arrow-down"

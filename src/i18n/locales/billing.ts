@@ -80,6 +80,8 @@ const en = {
     months_other: '{{count}} months',
     recorded: 'Payment recorded',
     declined: 'Request declined',
+    declineWrite: 'Declining the upgrade for {{name}}',
+    offline: 'You’re offline. Recording a payment needs a connection.',
   },
   errors: {
     plan_limit_reached:
@@ -172,6 +174,8 @@ const tr: typeof en = {
     months_other: '{{count}} ay',
     recorded: 'Ödeme kaydedildi',
     declined: 'Talep reddedildi',
+    declineWrite: '{{name}} paket talebini reddetme',
+    offline: 'Çevrimdışısın. Ödeme kaydetmek için internet gerekiyor.',
   },
   errors: {
     plan_limit_reached:

@@ -96,6 +96,7 @@ const en = {
     title: 'Leave {{name}}?',
     message: 'You lose access to its console until an owner invites you again.',
     done: 'You left the team',
+    write: 'Leaving the team of {{name}}',
   },
   withdraw: {
     action: 'Withdraw the application',
@@ -103,6 +104,7 @@ const en = {
     message:
       'Its profile, menu, QR codes and team are deleted. This can’t be undone.',
     done: 'Application withdrawn',
+    write: 'Withdrawing the application for {{name}}',
   },
   unansweredCount: '{{count}} waiting for a reply',
   deniedTitle: 'This console isn’t yours',
@@ -211,6 +213,7 @@ const tr: typeof en = {
     title: '{{name}} ekibinden ayrılıyor musun?',
     message: 'Yeniden davet edilene kadar bu panele giremezsin.',
     done: 'Ekipten ayrıldın',
+    write: '{{name}} ekibinden ayrılma',
   },
   withdraw: {
     action: 'Başvuruyu geri çek',
@@ -218,6 +221,7 @@ const tr: typeof en = {
     message:
       'Profil, menü, QR kodları ve ekip silinir. Bu işlem geri alınamaz.',
     done: 'Başvurunu geri çektin',
+    write: '{{name}} başvurusunu geri çekme',
   },
   unansweredCount: '{{count}} yorum yanıt bekliyor',
   deniedTitle: 'Bu panele erişimin yok',

@@ -134,7 +134,7 @@ const en = {
     noChangesHint: 'Try a larger percentage or finer rounding.',
     apply: 'Apply new prices',
     adjust: 'Adjust',
-    needsConnection: 'Changing prices in bulk needs a connection.',
+    needsConnection: 'You’re offline. The preview needs a connection.',
     applied_one: '{{count}} price changed',
     applied_other: '{{count}} prices changed',
     undoTitle: 'Restore the previous prices?',
@@ -142,9 +142,8 @@ const en = {
     increasedBy: '{{value}}% increase',
     decreasedBy: '{{value}}% reduction',
     undoMessage: 'Prices that you edited afterwards stay as they are.',
-    undone: 'Previous prices restored: {{count}}',
-    undoneWithSkipped:
-      'Restored: {{count}}. Edited since and left unchanged: {{skippedCount}}.',
+    undone: 'Previous prices restored',
+    undoPending: 'The previous prices come back once your undo is sent.',
   },
   missing: {
     title: 'This is no longer on the menu',
@@ -155,6 +154,9 @@ const en = {
     delete: 'Removal of “{{name}}” from the menu',
     soldOut: 'Availability of “{{name}}”',
     reorder: 'New menu order',
+    reprice_one: 'Change of {{count}} price',
+    reprice_other: 'Change of {{count}} prices',
+    undoRepricing: 'Return to the previous prices',
     helper: '“What should I eat?” switch',
   },
   errors: {
@@ -163,7 +165,7 @@ const en = {
     combo_size_missing:
       'A product in this combo is no longer on the menu. Choose another.',
     repricing_outdated:
-      'The menu changed after this preview. Check the new preview and apply it again.',
+      'The menu changed after your preview, so no price was changed. Preview it again.',
     repricing_empty: 'No price would change.',
     repricing_not_undoable: 'This price change can no longer be undone.',
   },
@@ -306,7 +308,7 @@ const tr: typeof en = {
       'Oranı artırmayı ya da daha küçük bir yuvarlama seçmeyi dene.',
     apply: 'Yeni fiyatları uygula',
     adjust: 'Değiştir',
-    needsConnection: 'Toplu fiyat değişikliği için internet gerekiyor.',
+    needsConnection: 'Çevrimdışısın. Önizleme için internet gerekiyor.',
     applied_one: '{{count}} fiyat değişti',
     applied_other: '{{count}} fiyat değişti',
     undoTitle: 'Eski fiyatlara dönülsün mü?',
@@ -314,9 +316,8 @@ const tr: typeof en = {
     increasedBy: '%{{value}} zam',
     decreasedBy: '%{{value}} indirim',
     undoMessage: 'Sonradan elle değiştirdiğin fiyatlar olduğu gibi kalır.',
-    undone: '{{count}} fiyat eski hâline döndü',
-    undoneWithSkipped:
-      '{{count}} fiyat eski hâline döndü. Sonradan değişen {{skippedCount}} fiyata dokunulmadı.',
+    undone: 'Eski fiyatlara dönüldü',
+    undoPending: 'Geri alma işlemi gönderilince eski fiyatlara dönülecek.',
   },
   missing: {
     title: 'Bu artık menüde yok',
@@ -327,6 +328,9 @@ const tr: typeof en = {
     delete: '“{{name}}” kaydını menüden silme',
     soldOut: '“{{name}}” stok durumu',
     reorder: 'Menü sıralaması',
+    reprice_one: '{{count}} fiyatın güncellenmesi',
+    reprice_other: '{{count}} fiyatın güncellenmesi',
+    undoRepricing: 'Eski fiyatlara dönüş',
     helper: '“Ne yesem?” ayarı',
   },
   errors: {
@@ -335,7 +339,7 @@ const tr: typeof en = {
     combo_size_missing:
       'Bu setteki ürünlerden biri artık satışta değil. Başka bir ürün seç.',
     repricing_outdated:
-      'Önizlemeden sonra menü değişti. Yeni önizlemeye bakıp tekrar uygula.',
+      'Önizlemeden sonra menü değiştiği için fiyatlara dokunulmadı. Yeniden önizle.',
     repricing_empty: 'Hiçbir fiyat değişmiyor.',
     repricing_not_undoable: 'Bu fiyat değişikliği artık geri alınamıyor.',
   },

@@ -57,6 +57,7 @@ const en = {
     'Your version will overwrite what was saved in the meantime.',
   failureToast: 'Not sent: {{description}}',
   review: 'Review',
+  queued: 'Saved. It goes out once there’s a connection.',
   reportQueued:
     'Your report is waiting. It goes out once there’s a connection.',
 };
@@ -119,6 +120,7 @@ const tr: typeof en = {
     'Bu arada kaydedilen bilgilerin yerini senin girdiklerin alacak.',
   failureToast: 'Gönderilemedi: {{description}}',
   review: 'İncele',
+  queued: 'Kaydedildi. Bağlantı gelince gönderilecek.',
   reportQueued: 'Şikâyetin sırada. Bağlantı gelince gönderilecek.',
 };
 

@@ -1,4 +1,6 @@
 const en = {
+  offline:
+    'You’re offline. Exporting your data and deleting your account need a connection.',
   title: 'Your data',
   signIn: {
     title: 'Sign in to manage your data',
@@ -35,6 +37,8 @@ const en = {
 };
 
 const tr: typeof en = {
+  offline:
+    'Çevrimdışısın. Verilerini indirmek ve hesabını silmek için internet gerekiyor.',
   title: 'Verilerin',
   signIn: {
     title: 'Verilerini yönetmek için giriş yap',

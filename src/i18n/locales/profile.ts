@@ -37,6 +37,7 @@ const en = {
     role: 'Your role: {{role}}',
     accept: 'Join',
     decline: 'Decline',
+    joined: 'You joined {{name}}',
     writes: {
       accept: 'Joining {{name}}',
       decline: 'Declining the invitation from {{name}}',
@@ -114,6 +115,7 @@ const tr: typeof en = {
     role: 'Rolün: {{role}}',
     accept: 'Katıl',
     decline: 'Reddet',
+    joined: '{{name}} ekibine katıldın',
     writes: {
       accept: '{{name}} ekibine katılma',
       decline: '{{name}} davetini reddetme',

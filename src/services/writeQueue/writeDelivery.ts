@@ -48,7 +48,9 @@ async function sendWriteRequest(accountId: string, write: QueuedWrite) {
   } catch (error) {
     const isAlreadyDeleted =
       request.method === 'delete' && hasErrorStatus(error, 404);
-    if (!isAlreadyDeleted) {
+    const isAlreadyApplied =
+      error instanceof ApiError && error.code === write.successCode;
+    if (!isAlreadyDeleted && !isAlreadyApplied) {
       throw error;
     }
   }

@@ -72,10 +72,25 @@ export function moveBehindDependencies(
   ];
 }
 
+function listBodyFields({request}: QueuedWrite): string {
+  return Object.keys(request.body ?? {})
+    .sort()
+    .join();
+}
+
+/** Whether `write` sets everything that `earlierWrite`, of the same record, has set. */
+function isReplacingEdit(
+  write: QueuedWrite,
+  earlierWrite: QueuedWrite,
+): boolean {
+  return write.request.method === 'patch'
+    ? listBodyFields(write) === listBodyFields(earlierWrite)
+    : write.type === earlierWrite.type || getBaseVersion(write) !== undefined;
+}
+
 /**
  * Returns the edits of `failedWrite`'s record that wait directly behind it, oldest
- * first. An edit has the same type or a base version, and holds the whole form.
- * They end at the record's first other write, such as a deletion.
+ * first. They end at the record's first other write, such as a deletion.
  */
 export function getFollowingEdits(
   writes: QueuedWrite[],
@@ -85,8 +100,15 @@ export function getFollowingEdits(
     .slice(writes.indexOf(failedWrite) + 1)
     .filter(({resourceKey}) => resourceKey === failedWrite.resourceKey);
   const isPendingEdit = (write: QueuedWrite) =>
-    write.status === 'pending' &&
-    (write.type === failedWrite.type || getBaseVersion(write) !== undefined);
+    write.status === 'pending' && isReplacingEdit(write, failedWrite);
   const endIndex = laterWrites.findIndex(write => !isPendingEdit(write));
   return endIndex === -1 ? laterWrites : laterWrites.slice(0, endIndex);
+}
+
+/** Returns the input that a correction of `failedWrite` starts from. */
+export function getLatestInput(
+  writes: QueuedWrite[],
+  failedWrite: QueuedWrite,
+): unknown {
+  return (getFollowingEdits(writes, failedWrite).at(-1) ?? failedWrite).input;
 }

@@ -151,6 +151,15 @@ describe('delivery', () => {
 });
 
 describe('failures', () => {
+  test('a refusal with the write’s success code counts as sent', async () => {
+    const {notes} = await startNoteServer();
+    notes.errorsByText.set('a', new ErrorResponse(403, 'not_team_member'));
+
+    await enqueueNote({text: 'a'}, {successCode: 'not_team_member'});
+
+    await waitFor(() => expect(getWrites()[0]?.status).toBe('sent'));
+  });
+
   test('a refused write blocks only related writes until it is resent', async () => {
     const {notes, waitForAccepted} = await startNoteServer();
     notes.errorsByText.set('a', new ErrorResponse(400, 'validation_failed'));
@@ -227,6 +236,18 @@ describe('versions', () => {
     await enqueueNote({text: 'c', base_version: 1});
 
     await waitForAccepted(['a', 'b', 'c']);
+  });
+
+  test('an edit does not conflict with a bulk edit before it', async () => {
+    const {notes, setOnline, waitForAccepted} = await startNoteServer();
+    setOnline(false);
+    await enqueueNote({text: 'bulk'}, {baseVersions: {versionedNote: 1}});
+    await enqueueNote({text: 'a', base_version: 1});
+    notes.version = 2;
+
+    setOnline(true);
+
+    await waitForAccepted(['bulk', 'a']);
   });
 
   test('a newer edit is overwritten only after the member resends', async () => {

@@ -135,33 +135,32 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
  * the later writes that it depends on. The writes which the failure blocked still
  * follow it. It keeps that write's base version and finished uploads, and supersedes
  * the edits of the same record that followed it. If that write is gone, `newWrite`
- * is appended.
+ * is appended. Resolves with the new write's ID.
  */
-export function replaceWrite(
+export async function replaceWrite(
   failedWriteId: string,
   newWrite: NewWrite,
-): Promise<void> {
-  return updateOwnWrites(writes => {
+): Promise<string> {
+  const queuedWrite = createQueuedWrite(newWrite);
+  await updateOwnWrites(writes => {
     const failedWrite = writes.find(
       ({id, status}) => id === failedWriteId && status === 'failed',
     );
     if (!failedWrite) {
-      return appendWrite(writes, createQueuedWrite(newWrite));
+      return appendWrite(writes, queuedWrite);
     }
     const earlierUploads = resetFailedWrite(failedWrite).uploads;
     const uploads = newWrite.uploads.map(
       upload => earlierUploads.find(({id}) => id === upload.id) ?? upload,
     );
-    const replacement = copyBaseVersion(
-      createQueuedWrite({...newWrite, uploads}),
-      failedWrite,
-    );
+    const replacement = copyBaseVersion({...queuedWrite, uploads}, failedWrite);
     const supersededEdits = getFollowingEdits(writes, failedWrite);
     const correctedWrites = writes
       .filter(write => !supersededEdits.includes(write))
       .map(write => (write === failedWrite ? replacement : write));
     return moveBehindDependencies(correctedWrites, replacement);
   });
+  return queuedWrite.id;
 }
 
 export async function discardWrite(discardedWrite: QueuedWrite): Promise<void> {

@@ -40,18 +40,31 @@ export function rebaseWrites(
   );
 }
 
+/** Returns the versions that `write` advances, by resource key. */
+function getBaseVersions(write: QueuedWrite): Record<string, number> {
+  const version = getBaseVersion(write);
+  return version === undefined
+    ? (write.baseVersions ?? {})
+    : {[write.resourceKey]: version};
+}
+
 /**
- * An accepted edit adds 1 to the record's version. Later edits from this phone
- * are moved on top of it, so that they do not conflict with it.
+ * An accepted edit adds 1 to the version of each record that it changes. Later
+ * edits from this phone are moved on top of it, so that they do not conflict with it.
  */
 export function rebaseOnSentWrite(
   writes: QueuedWrite[],
   sentWrite: QueuedWrite,
 ): QueuedWrite[] {
-  const baseVersion = getBaseVersion(sentWrite);
-  return baseVersion === undefined
-    ? writes
-    : rebaseWrites(writes, sentWrite, baseVersion + 1);
+  const baseVersions = getBaseVersions(sentWrite);
+  return writes.map(write => {
+    const version = baseVersions[write.resourceKey];
+    return write.status !== 'sent' &&
+      version !== undefined &&
+      version === getBaseVersion(write)
+      ? setBaseVersion(write, version + 1)
+      : write;
+  });
 }
 
 /** Returns the server's version if `write` failed with a version conflict. */

@@ -136,6 +136,13 @@ def test_last_owner_cannot_leave(owner_client, console_url):
     assert owner_client.post(f"{console_url}/leave").json()["code"] == "last_owner"
 
 
+def test_business_with_another_owner_is_not_solely_owned(owner_client, business):
+    shared_business = MembershipFactory(user=business.memberships.get().user).business
+    MembershipFactory(business=shared_business)
+
+    assert owner_client.get("/api/v1/me/businesses").json()["solely_owned_ids"] == [business.id]
+
+
 def test_last_owner_cannot_be_demoted(owner_client, console_url, business):
     url = f"{console_url}/team/{business.memberships.get().id}"
 

@@ -11,6 +11,7 @@ from django.utils import timezone
 from apps.businesses.models import Business
 from apps.businesses.plans import lock_business
 from apps.common.bulk_writes import build_value_by_key, split_into_batches
+from apps.common.client_ids import claim_id
 from apps.common.errors import ApiError
 from apps.menus.models import Combo, MenuSize, Repricing
 from apps.menus.pricing import calculate_new_price
@@ -62,7 +63,9 @@ def preview_repricing(*, business: Business, rule: RepricingRule) -> RepricingPr
 
 
 @transaction.atomic
-def apply_repricing(*, business: Business, rule: RepricingRule, menu_revision: str) -> Repricing:
+def apply_repricing(
+    *, business: Business, rule: RepricingRule, menu_revision: str, repricing_id: str | None = None
+) -> Repricing:
     """Apply exactly the changes that the preview with `menu_revision` listed."""
     lock_business(business.id)
     if get_menu_revision(business.id) != menu_revision:
@@ -82,7 +85,9 @@ def apply_repricing(*, business: Business, rule: RepricingRule, menu_revision: s
         )
         for change in changes
     ]
-    return business.repricings.create(percent=float(rule.percent), changes=saved_changes)
+    return business.repricings.create(
+        id=claim_id(Repricing, repricing_id), percent=float(rule.percent), changes=saved_changes
+    )
 
 
 @transaction.atomic

@@ -36,9 +36,9 @@ def rule(latte, regular, large):
 
 @pytest.fixture
 def apply_rule(staff_client, editor_url, rule):
-    def apply():
+    def apply(**fields):
         preview = staff_client.post(f"{editor_url}/repricing-preview", rule).json()
-        body = rule | {"menu_revision": preview["menu_revision"]}
+        body = rule | fields | {"menu_revision": preview["menu_revision"]}
         return staff_client.post(f"{editor_url}/repricings", body).json()
 
     return apply
@@ -142,3 +142,18 @@ def test_only_the_latest_repricing_can_be_undone(apply_rule, staff_client, edito
     response = staff_client.post(f"{editor_url}/repricings/{first_repricing['id']}/undo")
 
     assert response.json()["code"] == "repricing_not_undoable"
+
+
+def test_repricing_is_undone_by_its_client_id(apply_rule, staff_client, editor_url, scan_menu):
+    apply_rule(id="repricing0000000")
+
+    staff_client.post(f"{editor_url}/repricings/repricing0000000/undo")
+
+    assert list_prices(scan_menu()) == [4000, 5500]
+
+
+def test_used_client_id_changes_no_price(apply_rule, scan_menu):
+    apply_rule(id="repricing0000000")
+
+    assert apply_rule(id="repricing0000000")["code"] == "id_conflict"
+    assert list_prices(scan_menu()) == [4500, 6500]

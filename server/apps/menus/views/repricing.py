@@ -31,8 +31,12 @@ class RepricingListView(BusinessView):
     def post(self, request: Request, business_id: str) -> Created[RepricingSummary]:
         body = validate_body(request, ApplyRepricingSerializer)
         menu_revision = body.pop("menu_revision")
+        repricing_id = body.pop("id", None)
         repricing = apply_repricing(
-            business=self.business, rule=RepricingRule(**body), menu_revision=menu_revision
+            business=self.business,
+            rule=RepricingRule(**body),
+            menu_revision=menu_revision,
+            repricing_id=repricing_id,
         )
         return Created(build_repricing_summary(repricing))
 

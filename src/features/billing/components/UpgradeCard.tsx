@@ -75,7 +75,6 @@ export function UpgradeCard({
             <Button
               label={t('admin.decline')}
               variant="secondary"
-              disabled={!isOnline}
               onPress={onDecline}
             />
             <Button

@@ -1,54 +1,53 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useWithdrawApplication} from '../../../api/businesses';
-import type {MyBusiness} from '../../../api/myBusinesses';
-import {useLeaveTeam} from '../../../api/team';
+import {
+  type BusinessExit,
+  type MyBusiness,
+  useExitBusiness,
+} from '../../../api/myBusinesses';
+import {useIsLastOwner} from '../../../api/team';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
+import {useFormExit} from '../../../components/form/useFormExit';
 import {useToast} from '../../../components/Toast';
-import {useApiErrors} from '../../../services/useApiErrors';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 
 interface ExitButtonProps {
   business: MyBusiness;
-  /** `leave` ends the member's own membership; `withdraw` deletes the application. */
-  kind: 'leave' | 'withdraw';
+  kind: BusinessExit['kind'];
 }
 
 export function ExitButton({business, kind}: ExitButtonProps) {
-  const {t} = useTranslation('businessConsole');
-  const navigation = useNavigation();
+  const {t} = useTranslation(['businessConsole', 'team']);
   const confirm = useConfirm();
   const showToast = useToast();
-  const {getErrorMessage} = useApiErrors();
-  const leaveTeam = useLeaveTeam(business.id);
-  const withdrawApplication = useWithdrawApplication(business.id);
-  const mutation = kind === 'leave' ? leaveTeam : withdrawApplication;
+  const showDeliveryToast = useDeliveryToast(t(`${kind}.done`));
+  const leaveAfter = useFormExit(false);
+  const exitBusiness = useExitBusiness();
+  const {id: businessId, name} = business;
+  const isLastOwner = useIsLastOwner(businessId);
 
   async function confirmExit() {
     const isConfirmed = await confirm({
-      title: t(`${kind}.title`, {name: business.name}),
+      title: t(`${kind}.title`, {name}),
       message: t(`${kind}.message`),
       confirmLabel: t(`${kind}.action`),
       icon: kind === 'leave' ? 'logout' : 'store-remove-outline',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      mutation.mutate(undefined, {
-        onSuccess: () => {
-          showToast({message: t(`${kind}.done`)});
-          navigation.goBack();
-        },
-        onError: error =>
-          showToast({tone: 'warning', message: getErrorMessage(error)}),
-      });
+    if (!isConfirmed) {
+      return;
     }
+    if (kind === 'leave' && isLastOwner) {
+      showToast({tone: 'warning', message: t('team:errors.last_owner')});
+      return;
+    }
+    await leaveAfter(exitBusiness({businessId, name, kind}, showDeliveryToast));
   }
 
   return (
     <Button
       label={t(`${kind}.action`)}
       variant="plainDestructive"
-      isLoading={mutation.isPending}
       onPress={confirmExit}
     />
   );

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {EditorMenu} from '../../../api/menuEditor';
 import {setMealHelperWrite} from '../../../api/menuEditorWrites';
 import {useQueuedWrite} from '../../../api/queuedWrites';
+import {useIsUndoPending} from '../../../api/repricing';
 import {Banner} from '../../../components/Banner';
 import {FailedWritesBanner} from '../../../components/FailedWritesBanner';
 import {ListGroup} from '../../../components/ListGroup';
@@ -33,6 +34,7 @@ export function EditorOverview({
 }: EditorOverviewProps) {
   const {t} = useTranslation('menuEditor');
   const setMealHelper = useQueuedWrite(setMealHelperWrite);
+  const isUndoPending = useIsUndoPending(businessId);
   const repricing = menu.undoable_repricing;
 
   return (
@@ -45,6 +47,9 @@ export function EditorOverview({
           getServerNow().getTime() - UNDO_BANNER_LIFETIME_MS && (
           <UndoRepricingBanner businessId={businessId} repricing={repricing} />
         )}
+      {isUndoPending && (
+        <Banner icon="history" message={t('repricing.undoPending')} />
+      )}
       {undeclaredCount > 0 && (
         <Banner
           tone="warning"

@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {RepricingPreview} from '../../../api/menuEditor';
+import type {RepricingPreview} from '../../../api/repricing';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';

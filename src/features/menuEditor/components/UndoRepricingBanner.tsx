@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {type RepricingSummary, useUndoRepricing} from '../../../api/menuEditor';
+import {type RepricingSummary, useUndoRepricing} from '../../../api/repricing';
 import {useTimeZone} from '../../../api/useCityClock';
 import {Banner} from '../../../components/Banner';
 import {useConfirm} from '../../../components/ConfirmDialog';
-import {useToast} from '../../../components/Toast';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 import {useLanguage} from '../../../i18n/useLanguage';
-import {useApiErrors} from '../../../services/useApiErrors';
 import {formatDate} from '../../../utils/cityTime';
 import {usePercentChangeFormatter} from '../usePercentChangeFormatter';
 
@@ -22,10 +21,9 @@ export function UndoRepricingBanner({
   const language = useLanguage();
   const timeZone = useTimeZone();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showDeliveryToast = useDeliveryToast(t('repricing.undone'));
   const formatChange = usePercentChangeFormatter();
-  const {getErrorMessage} = useApiErrors();
-  const undoRepricing = useUndoRepricing(businessId);
+  const undoRepricing = useUndoRepricing();
   const date = formatDate(repricing.created_at, 'dayMonth', language, timeZone);
 
   async function undoAfterConfirmation() {
@@ -35,19 +33,8 @@ export function UndoRepricingBanner({
       message: t('repricing.undoMessage'),
       confirmLabel: t('repricing.restore'),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      const {restored_count: count, skipped_count: skippedCount} =
-        await undoRepricing.mutateAsync(repricing.id);
-      const message =
-        skippedCount > 0
-          ? t('repricing.undoneWithSkipped', {count, skippedCount})
-          : t('repricing.undone', {count});
-      showToast({tone: 'success', message});
-    } catch (error) {
-      showToast({tone: 'warning', message: getErrorMessage(error)});
+    if (isConfirmed) {
+      await undoRepricing({businessId, id: repricing.id}, showDeliveryToast);
     }
   }
 
@@ -56,11 +43,7 @@ export function UndoRepricingBanner({
       icon="history"
       title={t('repricing.applied', {count: repricing.change_count})}
       message={`${formatChange(repricing.percent)} · ${date}`}
-      action={
-        undoRepricing.isPending
-          ? undefined
-          : {label: t('common:actions.undo'), onPress: undoAfterConfirmation}
-      }
+      action={{label: t('common:actions.undo'), onPress: undoAfterConfirmation}}
     />
   );
 }

@@ -9,6 +9,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Photo} from '../../../components/Photo';
 import {Text} from '../../../components/Text';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 import {createStyles} from '../../../theme/createStyles';
 import {categoryVisuals} from '../../../theme/visuals';
 
@@ -17,6 +18,7 @@ export function InvitationCard({invitation}: {invitation: ReceivedInvitation}) {
   const styles = useStyles();
   const answerInvitation = useAnswerInvitation();
   const {name, cover, category} = invitation.business;
+  const showJoinToast = useDeliveryToast(t('invitation.joined', {name}));
 
   return (
     <Card variant="highlighted" style={styles.card}>
@@ -35,7 +37,12 @@ export function InvitationCard({invitation}: {invitation: ReceivedInvitation}) {
             key={answer}
             variant={answer === 'accept' ? 'primary' : 'secondary'}
             label={t(`invitation.${answer}`)}
-            onPress={() => answerInvitation({invitation, answer})}
+            onPress={() =>
+              answerInvitation(
+                {invitation, answer},
+                answer === 'accept' ? showJoinToast : undefined,
+              )
+            }
             style={styles.fill}
           />
         ))}
