@@ -69,6 +69,10 @@ const en = {
     image_too_many_pixels: 'That photo is larger than 64 megapixels.',
     body_too_large: 'That file is too large.',
     parse_error: 'That couldn’t be sent. Update the app and try again.',
+    method_not_allowed: 'That couldn’t be sent. Update the app and try again.',
+    not_acceptable: 'That couldn’t be sent. Update the app and try again.',
+    unsupported_media_type:
+      'That couldn’t be sent. Update the app and try again.',
     invalid_cursor: 'This list has changed. Refresh it to see the rest.',
     download_expired: 'The download has expired. Start it again.',
     invalid_idempotency_key:
@@ -149,6 +153,10 @@ const tr: typeof en = {
     image_too_many_pixels: 'Bu fotoğraf 64 megapikselden büyük.',
     body_too_large: 'Bu dosya çok büyük.',
     parse_error: 'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
+    method_not_allowed: 'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
+    not_acceptable: 'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
+    unsupported_media_type:
+      'Gönderilemedi. Uygulamayı güncelleyip tekrar dene.',
     invalid_cursor: 'Bu liste değişti. Devamını görmek için yenile.',
     download_expired: 'İndirmenin süresi doldu. Yeniden başlat.',
     invalid_idempotency_key:
