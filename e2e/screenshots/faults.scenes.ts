@@ -101,3 +101,22 @@ defineScene('denied form', async ({openApp, selectText, capture}) => {
   await page.getByText(selectText('This page is for', 'Bu sayfa')).waitFor();
   await capture('denied-form');
 });
+
+defineScene('refused invitation', async ({openApp, selectText, capture}) => {
+  const {page} = await openApp({
+    path: `/console/${CAFE_ID}/team`,
+    account: 'owner',
+  });
+  const getButton = (english: string, turkish: string) =>
+    page.getByRole('button', {name: selectText(english, turkish), exact: true});
+  await refuseWrites(page, 'ece@example.com', 'email');
+  await getButton('Invite someone', 'Ekibe davet et').click();
+  await page.getByRole('textbox').fill('ece@example.com');
+  await getButton('Send the invitation', 'Daveti gönder').click();
+  await getButton('Review', 'İncele').click();
+  await getButton('Edit', 'Düzenle').waitFor();
+  await capture('refused-invitation');
+  await getButton('Edit', 'Düzenle').click();
+  await page.getByRole('textbox').waitFor();
+  await capture('correct-invitation');
+});

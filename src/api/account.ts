@@ -19,7 +19,7 @@ export const displayNameSchema = z.string().trim().min(1).max(60);
 
 export const accountKeys = {me: ['account'] as const};
 
-const updateAccountWrite = defineWrite(
+export const updateAccountWrite = defineWrite(
   'account.update',
   (changes: AccountChanges) => ({
     request: buildRequest('patch', '/api/v1/me', {body: changes}),

@@ -62,7 +62,7 @@ function buildDecisionRequest({businessId, status, reason}: StatusDecision) {
   }
 }
 
-const decideWrite = defineWrite(
+export const decideWrite = defineWrite(
   'adminBusinesses.decide',
   (decision: StatusDecision) => ({
     request: buildDecisionRequest(decision),
@@ -108,7 +108,7 @@ export const editVenueWrite = defineWrite(
   }),
 );
 
-const assignOwnerWrite = defineWrite(
+export const assignOwnerWrite = defineWrite(
   'adminBusinesses.assignOwner',
   ({businessId, email}: {businessId: string; email: string}) => ({
     request: buildRequest(

@@ -1,10 +1,16 @@
 import {useQuery} from '@tanstack/react-query';
+import {z} from 'zod';
 import {useIsMember} from '../store/sessionSlice';
 import {api, type Schemas} from './client';
 import {useCursorQuery} from './useCursorQuery';
 
 export type AdminSummary = Schemas['AdminSummary'];
 export type DecisionEntry = Schemas['DecisionEntry'];
+
+export const MAX_REASON_LENGTH = 500;
+
+/** An editor's reason for an adverse decision. */
+export const reasonSchema = z.string().trim().min(1).max(MAX_REASON_LENGTH);
 
 export const adminConsoleKeys = {
   summary: ['adminConsole', 'summary'] as const,

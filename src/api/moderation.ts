@@ -28,7 +28,7 @@ const moderationKeys = {
   stories: ['moderation', 'stories'] as const,
 };
 
-const decideReviewWrite = defineWrite(
+export const decideReviewWrite = defineWrite(
   'moderation.decideReview',
   ({id, name, version, decision, note}: DecisionInput & {version: number}) => ({
     request: buildRequest(
@@ -49,7 +49,7 @@ const decideReviewWrite = defineWrite(
   }),
 );
 
-const decideStoryWrite = defineWrite(
+export const decideStoryWrite = defineWrite(
   'moderation.decideStory',
   ({id, name, decision, note}: DecisionInput) => ({
     request: buildRequest('post', '/api/v1/admin/stories/{story_id}/decision', {

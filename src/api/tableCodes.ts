@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {i18n} from '../i18n/i18n';
 import {useIsMember} from '../store/sessionSlice';
 import {api, buildRequest, type Schemas} from './client';
@@ -18,6 +20,9 @@ export interface TableList {
   pendingLabels?: string[];
 }
 
+export const MAX_LABEL_LENGTH = 40;
+export const tableLabelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
+
 const tableCodeKeys = {
   list: (businessId: string) => ['tableCodes', businessId] as const,
 };
@@ -36,7 +41,7 @@ const createTablesWrite = defineWrite(
   }),
 );
 
-const updateTableWrite = defineWrite(
+export const updateTableWrite = defineWrite(
   'tableCodes.update',
   ({businessId, table}: {businessId: string; table: TableCode}) => ({
     request: buildRequest(

@@ -27,7 +27,7 @@ type ForBusiness<Input> = Input & {businessId: string};
 const getTeamKey = (businessId: string) =>
   ['business', businessId, 'team'] as const;
 
-const inviteWrite = defineWrite(
+export const inviteWrite = defineWrite(
   'team.invite',
   ({businessId, email, role}: ForBusiness<QueuedInvitation>) => ({
     request: buildRequest(

@@ -1,16 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import {MAX_REASON_LENGTH, reasonSchema} from '../api/adminConsole';
 import {Chip} from './Chip';
 import {ChipRow} from './ChipRow';
 import {FormSheet} from './form/FormSheet';
 import {TextField} from './form/TextField';
 import {useZodForm} from './form/useZodForm';
 
-const MAX_REASON_LENGTH = 500;
-
-const reasonSchema = z.object({
-  reason: z.string().trim().min(1).max(MAX_REASON_LENGTH),
-});
+const formSchema = z.object({reason: reasonSchema});
 
 interface ReasonSheetProps {
   title: string;
@@ -32,7 +29,7 @@ export function ReasonSheet({
   ...sheetProps
 }: ReasonSheetProps) {
   const {t} = useTranslation('adminConsole');
-  const form = useZodForm(reasonSchema, {reason: ''});
+  const form = useZodForm(formSchema, {reason: ''});
   return (
     <FormSheet
       {...sheetProps}

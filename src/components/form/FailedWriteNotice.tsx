@@ -3,6 +3,7 @@ import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../../services/ApiError';
 import {useApiErrors} from '../../services/useApiErrors';
+import type {SerializedApiError} from '../../store/writeQueueSlice';
 import {Banner} from '../Banner';
 import {useFailedWrite} from './useFormWrite';
 
@@ -11,8 +12,7 @@ export function FailedWriteNotice<
   Values extends FieldValues,
   Output extends FieldValues,
 >({form}: {form: UseFormReturn<Values, unknown, Output>}) {
-  const {t} = useTranslation('pendingWrites');
-  const {getErrorMessage, setFormErrors} = useApiErrors();
+  const {setFormErrors} = useApiErrors();
   const error = useFailedWrite()?.error;
 
   // A change of tab mounts the notice again, by when a field may be corrected.
@@ -24,11 +24,17 @@ export function FailedWriteNotice<
   });
   useEffect(() => markRefusedFields(), []);
 
-  return error ? (
+  return error ? <RefusalBanner error={error} /> : null;
+}
+
+export function RefusalBanner({error}: {error: SerializedApiError}) {
+  const {t} = useTranslation('pendingWrites');
+  const {getErrorMessage} = useApiErrors();
+  return (
     <Banner
       tone="warning"
       title={t('correctionTitle')}
       message={getErrorMessage(new ApiError(error))}
     />
-  ) : null;
+  );
 }

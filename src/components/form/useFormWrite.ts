@@ -6,7 +6,7 @@ import {
   queueWrite,
   type WriteDefinition,
 } from '../../api/queuedWrites';
-import {getFollowingEdits} from '../../services/writeQueue/writeOrdering';
+import {getLatestInput} from '../../services/writeQueue/writeOrdering';
 import {store} from '../../store/store';
 import type {QueuedWrite} from '../../store/writeQueueSlice';
 
@@ -28,11 +28,9 @@ function findFailedWrite(writeId: string | undefined): QueuedWrite | undefined {
   const failedWrite = writes.find(
     ({id, status}) => id === writeId && status === 'failed',
   );
-  if (!failedWrite) {
-    return undefined;
-  }
-  const {input} = getFollowingEdits(writes, failedWrite).at(-1) ?? failedWrite;
-  return {...failedWrite, input};
+  return (
+    failedWrite && {...failedWrite, input: getLatestInput(writes, failedWrite)}
+  );
 }
 
 /** Returns the failed write that the screen was opened to correct, also after it is replaced. */

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
@@ -8,8 +9,11 @@ import {SignInPrompt} from '../../components/SignInPrompt';
 import {getBlockedWrites} from '../../services/writeQueue/writeOrdering';
 import {useAppSelector} from '../../store/hooks';
 import {useIsMember} from '../../store/sessionSlice';
+import type {QueuedWrite} from '../../store/writeQueueSlice';
 import {createStyles} from '../../theme/createStyles';
+import {ValueSheet} from './components/ValueSheet';
 import {WriteCard} from './components/WriteCard';
+import {getValueEditor, type ValueEditor} from './valueEditors';
 
 export function PendingWritesScreen() {
   const {t} = useTranslation('pendingWrites');
@@ -18,15 +22,25 @@ export function PendingWritesScreen() {
   const writes = useAppSelector(state => state.writeQueue.writes);
   const unsentWrites = writes.filter(write => write.status !== 'sent');
   const blockedWrites = new Set(getBlockedWrites(writes, Date.now()));
+  const [openEditor, setOpenEditor] = useState<ValueEditor>();
+
+  function renderWrite(write: QueuedWrite) {
+    const editor = getValueEditor(writes, write);
+    return (
+      <WriteCard
+        write={write}
+        isBlocked={blockedWrites.has(write)}
+        onEditValue={editor && (() => setOpenEditor(editor))}
+      />
+    );
+  }
 
   return (
     <Screen title={t('title')} isScrollable={false}>
       <OfflineBanner style={styles.banner} />
       <FlatList
         data={unsentWrites}
-        renderItem={({item}) => (
-          <WriteCard write={item} isBlocked={blockedWrites.has(item)} />
-        )}
+        renderItem={({item}) => renderWrite(item)}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           isMember ? (
@@ -41,6 +55,12 @@ export function PendingWritesScreen() {
           )
         }
       />
+      {openEditor && (
+        <ValueSheet
+          editor={openEditor}
+          onClose={() => setOpenEditor(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-export const MAX_LABEL_LENGTH = 40;
+import {MAX_LABEL_LENGTH} from '../../api/tableCodes';
+
 export const MAX_BATCH_SIZE = 200;
 /** Leaves room for a space and a table's number. */
 export const MAX_PREFIX_LENGTH = MAX_LABEL_LENGTH - 4;

@@ -17,14 +17,16 @@ import type {DisplayStatus} from './WriteStatusBadge';
 interface WriteActionsProps {
   write: QueuedWrite;
   status: DisplayStatus;
+  onEditValue?: () => void;
 }
 
-export function WriteActions({write, status}: WriteActionsProps) {
+export function WriteActions({write, status, onEditValue}: WriteActionsProps) {
   const {t} = useTranslation('pendingWrites');
   const styles = useStyles();
   const confirm = useConfirm();
   const navigation = useNavigation();
-  const formRoute = status === 'failed' ? getFormRoute(write) : undefined;
+  const formRoute = getFormRoute(write);
+  const editWrite = formRoute ? () => openForm(formRoute) : onEditValue;
 
   function openForm([name, params]: FormRoute) {
     const correction: CorrectionParams = {failedWriteId: write.id};
@@ -67,19 +69,18 @@ export function WriteActions({write, status}: WriteActionsProps) {
       {status === 'conflict' && (
         <Button size="small" label={t('keepMine')} onPress={confirmOverwrite} />
       )}
-      {formRoute && (
+      {status === 'failed' && editWrite && (
         <Button
           variant="secondary"
           size="small"
           icon="pencil-outline"
           label={t('correct')}
-          onPress={() => openForm(formRoute)}
+          onPress={editWrite}
         />
       )}
       {status === 'failed' && (
         <Button
           size="small"
-          icon="refresh"
           label={t('resend')}
           onPress={() => resendWrite(write)}
         />

@@ -19,6 +19,8 @@ import {WriteStatusBadge, type DisplayStatus} from './WriteStatusBadge';
 interface WriteCardProps {
   write: QueuedWrite;
   isBlocked: boolean;
+  /** Given for a write whose one typed value is corrected in a sheet. */
+  onEditValue?: () => void;
 }
 
 function getNextUpload(write: QueuedWrite) {
@@ -38,7 +40,7 @@ function getDisplayStatus(
   return isBlocked ? 'blocked' : 'waiting';
 }
 
-export function WriteCard({write, isBlocked}: WriteCardProps) {
+export function WriteCard({write, isBlocked, onEditValue}: WriteCardProps) {
   const {t} = useTranslation('pendingWrites');
   const styles = useStyles();
   const {getErrorMessage} = useApiErrors();
@@ -76,7 +78,7 @@ export function WriteCard({write, isBlocked}: WriteCardProps) {
           label={t('statuses.uploading')}
         />
       )}
-      <WriteActions write={write} status={status} />
+      <WriteActions write={write} status={status} onEditValue={onEditValue} />
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {tableLabelSchema} from '../../../api/tableCodes';
 import {FormSheet} from '../../../components/form/FormSheet';
 import {TextField} from '../../../components/form/TextField';
 import {useZodForm} from '../../../components/form/useZodForm';
-import {isLabelTaken, MAX_LABEL_LENGTH} from '../tableLabels';
+import {isLabelTaken} from '../tableLabels';
 
 interface RenameTableSheetProps {
   label: string;
@@ -20,12 +21,10 @@ export function RenameTableSheet({
   onClose,
 }: RenameTableSheetProps) {
   const {t} = useTranslation(['tableCodes', 'common']);
-  const labelSchema = z
-    .string()
-    .trim()
-    .min(1)
-    .max(MAX_LABEL_LENGTH)
-    .refine(value => !isLabelTaken(value, takenLabels), t('table.labelTaken'));
+  const labelSchema = tableLabelSchema.refine(
+    value => !isLabelTaken(value, takenLabels),
+    t('table.labelTaken'),
+  );
   const form = useZodForm(z.object({label: labelSchema}), {label});
 
   return (
