@@ -5,10 +5,9 @@ const EXPECTED_MESSAGES = [
   /^Failed to load resource: the server responded with a status of 4\d\d/,
   // Going offline closes a socket that may still be connecting.
   /^WebSocket connection to .* failed: WebSocket is closed before/,
+  // Tests turn the setting on, and Reanimated's development build logs it on import.
   /^\[Reanimated\] Reduced motion setting is enabled/,
-  // react-native-web's notices about props that are valid on a phone.
-  /^props\.pointerEvents is deprecated/,
-  /^"(shadow|textShadow)\*" style props are deprecated/,
+  // The option is valid on a phone; react-native-web has no native driver.
   /^Animated: `useNativeDriver` is not supported/,
 ];
 
