@@ -11,6 +11,8 @@ from apps.uploads.services import create_upload
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 IMAGERY_DIRECTORY = Path(__file__).parent.parent / "imagery"
+# Today and twice the longest report card period, so that it has a previous period.
+HISTORY_DAY_COUNT = 181
 
 
 def load_records(file_stem: str) -> dict[str, Any]:

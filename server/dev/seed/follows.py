@@ -27,7 +27,7 @@ def seed_follows() -> None:
     for key, follower_count in RESIDENT_FOLLOWER_COUNTS.items():
         for index, resident in enumerate(residents[:follower_count]):
             # Growing intervals give the report card more followers in recent weeks.
-            with time_machine.travel(timezone.now() - timedelta(hours=index * (index + 12))):
+            with time_machine.travel(timezone.now() - timedelta(hours=index * (index + 80))):
                 follow_venue(user=resident, venue_id=get_demo_id(key))
 
 

@@ -19,9 +19,11 @@ from apps.loyalty.services.stamps import add_stamp
 from apps.vouchers.services import collect_voucher
 from dev.seed.accounts import CASHIER_EMAIL, MEMBER_EMAIL, get_demo_user, list_residents
 from dev.seed.businesses import DEMO_CAFE_KEY, get_demo_business, get_demo_owner
+from dev.seed.catalog import HISTORY_DAY_COUNT
 
-HISTORY_DAY_COUNT = 90
-RESIDENT_VISIT_COUNTS = (1, 1, 1, 2, 2, 3, 4, 6, 9, 16)
+RESIDENT_VISIT_COUNTS = (1, 1, 1, 2, 2, 3, 5, 8, 14, 26)
+# With this seed, the stamp count grows moderately in every report card period.
+RANDOM_SEED = 16798
 
 
 @dataclass(frozen=True)
@@ -47,7 +49,7 @@ PROGRAMS = {
 
 
 def seed_loyalty() -> None:
-    generator = random.Random(26)
+    generator = random.Random(RANDOM_SEED)
     member = get_demo_user(MEMBER_EMAIL)
     for key, terms in PROGRAMS.items():
         program = create_program(

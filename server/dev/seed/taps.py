@@ -6,9 +6,8 @@ from datetime import timedelta
 from apps.analytics.models import TapMetric, TapStat
 from apps.common.city_time import get_city_today
 from dev.seed.businesses import DEMO_CAFE_KEY, get_demo_business
+from dev.seed.catalog import HISTORY_DAY_COUNT
 
-# Today and twice the longest report, so that it has a previous period.
-HISTORY_DAY_COUNT = 181
 DAILY_VIEW_COUNTS = {DEMO_CAFE_KEY: 170, "tatarevi": 140, "lale": 90, "sahaf": 45, "usta": 30}
 SHARES_OF_VIEWS = {
     TapMetric.PROFILE_VIEW: 1.0,
@@ -19,11 +18,13 @@ SHARES_OF_VIEWS = {
 }
 # From Monday to Sunday.
 WEEKDAY_FACTORS = (0.7, 0.78, 0.74, 0.9, 1.2, 1.5, 1.18)
-DAILY_GROWTH = 1.006
+DAILY_GROWTH = 1.004
+# With this seed, the last week gains on the one before it, whatever the weekday.
+RANDOM_SEED = 46
 
 
 def seed_taps() -> None:
-    generator = random.Random(7)
+    generator = random.Random(RANDOM_SEED)
     today = get_city_today()
     stats: list[TapStat] = []
     for key, view_count in DAILY_VIEW_COUNTS.items():
@@ -36,7 +37,7 @@ def seed_taps() -> None:
                     business=business,
                     date=day,
                     metric=metric,
-                    count=round(day_view_count * share * generator.uniform(0.8, 1.2)),
+                    count=round(day_view_count * share * generator.uniform(0.85, 1.15)),
                 )
                 for metric, share in SHARES_OF_VIEWS.items()
             )
