@@ -4,7 +4,7 @@ import {getButton} from './support/locators';
 import {chooseRowAction} from './support/publishing';
 
 const GUIDE_ID = 'birgun0000000000';
-const GUIDE_TITLE = "Odunpazarı'nda bir gün";
+const GUIDE_TITLE = 'Odunpazarı’nda bir gün';
 
 test('an editor cancels a city event', async ({openApp, server}) => {
   const editor = await server.signIn('editor');

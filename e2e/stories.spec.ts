@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
 
-const FIRST_CAPTION = "Bu haftanın çekirdeği Etiyopya'dan";
+const FIRST_CAPTION = 'Bu haftanın çekirdeği Etiyopya’dan';
 const SECOND_CAPTION = 'Salep kazanı kaynadı';
 const STORIES_PATH = '/stories/koprubasi0000000';
 

@@ -19,7 +19,7 @@ const SCREENS = [
   {
     name: 'guide',
     path: '/guides/birgun0000000000',
-    text: "Odunpazarı'nda bir gün",
+    text: 'Odunpazarı’nda bir gün',
   },
 ];
 
