@@ -13,7 +13,7 @@ defineScene('registration', async ({openApp, selectText, capture}) => {
   await page.getByRole('textbox').first().fill('Işık Fırını');
   await page.getByRole('radio').nth(2).click();
   await continueButton.click();
-  await page.getByPlaceholder(/street|Sokak/).fill('porsuk');
+  await page.getByPlaceholder(/Street|Sokak/).fill('porsuk');
   const addressMatch = page.getByRole('button', {name: /Köprübaşı/});
   await addressMatch.waitFor();
   await capture('02-address-search');
