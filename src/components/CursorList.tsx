@@ -69,7 +69,7 @@ export function CursorList<Item>({
         </>
       }
       ListEmptyComponent={
-        <View style={styles.row}>
+        <View style={[styles.row, styles.placeholder]}>
           <QueryBoundary query={{...query, data: items}} skeleton={skeleton}>
             {() => emptyState}
           </QueryBoundary>
@@ -85,8 +85,9 @@ export function CursorList<Item>({
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  content: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+  content: {flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.md},
   row: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.md},
+  placeholder: {flexGrow: 1},
   banner: {
     marginHorizontal: spacing.gutter,
     marginTop: spacing.sm,

@@ -71,7 +71,11 @@ export function HistoryList<Entry extends {id: string; created_at: string}>({
 }
 
 const useStyles = createStyles(({spacing}) => ({
-  content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+  },
   banner: {marginBottom: spacing.md},
   row: {gap: spacing.sm, paddingBottom: spacing.sm},
 }));
