@@ -5,6 +5,7 @@ import {
   registerWrite,
   useRegistrationWrite,
 } from '../../api/businesses';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {useFormWrite} from '../../components/form/useFormWrite';
 import {Screen} from '../../components/Screen';
@@ -13,6 +14,7 @@ import {ApiError} from '../../services/ApiError';
 import {useApiErrors} from '../../services/useApiErrors';
 import {useIsMember} from '../../store/sessionSlice';
 import {createId} from '../../utils/ids';
+import {ApplicationProgress} from './components/ApplicationProgress';
 import {ProfileWizard} from './components/ProfileWizard';
 
 export function BusinessRegistrationScreen({
@@ -57,7 +59,16 @@ export function BusinessRegistrationScreen({
     );
   }
   return (
-    <Screen title={t('registrationTitle')}>
+    <Screen
+      title={t('registrationTitle')}
+      footer={
+        status === 'sent' && (
+          <Button
+            label={t('submitted.openConsole')}
+            onPress={() => navigation.replace('BusinessConsole', {businessId})}
+          />
+        )
+      }>
       {status === 'pending' && (
         <EmptyState
           icon="cloud-upload-outline"
@@ -83,18 +94,7 @@ export function BusinessRegistrationScreen({
           }}
         />
       )}
-      {status === 'sent' && (
-        <EmptyState
-          icon="store-check-outline"
-          tone="success"
-          title={t('submitted.title')}
-          message={t('submitted.message', {name: businessName})}
-          action={{
-            label: t('submitted.openConsole'),
-            onPress: () => navigation.replace('BusinessConsole', {businessId}),
-          }}
-        />
-      )}
+      {status === 'sent' && <ApplicationProgress businessName={businessName} />}
     </Screen>
   );
 }

@@ -31,6 +31,17 @@ const en = {
     rejected: 'Reject the application',
     suspended: 'Suspend the business',
   },
+  commonReasons: {
+    rejected: {
+      address: 'The address is incomplete',
+      duplicate: 'Already listed',
+      outsideCity: 'Outside the city',
+    },
+    suspended: {
+      closed: 'The business has closed',
+      misleading: 'Misleading information',
+    },
+  },
   decided: {
     approved: '{{name}} is live',
     rejected: '{{name}} rejected',
@@ -74,6 +85,14 @@ const tr: typeof en = {
   reasonTitles: {
     rejected: 'Başvuruyu reddet',
     suspended: 'İşletmeyi askıya al',
+  },
+  commonReasons: {
+    rejected: {
+      address: 'Adres eksik',
+      duplicate: 'Zaten kayıtlı',
+      outsideCity: 'Şehir dışında',
+    },
+    suspended: {closed: 'İşletme kapanmış', misleading: 'Bilgiler yanıltıcı'},
   },
   decided: {
     approved: '{{name}} yayında',

@@ -35,20 +35,18 @@ const en = {
     name: 'Business name',
     category: 'Category',
     description: 'Description',
-    descriptionHint: 'A few sentences on what makes you worth the trip.',
+    descriptionHint: 'A few sentences on what makes the place worth the trip.',
     phone: 'Phone',
     messagingNumber: 'WhatsApp number',
     messagingHint: 'Visitors’ questions about your services go to this number.',
     hours: 'Opening hours',
     photos: 'Gallery',
-    photosHint: 'The first photo is your cover.',
+    photosHint: 'The first photo is the cover.',
   },
   saved: 'Profile saved',
   submit: 'Send for approval',
   submitted: {
     title: 'We have your application',
-    message:
-      'A city editor will review {{name}}, and we’ll email you the result. Meanwhile you can prepare your menu, stamp card and team.',
     openConsole: 'Start setting up',
     sendingTitle: 'Sending your application',
     sendingMessage:
@@ -56,6 +54,21 @@ const en = {
     failedTitle: 'Your application wasn’t sent',
     failedMessage: '{{cause}} What you typed is kept under Pending changes.',
     openPendingWrites: 'Open pending changes',
+  },
+  stages: {
+    title: 'What happens next',
+    review: {
+      title: 'A city editor reviews it',
+      message: 'We’ll email you the result.',
+    },
+    setup: {
+      title: 'You get ready meanwhile',
+      message: 'Add your menu, stamp card and team.',
+    },
+    listing: {
+      title: 'Your page goes live',
+      message: 'Once approved, it shows on the map and in search.',
+    },
   },
   writes: {
     register: 'Application of {{name}}',
@@ -106,20 +119,18 @@ const tr: typeof en = {
     name: 'İşletme adı',
     category: 'Kategori',
     description: 'Tanıtım yazısı',
-    descriptionHint: 'Seni özel kılan şeyi birkaç cümleyle anlat.',
+    descriptionHint: 'Mekânı özel kılan şeyi birkaç cümleyle anlat.',
     phone: 'Telefon',
     messagingNumber: 'WhatsApp numarası',
     messagingHint: 'Hizmetlerinle ilgili sorular bu numaraya gelir.',
     hours: 'Çalışma saatleri',
     photos: 'Galeri',
-    photosHint: 'İlk fotoğraf kapağın olur.',
+    photosHint: 'İlk fotoğraf kapak olur.',
   },
   saved: 'Profil kaydedildi',
   submit: 'Onaya gönder',
   submitted: {
     title: 'Başvurunu aldık',
-    message:
-      'Şehir editörü {{name}} başvurusunu inceleyecek, sonucu e-postayla bildireceğiz. Bu arada menünü, damga kartını ve ekibini hazırlayabilirsin.',
     openConsole: 'Kuruluma başla',
     sendingTitle: 'Başvurun gönderiliyor',
     sendingMessage:
@@ -127,6 +138,21 @@ const tr: typeof en = {
     failedTitle: 'Başvurun gönderilemedi',
     failedMessage: '{{cause}} Yazdıkların bekleyen değişikliklerde duruyor.',
     openPendingWrites: 'Bekleyen değişiklikleri aç',
+  },
+  stages: {
+    title: 'Sırada ne var?',
+    review: {
+      title: 'Şehir editörü inceler',
+      message: 'Sonucu e\u2011postayla bildiririz.',
+    },
+    setup: {
+      title: 'Bu arada sen hazırlan',
+      message: 'Menünü, damga kartını ve ekibini ekle.',
+    },
+    listing: {
+      title: 'Sayfan yayına girer',
+      message: 'Onaylanınca haritada ve aramada çıkarsın.',
+    },
   },
   writes: {
     register: '{{name}} başvurusu',

@@ -60,6 +60,9 @@ export function DecisionActions({business}: {business: AdminBusiness}) {
         <ReasonSheet
           title={t(`reasonTitles.${adverseStatus}`)}
           subtitle={name}
+          suggestions={Object.values(
+            t(`commonReasons.${adverseStatus}`, {returnObjects: true}),
+          )}
           submitLabel={t(
             adverseStatus === 'rejected' ? 'actions.reject' : 'actions.suspend',
           )}
