@@ -1,5 +1,5 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
-import type {ColorName} from '../theme/colors';
+import {applyOpacity, type ColorName} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
 import {Icon, type IconName} from './Icon';
 import {Pressable} from './Pressable';
@@ -69,7 +69,12 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  floating: {backgroundColor: colors.imageScrim},
+  // The border outlines the button on a dark image.
+  floating: {
+    backgroundColor: colors.imageScrim,
+    borderWidth: 1,
+    borderColor: applyOpacity(colors.onImage, 0.16),
+  },
   accent: {backgroundColor: colors.accentFill},
   badge: {
     position: 'absolute',

@@ -12,8 +12,7 @@ import {useTheme} from '../theme/ThemeProvider';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
-/** About four lines at the default font scale. */
-const MULTILINE_MIN_HEIGHT = 112;
+const LINE_HEIGHT = 22;
 const MAX_FONT_SCALE = 2;
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -23,6 +22,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   prefix?: string;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** The minimum height of a `multiline` input, in lines. */
+  minLineCount?: number;
   /** Applies to the frame. */
   style?: StyleProp<ViewStyle>;
   inputStyle?: TextInputProps['style'];
@@ -34,6 +35,7 @@ export function Input({
   prefix,
   trailing,
   isInvalid = false,
+  minLineCount = 4,
   style,
   inputStyle,
   onFocus,
@@ -41,7 +43,7 @@ export function Input({
   ...inputProps
 }: InputProps) {
   const styles = useStyles();
-  const {colors, scheme} = useTheme();
+  const {colors, scheme, spacing} = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -77,7 +79,10 @@ export function Input({
           styles.input,
           inputProps.multiline && [
             styles.multiline,
-            {minHeight: MULTILINE_MIN_HEIGHT * fontScale},
+            {
+              minHeight:
+                minLineCount * LINE_HEIGHT * fontScale + 2 * spacing.md,
+            },
           ],
           inputStyle,
         ]}

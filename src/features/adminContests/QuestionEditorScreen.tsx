@@ -71,6 +71,7 @@ function QuestionForm({season, index}: {season: AdminSeason; index: number}) {
         name="text"
         label={t('questions.text')}
         multiline
+        minLineCount={2}
       />
       <OptionFields control={control} />
     </Screen>

@@ -116,7 +116,12 @@ function ComboForm({businessId, comboId, menu}: ComboFormProps) {
           })}
         />
       ))}
-      <TextField control={control} name="name" label={t('combo.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('combo.name')}
+        placeholder={t('combo.namePlaceholder')}
+      />
       <Controller
         control={control}
         name="lines"

@@ -155,6 +155,7 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
       <TextField
         isOptional
         multiline
+        minLineCount={2}
         control={control}
         name="description"
         label={t('item.description')}

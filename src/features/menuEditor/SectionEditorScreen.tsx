@@ -137,6 +137,7 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
         control={control}
         name="name"
         label={t('section.name')}
+        placeholder={t('section.namePlaceholder')}
         autoFocus={!sectionId}
       />
       <ChipSelectField

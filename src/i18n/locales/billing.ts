@@ -17,7 +17,7 @@ const en = {
     campaigns: 'Active campaigns',
     stamp_programs: 'Stamp cards',
     limited: '{{used}} of {{limit}}',
-    unlimited: '{{used}} · no limit',
+    unlimited: '{{used}} (no limit)',
   },
   comparison: {
     title: 'Compare the plans',
@@ -111,7 +111,7 @@ const tr: typeof en = {
     campaigns: 'Aktif kampanya',
     stamp_programs: 'Damga kartı',
     limited: '{{used}}/{{limit}}',
-    unlimited: '{{used}} · sınırsız',
+    unlimited: '{{used}} (sınır yok)',
   },
   comparison: {
     title: 'Paketleri karşılaştır',

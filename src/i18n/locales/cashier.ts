@@ -18,11 +18,19 @@ const en = {
   programPicker: 'Card to stamp',
   lastStamp: 'Last stamp: {{name}}',
   camera: {
-    undetermined: 'Damga uses the camera only to read customers’ codes.',
     allow: 'Allow the camera',
-    denied:
-      'Camera access is off. Type the code, or allow the camera in Settings.',
-    unavailable: 'The camera can’t be used right now. Type the code instead.',
+    undetermined: {
+      title: 'Scan with the camera',
+      message: 'Damga uses the camera only to read customers’ codes.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: 'Type the code, or allow the camera in Settings.',
+    },
+    unavailable: {
+      title: 'The camera isn’t available',
+      message: 'Type the code instead.',
+    },
   },
   entry: {
     label: 'Member or reward code',
@@ -103,12 +111,19 @@ const tr: typeof en = {
   programPicker: 'Damga basılacak kart',
   lastStamp: 'Son damga: {{name}}',
   camera: {
-    undetermined:
-      'Damga kamerayı yalnızca müşteri kodlarını okumak için kullanır.',
     allow: 'Kameraya izin ver',
-    denied:
-      'Kamera izni kapalı. Kodu yazabilir ya da Ayarlar’dan izin verebilirsin.',
-    unavailable: 'Kamera şu an kullanılamıyor. Kodu yazarak devam et.',
+    undetermined: {
+      title: 'Kodları kamerayla okut',
+      message: 'Kamera yalnızca müşteri kodlarını okumak için kullanılır.',
+    },
+    denied: {
+      title: 'Kamera izni kapalı',
+      message: 'Kodu yazabilir ya da Ayarlar’dan izin verebilirsin.',
+    },
+    unavailable: {
+      title: 'Kamera şu an kullanılamıyor',
+      message: 'Kodu yazarak devam et.',
+    },
   },
   entry: {
     label: 'Üye ya da ödül kodu',

@@ -14,6 +14,7 @@ const en = {
   },
   fields: {
     title: 'Event name',
+    titlePlaceholder: 'Friday jazz night',
     type: 'Type',
     description: 'Description',
     descriptionHint: 'Mention tickets, booking and any age limit.',
@@ -62,6 +63,7 @@ const tr: typeof en = {
   },
   fields: {
     title: 'Etkinliğin adı',
+    titlePlaceholder: 'Cuma caz gecesi',
     type: 'Tür',
     description: 'Açıklama',
     descriptionHint: 'Bilet, rezervasyon ve varsa yaş sınırını yaz.',

@@ -35,7 +35,7 @@ const en = {
     emptyMessage:
       'Pin up to {{maxCount}} events, campaigns, venues, places or guides. The first one becomes the cover.',
   },
-  writes: {savePins: 'Save the weekly pins'},
+  writes: {savePins: 'Weekly pins'},
   errors: {
     week_not_editable: 'That week is over. You can pin for this week and next.',
   },
@@ -79,7 +79,7 @@ const tr: typeof en = {
     emptyMessage:
       'En fazla {{maxCount}} etkinlik, kampanya, mekân, yer ya da rehber sabitleyebilirsin. İlki kapak olur.',
   },
-  writes: {savePins: 'Haftanın seçkisini kaydet'},
+  writes: {savePins: 'Haftanın seçkisi'},
   errors: {
     week_not_editable:
       'O hafta geride kaldı. Bu hafta ve gelecek hafta için sabitleyebilirsin.',

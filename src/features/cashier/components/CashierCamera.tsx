@@ -136,8 +136,11 @@ function CameraFallback({
         size={44}
         color="onImage"
       />
+      <Text role="heading" variant="section" color="onImage" align="center">
+        {t(`camera.${status}.title`)}
+      </Text>
       <Text color="onImage" align="center">
-        {t(`camera.${status}`)}
+        {t(`camera.${status}.message`)}
       </Text>
       {status === 'undetermined' ? (
         <Button

@@ -14,6 +14,7 @@ import {getTargetImagery} from '../../../components/targetImagery';
 import {TargetPicker} from '../../../components/TargetPicker';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {contentVisuals} from '../../../theme/visuals';
 import {type GuideControl, MAX_ITEM_COUNT} from '../guideForm';
 
@@ -25,6 +26,7 @@ interface GuideItemsFieldProps {
 export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
   const {t} = useTranslation(['adminGuides', 'common']);
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {
     fields: items,
     append,
@@ -77,12 +79,14 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
         return (
           <Card key={id} padding="compact" style={styles.card}>
             <View style={styles.heading}>
-              <Photo
-                {...(target
-                  ? getTargetImagery(target)
-                  : {visual: contentVisuals[type]})}
-                size={48}
-              />
+              {!isTextLarge && (
+                <Photo
+                  {...(target
+                    ? getTargetImagery(target)
+                    : {visual: contentVisuals[type]})}
+                  size={48}
+                />
+              )}
               <View style={styles.titles}>
                 <Text
                   variant="overline"
@@ -106,6 +110,7 @@ export function GuideItemsField({control, guideId}: GuideItemsFieldProps) {
                 label={t('items.note')}
                 isOptional
                 multiline
+                minLineCount={2}
                 style={styles.titles}
               />
               <View>

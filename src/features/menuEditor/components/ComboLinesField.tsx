@@ -88,13 +88,14 @@ export function ComboLinesField({
           : undefined
       }
       error={error}>
-      {parts.length > 0 && <ListGroup>{parts.map(renderProduct)}</ListGroup>}
-      <Button
-        variant="tinted"
-        icon="plus"
-        label={t('combo.addProduct')}
-        onPress={() => setQuery('')}
-      />
+      <ListGroup>
+        {parts.map(renderProduct)}
+        <ListRow
+          icon="plus"
+          title={t('combo.addProduct')}
+          onPress={() => setQuery('')}
+        />
+      </ListGroup>
       <BottomSheet
         isVisible={query !== null}
         onClose={closePicker}

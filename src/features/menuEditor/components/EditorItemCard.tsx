@@ -68,7 +68,7 @@ export function EditorItemCard({
         return (
           <View key={index}>
             <View style={styles.row}>
-              <View style={styles.labels}>
+              <View style={[styles.labels, styles.priceLine]}>
                 <Text variant="button">{formatPrice(size.price_kurus)}</Text>
                 {Boolean(size.label) && (
                   <Text
@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
     paddingVertical: 4,
   },
+  priceLine: {alignItems: 'baseline'},
   undeclaredBadge: {marginBottom: 8},
   hiddenPhoto: {opacity: 0.45},
   toggle: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -38,6 +38,7 @@ export function ItemDetailFields({control, kind}: ItemDetailFieldsProps) {
           <TextField
             isOptional
             multiline
+            minLineCount={2}
             control={control}
             name="ingredients"
             label={t('menu:ingredients')}

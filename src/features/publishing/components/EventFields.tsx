@@ -21,7 +21,12 @@ export function EventDetailFields({control}: EventFieldsProps) {
   const {t} = useTranslation(['eventManager', 'managedList', 'common']);
   return (
     <>
-      <TextField control={control} name="title" label={t('fields.title')} />
+      <TextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('fields.titlePlaceholder')}
+      />
       <ChipSelectField
         control={control}
         name="type"

@@ -94,9 +94,7 @@ export function EventForm({businessId, event, savedValues}: EventFormProps) {
           ),
         },
       ]}
-      renderPreview={(values, showFirstSection) => (
-        <EventPreview event={buildEvent(values)} onPress={showFirstSection} />
-      )}
+      renderPreview={values => <EventPreview event={buildEvent(values)} />}
       action={{
         label: t(event ? 'common:actions.save' : 'common:actions.publish'),
         onSubmit: values =>

@@ -1,5 +1,6 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {ManagedEvent} from '../../../api/managedEvents';
-import {EventRow} from '../../../components/EventRow';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {Photo} from '../../../components/Photo';
@@ -8,12 +9,8 @@ import {useEventText} from '../../../components/useEventText';
 import {createStyles} from '../../../theme/createStyles';
 import {eventTypeVisuals} from '../../../theme/visuals';
 
-interface EventPreviewProps {
-  event: ManagedEvent;
-  onPress: () => void;
-}
-
-export function EventPreview({event, onPress}: EventPreviewProps) {
+export function EventPreview({event}: {event: ManagedEvent}) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const {dates, times} = useEventText(event);
   return (
@@ -23,7 +20,10 @@ export function EventPreview({event, onPress}: EventPreviewProps) {
         visual={eventTypeVisuals[event.type]}
         style={styles.banner}
       />
-      <EventRow event={event} onPress={onPress} />
+      <View style={styles.heading}>
+        <Text variant="overline">{t(`eventTypes.${event.type}`)}</Text>
+        <Text variant="figure">{event.title}</Text>
+      </View>
       <ListGroup>
         <ListRow icon="calendar-blank-outline" title={dates} subtitle={times} />
         <ListRow
@@ -37,6 +37,7 @@ export function EventPreview({event, onPress}: EventPreviewProps) {
   );
 }
 
-const useStyles = createStyles(({radii}) => ({
+const useStyles = createStyles(({radii, spacing}) => ({
   banner: {aspectRatio: 16 / 9, borderRadius: radii.card},
+  heading: {gap: spacing.xs},
 }));

@@ -13,7 +13,7 @@ export function ManagedCampaignRow({
   ...options
 }: ManagedRowOptions & {campaign: ManagedCampaign}) {
   const {t} = useTranslation('campaigns');
-  const {formatDayMonth} = useCityDates();
+  const {formatDayRange} = useCityDates();
   return (
     <MediaRow
       {...options}
@@ -25,7 +25,7 @@ export function ManagedCampaignRow({
             {campaign.title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {`${formatDayMonth(campaign.starts_at)} – ${formatDayMonth(campaign.last_day)}`}
+            {formatDayRange(campaign.starts_at, campaign.last_day)}
           </Text>
           {campaign.status === 'ended' ? (
             <Badge label={t('ended')} />

@@ -85,10 +85,12 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
       ) : (
         <View style={styles.photoPrompt}>
           <AddPhotoTile isLarge onPress={choosePhoto} style={styles.addTile} />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('photoHint')}
-          </Text>
           <FieldError message={formState.errors.photo?.message} />
+          {!formState.errors.photo && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('photoHint')}
+            </Text>
+          )}
         </View>
       )}
       {photo && !story && (
@@ -109,6 +111,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
         characterLimit={MAX_CAPTION_LENGTH}
         isOptional
         multiline
+        minLineCount={2}
       />
     </Screen>
   );
