@@ -31,7 +31,8 @@ interface ListRowProps {
 
 /**
  * A row of a list or of settings, usually inside a `ListGroup`. At a large font
- * scale it omits `icon` and puts `value` and `trailing` below its text.
+ * scale it omits `icon` and `leading`, and puts `value` and `trailing` below
+ * its text.
  */
 export function ListRow({
   title,
@@ -69,7 +70,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {leading}
+      {!isTextLarge && leading}
       {icon && !isTextLarge && (
         <IconTile icon={icon} tone={isDestructive ? 'warning' : tone} />
       )}

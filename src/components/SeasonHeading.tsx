@@ -3,6 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import type {PledgeSeason} from '../api/contestPledges';
 import {useCityDates} from '../api/useCityDates';
 import {createStyles} from '../theme/createStyles';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {formatNonBreaking} from '../utils/text';
 import {Badge} from './Badge';
 import {IconTile} from './IconTile';
@@ -27,6 +28,7 @@ interface SeasonHeadingProps {
 export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
   const {t} = useTranslation('contest');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {fontScale} = useWindowDimensions();
   const {formatDateTime} = useCityDates();
   // No-break spaces leave the dash as the only point where the line wraps.
@@ -35,11 +37,13 @@ export function SeasonHeading({season, phaseLabel}: SeasonHeadingProps) {
     .join(' – ');
   return (
     <View style={styles.heading}>
-      <IconTile
-        icon="trophy"
-        tone={season.phase === 'live' ? 'reward' : 'neutral'}
-        size={48}
-      />
+      {!isTextLarge && (
+        <IconTile
+          icon="trophy"
+          tone={season.phase === 'live' ? 'reward' : 'neutral'}
+          size={48}
+        />
+      )}
       <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <Badge
           tone={phaseTones[season.phase]}

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {Icon} from '../Icon';
+import {InlineIcon} from '../Icon';
 import {Text} from '../Text';
 import {useAnnouncement} from '../useAnnouncement';
 
@@ -81,7 +81,7 @@ export function FieldError({label, message}: FieldErrorProps) {
   }
   return (
     <View role="alert" style={styles.row}>
-      <Icon
+      <InlineIcon
         name="alert-circle"
         size={16}
         color="warning"

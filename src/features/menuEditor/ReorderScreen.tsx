@@ -12,6 +12,7 @@ import {ReorderableList} from '../../components/ReorderableList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {getSectionVisual} from '../../theme/menuVisuals';
+import {useIsTextLarge} from '../../theme/useIsTextLarge';
 import {EditorMenuLoader} from './components/EditorMenuLoader';
 
 export function ReorderScreen({route}: ScreenProps<'MenuReorder'>) {
@@ -26,6 +27,7 @@ export function ReorderScreen({route}: ScreenProps<'MenuReorder'>) {
 
 function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
   const {t} = useTranslation('menuEditor');
+  const isTextLarge = useIsTextLarge();
   const reorder = useQueuedWrite(reorderWrite);
   const [chosenSectionId, setChosenSectionId] = useState<string>();
   const section = menu.sections.find(({id}) => id === chosenSectionId);
@@ -76,7 +78,7 @@ function MenuOrder({businessId, menu}: {businessId: string; menu: EditorMenu}) {
         getLabel={entry => entry.name}
         renderItem={({name, photo, visual}) => (
           <View style={styles.entry}>
-            <Photo image={photo} visual={visual} size={40} />
+            {!isTextLarge && <Photo image={photo} visual={visual} size={40} />}
             <Text weight="semibold" style={styles.name}>
               {name}
             </Text>

@@ -10,14 +10,12 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {StampEventBadge} from '../../components/StampEventBadge';
 import {VenuePhoto} from '../../components/VenuePhoto';
-import {useIsTextLarge} from '../../theme/useIsTextLarge';
 
 export function PassportHistoryScreen({
   navigation,
 }: ScreenProps<'PassportHistory'>) {
   const {t} = useTranslation('passport');
   const {formatTime} = useCityDates();
-  const isTextLarge = useIsTextLarge();
   const historyQuery = usePassportHistory();
 
   function renderEntry(entry: PassportHistoryEntry) {
@@ -25,7 +23,7 @@ export function PassportHistoryScreen({
     const time = formatTime(entry.created_at);
     return (
       <ListRow
-        leading={!isTextLarge && <VenuePhoto venue={entry.venue} size={40} />}
+        leading={<VenuePhoto venue={entry.venue} size={40} />}
         title={entry.venue.name}
         subtitle={voucherId ? `${time} · ${entry.reward}` : time}
         trailing={<StampEventBadge event={entry} />}

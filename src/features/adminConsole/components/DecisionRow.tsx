@@ -7,12 +7,14 @@ import {Text} from '../../../components/Text';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {toneColorNames} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {formatDate, getCityTime} from '../../../utils/cityTime';
 import {getActionIcon, getActionTone} from '../actionVisuals';
 
 export function DecisionRow({entry}: {entry: DecisionEntry}) {
   const {t} = useTranslation(['adminConsole', 'billing']);
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const language = useLanguage();
   const timeZone = useTimeZone();
   const actionLabels: Record<string, string> = t('actions', {
@@ -29,7 +31,9 @@ export function DecisionRow({entry}: {entry: DecisionEntry}) {
 
   return (
     <View accessible style={styles.row}>
-      <IconTile icon={getActionIcon(entry.action)} tone={tone} />
+      {!isTextLarge && (
+        <IconTile icon={getActionIcon(entry.action)} tone={tone} />
+      )}
       <View style={styles.texts}>
         <Text variant="badge" color={toneColorNames[tone]}>
           {actionLabels[entry.action] ?? t('log.otherAction')}

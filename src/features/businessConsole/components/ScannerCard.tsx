@@ -7,6 +7,7 @@ import {usePlatform} from '../../../platform/PlatformContext';
 import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 
 interface ScannerCardProps {
   /** A suspended business cannot stamp, but still hands over rewards. */
@@ -17,6 +18,7 @@ interface ScannerCardProps {
 export function ScannerCard({canStamp, onPress}: ScannerCardProps) {
   const {t} = useTranslation('businessConsole');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
 
@@ -28,9 +30,11 @@ export function ScannerCard({canStamp, onPress}: ScannerCardProps) {
         end={{x: 1, y: 1}}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.icon}>
-        <Icon name="qrcode-scan" size={28} color="onImage" />
-      </View>
+      {!isTextLarge && (
+        <View style={styles.icon}>
+          <Icon name="qrcode-scan" size={28} color="onImage" />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="section" color="onImage">
           {t(canStamp ? 'scanner.title' : 'scanner.rewardsTitle')}

@@ -13,11 +13,13 @@ import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {useOpenUrl} from '../../../components/useOpenUrl';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 
 /** Explains why a business is not listed and what to do next. */
 export function StatusNotice({business}: {business: MyBusiness}) {
   const {t} = useTranslation('businessConsole');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
   const contactEmail = useCity().data?.contact_email;
@@ -30,7 +32,9 @@ export function StatusNotice({business}: {business: MyBusiness}) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile {...businessStatusVisuals[status]} size={44} />
+        {!isTextLarge && (
+          <IconTile {...businessStatusVisuals[status]} size={44} />
+        )}
         <Text role="heading" variant="cardTitle" style={styles.title}>
           {t(`notices.${status}.title`)}
         </Text>

@@ -11,6 +11,7 @@ import {Text} from '../../../components/Text';
 import {VenuePhoto} from '../../../components/VenuePhoto';
 import {useIsOnline} from '../../../services/connectivity';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import type {Cashier} from '../useCashier';
 
 interface ReadyPanelProps {
@@ -30,6 +31,7 @@ export function ReadyPanel({
 }: ReadyPanelProps) {
   const {t} = useTranslation(['cashier', 'common']);
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {venue, programs} = session;
@@ -51,7 +53,7 @@ export function ReadyPanel({
         />
       )}
       <View style={styles.row}>
-        <VenuePhoto venue={venue} size={48} />
+        {!isTextLarge && <VenuePhoto venue={venue} size={48} />}
         <View style={styles.texts}>
           <Text variant="cardTitle">
             {canScan ? t('ready.title') : venue.name}

@@ -4,6 +4,7 @@ import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 
 const STEPS = [
   {name: 'pledge', icon: 'gift-outline'},
@@ -15,6 +16,7 @@ const STEPS = [
 export function SponsorshipSteps() {
   const {t} = useTranslation('contestPledges');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card variant="reward" style={styles.card}>
       <Text role="heading" variant="section">
@@ -22,7 +24,9 @@ export function SponsorshipSteps() {
       </Text>
       {STEPS.map(({name, icon}) => (
         <View key={name} style={styles.step}>
-          <IconTile icon={icon} tone="reward" size={32} isRound />
+          {!isTextLarge && (
+            <IconTile icon={icon} tone="reward" size={32} isRound />
+          )}
           <Text variant="label" weight="regular" style={styles.text}>
             {t(`intro.${name}`)}
           </Text>

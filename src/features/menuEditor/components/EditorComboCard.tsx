@@ -9,6 +9,7 @@ import {Photo} from '../../../components/Photo';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {comboVisual} from '../../../theme/menuVisuals';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {formatComboLines} from '../editorMenu';
 
 interface EditorComboCardProps {
@@ -20,6 +21,7 @@ export function EditorComboCard({businessId, combo}: EditorComboCardProps) {
   const {t} = useTranslation('menu');
   const navigation = useNavigation();
   const {formatPrice} = useFormatters();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card
@@ -28,7 +30,9 @@ export function EditorComboCard({businessId, combo}: EditorComboCardProps) {
         navigation.navigate('ComboEditor', {businessId, comboId: combo.id})
       }
       style={styles.card}>
-      <Photo image={combo.photo} visual={comboVisual} size={44} />
+      {!isTextLarge && (
+        <Photo image={combo.photo} visual={comboVisual} size={44} />
+      )}
       <View style={styles.texts}>
         <Text variant="cardTitle">{combo.name}</Text>
         <Text variant="caption" color="textSecondary">

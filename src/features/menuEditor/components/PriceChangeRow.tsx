@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {Schemas} from '../../../api/client';
-import {Icon} from '../../../components/Icon';
+import {InlineIcon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 
 /** Fits three digits, so that the old and the new prices form two columns. */
 const PRICE_COLUMN_WIDTH = 48;
@@ -20,6 +21,7 @@ interface PriceChangeRowProps {
 export function PriceChangeRow({change, isFirst, isLast}: PriceChangeRowProps) {
   const {t} = useTranslation('menu');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {formatPrice} = useFormatters();
   const {fontScale} = useWindowDimensions();
   const priceColumn = {minWidth: PRICE_COLUMN_WIDTH * fontScale};
@@ -45,12 +47,12 @@ export function PriceChangeRow({change, isFirst, isLast}: PriceChangeRowProps) {
         <Text color="textSecondary" style={styles.oldPrice}>
           {formatPrice(change.old_price_kurus)}
         </Text>
-        <Icon name="arrow-right" size={16} color="textSecondary" />
+        <InlineIcon name="arrow-right" size={16} color="textSecondary" />
         <Text
           variant="cardTitle"
           color="accent"
           align="right"
-          style={priceColumn}>
+          style={!isTextLarge && priceColumn}>
           {formatPrice(change.new_price_kurus)}
         </Text>
       </View>

@@ -10,6 +10,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useBackKey} from '../../../components/useBackKey';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {usePercentChangeFormatter} from '../usePercentChangeFormatter';
 import {PriceChangeRow} from './PriceChangeRow';
 
@@ -87,13 +88,16 @@ function RepricingSummary({
   const {t} = useTranslation('menuEditor');
   const styles = useStyles();
   const formatChange = usePercentChangeFormatter();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card variant="highlighted" style={styles.summary}>
       <View style={styles.summaryHeading}>
-        <IconTile
-          icon={percent > 0 ? 'trending-up' : 'trending-down'}
-          size={48}
-        />
+        {!isTextLarge && (
+          <IconTile
+            icon={percent > 0 ? 'trending-up' : 'trending-down'}
+            size={48}
+          />
+        )}
         <View style={styles.summaryTexts}>
           <Text role="heading" variant="figure">
             {formatChange(percent)}

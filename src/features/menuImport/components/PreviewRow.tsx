@@ -5,12 +5,14 @@ import type {ImportPreview} from '../../../api/menuImports';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../i18n/useFormatters';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {joinDetails} from '../../../utils/text';
 
 export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
   const {t} = useTranslation(['menuImport', 'allergens', 'menu']);
   const {formatPrice} = useFormatters();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const allergens =
     row.allergens &&
     (row.allergens.map(code => t(`allergens:names.${code}`)).join(', ') ||
@@ -19,8 +21,8 @@ export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
   const changedFields = row.changed_fields.map(field => t(`fields.${field}`));
 
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
+    <View style={[styles.row, isTextLarge && styles.stackedRow]}>
+      <View style={!isTextLarge && styles.texts}>
         <Text weight="semibold">{joinDetails([row.name, row.size])}</Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails([row.section, allergens, alcohol])}
@@ -31,7 +33,7 @@ export function PreviewRow({row}: {row: ImportPreview['new_rows'][number]}) {
           </Text>
         )}
       </View>
-      <View style={styles.prices}>
+      <View style={!isTextLarge && styles.prices}>
         <Text variant="cardTitle">{formatPrice(row.price_kurus)}</Text>
         {row.previous_price_kurus !== null && (
           <Text variant="caption" color="textSecondary">
@@ -52,6 +54,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stackedRow: {flexDirection: 'column', gap: spacing.xs},
   texts: {flex: 1},
   prices: {alignItems: 'flex-end', maxWidth: '50%'},
 }));

@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {formatTableCode} from '../tableLabels';
 
 interface TableTileProps {
@@ -17,13 +18,16 @@ interface TableTileProps {
 export function TableTile({label, code, onPress}: TableTileProps) {
   const {t} = useTranslation('tableCodes');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card padding="compact" onPress={onPress} style={styles.tile}>
-      <IconTile
-        icon={code ? 'qrcode' : 'clock-outline'}
-        tone={code ? 'accent' : 'neutral'}
-      />
+      {!isTextLarge && (
+        <IconTile
+          icon={code ? 'qrcode' : 'clock-outline'}
+          tone={code ? 'accent' : 'neutral'}
+        />
+      )}
       <View style={styles.texts}>
         <Text weight="bold">{label}</Text>
         <Text variant="caption" color="textSecondary">
