@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../../services/ApiError';
 import {useApiErrors} from '../../services/useApiErrors';
@@ -20,6 +20,13 @@ export function FailedWriteNotice<
     if (error && !form.formState.isDirty) {
       setFormErrors(new ApiError(error), form);
       form.clearErrors('root');
+      // A touched field is validated as it changes, so its error clears once it is edited.
+      error.fields
+        .map(({field}) => field as Path<Values>)
+        .filter(name => form.getFieldState(name).invalid)
+        .forEach(name =>
+          form.setValue(name, form.getValues(name), {shouldTouch: true}),
+        );
     }
   });
   useEffect(() => markRefusedFields(), []);

@@ -1,4 +1,10 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {ErrorResponse, handle} from '../../../dev/inMemoryServer/handlers';
 import {buildMenuSection} from '../../../test/menuFactories';
@@ -44,7 +50,9 @@ const SERVER_HANDLERS = [
     pathPattern: /^\/api\/v1\/(me$|businesses\/|admin\/)/,
     respond: ({body}) => {
       if (JSON.stringify(body).includes(REFUSED_TEXT)) {
-        throw new ErrorResponse(400, 'validation_failed');
+        const error = new ErrorResponse(400, 'validation_failed');
+        error.body.fields = [{field: 'reward', code: 'invalid', message: ''}];
+        throw error;
       }
     },
   })),
@@ -272,4 +280,21 @@ test('a failed write without a typed value offers no Edit', async () => {
 
   await screen.findByRole('button', {name: 'Send again'});
   expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
+});
+
+test('the error of a refused field clears as soon as the field is edited', async () => {
+  await renderPendingWrites();
+  const terms = {name: 'Kahve kartı', reward: REFUSED_TEXT, stamps_needed: 8};
+  await act(() => queueWrite(createProgramWrite, {businessId, id, ...terms}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Edit'}));
+  await screen.findByText('Check this value.');
+
+  await fireEvent.changeText(
+    screen.getByDisplayValue(REFUSED_TEXT),
+    CORRECTED_TEXT,
+  );
+
+  await waitFor(() =>
+    expect(screen.queryByText('Check this value.')).toBeNull(),
+  );
 });
