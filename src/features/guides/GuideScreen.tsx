@@ -78,4 +78,4 @@ export function GuideScreen({route, navigation}: ScreenProps<'Guide'>) {
   );
 }
 
-const styles = StyleSheet.create({map: {height: 190}});
+const styles = StyleSheet.create({map: {height: 220}});

@@ -2,6 +2,7 @@ import Supercluster from 'supercluster';
 
 import type {Pin} from '../../api/nearby';
 import type {Coordinates, MapRegion} from '../../platform/types';
+import {getLngScale} from '../../utils/mapRegion';
 
 const MAX_GROUP_COUNT = 60;
 /** A marker's width times √2, because rounding the zoom shrinks the radius by up to that factor. */
@@ -94,8 +95,4 @@ export function getRadiusRegion(
   const latDelta =
     (2000 * radiusKm * RADIUS_PADDING_FACTOR) / METERS_PER_LAT_DEGREE;
   return {lat, lng, latDelta, lngDelta: latDelta / getLngScale(lat)};
-}
-
-function getLngScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
 }

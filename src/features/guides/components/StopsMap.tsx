@@ -1,14 +1,19 @@
-import type {Ref} from 'react';
+import {type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {getTargetTitle} from '../../../api/targets';
 import {MapPin} from '../../../components/MapPin';
 import {MarkerHitArea} from '../../../components/MarkerHitArea';
+import {useLayoutSize} from '../../../components/useLayoutSize';
 import {usePlatform} from '../../../platform/PlatformContext';
 import type {MapViewHandle} from '../../../platform/types';
 import {useTheme} from '../../../theme/ThemeProvider';
-import {getBoundingRegion} from '../../../utils/mapRegion';
+import {getBoundingRegion, getDegreesPerPoint} from '../../../utils/mapRegion';
 import type {MappedStop} from '../guideStops';
+import {separateMarkers} from '../markerSpacing';
+
+const PIN_SIZE = 32;
+const SELECTED_PIN_SIZE = 46;
 
 interface StopsMapProps {
   ref?: Ref<MapViewHandle>;
@@ -29,12 +34,15 @@ export function StopsMap({
   style,
 }: StopsMapProps) {
   const {t} = useTranslation('content');
-  const {scheme, colors} = useTheme();
+  const {scheme, colors, sizes} = useTheme();
   const {MapView} = usePlatform();
+  const [mapSize, handleLayout] = useLayoutSize();
+  const initialRegion = getBoundingRegion(stops.map(stop => stop.coordinates));
+  const [visibleRegion, setVisibleRegion] = useState(initialRegion);
 
   const markers = stops.map(({key, target, visual, label, coordinates}) => {
     const isSelected = key === selectedKey;
-    const size = isSelected ? 46 : 32;
+    const size = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
     return {
       id: `${key}:${label}:${size}`,
       coordinates,
@@ -52,16 +60,26 @@ export function StopsMap({
       onPress: onSelect && (() => onSelect(key)),
     };
   });
+  const separatedMarkers =
+    mapSize &&
+    separateMarkers(
+      markers,
+      getDegreesPerPoint(visibleRegion, mapSize),
+      onSelect ? sizes.touchTarget : PIN_SIZE,
+    );
 
   return (
-    <MapView
-      ref={ref}
-      initialRegion={getBoundingRegion(stops.map(stop => stop.coordinates))}
-      colorScheme={scheme}
-      accessibilityLabel={t('mapOf', {name: title})}
-      isInteractive={Boolean(onSelect)}
-      markers={markers}
-      style={style}
-    />
+    <View onLayout={handleLayout} style={style}>
+      <MapView
+        ref={ref}
+        initialRegion={initialRegion}
+        colorScheme={scheme}
+        accessibilityLabel={t('mapOf', {name: title})}
+        isInteractive={Boolean(onSelect)}
+        markers={separatedMarkers}
+        onRegionChangeComplete={setVisibleRegion}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {SlideIn} from '../../../components/SlideIn';
+import {useLayoutSize} from '../../../components/useLayoutSize';
 import {usePlatform} from '../../../platform/PlatformContext';
 import {useApiErrors} from '../../../services/useApiErrors';
 import {applyOpacity} from '../../../theme/colors';
@@ -45,6 +46,32 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
   const {position, positionStatus, filters, pinsQuery, listQuery} = nearby;
   const pins = pinsQuery.data;
   const selectedPin = pins?.find(pin => pin.id === selectedPinId);
+  const [mapSize, handleMapLayout] = useLayoutSize();
+  const [topSize, handleTopLayout] = useLayoutSize();
+  const [bottomSize, handleBottomLayout] = useLayoutSize();
+
+  // A refetch replaces the pin's object, which must not pan the map again.
+  const {lat, lng} = selectedPin ?? {};
+
+  useEffect(() => {
+    if (
+      lat !== undefined &&
+      lng !== undefined &&
+      mapSize &&
+      topSize &&
+      bottomSize
+    ) {
+      mapRef.current?.uncoverPosition(
+        {lat, lng},
+        {
+          ...mapSize,
+          // The top overlay's padding is transparent.
+          topInset: topSize.height - spacing.xl,
+          bottomInset: bottomSize.height,
+        },
+      );
+    }
+  }, [lat, lng, mapSize, topSize, bottomSize, spacing]);
 
   function renderCard() {
     if (selectedPin) {
@@ -96,7 +123,7 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
   }
 
   return (
-    <View style={styles.screen}>
+    <View onLayout={handleMapLayout} style={styles.screen}>
       <NearbyMap
         ref={mapRef}
         center={position ?? city}
@@ -106,7 +133,9 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
         showsUserLocation={positionStatus === 'ready'}
         onSelectPin={setSelectedPinId}
       />
-      <View style={[styles.top, {paddingTop: insets.top + spacing.sm}]}>
+      <View
+        onLayout={handleTopLayout}
+        style={[styles.top, {paddingTop: insets.top + spacing.sm}]}>
         <Gradient
           colors={[
             applyOpacity(colors.background, 0.92),
@@ -124,7 +153,7 @@ export function MapLayout({city, nearby, onShowList}: MapLayoutProps) {
         )}
         {pins && <OfflineBanner style={styles.offlineBanner} />}
       </View>
-      <View style={styles.bottom}>
+      <View onLayout={handleBottomLayout} style={styles.bottom}>
         <View style={styles.controls}>
           <Button
             variant="secondary"
@@ -164,8 +193,9 @@ const useStyles = createStyles(({colors, spacing}) => ({
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    bottom: spacing.lg,
+    bottom: 0,
     gap: spacing.md,
+    paddingBottom: spacing.lg,
     pointerEvents: 'box-none',
   },
   controls: {

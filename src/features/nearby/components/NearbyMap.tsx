@@ -18,6 +18,7 @@ import {usePlatform} from '../../../platform/PlatformContext';
 import type {
   Coordinates,
   MapMarker,
+  MapRegion,
   MapViewHandle,
 } from '../../../platform/types';
 import {applyOpacity} from '../../../theme/colors';
@@ -31,6 +32,7 @@ import {
   getVisibleGroups,
 } from '../clusters';
 import {pinVisuals} from '../filters';
+import {type MapFrame, panToUncover} from '../pinVisibility';
 import {ClusterBubble, SELECTED_MARKER_SIZE} from './ClusterBubble';
 
 const CLOSE_RADIUS_KM = 0.3;
@@ -38,6 +40,8 @@ const CLOSE_RADIUS_KM = 0.3;
 export interface NearbyMapHandle {
   showRadius(): void;
   showPosition(position: Coordinates): void;
+  /** Pans only if an overlay of `frame` covers `position`. */
+  uncoverPosition(position: Coordinates, frame: MapFrame): void;
 }
 
 interface NearbyMapProps {
@@ -69,24 +73,35 @@ export function NearbyMap({
     [lat, lng, radiusKm],
   );
   const [region, setRegion] = useState(radiusRegion);
+  // Ahead of `region` while the map animates.
+  const targetRegionRef = useRef(radiusRegion);
   const [stackedPins, setStackedPins] = useState<Pin[]>([]);
   const index = useMemo(() => buildPinIndex(pins), [pins]);
 
+  function showRegion(nextRegion: MapRegion) {
+    targetRegionRef.current = nextRegion;
+    mapRef.current?.animateToRegion(nextRegion);
+  }
+
   useEffect(() => {
-    mapRef.current?.animateToRegion(radiusRegion);
+    showRegion(radiusRegion);
   }, [radiusRegion]);
   useImperativeHandle(ref, () => ({
-    showRadius: () => mapRef.current?.animateToRegion(radiusRegion),
+    showRadius: () => showRegion(radiusRegion),
     showPosition: position =>
-      mapRef.current?.animateToRegion(
-        getRadiusRegion(position, CLOSE_RADIUS_KM),
-      ),
+      showRegion(getRadiusRegion(position, CLOSE_RADIUS_KM)),
+    uncoverPosition: (position, frame) => {
+      const nextRegion = panToUncover(targetRegionRef.current, position, frame);
+      if (nextRegion !== targetRegionRef.current) {
+        showRegion(nextRegion);
+      }
+    },
   }));
 
   function expandCluster(cluster: Cluster) {
     const expansionRegion = getExpansionRegion(index, cluster, width);
     if (expansionRegion) {
-      mapRef.current?.animateToRegion(expansionRegion);
+      showRegion(expansionRegion);
     } else {
       setStackedPins(getClusterPins(index, cluster));
     }
@@ -153,7 +168,10 @@ export function NearbyMap({
         }}
         showsUserLocation={showsUserLocation}
         onPress={() => onSelectPin(null)}
-        onRegionChangeComplete={setRegion}
+        onRegionChangeComplete={nextRegion => {
+          targetRegionRef.current = nextRegion;
+          setRegion(nextRegion);
+        }}
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet
