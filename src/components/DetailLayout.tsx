@@ -28,6 +28,8 @@ const FADE_OPACITIES = [0, 0.06, 0.22, 0.47, 0.73, 0.92, 1, 1];
 const STATUS_BAR_OPACITIES = [0.55, 0.4, 0.14, 0];
 /** The scroll distance over which the top bar becomes opaque. */
 const TOP_BAR_FADE_DISTANCE = 60;
+/** Two lines fit beside the buttons. The heading in the content scales further. */
+const MAX_TOP_BAR_FONT_SCALE = 1.15;
 
 interface DetailLayoutProps {
   title: string;
@@ -40,7 +42,7 @@ interface DetailLayoutProps {
   visual?: Visual;
   /** Fills the banner in place of `image`, such as a gallery. */
   banner?: ReactNode;
-  /** Icon buttons with the `floating` variant. */
+  /** Icon buttons at the end of the top bar. */
   actions?: ReactNode;
   /** Fixed in an action bar. */
   footer?: ReactNode;
@@ -66,7 +68,7 @@ export function DetailLayout({
   const {colors, spacing} = useTheme();
   const {Gradient} = usePlatform();
   const insets = useSafeAreaInsets();
-  const isActionBelow = useIsLayoutCompact();
+  const isCompact = useIsLayoutCompact();
   const refreshControl = useRefreshControl(onRefresh);
   const bannerHeight = Math.min(
     MAX_BANNER_HEIGHT,
@@ -96,12 +98,13 @@ export function DetailLayout({
         <Animated.View
           style={[StyleSheet.absoluteFill, styles.topBarGround, topBarStyle]}
         />
-        <BackButton variant="floating" />
+        <BackButton />
         <Animated.View aria-hidden style={[styles.topBarTitle, topBarStyle]}>
           <Text
-            variant="cardTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}>
+            variant={isCompact ? 'label' : 'cardTitle'}
+            weight="bold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TOP_BAR_FONT_SCALE}>
             {title}
           </Text>
         </Animated.View>
@@ -139,11 +142,11 @@ export function DetailLayout({
               <Text role="heading" variant="detailTitle" style={styles.title}>
                 {title}
               </Text>
-              {!isActionBelow && titleAction}
+              {!isCompact && titleAction}
             </View>
             {summary}
           </View>
-          {isActionBelow && titleAction}
+          {isCompact && titleAction}
           {children}
         </View>
       </Animated.ScrollView>

@@ -4,6 +4,7 @@ import {InlineIcon} from './Icon';
 import {Text} from './Text';
 
 const SEPARATOR_WIDTH = 13;
+const RATING_GAP = 3;
 
 interface FactLineProps {
   ratingAverage?: number | null;
@@ -22,14 +23,19 @@ export function FactLine({
 }: FactLineProps) {
   const {formatNumber} = useFormatters();
   const color = isOnImage ? 'onImage' : 'textSecondary';
-  const separatorWidth = SEPARATOR_WIDTH * useWindowDimensions().fontScale;
+  const {fontScale} = useWindowDimensions();
+  const separatorWidth = SEPARATOR_WIDTH * fontScale;
 
   return (
     <View style={styles.clip}>
       {/* Every fact starts with a separator, and the margin clips the one that starts a row. */}
       <View style={[styles.line, {marginLeft: -separatorWidth}]}>
         {ratingAverage !== null && (
-          <View style={[styles.rating, {paddingLeft: separatorWidth}]}>
+          <View
+            style={[
+              styles.rating,
+              {gap: RATING_GAP * fontScale, paddingLeft: separatorWidth},
+            ]}>
             <InlineIcon
               name="star"
               size={13}
@@ -71,7 +77,7 @@ export function FactLine({
 const styles = StyleSheet.create({
   clip: {overflow: 'hidden'},
   line: {flexDirection: 'row', flexWrap: 'wrap'},
-  rating: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  rating: {flexDirection: 'row', alignItems: 'center'},
   fact: {flexDirection: 'row', maxWidth: '100%'},
   text: {flexShrink: 1},
 });

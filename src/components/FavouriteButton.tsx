@@ -7,11 +7,11 @@ import {
 import type {Target} from '../api/targets';
 import {usePlatform} from '../platform/PlatformContext';
 import {useMemberAction} from '../services/useMemberAction';
-import {IconButton, type IconButtonProps} from './IconButton';
+import {IconButton} from './IconButton';
 
 interface FavouriteButtonProps {
   target: Target;
-  variant?: IconButtonProps['variant'];
+  variant?: 'plain' | 'surface';
 }
 
 export function FavouriteButton({
@@ -34,7 +34,7 @@ export function FavouriteButton({
       icon={isFavourite ? 'heart' : 'heart-outline'}
       label={t(isFavourite ? 'remove' : 'add', {title: entry.title})}
       variant={variant}
-      color={isFavourite && variant !== 'floating' ? 'warning' : undefined}
+      color={isFavourite ? 'warning' : undefined}
       onPress={toggleFavourite}
     />
   );

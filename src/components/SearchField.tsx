@@ -6,7 +6,7 @@ import {Input, type InputProps} from './Input';
 interface SearchFieldProps extends InputProps {
   value: string;
   onChangeText: (value: string) => void;
-  /** Also the accessible name. */
+  /** Also the default accessible name. */
   placeholder: string;
 }
 

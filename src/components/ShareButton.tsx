@@ -18,7 +18,6 @@ export function ShareButton({title, path}: ShareButtonProps) {
     <IconButton
       icon="share-variant-outline"
       label={t('actions.share')}
-      variant="floating"
       onPress={() => sharing.shareText(`${title}\n${origin}${path}`)}
     />
   );

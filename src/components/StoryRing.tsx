@@ -4,6 +4,7 @@ import {
   FlatList,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -27,6 +28,8 @@ import {
 import {Text} from './Text';
 
 const PHOTO_SIZE = 56;
+const BUBBLE_WIDTH = 74;
+const MAX_NAME_FONT_SCALE = 1.3;
 
 interface StoryRingProps {
   groups: readonly StoryGroup[];
@@ -91,12 +94,14 @@ function StoryBubble({group: {venue}, isSeen, onPress}: StoryBubbleProps) {
   const styles = useStyles();
   const {gradients} = useTheme();
   const {Gradient} = usePlatform();
+  const {fontScale} = useWindowDimensions();
+  const widthScale = Math.min(Math.max(fontScale, 1), MAX_NAME_FONT_SCALE);
 
   return (
     <Pressable
       aria-label={t(isSeen ? 'ring.seen' : 'ring.unseen', {name: venue.name})}
       onPress={onPress}
-      style={styles.bubble}>
+      style={[styles.bubble, {width: BUBBLE_WIDTH * widthScale}]}>
       <View style={[styles.ring, isSeen && styles.seenRing]}>
         {!isSeen && (
           <Gradient
@@ -119,7 +124,7 @@ function StoryBubble({group: {venue}, isSeen, onPress}: StoryBubbleProps) {
         variant="badge"
         weight={isSeen ? 'regular' : 'semibold'}
         color={isSeen ? 'textSecondary' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         numberOfLines={1}>
         {getShortName(venue.name)}
       </Text>
@@ -130,7 +135,7 @@ function StoryBubble({group: {venue}, isSeen, onPress}: StoryBubbleProps) {
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   list: {flexGrow: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-  bubble: {width: 74, alignItems: 'center', gap: spacing.xs},
+  bubble: {alignItems: 'center', gap: spacing.xs},
   ring: {padding: 2.5, borderRadius: radii.pill, overflow: 'hidden'},
   seenRing: {backgroundColor: colors.border},
   gap: {

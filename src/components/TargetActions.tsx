@@ -10,7 +10,7 @@ export function TargetActions({target}: {target: Target}) {
         title={getTargetTitle(target)}
         path={`/${target.type}s/${target.summary.id}`}
       />
-      <FavouriteButton target={target} variant="floating" />
+      <FavouriteButton target={target} variant="surface" />
     </>
   );
 }

@@ -107,5 +107,5 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)',
   },
-  message: {flex: 1, paddingVertical: spacing.md},
+  message: {flex: 1, paddingVertical: spacing.md, paddingRight: spacing.xs},
 }));

@@ -23,7 +23,7 @@ test('a keystroke renders no result row', async () => {
     handlers: [searchHandler],
   });
   await act(() => navigation.navigate('Search'));
-  const field = screen.getByPlaceholderText('Venues, dishes, events');
+  const field = screen.getByLabelText('Venues, dishes, events');
   await fireEvent.changeText(field, 'caf');
   await screen.findByText('Cafe 0');
   expect(onRowRender).toHaveBeenCalled();

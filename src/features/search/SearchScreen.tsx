@@ -11,6 +11,7 @@ import {SkeletonList} from '../../components/Skeleton';
 import {useAppDispatch} from '../../store/hooks';
 import {addRecentSearch} from '../../store/recentSearchesSlice';
 import {createStyles} from '../../theme/createStyles';
+import {useIsLayoutCompact} from '../../theme/useIsLayoutCompact';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {ResultTabs} from './components/ResultTabs';
 import {SearchStart} from './components/SearchStart';
@@ -21,6 +22,7 @@ const MAX_QUERY_LENGTH = 100;
 export function SearchScreen() {
   const {t} = useTranslation('search');
   const styles = useStyles();
+  const isCompact = useIsLayoutCompact();
   const dispatch = useAppDispatch();
   const filters = useProductFilters();
   const [typedText, setTypedText] = useState('');
@@ -77,7 +79,8 @@ export function SearchScreen() {
           <SearchField
             autoFocus
             value={typedText}
-            placeholder={t('placeholder')}
+            aria-label={t('placeholder')}
+            placeholder={t(isCompact ? 'shortPlaceholder' : 'placeholder')}
             maxLength={MAX_QUERY_LENGTH}
             onChangeText={changeText}
             onSubmitEditing={submitSearch}

@@ -1,5 +1,6 @@
 const en = {
   placeholder: 'Venues, dishes, events',
+  shortPlaceholder: 'Search',
   offline: 'Search needs a connection.',
   typo: 'No exact match for “{{text}}”. These are the closest.',
   tabs: {
@@ -50,6 +51,7 @@ const en = {
 
 const tr: typeof en = {
   placeholder: 'Mekân, lezzet, etkinlik',
+  shortPlaceholder: 'Şehirde ara',
   offline: 'Arama için internet bağlantısı gerekiyor.',
   typo: '“{{text}}” bulunamadı. Benzer sonuçları gösteriyoruz.',
   tabs: {

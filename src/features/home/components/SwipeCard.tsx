@@ -16,6 +16,7 @@ import {useIsMember} from '../../../store/sessionSlice';
 import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/ThemeProvider';
+import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {useSwipe} from '../useSwipe';
 import {DeckFacts} from './DeckFacts';
 import {DeckPhoto} from './DeckPhoto';
@@ -41,6 +42,7 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
   const {Gradient} = usePlatform();
   const isScreenShort =
     useWindowDimensions().height < MIN_FULL_CARD_SCREEN_HEIGHT;
+  const isTextLarge = useIsTextLarge();
   const openTarget = useOpenTarget();
   const {offset, hasDragged, gesture, swipeCard} = useSwipe({
     canFavourite: useIsMember(),
@@ -82,13 +84,13 @@ export function SwipeCard({card, position, onDecide, onUndo}: SwipeCardProps) {
           <View style={styles.texts}>
             <Gradient
               colors={gradients.imageOverlay}
-              locations={[0, 0.7]}
+              locations={[0, isTextLarge ? 0.45 : 0.7]}
               style={styles.shade}
             />
             <Text variant="figure" color="onImage" numberOfLines={3}>
               {title}
             </Text>
-            <View style={styles.facts}>
+            <View style={isTextLarge ? styles.factsAboveActions : styles.facts}>
               <DeckFacts target={target} position={position} />
             </View>
           </View>
@@ -155,6 +157,7 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     gap: 2,
     marginRight: 2 * sizes.touchTarget + spacing.lg,
   },
+  factsAboveActions: {gap: 2, marginBottom: sizes.touchTarget + spacing.xs},
   undo: {position: 'absolute', top: spacing.md, right: spacing.md},
   actions: {
     position: 'absolute',

@@ -9,6 +9,7 @@ import {Photo} from '../../../components/Photo';
 import {Pressable} from '../../../components/Pressable';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 import {useIsTextLarge} from '../../../theme/useIsTextLarge';
 import {getKindAppearance} from '../kindAppearances';
 
@@ -23,6 +24,7 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
   const {t} = useTranslation('notifications');
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const maxBodyLineCount = useIsLayoutCompact() ? 6 : 3;
   const {formatTime} = useCityDates();
 
   return (
@@ -37,7 +39,7 @@ export function InboxRow({entry, onPress}: InboxRowProps) {
         <Text
           variant="caption"
           color="textSecondary"
-          numberOfLines={entry.image ? 3 : undefined}>
+          numberOfLines={entry.image ? maxBodyLineCount : undefined}>
           {entry.body}
         </Text>
         <View style={styles.status}>

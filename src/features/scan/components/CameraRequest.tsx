@@ -14,7 +14,7 @@ export function CameraRequest({onAllow}: {onAllow: () => void}) {
   return (
     <>
       {!isTextLarge && <TableCardIllustration highlight="qrCode" />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isTextLarge && styles.centeredTexts]}>
         <Text role="heading" variant="section" align="center">
           {t('permission.title')}
         </Text>
@@ -34,5 +34,6 @@ export function CameraRequest({onAllow}: {onAllow: () => void}) {
 
 const useStyles = createStyles(({spacing}) => ({
   texts: {gap: spacing.xs},
+  centeredTexts: {flexGrow: 1, justifyContent: 'center'},
   button: {marginBottom: -spacing.sm},
 }));
