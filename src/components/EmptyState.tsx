@@ -1,6 +1,8 @@
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import type {Tone} from '../theme/colors';
 import {createStyles} from '../theme/createStyles';
+import {useIsLayoutCompact} from '../theme/useIsLayoutCompact';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Button} from './Button';
 import type {IconName} from './Icon';
 import {IconFan} from './IconFan';
@@ -21,6 +23,8 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
+  /** Omits the illustration, to keep the action in view below tall controls. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,12 +35,20 @@ export function EmptyState({
   tone = 'accent',
   action,
   secondaryAction,
+  isDense = false,
   style,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useIsLayoutCompact();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.container, style]}>
-      <IconFan icon={icon} tone={tone} />
+    <View
+      style={[
+        styles.container,
+        (isDense || isCompact) && styles.denseContainer,
+        style,
+      ]}>
+      {!isDense && <IconFan icon={icon} tone={tone} />}
       <Text
         role="heading"
         variant="section"
@@ -45,7 +57,10 @@ export function EmptyState({
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text
+          color="textSecondary"
+          align="center"
+          style={!isTextLarge && styles.message}>
           {message}
         </Text>
       )}
@@ -64,6 +79,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
+  denseContainer: {paddingVertical: spacing.sm},
   title: {marginTop: spacing.md},
   message: {maxWidth: 320},
   action: {minWidth: 180, maxWidth: '100%', marginTop: spacing.md},

@@ -13,6 +13,8 @@ interface FilteredListScreenProps<Item, Value extends string> {
   filter: ComponentProps<typeof FilterChips<Value>>;
   query: CursorQueryResult<Item>;
   renderItem: (item: Item) => ReactNode;
+  /** Default: a list of placeholder rows. */
+  skeleton?: ReactNode;
   emptyState: {icon: IconName; title: string; message: string};
 }
 
@@ -25,6 +27,7 @@ export function FilteredListScreen<
   filter,
   query,
   renderItem,
+  skeleton,
   emptyState,
 }: FilteredListScreenProps<Item, Value>) {
   const {t} = useTranslation('content');
@@ -45,6 +48,7 @@ export function FilteredListScreen<
         items={query.data}
         getKey={item => item.id}
         renderItem={renderItem}
+        skeleton={skeleton}
         emptyState={
           <EmptyState
             {...emptyState}

@@ -56,11 +56,17 @@ export function Skeleton({
 
 interface SkeletonListProps {
   rowCount?: number;
+  /** `row` matches `MediaRow` and `card` matches `MediaCard`. */
+  variant?: 'row' | 'card';
   style?: StyleProp<ViewStyle>;
 }
 
-/** Cards with a thumbnail and two lines, announced as loading. */
-export function SkeletonList({rowCount = 5, style}: SkeletonListProps) {
+/** Cards with a photo and two lines, announced as loading. */
+export function SkeletonList({
+  rowCount = 5,
+  variant = 'row',
+  style,
+}: SkeletonListProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -70,8 +76,15 @@ export function SkeletonList({rowCount = 5, style}: SkeletonListProps) {
       aria-label={t('loading')}
       style={[styles.list, style]}>
       {Array.from({length: rowCount}, (_, index) => (
-        <Card key={index} padding="compact" style={styles.row}>
-          <Skeleton width={60} height={60} radius={12} />
+        <Card
+          key={index}
+          padding="none"
+          style={variant === 'row' && styles.row}>
+          {variant === 'row' ? (
+            <Skeleton width={60} height={60} radius={12} />
+          ) : (
+            <Skeleton height="auto" radius={0} style={styles.cover} />
+          )}
           <View style={styles.lines}>
             <Skeleton width="70%" height={16} />
             <Skeleton width="45%" height={12} />
@@ -84,6 +97,12 @@ export function SkeletonList({rowCount = 5, style}: SkeletonListProps) {
 
 const useStyles = createStyles(({spacing}) => ({
   list: {gap: spacing.md},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  lines: {flex: 1, gap: 10},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  cover: {aspectRatio: 16 / 9},
+  lines: {flexGrow: 1, gap: 10, padding: spacing.md},
 }));

@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {FilterChips} from '../../components/FilterChips';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useIsLayoutCompact} from '../../theme/useIsLayoutCompact';
 import {
   EVENT_TYPES,
   type EventType,
@@ -27,6 +28,7 @@ export function EventsScreen() {
   const {t} = useTranslation(['events', 'content']);
   const {data: city} = useCity();
   const {date: today} = useCityClock();
+  const isCompact = useIsLayoutCompact();
   const [view, setView] = useState<CalendarView>('week');
   const [type, setType] = useState<EventType>();
   const [chosenDate, setChosenDate] = useState(today);
@@ -44,6 +46,8 @@ export function EventsScreen() {
     type,
   );
 
+  const emptyPeriod =
+    view === 'month' && eventDays?.length !== 0 ? 'day' : view;
   const emptyAction = type
     ? {label: t('content:showAll'), onPress: () => setType(undefined)}
     : {
@@ -106,7 +110,8 @@ export function EventsScreen() {
           <EmptyState
             icon="calendar-blank-outline"
             title={t('empty.title')}
-            message={t(`empty.${type ? 'filtered' : view}`)}
+            message={t(`empty.${type ? 'filtered' : emptyPeriod}`)}
+            isDense={view === 'month' || isCompact}
             action={emptyAction}
           />
         }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type GuideKind, useGuides} from '../../api/guides';
 import {FilteredListScreen} from '../../components/FilteredListScreen';
 import {GuideCard, guideKindIcons} from '../../components/GuideCard';
+import {SkeletonList} from '../../components/Skeleton';
 
 const GUIDE_KINDS: GuideKind[] = ['guide', 'collection'];
 
@@ -25,6 +26,7 @@ export function GuideListScreen() {
       }}
       query={query}
       renderItem={guide => <GuideCard guide={guide} />}
+      skeleton={<SkeletonList variant="card" rowCount={3} />}
       emptyState={{
         icon: 'map-legend',
         title: t('empty.title'),

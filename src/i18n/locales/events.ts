@@ -20,7 +20,8 @@ const en = {
   empty: {
     title: 'Nothing planned yet',
     week: 'There are no events on these days. Take a look at the next week.',
-    month: 'There are no events on this day. Days with a dot have some.',
+    day: 'Nothing is on that day. Try a day marked with a dot.',
+    month: 'There are no events this month. Take a look at the next one.',
     filtered: 'There are no events of this type on the chosen dates.',
   },
   offlinePartial:
@@ -68,7 +69,8 @@ const tr: typeof en = {
   empty: {
     title: 'Henüz etkinlik yok',
     week: 'Bu günler için bir şey planlanmamış. Sonraki haftaya göz at.',
-    month: 'Seçtiğin gün boş. Takvimde noktayla işaretli günlere bak.',
+    day: 'Seçtiğin gün boş. Takvimde noktayla işaretli günlere bak.',
+    month: 'Bu ay için bir şey planlanmamış. Sonraki aya göz at.',
     filtered: 'Seçtiğin tarihlerde bu türde etkinlik yok.',
   },
   offlinePartial:
