@@ -1,9 +1,13 @@
 import {type ComponentRef, type ReactNode, useEffect, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
+import {usePlatform} from '../../../platform/PlatformContext';
+import {applyOpacity} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
+import {useTheme} from '../../../theme/ThemeProvider';
 
 const PREVIOUS_CHIP_VISIBLE_WIDTH = 56;
+const FADE_WIDTH = 20;
 
 interface SectionChipsProps {
   headings: readonly {groupId: string; title: string}[];
@@ -21,6 +25,8 @@ export function SectionChips({
   action,
 }: SectionChipsProps) {
   const styles = useStyles();
+  const {colors} = useTheme();
+  const {Gradient} = usePlatform();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const offsetsRef = useRef(new Map<string, number>());
 
@@ -54,7 +60,17 @@ export function SectionChips({
           </View>
         ))}
       </ScrollView>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={styles.action}>
+          <Gradient
+            colors={[applyOpacity(colors.background, 0), colors.background]}
+            start={{x: 0, y: 0}}
+            end={{x: 1, y: 0}}
+            style={styles.fade}
+          />
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -62,5 +78,19 @@ export function SectionChips({
 const useStyles = createStyles(({spacing}) => ({
   row: {flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm},
   chips: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
-  action: {paddingLeft: spacing.sm, paddingRight: spacing.gutter},
+  action: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.gutter,
+  },
+  // Softens the edge at which the chips scroll out of view.
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -FADE_WIDTH,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
 }));
