@@ -9,3 +9,11 @@ test('an error code has one message across namespaces', () => {
     [],
   );
 });
+
+test('"e-posta" has a non-breaking hyphen wherever a line could end in it', () => {
+  const turkishText = JSON.stringify(
+    Object.values(namespaces).map(({tr}) => tr),
+  );
+
+  expect(turkishText.match(/\S+ e-posta/gi)).toBeNull();
+});

@@ -20,7 +20,7 @@ test.each([
     'an invalid email address',
     z.email(),
     'deniz@',
-    'Geçerli bir e-posta adresi yaz.',
+    'Geçerli bir e\u2011posta adresi yaz.',
   ],
 ])('describes %s', (_name, schema, input, expected) => {
   const result = schema.safeParse(input, {error: translateIssue});

@@ -57,7 +57,7 @@ const tr: typeof en = {
   email: {
     title: 'Damga’ya giriş yap',
     intro:
-      'Şifre yok. E-postana bir kod göndeririz; ilk girişinde hesabın açılır.',
+      'Şifre yok. E\u2011postana bir kod göndeririz; ilk girişinde hesabın açılır.',
     label: 'E-posta adresi',
     placeholder: 'ad@ornek.com',
     submit: 'Kod gönder',

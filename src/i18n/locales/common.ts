@@ -220,7 +220,7 @@ const tr: typeof en = {
     required: 'Bu alanı doldur.',
     invalid: 'Bu değeri kontrol et.',
     choose: 'Bir seçim yap.',
-    email: 'Geçerli bir e-posta adresi yaz.',
+    email: 'Geçerli bir e\u2011posta adresi yaz.',
     url: 'Geçerli bir web adresi yaz.',
     price: '55 ya da 19,99 gibi bir fiyat yaz.',
     integer: 'Bir tam sayı yaz.',

@@ -135,14 +135,14 @@ const tr: typeof en = {
       'Her sezon şehirle ilgili beş soru soruyoruz. Hepsini bil, şehrin mekânlarından ödül kazan.',
     nextSeason: 'Sıradaki sezon “{{title}}”. Başlangıç: {{time}}',
     notify: 'Bana haber ver',
-    notifyHint: 'Yeni sezon başlayınca bildirim ve e-posta gönderelim.',
+    notifyHint: 'Yeni sezon başlayınca bildirim ve e\u2011posta gönderelim.',
     previousTitle: 'Geçen sezonun cevapları',
     yourAnswer: 'Senin cevabın: {{answer}}',
     correctAnswer: 'Bunu doğru bildin',
   },
   errors: {
     season_ended: 'Bu sezon sona erdi.',
-    already_entered: 'Bu sezona bu e-posta adresiyle zaten katıldın.',
+    already_entered: 'Bu sezona bu e\u2011posta adresiyle zaten katıldın.',
     editor_cannot_enter: 'Editörler yarışmaya katılamaz.',
     questions_changed:
       'Sen cevaplarken sorular değişti. Yenilerini görmek için baştan başla.',

@@ -77,7 +77,7 @@ const tr: typeof en = {
   emailOffer: {
     title: 'E-postayla da haber verelim mi?',
     message:
-      '{{name}} ve takip ettiğin diğer mekânların yeni kampanya ve etkinlikleri uygulamaya gelir. İstersen e-postayla da göndeririz; tek tıkla vazgeçebilirsin.',
+      '{{name}} ve takip ettiğin diğer mekânların kampanya ve etkinliklerini e\u2011postayla da gönderebiliriz. Tek tıkla vazgeçebilirsin.',
     accept: 'E-posta gönder',
     decline: 'Yalnızca uygulamada',
   },

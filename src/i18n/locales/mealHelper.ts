@@ -76,7 +76,7 @@ const tr: typeof en = {
     person: 'Kişi',
     craving: 'Canın ne çekiyor?',
     diets: 'Beslenme',
-    exclusions: 'Uzak durduğun alerjenler',
+    exclusions: 'Kaçındığın alerjenler',
     exclusionsHint: 'Yalnızca bu telefonda saklanır.',
     submit: 'Önerileri göster',
     signInAndSubmit: 'Giriş yap, önerileri gör',
@@ -120,7 +120,7 @@ const tr: typeof en = {
   outcomes: {
     budget_too_low: {
       title: 'Bu bütçeye uyan bir şey yok',
-      message: 'Öneri görmek için bütçeni en az {{amount}} yap.',
+      message: 'Öneri sunabilmemiz için en az {{amount}} gerekiyor.',
     },
     everything_excluded: {
       title: 'Bu menüde sana uyan bir şey yok',

@@ -88,7 +88,7 @@ const tr: typeof en = {
     message:
       'Bildirimlerin kapalı. Takip ettiğin mekânların kampanya ve etkinliklerini {{email}} adresine gönderebiliriz. Tek tıkla vazgeçebilirsin.',
     accept: 'E-posta gönder',
-    accepted: 'Artık e-postayla haber vereceğiz.',
+    accepted: 'Artık e\u2011postayla haber vereceğiz.',
   },
   settings: {
     title: 'Bildirim ayarları',
@@ -97,7 +97,7 @@ const tr: typeof en = {
     phoneOff: 'Bildirimler kapalı',
     openSettings: 'Telefonunun ayarlarından değiştir',
     phoneFootnote:
-      'Bildirimler Damga açıkken gelir. Kapalıyken de haberin olsun istersen e-postayı aç.',
+      'Bildirimler Damga açıkken gelir. Kapalıyken de haberin olsun istersen e\u2011postayı aç.',
     topics: 'Neleri gönderelim?',
     topicsFootnote:
       'E-postalar {{email}} adresine gider. Giriş kodlarını, davetleri, hesap bilgilendirmelerini ve favori etkinliklerindeki değişiklikleri her zaman göndeririz.',
@@ -110,11 +110,11 @@ const tr: typeof en = {
     },
     weekly_digest: {
       title: 'Haftanın seçkisi',
-      subtitle: 'Haftada bir bildirim ve bir e-posta',
+      subtitle: 'Haftada bir bildirim ve bir e\u2011posta',
     },
     contest_notify: {
       title: 'Şehir yarışması',
-      subtitle: 'Yeni sezon başlayınca bildirim ve e-posta',
+      subtitle: 'Yeni sezon başlayınca bildirim ve e\u2011posta',
     },
   },
   writes: {

@@ -48,7 +48,7 @@ const tr: typeof en = {
     title: 'Sana özel kalanlar',
     allergens: 'Alerjenlerin yalnızca bu telefonda saklanır.',
     location: 'Konumunu sunucumuza kaydetmeyiz.',
-    email: 'İşletmeler e-posta adresini görmez.',
+    email: 'İşletmeler e\u2011posta adresini görmez.',
   },
   export: {
     title: 'Bir kopyasını al',

@@ -34,8 +34,8 @@ const tr: typeof en = {
     service: 'Hizmetleri gör',
     catalog: 'Kataloğu gör',
   },
-  itemCount_one: '{{count}} seçenek, fiyatıyla',
-  itemCount_other: '{{count}} seçenek, fiyatlarıyla',
+  itemCount_one: 'Fiyatıyla birlikte {{count}} seçenek',
+  itemCount_other: 'Fiyatlarıyla birlikte {{count}} seçenek',
   mealHelper: {
     title: 'Ne yesem?',
     subtitle: 'Bütçene göre üç öneri',

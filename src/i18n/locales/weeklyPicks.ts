@@ -54,7 +54,7 @@ const tr: typeof en = {
   interestReason: 'Sana göre: {{interest}}',
   subscribe: {
     title: 'Her hafta bana gönder',
-    subtitle: 'Bir bildirim ve bir e-posta',
+    subtitle: 'Bir bildirim ve bir e\u2011posta',
   },
   empty: {
     title: 'Bu hafta seçki yok',
