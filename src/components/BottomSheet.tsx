@@ -99,13 +99,13 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, alignSelf: 'center'},
   scroller: {flexGrow: 0},
   content: {
     gap: spacing.lg,

@@ -25,6 +25,8 @@ interface QueryBoundaryProps<Data> {
   skeleton?: ReactNode;
   /** Offered when the server answers 404. */
   missingAction?: {label: string; onPress: () => void};
+  /** Replaces the default text of the offline state. */
+  offlineMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function QueryBoundary<Data>({
   query,
   skeleton = <SkeletonList />,
   missingAction,
+  offlineMessage,
   children,
 }: QueryBoundaryProps<Data>) {
   const {t} = useTranslation('app');
@@ -64,7 +67,13 @@ export function QueryBoundary<Data>({
     return <SignInPrompt />;
   }
   if (error && !query.isFetching) {
-    return <FailedState error={error} onRetry={() => query.refetch()} />;
+    return (
+      <FailedState
+        error={error}
+        offlineMessage={offlineMessage}
+        onRetry={() => query.refetch()}
+      />
+    );
   }
   return (
     <LoadingState onRetry={() => query.refetch()}>{skeleton}</LoadingState>
@@ -84,7 +93,13 @@ function DeniedState({error}: {error: Error | null}) {
   );
 }
 
-function FailedState({error, onRetry}: {error: Error; onRetry: () => void}) {
+interface FailedStateProps {
+  error: Error;
+  offlineMessage?: string;
+  onRetry: () => void;
+}
+
+function FailedState({error, offlineMessage, onRetry}: FailedStateProps) {
   const {t} = useTranslation('app');
   const {getErrorMessage} = useApiErrors();
   return useIsOnline() ? (
@@ -93,7 +108,7 @@ function FailedState({error, onRetry}: {error: Error; onRetry: () => void}) {
     <ErrorState
       icon="cloud-off-outline"
       title={t('query.offlineTitle')}
-      message={t('query.offlineMessage')}
+      message={offlineMessage ?? t('query.offlineMessage')}
       onRetry={onRetry}
     />
   );

@@ -93,6 +93,7 @@ export function SearchScreen() {
       ) : (
         <QueryBoundary
           query={query}
+          offlineMessage={t('offline')}
           skeleton={<SkeletonList style={styles.skeleton} />}>
           {responses => (
             <ResultTabs

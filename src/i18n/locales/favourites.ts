@@ -1,5 +1,5 @@
 const en = {
-  title: 'Favourites and Following',
+  title: 'Favourites and following',
   tabs: {favourites: 'Favourites', following: 'Following'},
   types: {
     venue: 'Venues',

@@ -69,7 +69,7 @@ const en = {
     dark: 'Dark',
     allergens: 'Allergens you avoid',
     allergensHint:
-      'Menus mark the sizes that contain them. This choice is stored only on your phone.',
+      'Menus mark the items that contain them. This choice is stored only on your phone.',
     about: 'About',
     contact: 'Contact us',
     version: 'Version',

@@ -5,6 +5,7 @@ import {Screen} from '../../../components/Screen';
 import {StepIndicator} from '../../../components/StepIndicator';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {useIsLayoutCompact} from '../../../theme/useIsLayoutCompact';
 
 const STEP_COUNT = 3;
 
@@ -30,6 +31,7 @@ export function StepLayout({
   onBack,
 }: StepLayoutProps) {
   const styles = useStyles();
+  const isCompact = useIsLayoutCompact();
   return (
     <Screen
       toolbar={
@@ -43,8 +45,8 @@ export function StepLayout({
         </View>
       }
       footer={<View style={styles.footer}>{footer}</View>}>
-      {illustration}
-      <View style={styles.texts}>
+      {!isCompact && illustration}
+      <View style={[styles.texts, isCompact && styles.leadingTexts]}>
         {Boolean(overline) && (
           <Text variant="overline" color="accent">
             {overline}
@@ -71,5 +73,6 @@ const useStyles = createStyles(({sizes, spacing}) => ({
   },
   indicator: {flex: 1},
   texts: {gap: 6},
+  leadingTexts: {marginTop: spacing.md},
   footer: {flexGrow: 1, flexShrink: 1, gap: spacing.xs},
 }));

@@ -52,6 +52,7 @@ export function MemberCodeCard({isVisible}: {isVisible: boolean}) {
             label={t('common:actions.retry')}
             variant="reward"
             onPress={() => refetch()}
+            style={styles.retry}
           />
         </>
       );
@@ -156,6 +157,7 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  retry: {marginTop: spacing.md},
   code: {marginTop: spacing.xs, letterSpacing: 2},
   countdown: {width: 196, backgroundColor: colors.imageScrim},
   instruction: {fontVariant: ['tabular-nums']},

@@ -5,6 +5,7 @@ import {Button} from '../../../components/Button';
 import {HeroCard} from '../../../components/HeroCard';
 import {Text} from '../../../components/Text';
 import {createStyles} from '../../../theme/createStyles';
+import {ThemeProvider} from '../../../theme/ThemeProvider';
 
 export function GuestCard() {
   const {t} = useTranslation(['profile', 'common']);
@@ -20,12 +21,15 @@ export function GuestCard() {
         {t('guest.title')}
       </Text>
       <Text color="onImage">{t('guest.message')}</Text>
-      <Button
-        variant="secondary"
-        label={t('common:actions.signIn')}
-        onPress={() => navigation.navigate('SignIn')}
-        style={styles.button}
-      />
+      {/* The card is blue in both themes, so its button is white in both. */}
+      <ThemeProvider scheme="light">
+        <Button
+          variant="secondary"
+          label={t('common:actions.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+          style={styles.button}
+        />
+      </ThemeProvider>
     </HeroCard>
   );
 }
