@@ -104,3 +104,22 @@ test('a cluster at one address still opens after one of its pins is selected', a
     sheet.getByRole('button', {name: 'Kentpark', exact: true}),
   ).toBeVisible();
 });
+
+test('the selected pin stays above its card at 200% text', async ({
+  openApp,
+}) => {
+  const {page} = await openApp({path: '/nearby', fontScale: 2});
+  await page.getByRole('checkbox', {name: 'Parks'}).click();
+  const listButton = page.getByRole('button', {name: 'List · 2'});
+  await listButton.waitFor();
+  const pin = page.getByTestId('map').getByRole('button', {name: 'Kentpark'});
+
+  await pin.click();
+  await page.getByRole('button', {name: 'Directions'}).waitFor();
+
+  await expect(async () => {
+    const pinBox = (await pin.boundingBox())!;
+    const buttonBox = (await listButton.boundingBox())!;
+    expect(pinBox.y + pinBox.height).toBeLessThan(buttonBox.y);
+  }).toPass();
+});
