@@ -28,8 +28,8 @@ const FADE_OPACITIES = [0, 0.06, 0.22, 0.47, 0.73, 0.92, 1, 1];
 const STATUS_BAR_OPACITIES = [0.55, 0.4, 0.14, 0];
 /** The scroll distance over which the top bar becomes opaque. */
 const TOP_BAR_FADE_DISTANCE = 60;
-/** Two lines fit beside the buttons. The heading in the content scales further. */
-const MAX_TOP_BAR_FONT_SCALE = 1.15;
+/** Keeps a title within two lines beside the buttons. */
+const MAX_TOP_BAR_FONT_SCALE = 1.4;
 
 interface DetailLayoutProps {
   title: string;

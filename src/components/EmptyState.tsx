@@ -79,7 +79,7 @@ const useStyles = createStyles(({spacing}) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xxl,
   },
-  denseContainer: {paddingVertical: spacing.sm},
+  denseContainer: {paddingVertical: spacing.lg},
   title: {marginTop: spacing.md},
   message: {maxWidth: 320},
   action: {minWidth: 180, maxWidth: '100%', marginTop: spacing.md},
