@@ -44,18 +44,23 @@ class SectionNode:
 
 
 def load_menu_tree(business_id: str) -> NameIndex[SectionNode]:
-    """Return the sections of the business with their items and sizes, each in display order."""
+    """Return the sections of the business with their items and sizes, each in display order.
+
+    A preview holds no lock, so a row whose parent was added between the queries is left out.
+    """
     tree: NameIndex[SectionNode] = NameIndex()
-    section_nodes_by_id = {}
+    section_nodes_by_id: dict[str, SectionNode] = {}
     for section in MenuSection.objects.filter(business_id=business_id).order_by("position", "id"):
         section_nodes_by_id[section.id] = SectionNode(section)
         tree.add_value(section.name, section_nodes_by_id[section.id])
 
-    item_nodes_by_id = {}
+    item_nodes_by_id: dict[str, ItemNode] = {}
     for item in MenuItem.objects.filter(business_id=business_id).order_by("position", "id"):
-        item_nodes_by_id[item.id] = ItemNode(item)
-        section_nodes_by_id[item.section_id].items.add_value(item.name, item_nodes_by_id[item.id])
+        if section_node := section_nodes_by_id.get(item.section_id):
+            item_nodes_by_id[item.id] = ItemNode(item)
+            section_node.items.add_value(item.name, item_nodes_by_id[item.id])
 
     for size in MenuSize.objects.filter(item__business_id=business_id).order_by("position", "id"):
-        item_nodes_by_id[size.item_id].sizes.add_value(size.label, size)
+        if item_node := item_nodes_by_id.get(size.item_id):
+            item_node.sizes.add_value(size.label, size)
     return tree
