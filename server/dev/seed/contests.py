@@ -50,7 +50,9 @@ REWARDS = {
 
 def seed_contest() -> None:
     today_start = get_day_start(get_city_today())
+    editor = get_demo_user(EDITOR_EMAIL)
     season = create_season(
+        editor=editor,
         season_id="demoseason000000",
         title="Eskişehir’i ne kadar tanıyorsun?",
         description="Çarşıdan parklara, şehrin hikâyesinden beş soru. Hepsini bil, ödülünü al.",
@@ -66,7 +68,7 @@ def seed_contest() -> None:
             season_id=season.id,
             reward=reward,
         )
-    publish_season(editor=get_demo_user(EDITOR_EMAIL), season_id=season.id)
+    publish_season(editor=editor, season_id=season.id)
 
     generator = random.Random(26)
     for resident in list_residents()[:ENTRANT_COUNT]:

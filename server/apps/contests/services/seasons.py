@@ -27,12 +27,17 @@ class SeasonFields(TypedDict):
     questions: list[Question]
 
 
-def create_season(*, season_id: str, **fields: Unpack[SeasonFields]) -> ContestSeason:
-    return ContestSeason.objects.create(id=claim_id(ContestSeason, season_id), **fields)
+@transaction.atomic
+def create_season(*, editor: User, season_id: str, **fields: Unpack[SeasonFields]) -> ContestSeason:
+    season = ContestSeason.objects.create(id=claim_id(ContestSeason, season_id), **fields)
+    _record_season_decision(editor, season, "season_created")
+    return season
 
 
 @transaction.atomic
-def update_season(*, season_id: str, base_version: int, **fields: Unpack[SeasonFields]) -> None:
+def update_season(
+    *, editor: User, season_id: str, base_version: int, **fields: Unpack[SeasonFields]
+) -> None:
     season = _lock_schedule(season_id)
     advance_version(season, base_version)
     if get_season_phase(season) == "ended":
@@ -51,6 +56,7 @@ def update_season(*, season_id: str, base_version: int, **fields: Unpack[SeasonF
     if season.is_published:
         _check_publishable(season)
     season.save()
+    _record_season_decision(editor, season, "season_updated")
     announce_started_seasons()
 
 

@@ -5,6 +5,7 @@ from django.core import mail
 from django.utils import timezone
 
 from apps.accounts.tests.factories import UserFactory
+from apps.audit.models import Decision
 from apps.contests.models import ContestEntry, ContestSeason
 from apps.contests.tasks import process_season_ends, process_season_starts
 from apps.contests.tests.factories import (
@@ -199,3 +200,15 @@ def test_end_job_tells_each_entrant_once(
     run_commit_hooks()
 
     assert member.notifications.get().message.kind == "contest_ended"
+
+
+def test_new_season_is_logged(editor_client):
+    editor_client.post(PATH, build_season_body(ContestSeasonFactory.build()))
+
+    assert Decision.objects.get().action == "season_created"
+
+
+def test_season_edit_is_logged(editor_client, season):
+    edit_season(editor_client, season, title="Kış sezonu")
+
+    assert Decision.objects.get().action == "season_updated"

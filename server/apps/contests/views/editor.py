@@ -29,14 +29,15 @@ class SeasonListView(AdminView):
 
     @extend_schema(request=NewSeasonSerializer)
     def post(self, request: Request) -> NoContent:
-        create_season(**validate_body(request, NewSeasonSerializer))
+        create_season(editor=self.user, **validate_body(request, NewSeasonSerializer))
         return NoContent()
 
 
 class SeasonView(AdminView):
     @extend_schema(request=SeasonChangesSerializer)
     def put(self, request: Request, season_id: str) -> NoContent:
-        update_season(season_id=season_id, **validate_body(request, SeasonChangesSerializer))
+        changes = validate_body(request, SeasonChangesSerializer)
+        update_season(editor=self.user, season_id=season_id, **changes)
         return NoContent()
 
     def delete(self, request: Request, season_id: str) -> NoContent:
