@@ -23,7 +23,7 @@ def sign_in_with_code(*, email: str, code: str, language: str) -> User:
 def update_account(*, user: User, changes: dict[str, Any]) -> None:
     """Apply `changes`. A consent that is already given keeps its original time.
 
-    Withdrawing one also drops the promotional email that is still queued.
+    Withdrawing one also drops its promotional email that is still queued.
     """
     field_names = []
     for name, value in changes.items():
@@ -33,5 +33,5 @@ def update_account(*, user: User, changes: dict[str, Any]) -> None:
         setattr(user, field_name, value)
         field_names.append(field_name)
     user.save(update_fields=field_names)
-    if any(changes.get(name) is False for name in CONSENT_FIELDS):
-        discard_bulk_emails(recipient=user.email)
+    if withdrawn_consents := [name for name in CONSENT_FIELDS if changes.get(name) is False]:
+        discard_bulk_emails(recipient=user.email, consents=withdrawn_consents)

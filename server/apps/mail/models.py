@@ -10,6 +10,8 @@ class OutgoingEmail(BaseModel):
     recipient = models.EmailField()
     content = models.JSONField()
     is_bulk = models.BooleanField(default=False)
+    # The consent that a bulk email needs. Bulk email from before migration 0002 has none stored.
+    consent = models.CharField(max_length=20, blank=True)
     expires_at = models.DateTimeField(null=True)
     attempt_count = models.PositiveIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now)

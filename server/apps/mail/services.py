@@ -19,15 +19,21 @@ def queue_email(
     enqueue_on_commit(send_due_emails)
 
 
-def queue_emails(*, contents_by_recipient: dict[str, EmailContent], is_bulk: bool) -> None:
+def queue_emails(*, contents_by_recipient: dict[str, EmailContent], consent: str) -> None:
+    """Queue bulk email that needs `consent`, or service email if `consent` is empty."""
     if not contents_by_recipient:
         return
     OutgoingEmail.objects.bulk_create(
-        OutgoingEmail(recipient=recipient, content=asdict(content), is_bulk=is_bulk)
+        OutgoingEmail(
+            recipient=recipient, content=asdict(content), is_bulk=bool(consent), consent=consent
+        )
         for recipient, content in contents_by_recipient.items()
     )
     enqueue_on_commit(send_due_emails)
 
 
-def discard_bulk_emails(*, recipient: str) -> None:
-    OutgoingEmail.objects.filter(is_bulk=True, recipient=recipient).delete()
+def discard_bulk_emails(*, recipient: str, consents: list[str]) -> None:
+    """Drop the queued bulk email that needs one of `consents`, or whose consent is unknown."""
+    OutgoingEmail.objects.filter(
+        is_bulk=True, recipient=recipient, consent__in=[*consents, ""]
+    ).delete()

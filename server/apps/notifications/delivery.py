@@ -37,7 +37,7 @@ def deliver_message(*, message: Message, users: list[User]) -> None:
             for user in users
             if not is_promotional or getattr(user, CONSENT_FIELDS[message.topic])
         },
-        is_bulk=is_promotional,
+        consent=message.topic if is_promotional else "",
     )
 
 

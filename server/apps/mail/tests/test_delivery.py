@@ -60,7 +60,7 @@ def test_refused_message_does_not_block_the_batch(smtp_code, expected_queued_cou
 
 
 def test_service_email_is_sent_before_older_bulk_email(mailoutbox):
-    queue_emails(contents_by_recipient={"follower@example.com": CONTENT}, is_bulk=True)
+    queue_emails(contents_by_recipient={"follower@example.com": CONTENT}, consent="notify_email")
     queue_email(recipient="deniz@example.com", content=CONTENT)
 
     send_email_batch()

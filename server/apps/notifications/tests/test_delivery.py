@@ -150,3 +150,15 @@ def test_queued_email_is_dropped_when_consent_is_withdrawn(
     run_commit_hooks()
 
     assert mailoutbox == []
+
+
+def test_queued_email_is_sent_when_another_consent_is_withdrawn(
+    create_client, run_commit_hooks, mailoutbox
+):
+    subscriber = UserFactory(notify_email_consent_at=timezone.now())
+    notify_users(user_ids=[subscriber.id], content=PROMOTIONAL_CONTENT)
+
+    create_client(subscriber).patch("/api/v1/me", {"weekly_digest": False})
+    run_commit_hooks()
+
+    assert [email.to for email in mailoutbox] == [[subscriber.email]]
