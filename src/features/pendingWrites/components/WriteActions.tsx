@@ -27,6 +27,7 @@ export function WriteActions({write, status, onEditValue}: WriteActionsProps) {
   const navigation = useNavigation();
   const formRoute = getFormRoute(write);
   const editWrite = formRoute ? () => openForm(formRoute) : onEditValue;
+  const buttonStyle = write.status === 'failed' ? styles.fill : undefined;
 
   function openForm([name, params]: FormRoute) {
     const correction: CorrectionParams = {failedWriteId: write.id};
@@ -61,18 +62,25 @@ export function WriteActions({write, status, onEditValue}: WriteActionsProps) {
       <Button
         variant="secondary"
         size="small"
+        style={buttonStyle}
         icon="trash-can-outline"
         label={t('discard')}
         disabled={status === 'sending' || status === 'uploading'}
         onPress={confirmDiscard}
       />
       {status === 'conflict' && (
-        <Button size="small" label={t('keepMine')} onPress={confirmOverwrite} />
+        <Button
+          size="small"
+          style={buttonStyle}
+          label={t('keepMine')}
+          onPress={confirmOverwrite}
+        />
       )}
       {status === 'failed' && editWrite && (
         <Button
           variant="secondary"
           size="small"
+          style={buttonStyle}
           icon="pencil-outline"
           label={t('correct')}
           onPress={editWrite}
@@ -81,6 +89,7 @@ export function WriteActions({write, status, onEditValue}: WriteActionsProps) {
       {status === 'failed' && (
         <Button
           size="small"
+          style={buttonStyle}
           label={t('resend')}
           onPress={() => resendWrite(write)}
         />
@@ -96,4 +105,5 @@ const useStyles = createStyles(({spacing}) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  fill: {flexGrow: 1},
 }));
