@@ -1,8 +1,14 @@
+import type {Page} from '@playwright/test';
 import {expect, test} from './support/fixtures';
 
 const BUSINESS_ID = 'koprubasi0000000';
 const IMPORT_PATH = `/console/${BUSINESS_ID}/menu-import`;
 const SAMPLE_DIRECTORY = 'server/apps/menu_import/tests/samples';
+
+async function pasteCells(page: Page, cells: string) {
+  await page.getByLabel('Or paste cells').fill(cells);
+  await page.getByRole('button', {name: 'Continue'}).click();
+}
 
 test('an owner corrects a column of pasted cells and the table code shows the new price', async ({
   openApp,
@@ -11,10 +17,7 @@ test('an owner corrects a column of pasted cells and the table code shows the ne
   const {page} = await openApp({path: IMPORT_PATH, account: 'owner'});
   const continueButton = page.getByRole('button', {name: 'Continue'});
 
-  await page
-    .getByLabel('Or paste cells')
-    .fill('Ürün\tBoy\tOcak 2027\nLatte\tBüyük\t62,50');
-  await continueButton.click();
+  await pasteCells(page, 'Ürün\tBoy\tOcak 2027\nLatte\tBüyük\t62,50');
   await page.getByRole('button', {name: /Ocak 2027/}).click();
   await page.getByRole('radio', {name: /Price/}).click();
   await continueButton.click();
@@ -34,10 +37,7 @@ test('a section confirmed as alcoholic labels its items', async ({
 }) => {
   const {page} = await openApp({path: IMPORT_PATH, account: 'owner'});
   const continueButton = page.getByRole('button', {name: 'Continue'});
-  await page
-    .getByLabel('Or paste cells')
-    .fill('Bölüm\tÜrün\tFiyat\nAkşam\tIrish coffee\t240');
-  await continueButton.click();
+  await pasteCells(page, 'Bölüm\tÜrün\tFiyat\nAkşam\tIrish coffee\t240');
   await page.getByText('Check the columns').waitFor();
   await continueButton.click();
 

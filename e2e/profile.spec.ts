@@ -1,4 +1,13 @@
 import {expect, test} from './support/fixtures';
+import type {TestServer} from './support/TestServer';
+
+async function inviteMemberAsStaff(server: TestServer) {
+  const ownerApi = await server.signIn('owner');
+  await ownerApi.post('/businesses/koprubasi0000000/invitations', {
+    email: 'member@damga.test',
+    role: 'staff',
+  });
+}
 
 test('a name edited offline survives a restart and reaches the server', async ({
   openApp,
@@ -48,11 +57,7 @@ test('an invited member joins the team from the profile', async ({
   openApp,
   server,
 }) => {
-  const ownerApi = await server.signIn('owner');
-  await ownerApi.post('/businesses/koprubasi0000000/invitations', {
-    email: 'member@damga.test',
-    role: 'staff',
-  });
+  await inviteMemberAsStaff(server);
   const {page} = await openApp({path: '/profile', account: 'member'});
 
   await page.getByRole('button', {name: 'Join'}).click();
@@ -66,11 +71,7 @@ test('an invitation accepted offline is sent on reconnect', async ({
   openApp,
   server,
 }) => {
-  const ownerApi = await server.signIn('owner');
-  await ownerApi.post('/businesses/koprubasi0000000/invitations', {
-    email: 'member@damga.test',
-    role: 'staff',
-  });
+  await inviteMemberAsStaff(server);
   const app = await openApp({path: '/profile', account: 'member'});
   const joinButton = app.page.getByRole('button', {name: 'Join'});
   await joinButton.waitFor();

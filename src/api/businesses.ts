@@ -4,7 +4,7 @@ import {useAppSelector} from '../store/hooks';
 import {useIsMember} from '../store/sessionSlice';
 import type {QueuedWrite} from '../store/writeQueueSlice';
 import {api, buildRequest, type Schemas} from './client';
-import {myBusinessKeys, useMyBusinesses} from './myBusinesses';
+import {myBusinessKeys, useMyBusiness} from './myBusinesses';
 import {
   defineWrite,
   onWrite,
@@ -107,8 +107,7 @@ const profileUpdates = [
 
 /** The name of one of the member's businesses, for a console screen's subtitle. */
 export function useBusinessName(businessId: string): string | undefined {
-  return useMyBusinesses().data?.businesses.find(({id}) => id === businessId)
-    ?.name;
+  return useMyBusiness(businessId)?.name;
 }
 
 export function useBusinessProfile(businessId: string) {

@@ -1,13 +1,13 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useIsMember} from '../store/sessionSlice';
 import {api} from './client';
+import {omitById} from './listUpdates';
 import {
   type EditorMenu,
-  removeById,
   setSoldOut,
   sortByIds,
   updateItems,
-  upsertById,
+  replaceOrAppend,
   upsertItem,
 } from './menuEditorUpdates';
 import * as writes from './menuEditorWrites';
@@ -35,28 +35,31 @@ const UNDERIVED_COMBO_FIELDS = {
 const editorUpdates: OptimisticUpdate<EditorMenu>[] = [
   onWrite(writes.saveSectionWrite, (menu, {section}) => {
     const items = menu.sections.find(({id}) => id === section.id)?.items ?? [];
-    return {...menu, sections: upsertById(menu.sections, {...section, items})};
+    return {
+      ...menu,
+      sections: replaceOrAppend(menu.sections, {...section, items}),
+    };
   }),
   onWrite(writes.deleteSectionWrite, (menu, {id}) => ({
     ...menu,
-    sections: removeById(menu.sections, id),
+    sections: omitById(menu.sections, id),
   })),
   onWrite(writes.saveItemWrite, (menu, {sectionId, item}) =>
     upsertItem(menu, sectionId, item),
   ),
   onWrite(writes.deleteItemWrite, (menu, {id}) =>
-    updateItems(menu, section => removeById(section.items, id)),
+    updateItems(menu, section => omitById(section.items, id)),
   ),
   onWrite(writes.setSoldOutWrite, (menu, {sizeId, isSoldOut}) =>
     setSoldOut(menu, sizeId, isSoldOut),
   ),
   onWrite(writes.saveComboWrite, (menu, {combo}) => ({
     ...menu,
-    combos: upsertById(menu.combos, {...UNDERIVED_COMBO_FIELDS, ...combo}),
+    combos: replaceOrAppend(menu.combos, {...UNDERIVED_COMBO_FIELDS, ...combo}),
   })),
   onWrite(writes.deleteComboWrite, (menu, {id}) => ({
     ...menu,
-    combos: removeById(menu.combos, id),
+    combos: omitById(menu.combos, id),
   })),
   onWrite(writes.reorderWrite, (menu, {sectionId, ids}) =>
     sectionId

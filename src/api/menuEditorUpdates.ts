@@ -1,5 +1,6 @@
 /** Pure edits of the editor's menu. They show queued writes before the server has them. */
 import type {Schemas} from './client';
+import {omitById} from './listUpdates';
 import type {MenuItem, MenuSection} from './menus';
 
 export type EditorMenu = Schemas['EditorMenu'];
@@ -8,20 +9,13 @@ interface Identified {
   id: string;
 }
 
-export function upsertById<Entry extends Identified>(
+export function replaceOrAppend<Entry extends Identified>(
   entries: readonly Entry[],
   entry: Entry,
 ): Entry[] {
   return entries.some(({id}) => id === entry.id)
     ? entries.map(existing => (existing.id === entry.id ? entry : existing))
     : [...entries, entry];
-}
-
-export function removeById<Entry extends Identified>(
-  entries: readonly Entry[],
-  id: string,
-): Entry[] {
-  return entries.filter(entry => entry.id !== id);
 }
 
 /** Entries that `ids` omits keep their relative order at the end, as on the server. */
@@ -65,8 +59,8 @@ export function upsertItem(
   const version = existingItem?.version ?? item.version;
   return updateItems(menu, section =>
     section.id === sectionId
-      ? upsertById(section.items, {...item, sizes, version})
-      : removeById(section.items, item.id),
+      ? replaceOrAppend(section.items, {...item, sizes, version})
+      : omitById(section.items, item.id),
   );
 }
 

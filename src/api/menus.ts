@@ -13,6 +13,9 @@ export type Combo = Schemas['ComboDetail'];
 export type MenuSource =
   {venueId: string} | {tableCode: string} | {businessId: string};
 
+export const MENU_KINDS = ['product', 'service', 'catalog'] as const;
+export const COURSES = ['main', 'snack', 'drink', 'dessert', 'other'] as const;
+
 export const menuKeys = {
   /** Covers the diner's menus and the editor's. */
   all: ['menus'] as const,

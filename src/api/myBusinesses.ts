@@ -95,5 +95,11 @@ export function useMyBusinesses(): UseQueryResult<Schemas['MyBusinesses']> {
   );
 }
 
+export function useMyBusiness(
+  businessId: string | null,
+): MyBusiness | undefined {
+  return useMyBusinesses().data?.businesses.find(({id}) => id === businessId);
+}
+
 export const useAnswerInvitation = () => useQueuedWrite(answerInvitationWrite);
 export const useExitBusiness = () => useQueuedWrite(exitBusinessWrite);

@@ -91,15 +91,15 @@ function ConfirmDialog({
 }: ConfirmDialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const cancel = () => onAnswer(false);
+  const cancelDialog = () => onAnswer(false);
   const titleRef = useRef<HostInstance>(null);
   // iOS cannot present a second modal from the root while a sheet is open.
   const Window = Platform.OS === 'ios' ? OverlayWindow : ModalWindow;
 
   return (
-    <Window title={title} titleRef={titleRef} onClose={cancel}>
+    <Window title={title} titleRef={titleRef} onClose={cancelDialog}>
       <View style={styles.container}>
-        <Backdrop onPress={cancel} />
+        <Backdrop onPress={cancelDialog} />
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <ScrollView
             style={styles.scroller}
@@ -140,7 +140,7 @@ function ConfirmDialog({
           <Button
             label={cancelLabel ?? t('actions.cancel')}
             variant="secondary"
-            onPress={cancel}
+            onPress={cancelDialog}
           />
         </View>
       </View>

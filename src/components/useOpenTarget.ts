@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {TargetType} from '../api/targets';
 
 /** Returns a function that opens the detail screen of a target. */
@@ -15,8 +15,7 @@ export function useOpenTarget(): (type: TargetType, id: string) => void {
       case 'campaign':
         return navigation.navigate('Campaign', {campaignId: id});
       case 'guide':
-        // `navigate` would replace the parameters of a guide that links to another.
-        return navigation.dispatch(StackActions.push('Guide', {guideId: id}));
+        return navigation.navigate('Guide', {guideId: id});
     }
   };
 }

@@ -47,7 +47,7 @@ import {TapBatchSender} from '../features/reportCard/TapBatchSender';
 import {publishingRoutes} from '../features/publishing/routes';
 import {moderationRoutes} from '../features/moderation/routes';
 
-/** One line per feature. */
+/** Each feature exports its screens and link paths from its `routes.ts`. */
 export const featureRoutes: FeatureRoutes[] = [
   menuImportRoutes,
   tableCodeRoutes,
@@ -88,7 +88,6 @@ export const featureRoutes: FeatureRoutes[] = [
   reviewRoutes,
   businessReviewRoutes,
   reportCardRoutes,
-  // Each feature exports its screens and link paths from its `routes.ts`.
 ];
 
 /** Mounted for the app's lifetime inside the navigation container, to observe app-wide events. */
@@ -100,5 +99,4 @@ export const backgroundComponents: ComponentType[] = [
   SessionExpiryNotifier,
   FavouritesPreloader,
   TapBatchSender,
-  // One line per component.
 ];

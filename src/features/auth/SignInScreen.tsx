@@ -27,7 +27,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const guestInterests = useAppSelector(
     state => state.preferences.guestInterests,
   );
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   useEffect(() => handleScreenClose, []);
 
@@ -46,7 +46,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     if (account.display_name === '') {
       setStep('welcome');
     } else {
-      close();
+      closeScreen();
     }
   }
 
@@ -59,7 +59,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             setEmail(address);
             setStep('code');
           }}
-          onContinueAsGuest={close}
+          onContinueAsGuest={closeScreen}
         />
       );
     case 'code':
@@ -71,6 +71,6 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         />
       );
     case 'welcome':
-      return <WelcomeStep onComplete={close} />;
+      return <WelcomeStep onComplete={closeScreen} />;
   }
 }

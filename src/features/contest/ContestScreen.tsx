@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useAccount, useUpdateAccount} from '../../api/account';
+import {useAccount} from '../../api/account';
 import {useContest} from '../../api/contest';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -8,8 +8,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonList} from '../../components/Skeleton';
 import {useSeasonTimeLeft} from '../../components/useSeasonTimeLeft';
-import {usePlatform} from '../../platform/PlatformContext';
-import {useMemberAction} from '../../services/useMemberAction';
+import {useSetSubscription} from '../../components/useSetSubscription';
 import {BetweenSeasons} from './components/BetweenSeasons';
 import {EntryResult} from './components/EntryResult';
 import {SeasonHero} from './components/SeasonHero';
@@ -23,15 +22,7 @@ export function ContestScreen({navigation}: ScreenProps<'Contest'>) {
   const timeLeft = useSeasonTimeLeft(contestQuery.data?.live_season?.ends_at);
   const season = timeLeft ? contestQuery.data?.live_season : null;
   const canEnter = Boolean(season && !season.result && !isEditor);
-  const {permissions} = usePlatform();
-  const updateAccount = useUpdateAccount();
-
-  const changeNotify = useMemberAction(async (isEnabled: boolean) => {
-    await updateAccount({contest_notify: isEnabled});
-    if (isEnabled) {
-      await permissions.request('notifications');
-    }
-  });
+  const setSubscription = useSetSubscription('contest_notify');
 
   return (
     <Screen
@@ -76,7 +67,10 @@ export function ContestScreen({navigation}: ScreenProps<'Contest'>) {
               <SeasonRules season={season} />
             </>
           ) : (
-            <BetweenSeasons contest={contest} onNotifyChange={changeNotify} />
+            <BetweenSeasons
+              contest={contest}
+              onNotifyChange={setSubscription}
+            />
           )
         }
       </QueryBoundary>

@@ -4,8 +4,7 @@ import {type GuideKind, useGuides} from '../../api/guides';
 import {FilteredListScreen} from '../../components/FilteredListScreen';
 import {GuideCard, guideKindIcons} from '../../components/GuideCard';
 import {SkeletonList} from '../../components/Skeleton';
-
-const GUIDE_KINDS: GuideKind[] = ['guide', 'collection'];
+import {GUIDE_KINDS} from './guideForm';
 
 export function GuideListScreen() {
   const {t} = useTranslation('guides');

@@ -1,10 +1,11 @@
 import type {DeckCard} from '../../api/feed';
+import {getTargetKey} from '../../api/targets';
 import type {DeckDecision, DeckProgress} from '../../store/deckProgressSlice';
 
 const DECK_SIZE = 10;
 
 export function getCardKey({target}: DeckCard): string {
-  return `${target.type}:${target.summary.id}`;
+  return getTargetKey(target.type, target.summary.id);
 }
 
 /** Returns `stored` if it is today's and the reader's. A guest's progress passes to the member. */

@@ -1,15 +1,15 @@
-import type {
-  Combo,
-  MenuItem,
-  MenuKind,
-  MenuSection,
-  PublicMenu,
+import {
+  MENU_KINDS,
+  type Combo,
+  type MenuItem,
+  type MenuKind,
+  type MenuSection,
+  type PublicMenu,
 } from '../../api/menus';
 import {matchesQuery} from '../../utils/text';
 
 export const COMBO_GROUP_ID = 'combos';
 const CATALOG_COLUMN_COUNT = 2;
-const MENU_KINDS: MenuKind[] = ['product', 'service', 'catalog'];
 
 /** `groupId` is a section's ID or `COMBO_GROUP_ID`. */
 export type MenuRow = {key: string; groupId: string} & (

@@ -56,7 +56,7 @@ function ComboForm({businessId, comboId, menu}: ComboFormProps) {
   const startingCombo = failedInput?.combo ?? combo;
   const form = useZodForm(comboSchema, buildComboValues(startingCombo));
   const {control, handleSubmit, formState} = form;
-  const leaveAfter = useFormExit(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
   const products = listProductSizes(menu);
   const deletedLines = (startingCombo?.lines ?? []).filter(line =>
     products.every(({size}) => size.id !== line.size_id),
@@ -70,7 +70,7 @@ function ComboForm({businessId, comboId, menu}: ComboFormProps) {
       size_label: size.label,
       quantity,
     }));
-    return leaveAfter(
+    return exitAfterWrite(
       saveCombo({
         businessId,
         isNew: !comboId,
@@ -92,7 +92,7 @@ function ComboForm({businessId, comboId, menu}: ComboFormProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await leaveAfter(deleteCombo({businessId, id, name: combo.name}));
+      await exitAfterWrite(deleteCombo({businessId, id, name: combo.name}));
     }
   }
 

@@ -76,14 +76,14 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
       : savedValues,
   );
   const {control, formState} = form;
-  const leaveAfter = useFormExit(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
   const chosenSectionId = useWatch({control, name: 'sectionId'});
   const kind =
     menu.sections.find(section => section.id === chosenSectionId)?.kind ??
     'product';
 
   const submitForm = form.handleSubmit(({sectionId, ...values}) =>
-    leaveAfter(
+    exitAfterWrite(
       saveItem({
         businessId,
         isNew: !itemId,
@@ -101,7 +101,7 @@ function ItemForm({menu, params}: {menu: EditorMenu; params: ItemParams}) {
       affectedComboNames: listAffectedComboNames(menu.combos, sizes),
     });
     if (isConfirmed) {
-      await leaveAfter(deleteItem({businessId, id, name}));
+      await exitAfterWrite(deleteItem({businessId, id, name}));
     }
   }
 

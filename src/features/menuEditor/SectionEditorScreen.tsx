@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {EditorMenu} from '../../api/menuEditor';
 import {deleteSectionWrite, saveSectionWrite} from '../../api/menuEditorWrites';
-import type {MenuSection} from '../../api/menus';
+import {COURSES, MENU_KINDS, type MenuSection} from '../../api/menus';
 import {useQueuedWrite} from '../../api/queuedWrites';
 import {Button} from '../../components/Button';
 import {ChipSelectField} from '../../components/form/ChipSelectField';
@@ -23,9 +23,6 @@ import {useBaseVersion} from '../../components/form/useBaseVersion';
 import {useConfirmDeletion} from './useConfirmDeletion';
 import {useFormExit} from '../../components/form/useFormExit';
 
-const KINDS = ['product', 'service', 'catalog'] as const;
-const COURSES = ['main', 'snack', 'drink', 'dessert', 'other'] as const;
-
 function buildSectionSchema(otherSections: readonly MenuSection[]) {
   return z.object({
     name: buildNameSchema(80).refine(
@@ -34,7 +31,7 @@ function buildSectionSchema(otherSections: readonly MenuSection[]) {
         error: () => i18n.t('menuEditor:section.nameTaken'),
       },
     ),
-    kind: z.enum(KINDS),
+    kind: z.enum(MENU_KINDS),
     course: z.enum(COURSES),
   });
 }
@@ -86,11 +83,11 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
     failedInput?.section ?? savedValues,
   );
   const {control, handleSubmit, formState} = form;
-  const leaveAfter = useFormExit(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
   const kind = useWatch({control, name: 'kind'});
 
   const submitForm = handleSubmit(values =>
-    leaveAfter(
+    exitAfterWrite(
       saveSection({
         businessId,
         isNew: !sectionId,
@@ -118,7 +115,7 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
       ),
     });
     if (isConfirmed) {
-      await leaveAfter(deleteSection({businessId, id, name}));
+      await exitAfterWrite(deleteSection({businessId, id, name}));
     }
   }
 
@@ -144,7 +141,7 @@ function SectionForm({businessId, sectionId, menu}: SectionFormProps) {
         control={control}
         name="kind"
         label={t('section.kind')}
-        options={KINDS.map(value => ({
+        options={MENU_KINDS.map(value => ({
           value,
           label: t(`kinds.${value}`),
           icon: getSectionVisual({kind: value, course: 'other'}).icon,

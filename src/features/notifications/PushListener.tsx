@@ -51,7 +51,7 @@ export function PushListener() {
 
   const handleEntries = useEffectEvent((entries: InboxEntry[]) => {
     const oldestFirst = [...entries].reverse();
-    // What the inbox already held at sign-in is not news.
+    // Entries that the inbox held at sign-in are recorded without being shown.
     if (store.getState().notifications.trackedAccountId === accountId) {
       oldestFirst
         .filter(entry => !entry.is_read)

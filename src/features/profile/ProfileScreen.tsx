@@ -21,11 +21,13 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
   const isMember = useIsMember();
   const accountQuery = useAccount();
   const businessesQuery = useMyBusinesses();
-  const refresh = () =>
+  const refreshProfile = () =>
     Promise.all([accountQuery.refetch(), businessesQuery.refetch()]);
 
   return (
-    <Screen title={t('title')} onRefresh={isMember ? refresh : undefined}>
+    <Screen
+      title={t('title')}
+      onRefresh={isMember ? refreshProfile : undefined}>
       <OfflineBanner />
       {isMember ? (
         <QueryBoundary

@@ -5,12 +5,12 @@ import {
   useCancelEvent,
   useManagedEvents,
 } from '../../api/managedEvents';
+import {useMyBusiness} from '../../api/myBusinesses';
 import {EmptyState} from '../../components/EmptyState';
 import {EventRow} from '../../components/EventRow';
 import {ManagedList} from '../../components/ManagedList';
 import {PeriodScreen} from './components/PeriodScreen';
 import {UnlistedNotice} from './components/UnlistedNotice';
-import {useMyBusiness} from './useMyBusiness';
 import {usePeriodList} from './usePeriodList';
 
 /** Serves both consoles. Without a `businessId` it lists the city's own events. */

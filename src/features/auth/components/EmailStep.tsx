@@ -36,7 +36,7 @@ export function EmailStep({
   const isExpired = useAppSelector(state => state.session.isExpired);
   const isUnreachable = isTransientError(requestCode.error);
 
-  const submit = form.handleSubmit(({email}) =>
+  const submitForm = form.handleSubmit(({email}) =>
     requestCode.mutateAsync(email).then(
       () => onCodeSent(email),
       error => setFormErrors(error, form),
@@ -51,7 +51,7 @@ export function EmailStep({
           <Button
             label={t(isUnreachable ? 'common:actions.retry' : 'email.submit')}
             isLoading={requestCode.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
           {(isUnreachable || isExpired) && (
             <Button
@@ -88,7 +88,7 @@ export function EmailStep({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <FormError control={form.control} />
       {!isUnreachable && <OfflineBanner message={t('email.offline')} />}

@@ -26,7 +26,7 @@ export function WelcomeStep({onComplete}: {onComplete: () => void}) {
     notify_email: false,
   });
 
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     updateAccount(values).then(onComplete, error => setFormErrors(error, form)),
   );
 
@@ -37,7 +37,7 @@ export function WelcomeStep({onComplete}: {onComplete: () => void}) {
         <Button
           label={t('welcome.submit')}
           isLoading={form.formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <StepHeading

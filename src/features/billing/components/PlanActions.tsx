@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type PlanStatus, useStartTrial} from '../../../api/billing';
-import {useMyBusinesses} from '../../../api/myBusinesses';
+import {useMyBusiness} from '../../../api/myBusinesses';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {useToast} from '../../../components/Toast';
@@ -21,9 +21,7 @@ export function PlanActions({businessId, status}: PlanActionsProps) {
   const showToast = useToast();
   const {getErrorMessage} = useApiErrors();
   const startTrial = useStartTrial(businessId);
-  const isListed = useMyBusinesses().data?.businesses.some(
-    business => business.id === businessId && business.status === 'approved',
-  );
+  const isListed = useMyBusiness(businessId)?.status === 'approved';
   const [isUpgrading, setIsUpgrading] = useState(false);
   const pendingUpgrade =
     status.latest_upgrade?.status === 'pending' ? status.latest_upgrade : null;

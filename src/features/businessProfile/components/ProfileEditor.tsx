@@ -40,7 +40,7 @@ export function ProfileEditor({
   const sections = useProfileSections(form);
   const {isDirty} = form.formState;
   const hasChanges = isDirty || failedInput !== undefined;
-  const exitAfter = useFormExit(isDirty);
+  const exitAfterWrite = useFormExit(isDirty);
 
   // An untouched form follows a refetch. An edited one keeps its base, so a conflict is detected.
   useEffect(() => {
@@ -74,7 +74,7 @@ export function ProfileEditor({
       )}
       action={{
         label: t('common:actions.save'),
-        onSubmit: values => exitAfter(saveChanges(values)),
+        onSubmit: values => exitAfterWrite(saveChanges(values)),
       }}
     />
   );

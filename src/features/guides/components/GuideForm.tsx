@@ -32,7 +32,7 @@ export function GuideForm({guide}: {guide?: ManagedGuide}) {
     buildGuideValues(failedInput?.guide ?? guide),
   );
   const {control} = form;
-  const leaveAfter = useFormExit(form.formState.isDirty);
+  const exitAfterWrite = useFormExit(form.formState.isDirty);
 
   function buildGuide(values: GuideValues, isPublished: boolean): ManagedGuide {
     return {...values, id, version, is_published: isPublished};
@@ -43,7 +43,7 @@ export function GuideForm({guide}: {guide?: ManagedGuide}) {
       showToast({tone: 'warning', message: t('guides:errors.guide_empty')});
       return;
     }
-    await leaveAfter(
+    await exitAfterWrite(
       saveGuide({guide: buildGuide(values, isPublished), isNew: !guide}),
     );
   }

@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {MenuVenue} from '../../../api/menus';
-import {useTapCounter} from '../../../api/taps';
 import {Button, type ButtonProps} from '../../../components/Button';
-import {useToast} from '../../../components/Toast';
-import {useSendMessage} from '../../../services/useSendMessage';
+import {useMessageVenue} from '../../../components/useMessageVenue';
 
 interface AskButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   venue: MenuVenue;
@@ -13,19 +11,9 @@ interface AskButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
 /** Renders nothing for a venue without a messaging number. */
 export function AskButton({venue, itemName, ...buttonProps}: AskButtonProps) {
   const {t} = useTranslation('menu');
-  const showToast = useToast();
-  const sendMessage = useSendMessage();
-  const countTap = useTapCounter();
-  const number = venue.messaging_number;
-  if (!number) {
+  const messageVenue = useMessageVenue(venue);
+  if (!venue.messaging_number) {
     return null;
-  }
-
-  function askAboutItem() {
-    countTap(venue.id, 'ask');
-    sendMessage(number, t('ask.message', {name: itemName})).catch(() =>
-      showToast({tone: 'warning', message: t('ask.failed', {number})}),
-    );
   }
 
   return (
@@ -34,7 +22,7 @@ export function AskButton({venue, itemName, ...buttonProps}: AskButtonProps) {
       icon="message-text-outline"
       label={t('ask.action')}
       aria-label={t('ask.label', {name: itemName})}
-      onPress={askAboutItem}
+      onPress={() => messageVenue(t('ask.message', {name: itemName}))}
     />
   );
 }

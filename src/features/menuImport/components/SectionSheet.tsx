@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {COURSES, MENU_KINDS} from '../../../api/menus';
 
 import {BottomSheet} from '../../../components/BottomSheet';
 import {Button} from '../../../components/Button';
@@ -8,9 +9,6 @@ import {Field} from '../../../components/form/Field';
 import {ListGroup} from '../../../components/ListGroup';
 import {SwitchRow} from '../../../components/SwitchRow';
 import type {SectionChoice} from '../importChoices';
-
-const KINDS = ['product', 'service', 'catalog'] as const;
-const COURSES = ['main', 'snack', 'drink', 'dessert', 'other'] as const;
 
 interface SectionSheetProps {
   choice: SectionChoice;
@@ -29,7 +27,7 @@ export function SectionSheet({choice, onChange, onClose}: SectionSheetProps) {
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
       <Field label={t('menuEditor:section.kind')}>
         <ChipRow isWrapping>
-          {KINDS.map(kind => (
+          {MENU_KINDS.map(kind => (
             <Chip
               key={kind}
               label={t(`menuEditor:kinds.${kind}`)}

@@ -32,7 +32,7 @@ export function PlaceForm({place}: {place?: PlaceDetail}) {
     buildPlaceValues(failedInput?.place ?? place),
   );
   const {control} = form;
-  const leaveAfter = useFormExit(form.formState.isDirty);
+  const exitAfterWrite = useFormExit(form.formState.isDirty);
 
   function buildPlace({location, ...fields}: ValidPlaceValues): PlaceDetail {
     return {
@@ -84,7 +84,7 @@ export function PlaceForm({place}: {place?: PlaceDetail}) {
       action={{
         label: t(place ? 'common:actions.save' : 'common:actions.publish'),
         onSubmit: values =>
-          leaveAfter(savePlace({place: buildPlace(values), isNew: !place})),
+          exitAfterWrite(savePlace({place: buildPlace(values), isNew: !place})),
       }}
     />
   );

@@ -5,6 +5,7 @@ import {
   saveCampaignWrite,
 } from '../../../api/managedCampaigns';
 import {useCityClock} from '../../../api/useCityClock';
+import {useMyBusiness} from '../../../api/myBusinesses';
 import {Button} from '../../../components/Button';
 import {CampaignRow} from '../../../components/CampaignRow';
 import {ControlledPhotoField} from '../../../components/form/ControlledPhotoField';
@@ -27,7 +28,6 @@ import {
   buildNewCampaignValues,
   MAX_BODY_LENGTH,
 } from '../campaignForm';
-import {useMyBusiness} from '../useMyBusiness';
 
 interface CampaignFormProps {
   businessId: string;
@@ -60,13 +60,13 @@ export function CampaignForm({
     failedInput ? buildCampaignValues(failedInput.campaign) : savedValues,
   );
   const {control, formState} = form;
-  const leaveAfter = useFormExit(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
   const draft = buildCampaignContent(form.watch());
   const newLabel =
     draft.status === 'scheduled' ? t('schedule') : t('common:actions.publish');
 
   const submitForm = form.handleSubmit(values =>
-    leaveAfter(
+    exitAfterWrite(
       saveCampaign({
         businessId,
         isNew: !campaign,

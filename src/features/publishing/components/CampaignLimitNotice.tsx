@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useMyBusiness} from '../../../api/myBusinesses';
 import {Banner} from '../../../components/Banner';
 import {Text} from '../../../components/Text';
-import {useMyBusiness} from '../useMyBusiness';
 
 interface CampaignLimitNoticeProps {
   businessId: string;

@@ -45,7 +45,7 @@ export function EventForm({businessId, event, savedValues}: EventFormProps) {
     failedInput ? buildEventValues(failedInput.event) : savedValues,
   );
   const {control} = form;
-  const leaveAfter = useFormExit(form.formState.isDirty);
+  const exitAfterWrite = useFormExit(form.formState.isDirty);
   const moveNotice = event && (
     <Banner tone="neutral" icon="bell-outline" message={t('moveNotice')} />
   );
@@ -98,7 +98,7 @@ export function EventForm({businessId, event, savedValues}: EventFormProps) {
       action={{
         label: t(event ? 'common:actions.save' : 'common:actions.publish'),
         onSubmit: values =>
-          leaveAfter(saveEvent({event: buildEvent(values), isNew: !event})),
+          exitAfterWrite(saveEvent({event: buildEvent(values), isNew: !event})),
       }}
     />
   );

@@ -40,7 +40,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
     caption: source?.caption ?? '',
   });
   const {control, formState} = form;
-  const leaveAfter = useFormExit(formState.isDirty);
+  const exitAfterWrite = useFormExit(formState.isDirty);
   const {photo, caption} = form.watch();
 
   async function choosePhoto() {
@@ -54,7 +54,7 @@ export function StoryForm({businessId, story, template}: StoryFormProps) {
   }
 
   const submitForm = form.handleSubmit(values =>
-    leaveAfter(
+    exitAfterWrite(
       saveStory({
         businessId,
         isNew: !story,

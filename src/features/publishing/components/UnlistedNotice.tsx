@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {useMyBusiness} from '../../../api/myBusinesses';
 import {Banner} from '../../../components/Banner';
-import {useMyBusiness} from '../useMyBusiness';
 
 export function UnlistedNotice({businessId}: {businessId: string}) {
   const {t} = useTranslation('managedList');

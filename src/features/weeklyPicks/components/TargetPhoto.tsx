@@ -2,19 +2,10 @@ import type {ComponentProps} from 'react';
 
 import type {Target} from '../../../api/targets';
 import {Photo} from '../../../components/Photo';
-import {contentVisuals} from '../../../theme/visuals';
+import {getTargetImagery} from '../../../components/targetImagery';
 
 type TargetPhotoProps = ComponentProps<typeof Photo> & {target: Target};
 
-export function TargetPhoto({
-  target: {type, summary},
-  ...photoProps
-}: TargetPhotoProps) {
-  return (
-    <Photo
-      {...photoProps}
-      image={'photo' in summary ? summary.photo : summary.cover}
-      visual={contentVisuals[type]}
-    />
-  );
+export function TargetPhoto({target, ...photoProps}: TargetPhotoProps) {
+  return <Photo {...photoProps} {...getTargetImagery(target)} />;
 }
