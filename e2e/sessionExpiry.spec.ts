@@ -53,3 +53,19 @@ test('declining to sign in again leaves a guest', async ({openApp, server}) => {
 
   await expect(page.getByText('You’re browsing as a guest')).toBeVisible();
 });
+
+test('an open sheet keeps its input through the end of a session', async ({
+  openApp,
+  server,
+}) => {
+  const {page} = await openApp({path: '/settings', account: 'member'});
+  const nameInput = page.getByRole('textbox', {name: 'Name'});
+  await page.getByRole('button', {name: /^Name/}).click();
+  await nameInput.fill('Deniz Yıldız');
+  await revokeSession(page, server);
+
+  const code = await requestSignInCode(page, server, 'member@damga.test');
+  await getCodeInput(page).fill(code);
+
+  await expect(nameInput).toHaveValue('Deniz Yıldız');
+});

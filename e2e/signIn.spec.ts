@@ -85,3 +85,17 @@ test('sign-out returns to guest mode, also after a restart', async ({
   await app.restart('/profile');
   await expect(page.getByText('You’re browsing as a guest')).toBeVisible();
 });
+
+test('the back button returns from the code to the address', async ({
+  openApp,
+  server,
+}) => {
+  const app = await openApp({path: '/sign-in'});
+  await requestSignInCode(app.page, server, EMAIL);
+
+  await app.pressBack();
+
+  await expect(
+    app.page.getByRole('textbox', {name: 'Email address'}),
+  ).toHaveValue(EMAIL);
+});
