@@ -26,7 +26,7 @@ export function joinDetails(
   return details.filter(Boolean).join(' · ');
 }
 
-function convertToTurkishLowerCase(text: string): string {
+export function convertToTurkishLowerCase(text: string): string {
   return text.replace(/İ/g, 'i').replace(/I/g, 'ı').toLowerCase();
 }
 

@@ -9,7 +9,7 @@ import {useShareDownload} from '../../components/useShareDownload';
 import {useIsMember} from '../../store/sessionSlice';
 import {DeletionCard} from './components/DeletionCard';
 import {PrivacyGuarantees} from './components/PrivacyGuarantees';
-import {RightCard} from './components/RightCard';
+import {DataRightCard} from './components/DataRightCard';
 
 export function AccountPrivacyScreen() {
   const {t} = useTranslation('privacy');
@@ -31,7 +31,7 @@ export function AccountPrivacyScreen() {
     <Screen title={t('title')}>
       <OfflineBanner message={t('offline')} />
       <PrivacyGuarantees />
-      <RightCard
+      <DataRightCard
         icon="tray-arrow-down"
         tone="accent"
         title={t('export.title')}
@@ -42,7 +42,7 @@ export function AccountPrivacyScreen() {
           isLoading={accountExport.isPending}
           onPress={() => accountExport.mutate()}
         />
-      </RightCard>
+      </DataRightCard>
       <DeletionCard />
     </Screen>
   );

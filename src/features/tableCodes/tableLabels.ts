@@ -1,11 +1,12 @@
 import {MAX_LABEL_LENGTH} from '../../api/tableCodes';
+import {convertToTurkishLowerCase} from '../../utils/text';
 
 export const MAX_BATCH_SIZE = 200;
 /** Leaves room for a space and a table's number. */
 export const MAX_PREFIX_LENGTH = MAX_LABEL_LENGTH - 4;
 
 function normalizeLabel(label: string): string {
-  return label.trim().replace(/I/g, 'ı').replace(/İ/g, 'i').toLowerCase();
+  return convertToTurkishLowerCase(label.trim());
 }
 
 export function isLabelTaken(label: string, takenLabels: readonly string[]) {

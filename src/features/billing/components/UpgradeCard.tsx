@@ -10,6 +10,7 @@ import {Divider} from '../../../components/Divider';
 import {ListRow} from '../../../components/ListRow';
 import {OwnerRow} from '../../../components/OwnerRow';
 import {Text} from '../../../components/Text';
+import {usePlanText} from '../../../components/usePlanText';
 import {VenuePhoto} from '../../../components/VenuePhoto';
 import {useLanguage} from '../../../i18n/useLanguage';
 import {useIsOnline} from '../../../services/connectivity';
@@ -38,12 +39,7 @@ export function UpgradeCard({
     business_paid_until: paidUntil,
     status,
   } = upgrade;
-  const planText =
-    plan === 'paid' && paidUntil
-      ? t('summaries.paid', {
-          date: formatDate(paidUntil, 'date', language, timeZone),
-        })
-      : t(`plans.${plan}`);
+  const planText = usePlanText(plan, paidUntil);
 
   return (
     <Card padding="none">

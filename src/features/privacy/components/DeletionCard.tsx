@@ -7,7 +7,7 @@ import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {useToast} from '../../../components/Toast';
 import {useApiErrors} from '../../../services/useApiErrors';
-import {RightCard} from './RightCard';
+import {DataRightCard} from './DataRightCard';
 
 export function DeletionCard() {
   const {t} = useTranslation('privacy');
@@ -40,7 +40,7 @@ export function DeletionCard() {
   }
 
   return (
-    <RightCard
+    <DataRightCard
       icon="account-remove-outline"
       tone="warning"
       title={t('deletion.title')}
@@ -63,6 +63,6 @@ export function DeletionCard() {
         isLoading={deletion.isPending}
         onPress={confirmDeletion}
       />
-    </RightCard>
+    </DataRightCard>
   );
 }

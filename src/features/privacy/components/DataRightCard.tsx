@@ -8,7 +8,7 @@ import {Text} from '../../../components/Text';
 import type {Tone} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
 
-interface RightCardProps {
+interface DataRightCardProps {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -17,13 +17,13 @@ interface RightCardProps {
 }
 
 /** Explains one of the member's rights, above the controls that exercise it. */
-export function RightCard({
+export function DataRightCard({
   icon,
   tone,
   title,
   message,
   children,
-}: RightCardProps) {
+}: DataRightCardProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
