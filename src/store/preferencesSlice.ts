@@ -3,9 +3,12 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Interest} from '../theme/visuals';
 import type {Allergen} from '../utils/allergens';
 import {createId} from '../utils/ids';
+import type {Language} from '../utils/language';
 
 export interface Preferences {
   language: 'system' | 'tr' | 'en';
+  /** What `language` last resolved to. It reveals a change of the phone's language. */
+  lastAppliedLanguage: Language | null;
   theme: 'system' | 'light' | 'dark';
   /** Health data: send it to the server only in a POST body. */
   allergenExclusions: Allergen[];
@@ -19,6 +22,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: (): Preferences => ({
     language: 'system',
+    lastAppliedLanguage: null,
     theme: 'system',
     allergenExclusions: [],
     guestInterests: [],

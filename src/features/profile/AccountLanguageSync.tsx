@@ -1,22 +1,33 @@
 import {useEffect} from 'react';
 
 import {useUpdateAccount} from '../../api/account';
-import {getLanguage, i18n} from '../../i18n/i18n';
+import {useLanguage} from '../../i18n/useLanguage';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {updatePreferences} from '../../store/preferencesSlice';
 import {useIsMember} from '../../store/sessionSlice';
 
-/** Sends a change of the app's language to the server, which writes emails in it. */
+/**
+ * Sends a change of the app's language to the server, which writes emails and
+ * notifications in it. The phone's language changes between two launches.
+ */
 export function AccountLanguageSync() {
+  const dispatch = useAppDispatch();
   const isMember = useIsMember();
+  const language = useLanguage();
+  const lastAppliedLanguage = useAppSelector(
+    state => state.preferences.lastAppliedLanguage,
+  );
   const updateAccount = useUpdateAccount();
 
   useEffect(() => {
-    if (!isMember) {
+    if (language === lastAppliedLanguage) {
       return;
     }
-    const sendLanguage = () => updateAccount({language: getLanguage()});
-    i18n.on('languageChanged', sendLanguage);
-    return () => i18n.off('languageChanged', sendLanguage);
-  }, [isMember, updateAccount]);
+    dispatch(updatePreferences({lastAppliedLanguage: language}));
+    if (isMember && lastAppliedLanguage !== null) {
+      updateAccount({language});
+    }
+  }, [dispatch, isMember, language, lastAppliedLanguage, updateAccount]);
 
   return null;
 }
