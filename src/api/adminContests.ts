@@ -189,6 +189,7 @@ export function useAdminSeasons(): UseQueryResult<AdminSeason[]> {
       queryFn: async ({signal}) =>
         (await api.get('/api/v1/admin/contest-seasons', {signal})).seasons,
       enabled: useIsMember(),
+      staleTime: 0,
     },
     seasonUpdates,
   );
@@ -204,6 +205,7 @@ export function useAnswerCounts(season: AdminSeason): number[][] | undefined {
         signal,
       }),
     enabled: season.entry_count > 0,
+    staleTime: 0,
   }).data?.answer_counts;
 }
 

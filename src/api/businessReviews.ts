@@ -60,6 +60,7 @@ export function useBusinessReviewSummary(businessId: string) {
         signal,
       }),
     enabled: useIsMember(),
+    staleTime: 0,
   });
 }
 
@@ -74,6 +75,7 @@ export function useBusinessReviews(businessId: string, isUnanswered: boolean) {
           signal,
         }),
       enabled: useIsMember(),
+      staleTime: 0,
     },
     listUpdates,
   );

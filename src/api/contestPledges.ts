@@ -111,6 +111,7 @@ export function usePledgeSeasons(
           signal,
         }),
       enabled: useIsMember(),
+      staleTime: 0,
     },
     pledgeUpdates,
   );

@@ -86,6 +86,7 @@ export function useEditorMenu(businessId: string): UseQueryResult<EditorMenu> {
           signal,
         }),
       enabled: useIsMember(),
+      staleTime: 0,
     },
     editorUpdates,
   );

@@ -19,6 +19,7 @@ export function useReportCard(businessId: string, dayCount: ReportDayCount) {
         signal,
       }),
     enabled: useIsMember(),
+    staleTime: 0,
   });
 }
 

@@ -18,6 +18,7 @@ export function useCashierTotals(
         signal,
       }),
     enabled: useIsMember(),
+    staleTime: 0,
   });
 }
 
@@ -34,5 +35,6 @@ export function useStampHistory(
         signal,
       }),
     enabled: useIsMember(),
+    staleTime: 0,
   });
 }

@@ -94,6 +94,7 @@ export function useTableCodes(businessId: string) {
           signal,
         }),
       enabled: useIsMember(),
+      staleTime: 0,
     },
     tableListUpdates,
   );

@@ -7,6 +7,7 @@ import {createStyles} from '../theme/createStyles';
 import {OfflineBanner} from './OfflineBanner';
 import {QueryBoundary} from './QueryBoundary';
 import {SkeletonList} from './Skeleton';
+import {useRefetchOnReturn} from './useRefetchOnReturn';
 import {useRefreshControl} from './useRefreshControl';
 
 interface CursorListProps<Item> {
@@ -43,6 +44,7 @@ export function CursorList<Item>({
   onRefresh,
 }: CursorListProps<Item>) {
   const styles = useStyles();
+  useRefetchOnReturn(query);
   const refreshControl = useRefreshControl(() =>
     Promise.all([query.refetch(), onRefresh?.()]),
   );

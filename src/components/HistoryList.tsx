@@ -10,6 +10,7 @@ import {DaySeparator} from './DaySeparator';
 import {OfflineBanner} from './OfflineBanner';
 import {QueryBoundary} from './QueryBoundary';
 import {SkeletonList} from './Skeleton';
+import {useRefetchOnReturn} from './useRefetchOnReturn';
 import {useRefreshControl} from './useRefreshControl';
 
 interface HistoryListProps<Entry> {
@@ -30,6 +31,7 @@ export function HistoryList<Entry extends {id: string; created_at: string}>({
 }: HistoryListProps<Entry>) {
   const styles = useStyles();
   const {formatRelativeDay} = useCityDates();
+  useRefetchOnReturn(query);
   const refreshControl = useRefreshControl(query.refetch);
   const entries = hasErrorStatus(query.error, 403) ? [] : (query.data ?? []);
 

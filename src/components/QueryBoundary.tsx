@@ -10,13 +10,13 @@ import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
 import {SignInPrompt} from './SignInPrompt';
 import {SkeletonList} from './Skeleton';
+import {type RefetchableQuery, useRefetchOnReturn} from './useRefetchOnReturn';
 
-interface BoundaryQuery<Data> {
+interface BoundaryQuery<Data> extends RefetchableQuery {
   data: Data | undefined;
   error: Error | null;
   isFetching: boolean;
   isEnabled?: boolean;
-  refetch: () => unknown;
 }
 
 interface QueryBoundaryProps<Data> {
@@ -45,6 +45,7 @@ export function QueryBoundary<Data>({
   const {t} = useTranslation('app');
   const isMember = useIsMember();
   const {data, error} = query;
+  useRefetchOnReturn(query);
 
   if (hasErrorStatus(error, 404)) {
     return (

@@ -4,6 +4,7 @@ import {type EditorMenu, useEditorMenu} from '../../../api/menuEditor';
 import {EmptyState} from '../../../components/EmptyState';
 import {QueryBoundary} from '../../../components/QueryBoundary';
 import {Screen} from '../../../components/Screen';
+import {useRefetchOnReturn} from '../../../components/useRefetchOnReturn';
 import {isUnavailableError} from '../../../services/ApiError';
 
 interface EditorMenuLoaderProps {
@@ -25,6 +26,7 @@ export function EditorMenuLoader({
   const {t} = useTranslation('menuEditor');
   const query = useEditorMenu(businessId);
   const {data: menu, error} = query;
+  useRefetchOnReturn(query);
   // An open form stays mounted if its entry is deleted, so that no input is lost.
   const [isEntryFound, setIsEntryFound] = useState(false);
   if (!isEntryFound && menu && hasEntry(menu)) {
