@@ -20,10 +20,7 @@ OPTIONAL_TEXT_FIELDS = ("description", "visit_info", "district", "address")
 class PlannedPlace:
     content: PlaceContent
     stored_place: Place | None
-
-    @property
-    def is_changed(self) -> bool:
-        return self.stored_place is not None and _get_content(self.stored_place) != self.content
+    is_changed: bool
 
 
 def plan_place_import(content: bytes) -> list[PlannedPlace]:
@@ -91,7 +88,8 @@ def _plan_place(values: dict[str, Any], stored_place: Place | None) -> PlannedPl
         )
         raise TableError("invalid_place", " ".join(messages))
     content = {field: serializer.validated_data[field] for field in PlaceContent.__annotations__}
-    return PlannedPlace(cast(PlaceContent, content), stored_place)
+    is_changed = stored_place is not None and _get_content(stored_place) != content
+    return PlannedPlace(cast(PlaceContent, content), stored_place, is_changed)
 
 
 def _get_first_message(detail: Any) -> str:

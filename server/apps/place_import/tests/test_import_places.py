@@ -53,6 +53,14 @@ def test_reimport_updates_by_name_and_keeps_absent_columns(import_lines):
     assert list(rows) == [("Odunpazarı", "Atatürk Bulvarı 64")]
 
 
+def test_summary_counts_an_updated_place_as_changed(import_lines):
+    import_lines(HEADER, MUSEUM)
+
+    output = import_lines("Ad;İlçe", "Eti Arkeoloji Müzesi;Odunpazarı")
+
+    assert "0 new, 1 changed, 0 unchanged" in output
+
+
 def test_same_file_again_changes_nothing(import_lines):
     import_lines(HEADER, MUSEUM)
 
