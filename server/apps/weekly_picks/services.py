@@ -27,4 +27,5 @@ def replace_pins(
         action="weekly_picks_pinned",
         subject_id=pin_list.id,
         subject_label=f"{week_start:%d.%m.%Y} - {week_start + timedelta(days=6):%d.%m.%Y}",
+        note=week_start.isoformat(),
     )

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useCity} from '../../api/city';
+import {useWeekFormatter} from '../../api/useWeekFormatter';
 import {useWeeklyPicks} from '../../api/weeklyPicks';
 import {DetailBoundary} from '../../components/DetailBoundary';
 import {DetailLayout} from '../../components/DetailLayout';
@@ -11,7 +12,6 @@ import {Text} from '../../components/Text';
 import {CoverMosaic} from './components/CoverMosaic';
 import {PickSection} from './components/PickSection';
 import {SubscriptionSwitch} from './components/SubscriptionSwitch';
-import {useWeekFormatter} from './useWeekFormatter';
 
 const SECTION_TYPES = ['event', 'campaign', 'venue'] as const;
 

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from apps.accounts.tests.factories import UserFactory
+from apps.audit.models import Decision
 from apps.discovery.tests.factories import create_campaign, create_event, create_venue
 from apps.notifications.models import Notification
 from apps.weekly_picks.tasks import send_weekly_picks
@@ -56,6 +57,12 @@ def test_pin_comes_first_and_once(editor_client):
     pin_venue(editor_client, venue)
 
     assert list_pick_ids(editor_client) == [venue.id, event.id]
+
+
+def test_pin_decision_stores_the_week_start(editor_client):
+    pin_venue(editor_client, create_venue())
+
+    assert Decision.objects.get().note == MONDAY
 
 
 def test_next_weeks_pin_is_not_shown_yet(editor_client):

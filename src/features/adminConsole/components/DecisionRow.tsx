@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DecisionEntry} from '../../../api/adminConsole';
 import {useTimeZone} from '../../../api/useCityClock';
+import {useWeekFormatter} from '../../../api/useWeekFormatter';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {useLanguage} from '../../../i18n/useLanguage';
@@ -12,22 +13,15 @@ import {formatDate, getCityTime} from '../../../utils/cityTime';
 import {getActionIcon, getActionTone} from '../actionVisuals';
 
 export function DecisionRow({entry}: {entry: DecisionEntry}) {
-  const {t} = useTranslation(['adminConsole', 'billing']);
+  const {t} = useTranslation('adminConsole');
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const language = useLanguage();
   const timeZone = useTimeZone();
   const actionLabels: Record<string, string> = t('actions', {
     returnObjects: true,
   });
   const tone = getActionTone(entry.action);
-  // The note of a payment is its last paid date.
-  const note =
-    entry.action === 'payment_recorded'
-      ? t('billing:summaries.paid', {
-          date: formatDate(entry.note, 'dateLong', language, timeZone),
-        })
-      : entry.note;
+  const {subject, note} = useDecisionTexts(entry);
 
   return (
     <View accessible style={styles.row}>
@@ -38,7 +32,7 @@ export function DecisionRow({entry}: {entry: DecisionEntry}) {
         <Text variant="badge" color={toneColorNames[tone]}>
           {actionLabels[entry.action] ?? t('log.otherAction')}
         </Text>
-        <Text weight="semibold">{entry.subject_label}</Text>
+        <Text weight="semibold">{subject}</Text>
         {Boolean(note) && (
           <Text variant="caption" style={styles.note}>
             {note}
@@ -50,6 +44,27 @@ export function DecisionRow({entry}: {entry: DecisionEntry}) {
       </View>
     </View>
   );
+}
+
+/** Formats the `note` of an action that stores an ISO date in it. */
+function useDecisionTexts(entry: DecisionEntry): {
+  subject: string;
+  note: string;
+} {
+  const {t} = useTranslation('billing');
+  const language = useLanguage();
+  const timeZone = useTimeZone();
+  const formatWeek = useWeekFormatter();
+  const {action, subject_label: subject, note} = entry;
+
+  if (action === 'payment_recorded') {
+    const date = formatDate(note, 'dateLong', language, timeZone);
+    return {subject, note: t('summaries.paid', {date})};
+  }
+  if (action === 'weekly_picks_pinned' && note) {
+    return {subject: formatWeek(note), note: ''};
+  }
+  return {subject, note};
 }
 
 const useStyles = createStyles(({colors, spacing}) => ({

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {getTargetKey, getTargetTitle, type Target} from '../../../api/targets';
+import {useWeekFormatter} from '../../../api/useWeekFormatter';
 import {
   MAX_PIN_COUNT,
   useSavePins,
@@ -13,7 +14,6 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ReorderableList} from '../../../components/ReorderableList';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {TargetPicker} from '../../../components/TargetPicker';
-import {useWeekFormatter} from '../useWeekFormatter';
 import {PinRow} from './PinRow';
 
 function getPinKey(pin: Pin): string {

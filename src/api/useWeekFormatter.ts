@@ -1,5 +1,5 @@
-import {useCityDates} from '../../api/useCityDates';
-import {addCalendarDays} from '../../utils/cityTime';
+import {addCalendarDays} from '../utils/cityTime';
+import {useCityDates} from './useCityDates';
 
 const LAST_DAY_OFFSET = 6;
 
