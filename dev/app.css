@@ -15,6 +15,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone draws no focus ring around a text field. */
 input:focus,
 textarea:focus {

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import {createStyles} from '../theme/createStyles';
 import {useTheme} from '../theme/ThemeProvider';
+import {useIsTextLarge} from '../theme/useIsTextLarge';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -43,6 +44,7 @@ export function Input({
   ...inputProps
 }: InputProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const {colors, scheme, spacing} = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
@@ -55,7 +57,7 @@ export function Input({
         isInvalid && styles.invalid,
         style,
       ]}>
-      {icon && <Icon name={icon} color="textSecondary" />}
+      {icon && !isTextLarge && <Icon name={icon} color="textSecondary" />}
       {Boolean(prefix) && (
         <Text weight="semibold" color="textSecondary">
           {prefix}
