@@ -45,7 +45,7 @@ defineScene(
 
     const titlesByPath = {
       businesses: selectText('No applications', 'Bekleyen başvuru yok'),
-      upgrades: selectText('No requests here', 'Burada talep yok'),
+      upgrades: selectText('No requests waiting', 'Bekleyen talep yok'),
       contests: selectText('No seasons yet', 'Henüz sezon yok'),
       decisions: selectText('No decisions yet', 'Henüz karar yok'),
       'event-editor': selectText('New event', 'Yeni etkinlik'),

@@ -66,7 +66,7 @@ export function AdminUpgradesScreen() {
           <EmptyState
             icon="crown-outline"
             tone="reward"
-            title={t('admin.emptyTitle')}
+            title={t(`admin.emptyTitles.${status}`)}
             message={t('admin.emptyMessage')}
           />
         }

@@ -66,9 +66,13 @@ const en = {
       confirmed: 'Paid',
       declined: 'Declined',
     },
-    emptyTitle: 'No requests here',
+    emptyTitles: {
+      pending: 'No requests waiting',
+      confirmed: 'No paid requests yet',
+      declined: 'No declined requests',
+    },
     emptyMessage:
-      'When an owner asks for Pro, the request shows under Waiting.',
+      'When an owner asks for Pro, you record the payment or decline the request here.',
     recordPayment: 'Record payment',
     paymentHint:
       'Record it once the invoice is paid. A period is added to any days that remain, and the owner is told.',
@@ -160,9 +164,13 @@ const tr: typeof en = {
       confirmed: 'Ödenen',
       declined: 'Reddedilen',
     },
-    emptyTitle: 'Burada talep yok',
+    emptyTitles: {
+      pending: 'Bekleyen talep yok',
+      confirmed: 'Henüz ödenen talep yok',
+      declined: 'Reddedilen talep yok',
+    },
     emptyMessage:
-      'Bir işletme Pro istediğinde talebi Bekleyen sekmesine düşer.',
+      'Bir işletme Pro istediğinde ödemesini buradan kaydeder ya da talebini reddedersin.',
     recordPayment: 'Ödemeyi kaydet',
     paymentHint:
       'Fatura ödendikten sonra kaydet. Seçtiğin süre kalan günlere eklenir, işletme sahibine haber verilir.',
