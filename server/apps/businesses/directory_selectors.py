@@ -19,19 +19,14 @@ from apps.businesses.team_selectors import build_sent_invitation, get_open_invit
 from apps.common.pagination import Page, paginate
 from apps.common.text import split_folded_words
 
-MAX_ADDRESS_MATCHES = 6
 
-
-def search_addresses(query: str) -> list[AddressMatch]:
-    """Geocode `query` against the addresses of listed venues."""
-    if not split_folded_words(query):
-        return []
+def search_venue_addresses(query: str, *, limit: int) -> list[AddressMatch]:
     rows = (
         _filter_by_words(get_listed_businesses(), query)
         .order_by("sort_key")
         .values("id", "name", "address", "district", "lat", "lng")
     )
-    return list(rows[:MAX_ADDRESS_MATCHES])
+    return list(rows[:limit])
 
 
 def list_businesses(*, status: str, query: str, cursor: str | None) -> Page[AdminBusinessSummary]:

@@ -14,7 +14,6 @@ console_patterns = [
 ]
 
 urlpatterns = [
-    path("addresses", profile.AddressSearchView.as_view()),
     path("me/businesses", profile.MyBusinessesView.as_view()),
     path("me/invitations/<id:invitation_id>", team.ReceivedInvitationView.as_view()),
     path("me/invitations/<id:invitation_id>/accept", team.AcceptInvitationView.as_view()),

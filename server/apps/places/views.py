@@ -1,9 +1,12 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
-from apps.accounts.api import AdminView, PublicView
-from apps.common.requests import validate_body
+from apps.accounts.api import AdminView, MemberView, PublicView
+from apps.businesses.schemas import AddressMatches
+from apps.businesses.serializers import AddressQuerySerializer
+from apps.common.requests import validate_body, validate_query
 from apps.common.responses import Created, NoContent, Ok
+from apps.places.address_search import search_addresses
 from apps.places.models import Place
 from apps.places.schemas import PlaceDetail
 from apps.places.selectors import build_place_detail
@@ -36,3 +39,10 @@ class AdminPlaceView(AdminView):
     def delete(self, request: Request, place_id: str) -> NoContent:
         delete_place(editor=self.user, place=Place.objects.get(id=place_id))
         return NoContent()
+
+
+class AddressSearchView(MemberView):
+    @extend_schema(parameters=[AddressQuerySerializer])
+    def get(self, request: Request) -> Ok[AddressMatches]:
+        query = validate_query(request, AddressQuerySerializer)["q"]
+        return Ok({"results": search_addresses(query)})

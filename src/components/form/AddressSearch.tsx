@@ -60,8 +60,8 @@ export function AddressSearch({
             <ListRow
               key={match.id}
               icon="map-marker-outline"
-              title={match.address}
-              subtitle={joinDetails([match.name, match.district])}
+              title={match.name}
+              subtitle={joinDetails([match.address, match.district])}
               onPress={() => selectMatch(match)}
             />
           ))}

@@ -3,12 +3,10 @@ from rest_framework.request import Request
 
 from apps.accounts.api import MemberView
 from apps.businesses.api import BusinessView
-from apps.businesses.directory_selectors import search_addresses
 from apps.businesses.models import Role
-from apps.businesses.schemas import AddressMatches, BusinessDetail, MyBusinesses
+from apps.businesses.schemas import BusinessDetail, MyBusinesses
 from apps.businesses.selectors import build_business_detail
 from apps.businesses.serializers import (
-    AddressQuerySerializer,
     BusinessEditSerializer,
     NewBusinessSerializer,
 )
@@ -20,7 +18,7 @@ from apps.businesses.services.profile import (
 )
 from apps.businesses.services.withdrawal import withdraw_application
 from apps.businesses.team_selectors import list_my_businesses
-from apps.common.requests import validate_body, validate_query
+from apps.common.requests import validate_body
 from apps.common.responses import Created, NoContent, Ok
 
 
@@ -68,10 +66,3 @@ class WithdrawView(BusinessView):
     def post(self, request: Request, business_id: str) -> NoContent:
         withdraw_application(business_id=business_id)
         return NoContent()
-
-
-class AddressSearchView(MemberView):
-    @extend_schema(parameters=[AddressQuerySerializer])
-    def get(self, request: Request) -> Ok[AddressMatches]:
-        query = validate_query(request, AddressQuerySerializer)["q"]
-        return Ok({"results": search_addresses(query)})

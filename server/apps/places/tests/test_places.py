@@ -99,3 +99,12 @@ def test_deletion_is_logged_with_the_name_of_the_place(editor, editor_client):
 
     decision = Decision.objects.values_list("editor", "action", "subject_label").get()
     assert decision == (editor.id, "place_deleted", "Kentpark")
+
+
+def test_address_search_finds_a_place_by_folded_word_prefixes(member_client):
+    PlaceFactory(name="Haller Gençlik Merkezi", district="Hoşnudiye")
+    PlaceFactory(name="Gençlik Parkı", district="Şeker")
+
+    response = member_client.get("/api/v1/addresses", {"q": "hosnu genclik"})
+
+    assert [match["name"] for match in response.json()["results"]] == ["Haller Gençlik Merkezi"]
