@@ -16,11 +16,22 @@ function formatQueueSize({
   return hasNextPage ? `${data?.length}+` : data?.length;
 }
 
+type Tab = 'reviews' | 'stories';
+
 export function AdminModerationScreen() {
   const {t} = useTranslation('moderation');
-  const [tab, setTab] = useState<'reviews' | 'stories'>('reviews');
   const reviewsQuery = useReportedReviews();
   const storiesQuery = useReportedStories();
+  const [chosenTab, setChosenTab] = useState<Tab | null>(null);
+  const isLoaded =
+    reviewsQuery.isFetchedAfterMount && storiesQuery.isFetchedAfterMount;
+  // Chosen once, so that the last decision of a tab does not switch to the other.
+  if (chosenTab === null && isLoaded) {
+    const hasOnlyStories =
+      !reviewsQuery.data?.length && !!storiesQuery.data?.length;
+    setChosenTab(hasOnlyStories ? 'stories' : 'reviews');
+  }
+  const tab = chosenTab ?? 'reviews';
   const emptyState = (
     <EmptyState
       icon="shield-check-outline"
@@ -51,7 +62,7 @@ export function AdminModerationScreen() {
             },
           ]}
           value={tab}
-          onChange={setTab}
+          onChange={setChosenTab}
         />
       }>
       {tab === 'reviews' && (
