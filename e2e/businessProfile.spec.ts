@@ -241,6 +241,18 @@ test('an approval empties the queue and enters the decision log', async ({
   await expect(page.getByText(/^Business approved/).first()).toBeVisible();
 });
 
+test('an offline approval is reported as waiting', async ({openApp}) => {
+  const app = await openApp({path: '/admin/businesses', account: 'editor'});
+  const {page} = app;
+  await getButton(page, /^Zeytin/).click();
+  await getButton(page, 'Approve').waitFor();
+  await app.goOffline();
+
+  await getButton(page, 'Approve').click();
+
+  await expect(page.getByText(/^Saved. It goes out once/)).toBeVisible();
+});
+
 test('an editor adds a venue and assigns its owner', async ({
   openApp,
   server,

@@ -41,6 +41,18 @@ test('a cashier sees the scanner only', async ({openApp}) => {
   );
 });
 
+test('an offline role change is reported as waiting', async ({openApp}) => {
+  const app = await openApp({path: `${CONSOLE_PATH}/team`, account: 'owner'});
+  const {page} = app;
+  await page.getByRole('button', {name: /Cashier$/}).click();
+  await page.getByRole('radio', {name: /^Staff/}).click();
+  await app.goOffline();
+
+  await page.getByRole('button', {name: /^Save/}).click();
+
+  await expect(page.getByText(/^Saved. It goes out once/)).toBeVisible();
+});
+
 test('a removed cashier loses the console', async ({openApp, server}) => {
   const {page} = await openApp({
     path: `${CONSOLE_PATH}/team`,

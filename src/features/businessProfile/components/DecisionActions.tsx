@@ -7,24 +7,30 @@ import {
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {ReasonSheet} from '../../../components/ReasonSheet';
-import {useToast} from '../../../components/Toast';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 
 /** The decisions that the business's current status allows. */
 export function DecisionActions({business}: {business: AdminBusiness}) {
   const {t} = useTranslation('adminBusinesses');
-  const showToast = useToast();
   const decideBusiness = useDecideBusiness();
   const [adverseStatus, setAdverseStatus] = useState<
     'rejected' | 'suspended' | null
   >(null);
   const {id: businessId, name} = business;
+  const deliveryListeners = {
+    approved: useDeliveryToast(t('decided.approved', {name})),
+    rejected: useDeliveryToast(t('decided.rejected', {name})),
+    suspended: useDeliveryToast(t('decided.suspended', {name})),
+  };
 
-  async function applyDecision(
+  function applyDecision(
     status: 'approved' | 'rejected' | 'suspended',
     reason = '',
   ) {
-    await decideBusiness({businessId, name, status, reason});
-    showToast({message: t(`decided.${status}`, {name})});
+    return decideBusiness(
+      {businessId, name, status, reason},
+      deliveryListeners[status],
+    );
   }
 
   return (

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ModerationDecision} from '../../../api/moderation';
+import type {DeliveryListener} from '../../../api/queuedWrites';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {ReasonSheet} from '../../../components/ReasonSheet';
-import {useToast} from '../../../components/Toast';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 import {createStyles} from '../../../theme/createStyles';
 
 const COMMON_REASONS = ['spam', 'offensive', 'misleading', 'privacy'] as const;
@@ -17,7 +18,10 @@ interface ReportDecisionProps {
   name: string;
   /** One element per report. */
   reasonLabels: string[];
-  onDecide: (decision: ModerationDecision) => Promise<void>;
+  onDecide: (
+    decision: ModerationDecision,
+    onDelivery: DeliveryListener,
+  ) => Promise<void>;
 }
 
 /** Why the content was reported, and the buttons that decide on it. */
@@ -29,15 +33,14 @@ export function ReportDecision({
 }: ReportDecisionProps) {
   const {t} = useTranslation('moderation');
   const styles = useStyles();
-  const showToast = useToast();
+  const deliveryListeners = {
+    keep: useDeliveryToast(t(`decided.${contentType}.keep`)),
+    remove: useDeliveryToast(t(`decided.${contentType}.remove`)),
+  };
   const [isRemoving, setIsRemoving] = useState(false);
 
-  async function applyDecision(
-    decision: ModerationDecision['decision'],
-    note = '',
-  ) {
-    await onDecide({decision, note});
-    showToast({message: t(`decided.${contentType}.${decision}`)});
+  function applyDecision(decision: ModerationDecision['decision'], note = '') {
+    return onDecide({decision, note}, deliveryListeners[decision]);
   }
 
   function formatReason(label: string): string {

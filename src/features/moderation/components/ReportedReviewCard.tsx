@@ -22,7 +22,9 @@ export function ReportedReviewCard({review}: {review: ReportedReview}) {
         reasonLabels={review.reasons.map(reason =>
           t(`report.reasons.${reason}`),
         )}
-        onDecide={decision => decideReview({...decision, id, version, name})}
+        onDecide={(decision, onDelivery) =>
+          decideReview({...decision, id, version, name}, onDelivery)
+        }
       />
     </ReviewCard>
   );

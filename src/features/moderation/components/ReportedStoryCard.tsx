@@ -34,7 +34,9 @@ export function ReportedStoryCard({story}: {story: ReportedStory}) {
         reasonLabels={story.report_reasons.map(reason =>
           t(`stories:report.reasons.${reason}`),
         )}
-        onDecide={decision => decideStory({...decision, id: story.id, name})}
+        onDecide={(decision, onDelivery) =>
+          decideStory({...decision, id: story.id, name}, onDelivery)
+        }
       />
     </Card>
   );

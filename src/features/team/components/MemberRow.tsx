@@ -10,7 +10,7 @@ import {BottomSheet} from '../../../components/BottomSheet';
 import {Button} from '../../../components/Button';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import {ListRow} from '../../../components/ListRow';
-import {useToast} from '../../../components/Toast';
+import {useDeliveryToast} from '../../../components/useDeliveryToast';
 import {RolePicker} from './RolePicker';
 
 interface MemberRowProps {
@@ -50,14 +50,13 @@ function MemberSheet({
 }: MemberRowProps & {onClose: () => void}) {
   const {t} = useTranslation(['team', 'common']);
   const confirm = useConfirm();
-  const showToast = useToast();
+  const reportDelivery = useDeliveryToast(t('roleChanged'));
   const changeMemberRole = useChangeMemberRole();
   const removeMember = useRemoveMember();
   const [role, setRole] = useState(member.role);
 
   async function saveRole() {
-    await changeMemberRole({businessId, ...member, role});
-    showToast({message: t('roleChanged')});
+    await changeMemberRole({businessId, ...member, role}, reportDelivery);
     onClose();
   }
 
