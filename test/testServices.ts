@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {cleanup} from '@testing-library/react-native';
 
 import type {Handler} from '../dev/inMemoryServer/handlers';
 import {InMemoryServer} from '../dev/inMemoryServer/InMemoryServer';
@@ -40,8 +39,7 @@ export async function startTestServices(options: TestServicesOptions = {}) {
 
   await AsyncStorage.clear();
   let stopServices = await startServices(platform);
-  addCleanup(async () => {
-    await cleanup();
+  addCleanup(() => {
     stopServices();
     queryClient.clear();
   });
