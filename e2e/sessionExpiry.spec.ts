@@ -1,4 +1,5 @@
 import {MENU_EDITOR_PATH, fetchLatte} from './support/demoMenu';
+import {refuseWrites} from './support/failedWrites';
 import {expect, test, type OpenApp} from './support/fixtures';
 import {getButton} from './support/locators';
 import {revokeSession} from './support/session';
@@ -68,4 +69,25 @@ test('an open sheet keeps its input through the end of a session', async ({
   await getCodeInput(page).fill(code);
 
   await expect(nameInput).toHaveValue('Deniz Yıldız');
+});
+
+test('another account that signs in does not get the correction of a failed write', async ({
+  openApp,
+  server,
+}) => {
+  const {page} = await openApp({path: '/settings', account: 'member'});
+  await refuseWrites(page, 'Deniz Yıldız', 'display_name');
+  await page.getByRole('button', {name: /^Name/}).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Deniz Yıldız');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Review').click();
+  await getButton(page, /^Edit$/).click();
+  await page.getByRole('textbox', {name: 'Name'}).waitFor();
+  await revokeSession(page, server);
+
+  const code = await requestSignInCode(page, server, 'owner@damga.test');
+  await getCodeInput(page).fill(code);
+
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  await expect(page.getByRole('textbox', {name: 'Name'})).toBeHidden();
 });

@@ -16,6 +16,7 @@ import {RoleGate} from './RoleGate';
 import type {StackParamList} from './routeParams';
 import {stackRoutes} from './routeTable';
 import {backgroundComponents} from './screens';
+import {SessionBoundary} from './SessionBoundary';
 import {overrideStackRouter} from './stackRouter';
 import {TabNavigator} from './TabNavigator';
 
@@ -45,9 +46,12 @@ interface ScreenLayoutProps {
 function renderScreenLayout({children, route, navigation}: ScreenLayoutProps) {
   const isRoot = route.name === 'Tabs' || route.name === 'Onboarding';
   const role = stackRoutes.find(({name}) => name === route.name)?.requiredRole;
+  const screen = role ? <RoleGate role={role}>{children}</RoleGate> : children;
+  // The sign-in screen is still in use when the account changes.
+  const isKeptMounted = isRoot || route.name === 'SignIn';
   return (
     <ErrorBoundary onBack={isRoot ? undefined : navigation.goBack}>
-      {role ? <RoleGate role={role}>{children}</RoleGate> : children}
+      {isKeptMounted ? screen : <SessionBoundary>{screen}</SessionBoundary>}
     </ErrorBoundary>
   );
 }

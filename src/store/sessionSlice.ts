@@ -9,18 +9,27 @@ interface SessionState {
    * forms, until the member signs in again or continues as a guest.
    */
   isExpired: boolean;
+  /** How many expired sessions were followed by another account or a guest. */
+  abandonedSessionCount: number;
 }
 
-const initialState: SessionState = {accountId: null, isExpired: false};
+const initialState: SessionState = {
+  accountId: null,
+  isExpired: false,
+  abandonedSessionCount: 0,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    setAccountId: (_state, action: PayloadAction<string | null>) => ({
-      accountId: action.payload,
-      isExpired: false,
-    }),
+    setAccountId: (state, action: PayloadAction<string | null>) => {
+      if (state.isExpired) {
+        state.abandonedSessionCount += 1;
+      }
+      state.accountId = action.payload;
+      state.isExpired = false;
+    },
     setIsExpired: (state, action: PayloadAction<boolean>) => {
       state.isExpired = action.payload;
     },
