@@ -62,6 +62,9 @@ def read_sheets(content: bytes) -> list[Sheet]:
 def _decode_text(content: bytes) -> str:
     """Use the first encoding that is valid. Statistical detection misreads short Turkish text."""
     has_utf16_mark = content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
+    # A binary file, or UTF-16 without the mark, could decode as Windows-1254 to wrong letters.
+    if not has_utf16_mark and b"\x00" in content:
+        raise _build_format_error()
     for encoding in ["utf-16"] if has_utf16_mark else ["utf-8-sig", "cp1254"]:
         with suppress(UnicodeDecodeError):
             return content.decode(encoding)

@@ -42,6 +42,11 @@ def parse_price_kurus(cell: Cell) -> int:
     return price_kurus
 
 
+def is_split_price(text: str, next_text: str) -> bool:
+    """Return whether two adjacent cells form one price when a comma joins them."""
+    return next_text[:1].isdigit() and _parse_amount(f"{text},{next_text}") is not None
+
+
 def _parse_amount(text: str) -> Decimal | None:
     if len(text) > MAX_PRICE_TEXT_LENGTH:
         return None

@@ -7,7 +7,7 @@ from apps.menu_import.parsing.allergens import parse_allergens_with_traces
 from apps.menu_import.parsing.columns import ImportField
 from apps.menu_import.parsing.diet_tags import parse_diet_tags
 from apps.menu_import.parsing.layout import Layout
-from apps.menu_import.parsing.prices import parse_price_kurus
+from apps.menu_import.parsing.prices import is_split_price, parse_price_kurus
 from apps.menu_import.parsing.size_columns import get_size_label
 from apps.menu_import.parsing.values import (
     EMPTY_MARKS,
@@ -128,7 +128,7 @@ def _has_shifted_cells(row: Row, layout: Layout) -> bool:
     # An empty surplus cell is a trailing comma, unless a price continues in the next cell.
     price_indexes = [layout.column_indexes.get(ImportField.PRICE), *layout.size_price_indexes]
     return any(
-        row.get_text(index)[-1:].isdigit() and row.get_text(index + 1)[:1].isdigit()
+        is_split_price(row.get_text(index), row.get_text(index + 1))
         for index in price_indexes
         if index is not None
     )

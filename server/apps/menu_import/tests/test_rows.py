@@ -89,7 +89,12 @@ def test_unquoted_comma_in_a_price_before_an_empty_last_cell_is_an_error(price):
 
 
 @pytest.mark.parametrize(
-    "lines", [("name;price;stock", "Salep;75;50;"), ("name,price,notes", "Salep,75,Sıcak,")]
+    "lines",
+    [
+        ("name;price;stock", "Salep;75;50;"),
+        ("name,price,notes", "Salep,75,Sıcak,"),
+        ("name,price,notes", "Salep,75,2 kişilik,"),
+    ],
 )
 def test_trailing_delimiter_is_ignored(lines):
     assert list_names(*lines) == [("", "Salep", "")]

@@ -86,9 +86,15 @@ def test_empty_worksheets_are_dropped():
         pytest.param(b"Tea,20\n" * 6000, "too_many_rows", id="too many rows"),
         pytest.param(b"PK\x03\x04 truncated", "unsupported_table_format", id="damaged workbook"),
         pytest.param(
-            b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(range(256)) * 3 + b"\x81",
+            b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(504),
             "unsupported_table_format",
             id="legacy xls",
+        ),
+        pytest.param(b"Tea;20\x81", "unsupported_table_format", id="invalid in every encoding"),
+        pytest.param(
+            "Ürün;Fiyat\nŞiş;20".encode("utf-16-le"),
+            "unsupported_table_format",
+            id="UTF-16 without a byte order mark",
         ),
     ],
 )
