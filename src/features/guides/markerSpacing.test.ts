@@ -44,3 +44,9 @@ test('markers at one address do not overlap', () => {
   );
   expect(Math.min(...distances)).toBeGreaterThanOrEqual(SPACING);
 });
+
+test('markers keep their positions while the map reports an empty region', () => {
+  const markers = [{coordinates: {lat: 39.77, lng: 30.52}}];
+
+  expect(separateMarkers(markers, {lat: 0, lng: 0}, SPACING)).toEqual(markers);
+});

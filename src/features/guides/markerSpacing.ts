@@ -38,6 +38,10 @@ export function separateMarkers<Marker extends {coordinates: Coordinates}>(
   degreesPerPoint: Coordinates,
   spacing: number,
 ): Marker[] {
+  // An empty region would give NaN coordinates.
+  if (degreesPerPoint.lat === 0) {
+    return [...markers];
+  }
   const occupiedPoints: Point[] = [];
   return markers.map(marker => {
     const origin = {
