@@ -241,6 +241,29 @@ test('a repricing applied offline shows at once, and an edit after it does not c
     .toMatchObject([{price_kurus: 4500}, {price_kurus: 7000}]);
 });
 
+test('an edit made while an undo waits conflicts instead of restoring the undone prices', async ({
+  openApp,
+  server,
+}) => {
+  const app = await openApp(OWNER_IN_EDITOR);
+  const {page} = app;
+  await previewRepricing(page);
+  await getButton(page, 'Apply new prices').click();
+  await getButton(page, 'Edit Latte').waitFor();
+  await pollLargeLatte(server).toMatchObject({price_kurus: 6500});
+  await app.goOffline();
+
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Restore prices').click();
+  await editLargeLattePrice(page, '70');
+  await app.goOnline();
+
+  await expect(
+    getVisibleText(page, /^Not sent: .*Latte.*₺70/).first(),
+  ).toBeVisible();
+  await pollLargeLatte(server).toMatchObject({price_kurus: 5500});
+});
+
 test('an outdated repricing changes no price and reopens with its rule', async ({
   openApp,
   server,

@@ -68,7 +68,8 @@ defineScene('combos', async ({openApp, selectText, capture}) => {
 });
 
 defineScene('repricing', async ({openApp, selectText, capture}) => {
-  const {page} = await openApp({path: MENU_EDITOR_PATH, account: 'owner'});
+  const app = await openApp({path: MENU_EDITOR_PATH, account: 'owner'});
+  const {page} = app;
   await getButton(
     page,
     selectText('Change prices', 'Fiyatları güncelle'),
@@ -85,6 +86,17 @@ defineScene('repricing', async ({openApp, selectText, capture}) => {
   await applyButton.click();
   await getButton(page, selectText('Reorder', 'Menüyü sırala')).waitFor();
   await capture('repricing-applied');
+
+  await app.goOffline();
+  await getButton(page, selectText('Undo', 'Geri al')).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {
+      name: selectText('Restore prices', 'Eski fiyatlara dön'),
+    })
+    .click();
+  await getVisibleText(page, selectText('Saved.', 'Kaydedildi.')).waitFor();
+  await capture('repricing-undo-queued');
 });
 
 defineScene('empty menu', async ({openApp, server, selectText, capture}) => {

@@ -145,7 +145,8 @@ const en = {
     decreasedBy: '{{value}}% reduction',
     undoMessage: 'Prices that you edited afterwards stay as they are.',
     undone: 'Previous prices restored',
-    undoPending: 'The previous prices come back once your undo is sent.',
+    undoPending:
+      'The previous prices come back once there’s a connection. Edit these items after that.',
   },
   missing: {
     title: 'This is no longer on the menu',
@@ -321,7 +322,8 @@ const tr: typeof en = {
     decreasedBy: '%{{value}} indirim',
     undoMessage: 'Sonradan elle değiştirdiğin fiyatlar olduğu gibi kalır.',
     undone: 'Eski fiyatlara dönüldü',
-    undoPending: 'Geri alma işlemi gönderilince eski fiyatlara dönülecek.',
+    undoPending:
+      'Bağlantı gelince eski fiyatlara dönülecek. Bu ürünleri ondan sonra düzenle.',
   },
   missing: {
     title: 'Bu artık menüde yok',
