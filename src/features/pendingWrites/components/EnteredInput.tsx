@@ -30,34 +30,35 @@ export function EnteredInput({body}: {body: object | undefined}) {
 
   return (
     <View style={styles.container}>
-      <View style={styles.rows}>
-        <Text variant="overline">{t('yourInput')}</Text>
-        {rows.map(({label, text}, index) => (
-          <View key={index}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text selectable>{text}</Text>
-          </View>
-        ))}
+      <View style={styles.header}>
+        <Text variant="overline" style={styles.title}>
+          {t('yourInput')}
+        </Text>
+        <IconButton
+          icon="content-copy"
+          label={t('shareInput')}
+          onPress={shareRows}
+        />
       </View>
-      <IconButton
-        icon="content-copy"
-        label={t('shareInput')}
-        onPress={shareRows}
-      />
+      {rows.map(({label, text}, index) => (
+        <View key={index}>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Text selectable>{text}</Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   container: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.background,
   },
-  rows: {flex: 1, gap: spacing.sm},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1},
 }));
