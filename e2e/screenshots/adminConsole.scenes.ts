@@ -82,3 +82,17 @@ defineScene(
     await capture('10-denied');
   },
 );
+
+defineScene('payment offline', async ({openApp, selectText, capture}) => {
+  const app = await openApp({path: '/admin/upgrades', account: 'editor'});
+  await app.page
+    .getByRole('button', {name: selectText('Record payment', 'Ödemeyi kaydet')})
+    .last()
+    .click();
+  await app.goOffline();
+  await app.page
+    .getByRole('dialog')
+    .getByText(selectText('Recording a payment', 'Ödeme kaydetmek'))
+    .waitFor();
+  await capture('payment-offline');
+});

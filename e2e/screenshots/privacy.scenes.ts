@@ -45,3 +45,18 @@ defineScene('privacy pages', async ({openApp, server, selectText, capture}) => {
   await submitForm();
   await capture('account-deleted');
 });
+
+defineScene('privacy offline', async ({openApp, selectText, capture}) => {
+  const app = await openApp({path: '/settings/privacy', account: 'member'});
+  await app.page
+    .getByRole('button', {
+      name: selectText('Delete my account', 'Hesabımı sil'),
+    })
+    .waitFor();
+  await app.goOffline();
+  await app.page
+    .getByText(selectText('You’re offline', 'Çevrimdışısın'))
+    .last()
+    .waitFor();
+  await capture('offline');
+});

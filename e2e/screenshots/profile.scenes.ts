@@ -28,6 +28,14 @@ defineScene('profile', async ({openApp, server, selectText, capture}) => {
     .getByRole('button', {name: selectText('Join', 'Katıl')})
     .waitFor();
   await capture('editor-with-invitation');
+  await editorApp.page
+    .getByRole('button', {name: selectText('Join', 'Katıl')})
+    .click();
+  await editorApp.page
+    .getByText(selectText('You joined', 'ekibine katıldın'))
+    .first()
+    .waitFor();
+  await capture('team-joined');
 
   const {page} = await openApp({path: '/profile', account: 'owner'});
   await page.getByRole('button', {name: /Köprübaşı Kahve/}).waitFor();
