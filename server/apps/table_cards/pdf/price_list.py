@@ -34,6 +34,7 @@ from apps.table_cards.pdf import style
 from apps.table_cards.pdf.glyphs import remove_unprintable_characters
 
 PRICE_LIST_TITLE = LocalizedText("Fiyat listesi", "Price list")
+ALLERGEN_COLUMN_TITLE = LocalizedText("Alerjenler", "Allergens")
 PAGE_MARGIN = 16 * mm
 FRAME_PADDING = 6
 # Spanned rows cannot break across pages, so only an item that surely fits on one has them.
@@ -49,7 +50,7 @@ NOTE_STYLE = BODY_STYLE.clone("note", fontSize=8.5, textColor=style.SECONDARY_TE
 WARNING_STYLE = NOTE_STYLE.clone("warning", fontName=style.BOLD_FONT, textColor=style.WARNING_COLOR)
 NAME_STYLE = BODY_STYLE.clone("name", fontName=style.BOLD_FONT, fontSize=10.5)
 PRICE_STYLE = NAME_STYLE.clone("price", alignment=TA_RIGHT)
-SECTION_STYLE = NAME_STYLE.clone("section", fontSize=14, leading=18, spaceBefore=18, spaceAfter=4)
+SECTION_STYLE = NAME_STYLE.clone("section", fontSize=14, leading=18)
 TITLE_STYLE = NAME_STYLE.clone("title", fontSize=24, leading=30, spaceAfter=2)
 
 
@@ -68,7 +69,7 @@ def render_price_list(*, business_id: str, language: str) -> bytes:
     ]
     sections = build_displayed_sections(build_menu_content(business_id), language)
     for section in sections:
-        flowables += _build_section(section)
+        flowables += _build_section(section, language)
 
     output = io.BytesIO()
     document = SimpleDocTemplate(
@@ -103,13 +104,32 @@ def _build_paragraph(text: str, paragraph_style: ParagraphStyle) -> Paragraph:
     return Paragraph(escape(remove_unprintable_characters(text)), paragraph_style)
 
 
-def _build_section(section: DisplayedSection) -> list[Flowable]:
+def _build_section(section: DisplayedSection, language: str) -> list[Flowable]:
     return [
         CondPageBreak(MIN_SECTION_HEIGHT),
-        _build_paragraph(section.name, SECTION_STYLE),
+        _build_section_heading(section, language),
         HRFlowable(width="100%", thickness=1.5, color=style.GOLD_COLOR, spaceAfter=0),
         *map(_build_item_table, section.items),
     ]
+
+
+def _build_section_heading(section: DisplayedSection, language: str) -> Table:
+    """Return the section's name and, if it has allergens, the title of their column."""
+    column_title = (
+        ALLERGEN_COLUMN_TITLE.get_text(language) if has_allergen_labels([section]) else ""
+    )
+    row = [
+        _build_paragraph(section.name, SECTION_STYLE),
+        "",
+        _build_paragraph(column_title, NOTE_STYLE),
+        "",
+    ]
+    table_style: list[Any] = [
+        ("FONTNAME", (0, 0), (-1, -1), style.REGULAR_FONT),
+        ("LEFTPADDING", (0, 0), (-1, -1), 0),
+        ("SPAN", (0, 0), (1, 0)),
+    ]
+    return Table([row], colWidths=COLUMN_WIDTHS, style=table_style, spaceBefore=15)
 
 
 def _build_item_table(item: DisplayedItem) -> Table:

@@ -119,6 +119,12 @@ def test_price_list_shows_prices_allergens_and_flags(business, download_pdf):
     assert "Tiramisu Alkol içerir Dilim Yumurta, Süt ₺1.250,50" in text
 
 
+def test_price_list_titles_the_allergen_column(business, download_pdf):
+    MenuSizeFactory(item__business=business, item__section__name="Tatlılar", allergens=["milk"])
+
+    assert "Tatlılar Alerjenler" in read_text(download_pdf("price-list"))
+
+
 def test_price_list_marks_undeclared_allergens(business, download_pdf):
     MenuSizeFactory(item__business=business, allergens=None)
 
