@@ -43,6 +43,7 @@ export function MenuView({
   const kinds = useMemo(() => listMenuKinds(menu), [menu]);
   const kind =
     kinds.find(entry => entry === chosenKind) ?? kinds[0] ?? 'product';
+  const searchLabel = t(kinds.includes('product') ? 'search' : 'searchList');
   const rows = useMemo(
     () =>
       buildMenuRows(menu, {
@@ -67,7 +68,7 @@ export function MenuView({
         kinds.length > 0 && (
           <IconButton
             icon={query === null ? 'magnify' : 'close'}
-            label={t(query === null ? 'search' : 'closeSearch')}
+            label={query === null ? searchLabel : t('closeSearch')}
             onPress={() => setQuery(query === null ? '' : null)}
           />
         )
@@ -77,7 +78,7 @@ export function MenuView({
           autoFocus
           value={query}
           onChangeText={setQuery}
-          placeholder={t('search')}
+          placeholder={searchLabel}
           style={styles.control}
         />
       )}
