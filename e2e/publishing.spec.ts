@@ -39,7 +39,7 @@ test('a queued campaign edit that meets a newer edit overwrites nothing', async 
 
   await app.goOnline();
 
-  await expect(page.getByText('Someone else changed this')).toBeVisible();
+  await expect(page.getByText('This changed after you started')).toBeVisible();
   expect((await server.api.get(`/campaigns/${campaign.id}`)).title).toBe(
     'Salep saati',
   );

@@ -44,7 +44,7 @@ defineScene(
     await owner.post(`${campaignsPath}/${campaign.id}/end`);
     await app.goOnline();
     await page
-      .getByText(selectText('Someone else changed', 'başka biri'))
+      .getByText(selectText('This changed after', 'bu kayıt değişti'))
       .waitFor();
     await page.getByRole('tab').last().click();
     await optionsButton.waitFor();
