@@ -198,14 +198,19 @@ test('a moved section keeps its new position', async ({openApp, server}) => {
     .toBe('Soğuk İçecekler');
 });
 
+async function previewRepricing(page: Page) {
+  await getButton(page, 'Change prices').click();
+  await page.getByRole('textbox', {name: 'By how many percent?'}).fill('15');
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Apply new prices').waitFor();
+}
+
 test('a repricing is previewed, applied and undone', async ({
   openApp,
   server,
 }) => {
   const {page} = await openApp(OWNER_IN_EDITOR);
-  await getButton(page, 'Change prices').click();
-  await page.getByRole('textbox', {name: 'By how many percent?'}).fill('15');
-  await getButton(page, 'Preview').click();
+  await previewRepricing(page);
   await expect(getVisibleText(page, '20 prices will change')).toBeVisible();
 
   await getButton(page, 'Apply new prices').click();
@@ -215,13 +220,6 @@ test('a repricing is previewed, applied and undone', async ({
 
   await pollLargeLatte(server).toMatchObject({price_kurus: 5500});
 });
-
-async function previewRepricing(page: Page) {
-  await getButton(page, 'Change prices').click();
-  await page.getByRole('textbox', {name: 'By how many percent?'}).fill('15');
-  await getButton(page, 'Preview').click();
-  await getButton(page, 'Apply new prices').waitFor();
-}
 
 test('a repricing applied offline shows at once, and an edit after it does not conflict', async ({
   openApp,
