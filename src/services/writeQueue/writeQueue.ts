@@ -8,6 +8,7 @@ import {getFollowingEdits, moveBehindDependencies} from './writeOrdering';
 import {updateStoredWrites} from './writeStorage';
 import {
   copyBaseVersion,
+  getBaseVersion,
   getConflictingVersion,
   rebaseOnSentWrite,
   rebaseWrites,
@@ -121,7 +122,12 @@ export function resendWrite(failedWrite: QueuedWrite): Promise<void> {
   return updateOwnWrites(writes =>
     (version === undefined
       ? writes
-      : rebaseWrites(writes, failedWrite, version)
+      : rebaseWrites(
+          writes,
+          failedWrite.resourceKey,
+          getBaseVersion(failedWrite),
+          version,
+        )
     ).map(write =>
       write.id === failedWrite.id && write.status === 'failed'
         ? resetFailedWrite(write)

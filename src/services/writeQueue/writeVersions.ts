@@ -22,20 +22,18 @@ export function copyBaseVersion(
   return version === undefined ? write : setBaseVersion(write, version);
 }
 
-/**
- * Sets `base_version` to `version` in the unsent writes that were based on the
- * same version of the same record as `referenceWrite`.
- */
+/** Sets `base_version` to `newVersion` in the unsent writes of `resourceKey` that have `oldVersion`. */
 export function rebaseWrites(
   writes: QueuedWrite[],
-  referenceWrite: QueuedWrite,
-  version: number,
+  resourceKey: string,
+  oldVersion: number | undefined,
+  newVersion: number,
 ): QueuedWrite[] {
   return writes.map(write =>
     write.status !== 'sent' &&
-    write.resourceKey === referenceWrite.resourceKey &&
-    getBaseVersion(write) === getBaseVersion(referenceWrite)
-      ? setBaseVersion(write, version)
+    write.resourceKey === resourceKey &&
+    getBaseVersion(write) === oldVersion
+      ? setBaseVersion(write, newVersion)
       : write,
   );
 }
@@ -56,15 +54,11 @@ export function rebaseOnSentWrite(
   writes: QueuedWrite[],
   sentWrite: QueuedWrite,
 ): QueuedWrite[] {
-  const baseVersions = getBaseVersions(sentWrite);
-  return writes.map(write => {
-    const version = baseVersions[write.resourceKey];
-    return write.status !== 'sent' &&
-      version !== undefined &&
-      version === getBaseVersion(write)
-      ? setBaseVersion(write, version + 1)
-      : write;
-  });
+  return Object.entries(getBaseVersions(sentWrite)).reduce(
+    (rebasedWrites, [resourceKey, version]) =>
+      rebaseWrites(rebasedWrites, resourceKey, version, version + 1),
+    writes,
+  );
 }
 
 /** Returns the server's version if `write` failed with a version conflict. */
